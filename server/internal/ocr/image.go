@@ -1,0 +1,52 @@
+package ocr
+
+import (
+	"bytes"
+	"errors"
+	"fmt"
+	"image"
+	"image/color"
+	_ "image/jpeg" // Registers the JPEG decoder.
+	_ "image/png"  // Registers the PNG decoder.
+
+	"github.com/disintegration/imaging"
+)
+
+const maxPixelCount = 16_000_000
+
+var (
+	// ErrUnsupportedFormat means that the data does not start with a valid JPEG or PNG header.
+	ErrUnsupportedFormat = errors.New("ocr: image is not a JPEG or PNG")
+	// ErrTooManyPixels means that the image has more than 16 million pixels.
+	ErrTooManyPixels = errors.New("ocr: image has too many pixels")
+	// ErrUnreadableImage means that the header is valid but the pixel data is truncated or corrupt.
+	ErrUnreadableImage = errors.New("ocr: image cannot be decoded")
+)
+
+// ValidateImage checks the format and dimensions in an image's header, without decoding its pixels.
+func ValidateImage(data []byte) (contentType string, err error) {
+	header, format, err := image.DecodeConfig(bytes.NewReader(data))
+	if err != nil || (format != "jpeg" && format != "png") || header.Width == 0 || header.Height == 0 {
+		return "", ErrUnsupportedFormat
+	}
+	if header.Width > maxPixelCount/header.Height {
+		return "", fmt.Errorf("%w: %d x %d exceeds %d", ErrTooManyPixels, header.Width, header.Height, maxPixelCount)
+	}
+	return "image/" + format, nil
+}
+
+// decodeImage returns opaque pixels with the EXIF orientation applied. Transparent areas become white.
+func decodeImage(data []byte) (*image.NRGBA, error) {
+	if _, err := ValidateImage(data); err != nil {
+		return nil, err
+	}
+	decoded, err := imaging.Decode(bytes.NewReader(data), imaging.AutoOrientation(true))
+	if err != nil {
+		return nil, fmt.Errorf("%w: %w", ErrUnreadableImage, err)
+	}
+	pixels := imaging.Clone(decoded)
+	if pixels.Opaque() {
+		return pixels, nil
+	}
+	return imaging.Overlay(imaging.New(pixels.Rect.Dx(), pixels.Rect.Dy(), color.White), pixels, image.Point{}, 1), nil
+}
