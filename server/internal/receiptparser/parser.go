@@ -1,0 +1,65 @@
+// Package receiptparser turns the text boxes of a photographed grocery receipt into purchased lines.
+package receiptparser
+
+import (
+	"time"
+
+	"github.com/shopspring/decimal"
+
+	"larderly/server/internal/namematch"
+	"larderly/server/internal/ocr"
+	"larderly/server/internal/quantity"
+)
+
+// Options holds what the household and the upload tell about a receipt.
+type Options struct {
+	// Currency is the household's ISO 4217 code. It selects the decimal places and the date order.
+	Currency string
+	// CapturedOn is the date of the photo, at midnight UTC.
+	CapturedOn time.Time
+}
+
+// Receipt is the result of parsing. A field that is not printed or not legible is empty or nil.
+type Receipt struct {
+	StoreName            string
+	Total, Subtotal, Tax *decimal.Decimal
+	// PurchasedAt is the printed purchase date, at midnight UTC.
+	PurchasedAt *time.Time
+	Lines       []Line
+	Signature   Signature
+}
+
+// Line is one purchased product, with its weight, count and discount rows folded in.
+type Line struct {
+	// RawText is the printed text of the product's own rows.
+	RawText string
+	// Description is RawText without codes, prices and flags.
+	Description string
+	Match       namematch.Match
+	// Count is the number of packs bought.
+	Count    decimal.Decimal
+	Quantity quantity.Quantity
+	// IsQuantityEstimated is true when Quantity comes from the catalogue's usual pack.
+	IsQuantityEstimated bool
+	// Price is the amount paid for the whole line, after discounts.
+	Price         *decimal.Decimal
+	PrintedExpiry *time.Time
+	// NeedsReview is true when the food or the price is uncertain.
+	NeedsReview bool
+}
+
+// Parser parses receipts. It is safe for concurrent use.
+type Parser struct {
+	matcher *namematch.Matcher
+}
+
+// New returns a Parser that identifies foods with matcher.
+func New(matcher *namematch.Matcher) *Parser {
+	return &Parser{matcher: matcher}
+}
+
+// Parse reads one receipt from its photos, given in order from top to bottom. The result has no lines
+// when the photos show no grocery receipt.
+func (p *Parser) Parse(pages [][]ocr.TextBox, options Options) Receipt {
+	return Receipt{}
+}
