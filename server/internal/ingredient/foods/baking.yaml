@@ -1,0 +1,119 @@
+category: Baking
+defaults:
+  aisle: Baking
+  icon: 🌾
+  location: cupboard
+  days: { fridge: 180, freezer: 365, cupboard: 180 }
+  pack: 500 g
+  density: 0.55
+foods:
+  - { name: flour, contains: [wheat], pack: 1.5 kg, carb: 73,
+      synonyms: [plain flour, all-purpose flour, white flour, wheat flour, maida] }
+  - { name: bread flour, parent: flour, carb: 70, synonyms: [strong flour, strong white flour, strong white bread flour] }
+  - { name: 00 flour, parent: flour, pack: 1 kg, synonyms: [pasta flour, pizza flour] }
+  - { name: cake flour, parent: flour, pack: 1 kg, synonyms: [pastry flour] }
+  - { name: self-raising flour, parent: flour, distinct: true, synonyms: [self-rising flour] }
+  - { name: wholemeal flour, parent: flour, distinct: true, carb: 61, synonyms: [whole wheat flour, atta, chapati flour] }
+  - { name: spelt flour, parent: flour, distinct: true, pack: 1 kg, carb: 62 }
+  - { name: gluten-free flour, pack: 1 kg, carb: 78 }
+  - { name: rye flour, contains: [gluten], pack: 1 kg, carb: 62 }
+  - { name: buckwheat flour, carb: 62 }
+  - { name: rice flour, density: 0.65, carb: 78, synonyms: [ground rice] }
+  - { name: glutinous rice flour, carb: 80, synonyms: [sweet rice flour, mochiko] }
+  - { name: gram flour, pack: 1 kg, density: 0.45, carb: 47, synonyms: [chickpea flour, besan] }
+  - { name: coconut flour, icon: 🥥, carb: 20 }
+  - { name: soy flour, contains: [soy], carb: 20, synonyms: [soya flour] }
+  - { name: lupin flour, contains: [lupin], carb: 10 }
+  - { name: cassava flour, carb: 80, synonyms: [fufu flour, manioc flour, pounded yam flour, yam flour] }
+  - { name: cornflour, icon: 🌽, carb: 90, synonyms: [cornstarch] }
+  - { name: potato starch, density: 0.65, carb: 80, synonyms: [potato flour] }
+  - { name: tapioca starch, carb: 88, synonyms: [tapioca flour, arrowroot] }
+  - { name: cornmeal, icon: 🌽, density: 0.65, carb: 73, synonyms: [yellow cornmeal, maize meal, maize flour] }
+  - { name: masa harina, icon: 🌽, pack: 1 kg, density: 0.5, carb: 69, synonyms: [masa] }
+  - { name: arepa flour, icon: 🌽, pack: 1 kg, density: 0.65, carb: 75, synonyms: [masarepa, precooked cornmeal] }
+  - { name: matzo meal, contains: [wheat], carb: 80 }
+  - { name: breadcrumbs, contains: [wheat], icon: 🍞, pack: 175 g, density: 0.45, carb: 68,
+      synonyms: [dried breadcrumbs, dry breadcrumbs] }
+  - { name: panko breadcrumbs, parent: breadcrumbs, pack: 150 g, density: 0.25, synonyms: [panko] }
+  - { name: sugar, icon: 🍬, pack: 1 kg, density: 0.85, carb: 100, synonyms: [white sugar, granulated sugar, cane sugar] }
+  - { name: caster sugar, parent: sugar, synonyms: [superfine sugar, castor sugar, golden caster sugar] }
+  - { name: brown sugar, parent: sugar, pack: 500 g, carb: 97,
+      synonyms: [light brown sugar, soft brown sugar, dark brown sugar, muscovado sugar] }
+  - { name: demerara sugar, parent: sugar, pack: 500 g, synonyms: [raw sugar, turbinado sugar] }
+  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [jaggery, coconut sugar, panela, piloncillo, rock sugar] }
+  - { name: icing sugar, icon: 🍬, density: 0.52, carb: 100, synonyms: [powdered sugar, confectioners sugar] }
+  - { name: sweetener, icon: 🍬, days: { cupboard: 730 }, pack: 100 g, density: 0.85, synonyms: [stevia, sugar substitute, erythritol] }
+  - { name: golden syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 79,
+      synonyms: [syrup, pancake syrup] }
+  - { name: corn syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 77,
+      synonyms: [light corn syrup, glucose syrup, rice syrup] }
+  - { name: maple syrup, icon: 🍁, days: { fridge: 365, cupboard: 730, opened: 180 }, pack: 250 ml, density: 1.32, carb: 67 }
+  - { name: agave syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 250 ml, density: 1.4, carb: 76,
+      synonyms: [agave, agave nectar] }
+  - { name: date syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 70 }
+  - { name: treacle, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 70,
+      synonyms: [black treacle, molasses] }
+  - { name: chocolate sauce, contains: [milk, soy], icon: 🍫, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 300 g, density: 1.3, carb: 62,
+      synonyms: [chocolate syrup, dessert sauce] }
+  - { name: baking powder, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 170 g, density: 0.9, carb: 28 }
+  - { name: bicarbonate of soda, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 200 g, density: 1.1,
+      synonyms: [baking soda, bicarb, bicarb soda] }
+  - { name: cream of tartar, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.65, carb: 61 }
+  - { name: yeast, icon: 🧁, days: { fridge: 365, cupboard: 730, opened: 120 }, pack: 56 g, piece: 7, density: 0.62, carb: 14,
+      synonyms: [dried yeast, dry yeast, active dry yeast, instant yeast, fast-action yeast] }
+  - { name: xanthan gum, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.6 }
+  - { name: gelatine, contains: [gelatin], icon: 🧁, days: { fridge: 365, cupboard: 1095 }, pack: 25 g, piece: 1.7, density: 0.62,
+      synonyms: [gelatin, leaf gelatine, gelatine leaves] }
+  - { name: agar agar, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 30 g, density: 0.5, synonyms: [agar] }
+  - { name: pectin, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.9 }
+  - { name: vanilla extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, carb: 13,
+      synonyms: [vanilla, vanilla essence, vanilla bean paste, vanilla paste] }
+  - { name: vanilla pod, parent: vanilla extract, distinct: true, pack: 2 pcs, piece: 3, synonyms: [vanilla bean] }
+  - { name: almond extract, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9,
+      synonyms: [almond essence] }
+  - { name: peppermint extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9,
+      synonyms: [lemon extract, flavouring] }
+  - { name: rose water, icon: 🌹, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1 }
+  - { name: orange blossom water, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1,
+      synonyms: [orange flower water] }
+  - { name: food colouring, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 38 ml, density: 1, synonyms: [food coloring] }
+  - { name: sprinkles, contains: [soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 80 g, density: 0.9, carb: 90,
+      synonyms: [cake decorations, hundreds and thousands] }
+  - { name: icing, contains: [milk, soy], icon: 🧁, days: { fridge: 365, cupboard: 300, opened: 14 }, pack: 400 g, density: 0.9, carb: 70,
+      synonyms: [frosting, buttercream, fondant icing] }
+  - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65,
+      synonyms: [almond paste] }
+  - { name: cocoa powder, icon: 🍫, days: { fridge: 365, cupboard: 365 }, pack: 250 g, density: 0.42, carb: 20,
+      synonyms: [cocoa, cacao powder, unsweetened cocoa] }
+  - { name: custard powder, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 300 g, carb: 88 }
+  - { name: cake mix, contains: [wheat, milk, soy, egg], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 425 g, density: 0.9, carb: 78,
+      synonyms: [brownie mix, muffin mix, cookie mix, cornbread mix] }
+  - { name: pancake mix, contains: [wheat, milk, egg], icon: 🥞, days: { fridge: 365, cupboard: 270 }, density: 0.9, carb: 72,
+      synonyms: [waffle mix, batter mix, baking mix] }
+  - { name: bread mix, contains: [wheat, soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 68,
+      synonyms: [pizza base mix] }
+  - { name: pudding mix, contains: [milk], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.9, carb: 85,
+      synonyms: [dessert mix] }
+  - { name: glace cherries, contains: [sulphites], icon: 🍒, days: { fridge: 365, cupboard: 365 }, pack: 200 g, piece: 5, density: 0.9, carb: 70,
+      synonyms: [maraschino cherries, cocktail cherries] }
+  - { name: mixed peel, contains: [sulphites], icon: 🍊, days: { fridge: 365, cupboard: 365 }, pack: 200 g, density: 0.65, carb: 70,
+      synonyms: [candied peel] }
+  - { name: stem ginger, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 350 g, piece: 18, density: 0.9, carb: 75,
+      synonyms: [crystallised ginger, candied ginger] }
+  - { name: mincemeat, contains: [sulphites, tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 410 g, density: 1.2, carb: 62 }
+  - { name: red bean paste, icon: 🧁, days: { fridge: 365, cupboard: 365, opened: 5 }, pack: 400 g, density: 1.2, carb: 50,
+      synonyms: [anko, sweet red bean paste] }
+  - { name: sponge fingers, contains: [wheat, egg], icon: 🍪, days: { fridge: 365 }, pack: 175 g, piece: 8, density: 0.9, carb: 78,
+      synonyms: [ladyfingers, savoiardi] }
+  - { name: meringues, contains: [egg], icon: 🧁, days: { fridge: 365, cupboard: 120 }, pack: 8 pcs, piece: 13, density: 0.9, carb: 94,
+      synonyms: [meringue nests, pavlova] }
+  - { name: puff pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 360, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 35 }
+  - { name: shortcrust pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 42,
+      synonyms: [pastry, pie crust, pie dough, pastry case, pie shell] }
+  - { name: filo pastry, contains: [wheat], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 270 g, piece: 38, density: 0, carb: 55,
+      synonyms: [phyllo, filo, phyllo dough, filo sheets] }
+  - { name: pizza dough, contains: [wheat], aisle: Chilled, icon: 🍕, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 400 g, piece: 400, density: 0, carb: 46,
+      synonyms: [pizza base, pizza crust] }
+  - { name: cookie dough, contains: [wheat, milk, egg, soy], aisle: Chilled, icon: 🍪, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 2, thawed: 2 }, pack: 450 g, density: 0, carb: 60 }
+  - { name: crescent dough, contains: [wheat, milk, soy], aisle: Chilled, icon: 🥐, location: fridge, days: { fridge: 60, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 225 g, density: 0, carb: 42,
+      synonyms: [biscuit dough, crescent rolls, croissant dough] }

@@ -1,0 +1,20 @@
+category: Breakfast cereal
+defaults:
+  aisle: Breakfast
+  icon: 🥣
+  location: cupboard
+  days: { fridge: 180, freezer: 365, cupboard: 180, opened: 60 }
+  pack: 500 g
+  density: 0.15
+  carb: 72
+foods:
+  - { name: cereal, contains: [wheat, gluten], synonyms: [breakfast cereal] }
+  - { name: cornflakes, parent: cereal, freeFrom: [wheat], carb: 82, synonyms: [frosted flakes] }
+  - { name: bran flakes, parent: cereal, carb: 65, synonyms: [raisin bran, bran cereal] }
+  - { name: wheat biscuits, parent: cereal, pack: 430 g, piece: 19, carb: 68, synonyms: [shredded wheat, wheat biscuit cereal] }
+  - { name: puffed rice, parent: cereal, freeFrom: [wheat], carb: 85, synonyms: [rice cereal, rice pops, crisped rice] }
+  - { name: chocolate cereal, parent: cereal, contains: [milk, soy] }
+  - { name: honey nut cereal, parent: cereal, contains: [peanut, tree_nut, honey] }
+  - { name: granola, contains: [wheat, tree_nut, honey], density: 0.45, carb: 58, synonyms: [oat clusters] }
+  - { name: muesli, contains: [wheat, tree_nut, milk, sulphites], pack: 750 g, density: 0.4, carb: 60, synonyms: [bircher muesli] }
+  - { name: toaster pastries, contains: [wheat, soy, gelatin], days: { opened: 7 }, pack: 384 g, piece: 48, carb: 68 }

@@ -1,0 +1,43 @@
+category: Chocolate and sweets
+defaults:
+  aisle: Snacks
+  icon: 🍫
+  location: cupboard
+  days: { fridge: 365, freezer: 365, cupboard: 365 }
+  pack: 100 g
+  density: 0.7
+  carb: 57
+foods:
+  - { name: chocolate, contains: [milk, soy], synonyms: [chocolate bar, candy bar, chocolate block] }
+  - { name: milk chocolate, parent: chocolate, distinct: true }
+  - { name: dark chocolate, parent: chocolate, distinct: true, carb: 36,
+      synonyms: [plain chocolate, bittersweet chocolate, semisweet chocolate, cooking chocolate, baking chocolate] }
+  - { name: vegan dark chocolate, parent: dark chocolate, freeFrom: [milk], synonyms: [dairy-free chocolate, vegan chocolate] }
+  - { name: white chocolate, parent: chocolate, distinct: true, carb: 59 }
+  - { name: chocolate chips, parent: chocolate, aisle: Baking, pack: 200 g,
+      synonyms: [chocolate chunks, choc chips, dark chocolate chips, chocolate morsels] }
+  - { name: chocolate buttons, parent: chocolate, synonyms: [chocolate coins] }
+  - { name: chocolate egg, parent: chocolate, distinct: true, contains: [egg], synonyms: [easter egg, creme egg] }
+  - { name: nut chocolate, parent: chocolate, distinct: true, contains: [tree_nut],
+      synonyms: [hazelnut chocolate, almond chocolate, fruit and nut chocolate] }
+  - { name: peanut chocolate, parent: chocolate, distinct: true, contains: [peanut, egg],
+      synonyms: [peanut butter cups, chocolate peanuts] }
+  - { name: wafer chocolate, parent: chocolate, distinct: true, contains: [wheat, gluten],
+      synonyms: [chocolate wafer, chocolate biscuit bar] }
+  - { name: caramel chocolate, parent: chocolate, distinct: true, contains: [egg, gluten, wheat], synonyms: [nougat bar] }
+  - { name: assorted chocolate, parent: chocolate, distinct: true, contains: [tree_nut, peanut, wheat, egg], pack: 200 g,
+      synonyms: [box of chocolates, chocolate truffles, pralines, chocolate selection, chocolate box] }
+  - { name: sweets, contains: [gelatin], icon: 🍬, pack: 180 g, density: 0, carb: 85,
+      synonyms: [candy, lollies, confectionery, hard candy, boiled sweets, pick and mix] }
+  - { name: gummy sweets, parent: sweets, distinct: true, days: { cupboard: 180 },
+      synonyms: [gummies, gummy bears, jelly sweets, wine gums, jelly babies, jelly beans, gummy candy, fruit pastilles, gummi] }
+  - { name: lollipops, parent: sweets, distinct: true, icon: 🍭 }
+  - { name: liquorice, parent: sweets, distinct: true, contains: [wheat], synonyms: [licorice, liquorice allsorts] }
+  - { name: toffee, parent: sweets, distinct: true, contains: [milk, soy], synonyms: [fudge, butterscotch] }
+  - { name: mint sweets, contains: [gelatin], icon: 🍬, pack: 50 g, density: 0, carb: 85, synonyms: [peppermints, breath mints] }
+  - { name: chewing gum, contains: [soy], icon: 🍬, pack: 30 g, density: 0, carb: 2, synonyms: [gum, bubble gum] }
+  - { name: marshmallows, contains: [gelatin], icon: 🍬, days: { opened: 30 }, pack: 180 g, piece: 7, density: 0.2, carb: 81,
+      synonyms: [mini marshmallows] }
+  - { name: turkish delight, contains: [tree_nut], icon: 🍬, pack: 180 g, density: 0, carb: 85 }
+  - { name: halva, contains: [sesame, tree_nut], icon: 🍬, pack: 180 g, density: 0, carb: 50 }
+  - { name: nougat, contains: [tree_nut, egg, honey], icon: 🍬, pack: 180 g, density: 0, carb: 75 }

@@ -1,0 +1,54 @@
+category: Cooked and cured meat
+defaults:
+  aisle: Chilled
+  icon: 🥓
+  location: fridge
+  days: { fridge: 7, freezer: 30, cupboard: 1, opened: 3, thawed: 2 }
+  pack: 150 g
+  carb: 1
+foods:
+  - { name: bacon, contains: [pork], aisle: Meat & fish, days: { opened: 7 }, pack: 300 g, piece: 28,
+      synonyms: [bacon rashers, rashers, back bacon, streaky bacon, smoked bacon, unsmoked bacon, canadian bacon, middle bacon,
+        bacon medallions] }
+  - { name: bacon lardons, parent: bacon, pack: 200 g, piece: 0, synonyms: [lardons, bacon bits] }
+  - { name: pancetta, parent: bacon, days: { fridge: 21 }, pack: 130 g, piece: 8 }
+  - { name: guanciale, parent: bacon, days: { fridge: 21 }, piece: 0 }
+  - { name: turkey bacon, contains: [poultry], days: { fridge: 14, opened: 7 }, pack: 200 g, piece: 22, synonyms: [turkey rashers] }
+  - { name: gammon, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 750 g, piece: 220,
+      synonyms: [gammon steak, gammon joint, ham steak, ham joint] }
+  - { name: ham hock, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 700 g, piece: 700, synonyms: [smoked ham hock] }
+  - { name: ham, contains: [pork], icon: 🍖, piece: 25,
+      synonyms: [cooked ham, smoked ham, deli ham, black forest ham, leg ham, wiltshire ham] }
+  - { name: honey roast ham, parent: ham, contains: [honey], carb: 3, synonyms: [honey ham] }
+  - { name: breaded ham, parent: ham, contains: [wheat], carb: 3, synonyms: [crumbed ham] }
+  - { name: prosciutto, contains: [pork], days: { fridge: 60 }, pack: 80 g, piece: 14, carb: 0,
+      synonyms: [parma ham, prosciutto crudo, cured ham, speck] }
+  - { name: serrano ham, parent: prosciutto, synonyms: [jamon, jamon serrano, iberico ham] }
+  - { name: salami, contains: [pork, milk, mustard], days: { fridge: 21, opened: 7 }, pack: 100 g, piece: 6,
+      synonyms: [genoa salami, milano salami, saucisson, soppressata] }
+  - { name: pepperoni, contains: [pork, beef, mustard], days: { fridge: 21, opened: 7 }, pack: 100 g, piece: 3, carb: 2 }
+  - { name: chorizo, contains: [pork, milk], icon: 🌭, days: { fridge: 30, opened: 7 }, pack: 225 g, piece: 60, carb: 2,
+      synonyms: [cooking chorizo, chorizo sausage, chorizo ring] }
+  - { name: nduja, contains: [pork], days: { fridge: 60, opened: 14 }, pack: 90 g, density: 1 }
+  - { name: smoked sausage, contains: [pork, mustard], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
+      synonyms: [kielbasa, polish sausage, kabanos, smoked pork sausage] }
+  - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille] }
+  - { name: chinese sausage, contains: [pork, soy, wheat, alcohol], icon: 🌭, days: { fridge: 90, opened: 21 }, pack: 350 g, piece: 35, carb: 15,
+      synonyms: [lap cheong] }
+  - { name: hot dogs, contains: [pork, beef, poultry, milk, mustard, celery], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 350 g, piece: 45, carb: 3,
+      synonyms: [frankfurters, wieners, franks, beef franks, saveloys] }
+  - { name: mortadella, contains: [pork, tree_nut], piece: 15 }
+  - { name: bologna, contains: [pork, beef, poultry, milk], days: { fridge: 14 }, piece: 25, carb: 4,
+      synonyms: [polony, devon, luncheon sausage] }
+  - { name: pastrami, contains: [beef, mustard], days: { fridge: 21 }, pack: 110 g, piece: 15, synonyms: [salt beef] }
+  - { name: roast beef, contains: [beef], days: { fridge: 5 }, pack: 100 g, piece: 25, synonyms: [cooked beef] }
+  - { name: bresaola, contains: [beef], days: { fridge: 30 }, pack: 80 g, piece: 8 }
+  - { name: cooked chicken, contains: [poultry], icon: 🍗, days: { fridge: 4, freezer: 120 }, pack: 300 g, carb: 0,
+      synonyms: [roast chicken, rotisserie chicken, deli chicken, chicken slices, shredded chicken, grilled chicken] }
+  - { name: cooked turkey, contains: [poultry], icon: 🦃, piece: 20,
+      synonyms: [sliced turkey, turkey slices, deli turkey, roast turkey, smoked turkey, turkey ham] }
+  - { name: deli meat, contains: [pork, beef, poultry, milk], piece: 15,
+      synonyms: [lunch meat, cold cuts, charcuterie, antipasto, cooked meat] }
+  - { name: pulled pork, contains: [pork, mustard], icon: 🍖, pack: 380 g, carb: 8 }
+  - { name: pate, contains: [pork, poultry, milk, egg, wheat], pack: 170 g, carb: 3,
+      synonyms: [liver pate, brussels pate, chicken liver pate, liverwurst] }

@@ -1,0 +1,27 @@
+category: Tea and coffee
+defaults:
+  aisle: Drinks
+  icon: ☕
+  location: cupboard
+  days: { fridge: 540, freezer: 540, cupboard: 540, opened: 180 }
+  pack: 200 g
+  density: 0.35
+foods:
+  - { name: coffee, days: { cupboard: 365, opened: 30 }, pack: 227 g, density: 0.4,
+      synonyms: [ground coffee, filter coffee, espresso, decaf coffee] }
+  - { name: coffee beans, parent: coffee, days: { cupboard: 180, opened: 90 }, synonyms: [whole bean coffee] }
+  - { name: instant coffee, parent: coffee, days: { opened: 60 }, pack: 200 g, density: 0.25, carb: 40,
+      synonyms: [coffee granules, espresso powder] }
+  - { name: coffee pods, parent: coffee, distinct: true, days: { opened: 0 }, pack: 10 pcs, piece: 6,
+      synonyms: [coffee capsules, k-cups] }
+  - { name: tea, icon: 🫖, pack: 80 pcs, piece: 3,
+      synonyms: [tea bags, black tea, english breakfast tea, earl grey, earl grey tea, loose leaf tea] }
+  - { name: green tea, parent: tea, distinct: true, icon: 🍵, pack: 20 pcs, piece: 2, synonyms: [jasmine tea] }
+  - { name: herbal tea, parent: tea, distinct: true, pack: 20 pcs, piece: 2,
+      synonyms: [peppermint tea, mint tea, chamomile tea, camomile tea, fruit tea, rooibos, rooibos tea, ginger tea, infusion] }
+  - { name: chai, parent: tea, distinct: true, pack: 20 pcs, synonyms: [chai tea] }
+  - { name: matcha, icon: 🍵, pack: 40 g, density: 0.4, carb: 5, synonyms: [matcha powder] }
+  - { name: hot chocolate, contains: [milk, soy], icon: 🍫, pack: 400 g, density: 0.5, carb: 75,
+      synonyms: [drinking chocolate, hot cocoa, cocoa mix] }
+  - { name: malted milk drink, contains: [milk, wheat, gluten], pack: 300 g, density: 0.5, carb: 75, synonyms: [malted drink] }
+  - { name: protein powder, contains: [milk, soy], icon: 🥛, pack: 900 g, density: 0.4, carb: 8, synonyms: [whey protein] }

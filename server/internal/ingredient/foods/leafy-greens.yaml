@@ -1,0 +1,44 @@
+category: Leafy greens
+defaults:
+  aisle: Fruit & veg
+  icon: 🥬
+  location: fridge
+  days: { fridge: 5, freezer: 180, cupboard: 1, opened: 2, thawed: 1 }
+  pack: 200 g
+  density: 0.15
+  carb: 1.5
+foods:
+  - { name: lettuce, days: { freezer: 30, opened: 0 }, pack: 1 pcs, piece: 300,
+      synonyms: [lettuce leaves, round lettuce, butter lettuce, butterhead lettuce, leaf lettuce, green leaf lettuce, red leaf lettuce,
+        boston lettuce, bibb lettuce] }
+  - { name: iceberg lettuce, parent: lettuce, piece: 500, carb: 2, synonyms: [iceberg] }
+  - { name: romaine lettuce, parent: lettuce, synonyms: [romaine, cos lettuce, romaine hearts, cos] }
+  - { name: little gem lettuce, parent: lettuce, pack: 2 pcs, piece: 110, synonyms: [little gem, gem lettuce, baby gem] }
+  - { name: salad, parent: lettuce, icon: 🥗, days: { opened: 2 }, pack: 150 g, piece: 0,
+      synonyms: [salad leaves, mixed salad, mixed leaves, salad mix, salad greens, mixed greens, spring mix, mesclun, baby leaf salad,
+        leaf salad, garden salad, green salad, side salad, bistro salad, salad bag, salad blend] }
+  - { name: lamb's lettuce, parent: lettuce, pack: 80 g, piece: 0, synonyms: [mache] }
+  - { name: spinach, pack: 250 g, synonyms: [leaf spinach, spinach leaves] }
+  - { name: baby spinach, parent: spinach, synonyms: [baby leaf spinach] }
+  - { name: frozen spinach, parent: spinach, distinct: true, aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, opened: 0 }, pack: 900 g, density: 0.8 }
+  - { name: rocket, days: { freezer: 30 }, pack: 70 g, carb: 2, synonyms: [arugula, wild rocket, roquette] }
+  - { name: watercress, days: { freezer: 30 }, pack: 85 g, carb: 0.8 }
+  - { name: cress, icon: 🌱, days: { freezer: 30 }, pack: 20 g, synonyms: [salad cress, microgreens] }
+  - { name: pea shoots, icon: 🌱, days: { freezer: 30 }, pack: 50 g }
+  - { name: kale, synonyms: [curly kale] }
+  - { name: cavolo nero, parent: kale, synonyms: [lacinato kale, tuscan kale, black kale] }
+  - { name: chard, carb: 2, synonyms: [swiss chard, rainbow chard, silverbeet] }
+  - { name: spring greens, pack: 400 g, carb: 2, synonyms: [greens, leafy greens] }
+  - { name: collard greens, parent: spring greens, synonyms: [collards] }
+  - { name: turnip greens, parent: spring greens, synonyms: [beet greens] }
+  - { name: mustard greens, contains: [mustard] }
+  - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2, synonyms: [bok choy, pak choy, bok choi, baby bok choy] }
+  - { name: choi sum, parent: pak choi, piece: 40, synonyms: [choy sum, yu choy] }
+  - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy] }
+  - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }
+  - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [endive, belgian endive, witloof] }
+  - { name: radicchio, pack: 1 pcs, piece: 250, carb: 3.5 }
+  - { name: escarole, pack: 1 pcs, piece: 350, carb: 0.5, synonyms: [frisee, curly endive] }
+  - { name: sorrel, pack: 50 g }
+  - { name: fenugreek leaves, pack: 100 g, synonyms: [methi] }
+  - { name: perilla leaves, pack: 20 g, piece: 1, synonyms: [shiso] }

@@ -1,0 +1,61 @@
+category: Pasta and noodles
+defaults:
+  aisle: 'Pasta, rice & grains'
+  icon: 🍝
+  location: cupboard
+  days: { fridge: 180, freezer: 365, cupboard: 180 }
+  pack: 500 g
+  density: 0.45
+  carb: 70
+foods:
+  - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta] }
+  - { name: spaghetti, parent: pasta, synonyms: [spaghettini, angel hair, capellini, bucatini, angel hair pasta] }
+  - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate, ziti] }
+  - { name: fusilli, parent: pasta, synonyms: [rotini, pasta spirals, pasta twists] }
+  - { name: linguine, parent: pasta, synonyms: [linguini] }
+  - { name: rigatoni, parent: pasta }
+  - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows, ditalini, cavatappi] }
+  - { name: farfalle, parent: pasta, synonyms: [bow-tie pasta, pasta bows] }
+  - { name: conchiglie, parent: pasta, synonyms: [pasta shells] }
+  - { name: orecchiette, parent: pasta }
+  - { name: wholewheat pasta, parent: pasta, carb: 62, synonyms: [wholemeal pasta, whole grain pasta] }
+  - { name: tagliatelle, parent: pasta, contains: [egg], synonyms: [fettuccine, fettucine] }
+  - { name: pappardelle, parent: pasta, contains: [egg] }
+  - { name: gluten-free pasta, parent: pasta, freeFrom: [wheat, gluten],
+      synonyms: [gluten-free spaghetti, gluten-free penne, lentil pasta, chickpea pasta] }
+  - { name: orzo, parent: pasta, distinct: true, density: 0.85, synonyms: [risoni] }
+  - { name: vermicelli, parent: pasta, distinct: true, synonyms: [soup pasta] }
+  - { name: fresh pasta, parent: pasta, contains: [egg], aisle: Chilled, location: fridge, days: { fridge: 7, freezer: 60, cupboard: 1, opened: 2 }, carb: 50,
+      synonyms: [egg pasta] }
+  - { name: lasagne sheets, contains: [wheat, egg], piece: 20, synonyms: [lasagna noodles, lasagna sheets, lasagne pasta] }
+  - { name: cannelloni, contains: [wheat], pack: 250 g, piece: 10, synonyms: [manicotti] }
+  - { name: tortellini, contains: [wheat, egg, milk, pork, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 300 g, carb: 42,
+      synonyms: [tortelloni, filled pasta] }
+  - { name: ravioli, contains: [wheat, egg, milk, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 250 g, carb: 35 }
+  - { name: gnocchi, contains: [wheat], aisle: Chilled, location: fridge, days: { fridge: 30, freezer: 60, cupboard: 1, opened: 2 }, carb: 33,
+      synonyms: [potato gnocchi] }
+  - { name: spaetzle, contains: [wheat, egg], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 400 g, carb: 35,
+      synonyms: [spatzle] }
+  - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62, synonyms: [wheat noodles, dried noodles, somen] }
+  - { name: egg noodles, parent: noodles, contains: [egg], synonyms: [chow mein noodles, lo mein noodles] }
+  - { name: ramen noodles, parent: noodles, synonyms: [ramen] }
+  - { name: udon noodles, parent: noodles, distinct: true, pack: 300 g, piece: 150, carb: 28, synonyms: [udon] }
+  - { name: soba noodles, parent: noodles, distinct: true, synonyms: [soba, buckwheat noodles] }
+  - { name: rice noodles, icon: 🍜, pack: 250 g, piece: 50, carb: 80,
+      synonyms: [flat rice noodles, rice sticks, pad thai noodles, pho noodles] }
+  - { name: rice vermicelli, parent: rice noodles, synonyms: [vermicelli noodles, vermicelli rice noodles] }
+  - { name: glass noodles, icon: 🍜, pack: 250 g, piece: 50, carb: 85,
+      synonyms: [cellophane noodles, bean thread noodles, mung bean noodles] }
+  - { name: sweet potato noodles, parent: glass noodles, synonyms: [dangmyeon] }
+  - { name: konjac noodles, icon: 🍜, pack: 200 g, carb: 0.5, synonyms: [shirataki noodles] }
+  - { name: instant noodles, contains: [wheat, soy, celery, egg, milk], icon: 🍜, pack: 85 g, piece: 85, carb: 60,
+      synonyms: [instant ramen, cup noodles, noodle cup, noodle pot, 2 minute noodles] }
+  - { name: rice paper, icon: 🍜, pack: 150 g, piece: 9, carb: 82, synonyms: [rice paper wrappers, rice paper sheets] }
+  - { name: korean rice cakes, aisle: Chilled, icon: 🍜, location: fridge, days: { fridge: 30, cupboard: 2, opened: 3 }, carb: 50,
+      synonyms: [tteok, tteokbokki rice cakes] }
+  - { name: dumpling wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 300 g, piece: 7, carb: 55,
+      synonyms: [gyoza wrappers, gyoza skins] }
+  - { name: wonton wrappers, contains: [wheat, egg], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 200 g, piece: 7, carb: 56,
+      synonyms: [wonton skins, egg roll wrappers] }
+  - { name: spring roll wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 250 g, piece: 12, carb: 58,
+      synonyms: [spring roll pastry] }

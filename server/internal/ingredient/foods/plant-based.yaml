@@ -1,0 +1,48 @@
+category: Plant-based
+defaults:
+  aisle: Chilled
+  icon: 🌱
+  location: fridge
+  days: { fridge: 10, freezer: 150, cupboard: 1, opened: 3, thawed: 2 }
+  pack: 300 g
+foods:
+  - { name: tofu, contains: [soy], pack: 400 g, piece: 400, carb: 1.5, synonyms: [firm tofu, extra firm tofu, bean curd] }
+  - { name: smoked tofu, parent: tofu, pack: 225 g, piece: 225 }
+  - { name: silken tofu, parent: tofu, distinct: true, pack: 350 g, piece: 350, carb: 2, synonyms: [soft tofu] }
+  - { name: tofu puffs, parent: tofu, distinct: true, pack: 150 g, piece: 12, carb: 5, synonyms: [fried tofu, aburaage] }
+  - { name: tempeh, contains: [soy], days: { freezer: 180 }, pack: 200 g, carb: 5 }
+  - { name: seitan, contains: [wheat, soy], carb: 5, synonyms: [wheat gluten] }
+  - { name: vegan mince, contains: [soy, wheat, gluten], carb: 5,
+      synonyms: [soya mince, plant-based mince, meat-free mince, veggie mince, textured vegetable protein] }
+  - { name: mycoprotein, contains: [egg, wheat, gluten], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, opened: 0 }, carb: 3,
+      synonyms: [vegetarian mince, vegetarian pieces] }
+  - { name: veggie burgers, contains: [soy, wheat], icon: 🍔, pack: 2 pcs, piece: 113, carb: 14,
+      synonyms: [vegetarian burgers, bean burgers, vegetable burgers, plant-based burgers, vegan burgers] }
+  - { name: vegetarian sausages, contains: [soy, wheat, sulphites], icon: 🌭, pack: 6 pcs, piece: 45, carb: 8,
+      synonyms: [veggie sausages, vegan sausages, meat-free sausages, plant-based sausages] }
+  - { name: vegan chicken, contains: [soy, wheat], carb: 8,
+      synonyms: [plant-based chicken, meat-free chicken, vegan nuggets, plant-based nuggets] }
+  - { name: falafel, contains: [wheat, sesame], icon: 🧆, pack: 200 g, piece: 22, carb: 22 }
+  - { name: oat milk, contains: [gluten], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 6.5,
+      synonyms: [oat drink, oat beverage] }
+  - { name: almond milk, contains: [tree_nut], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 0.5,
+      synonyms: [almond drink, almond beverage] }
+  - { name: soy milk, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 1.5,
+      synonyms: [soya milk, soya drink, soy drink, soy beverage] }
+  - { name: rice milk, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 10,
+      synonyms: [rice drink] }
+  - { name: cashew milk, contains: [tree_nut], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 1 }
+  - { name: hazelnut milk, contains: [tree_nut], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 3 }
+  - { name: coconut milk drink, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 2.5,
+      synonyms: [coconut drink, coconut beverage] }
+  - { name: oat cream, contains: [gluten], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 6,
+      synonyms: [vegan cream, plant cream] }
+  - { name: soy cream, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 2,
+      synonyms: [soya cream] }
+  - { name: soy yogurt, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 500 g, density: 1.03, carb: 2,
+      synonyms: [soya yogurt, vegan yogurt, dairy-free yogurt, plant-based yogurt] }
+  - { name: coconut yogurt, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 350 g, density: 1.03, carb: 6 }
+  - { name: vegan cheese, contains: [tree_nut], aisle: Dairy & eggs, icon: 🧀, days: { fridge: 120, opened: 7 }, pack: 200 g, density: 0.45, carb: 20,
+      synonyms: [dairy-free cheese, plant-based cheese, vegan cheddar] }
+  - { name: vegan butter, contains: [soy], aisle: Dairy & eggs, icon: 🧈, days: { fridge: 90, opened: 30 }, pack: 250 g, density: 0.95,
+      synonyms: [dairy-free spread, plant butter, vegan spread, vegan margarine] }

@@ -1,0 +1,35 @@
+category: Poultry
+defaults:
+  aisle: Meat & fish
+  icon: 🍗
+  location: fridge
+  days: { fridge: 2, freezer: 270, cupboard: 1, thawed: 1 }
+  pack: 600 g
+foods:
+  - { name: chicken, contains: [poultry], synonyms: [chicken pieces, chicken portions, diced chicken] }
+  - { name: chicken breasts, parent: chicken, piece: 170,
+      synonyms: [chicken breast fillets, chicken fillets, chicken breast halves, chicken mini fillets, chicken tenderloins,
+        chicken cutlets, chicken tenders] }
+  - { name: chicken thighs, parent: chicken, piece: 110, synonyms: [chicken thigh fillets, thigh fillets] }
+  - { name: chicken legs, parent: chicken, pack: 1 kg, piece: 250, synonyms: [chicken leg quarters, chicken marylands] }
+  - { name: chicken drumsticks, parent: chicken, pack: 1 kg, piece: 110, synonyms: [drumsticks] }
+  - { name: chicken wings, parent: chicken, distinct: true, pack: 1 kg, piece: 80, synonyms: [wings, chicken nibbles] }
+  - { name: whole chicken, parent: chicken, distinct: true, days: { freezer: 360 }, pack: 1.5 kg, piece: 1500,
+      synonyms: [roasting chicken, fryer chicken] }
+  - { name: chicken mince, contains: [poultry], days: { freezer: 90 }, pack: 500 g, synonyms: [ground chicken, minced chicken] }
+  - { name: chicken sausages, contains: [poultry, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 50, carb: 4,
+      synonyms: [turkey sausages] }
+  - { name: turkey, contains: [poultry], icon: 🦃, pack: 500 g, synonyms: [diced turkey] }
+  - { name: turkey breast, parent: turkey, piece: 125, synonyms: [turkey steaks, turkey breast steaks, turkey escalopes] }
+  - { name: turkey thigh, parent: turkey, piece: 500, synonyms: [turkey leg, turkey drumstick] }
+  - { name: whole turkey, parent: turkey, distinct: true, days: { freezer: 360 }, pack: 4 kg, piece: 4000, synonyms: [turkey crown] }
+  - { name: turkey mince, contains: [poultry], icon: 🦃, days: { freezer: 90 }, pack: 500 g, synonyms: [ground turkey, minced turkey] }
+  - { name: turkey burgers, contains: [poultry, wheat], icon: 🍔, days: { freezer: 90 }, pack: 4 pcs, piece: 113, carb: 3,
+      synonyms: [turkey patties] }
+  - { name: duck, contains: [poultry], icon: 🦆, days: { freezer: 180 }, pack: 2 kg, piece: 2000, synonyms: [whole duck] }
+  - { name: duck breasts, parent: duck, distinct: true, pack: 2 pcs, piece: 170 }
+  - { name: duck legs, parent: duck, distinct: true, pack: 2 pcs, piece: 220 }
+  - { name: goose, contains: [poultry], icon: 🦆, days: { freezer: 180 }, pack: 4 kg }
+  - { name: quail, contains: [poultry], days: { freezer: 180 }, pack: 2 pcs, piece: 150 }
+  - { name: pheasant, contains: [poultry], days: { freezer: 180 }, pack: 1 pcs, piece: 800, synonyms: [guinea fowl, partridge] }
+  - { name: poussin, contains: [poultry], pack: 1 pcs, piece: 450, synonyms: [cornish hen] }

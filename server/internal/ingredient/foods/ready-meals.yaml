@@ -1,0 +1,72 @@
+category: Ready meals
+defaults:
+  aisle: Chilled
+  icon: 🍱
+  location: fridge
+  days: { fridge: 4, freezer: 90, cupboard: 1, opened: 2, thawed: 1 }
+  pack: 400 g
+  carb: 14
+foods:
+  - { name: ready meal, contains: [wheat, milk, egg, soy, celery, meat],
+      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, meal kit, dinner kit] }
+  - { name: pizza, contains: [wheat, milk, pork], icon: 🍕, days: { freezer: 360 }, pack: 1 pcs, piece: 380, carb: 28 }
+  - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat],
+      synonyms: [margherita pizza, margherita, four cheese pizza, vegetable pizza, veggie pizza] }
+  - { name: pepperoni pizza, parent: pizza, distinct: true, contains: [beef, mustard],
+      synonyms: [meat feast pizza, ham and pineapple pizza, supreme pizza, sausage pizza] }
+  - { name: chicken pizza, parent: pizza, distinct: true, contains: [poultry] }
+  - { name: lasagne, contains: [wheat, milk, egg, celery, beef, pork], icon: 🍝, synonyms: [lasagna, beef lasagne, beef lasagna] }
+  - { name: vegetable lasagne, parent: lasagne, distinct: true, freeFrom: [beef, pork, meat], synonyms: [vegetable lasagna] }
+  - { name: macaroni cheese, contains: [wheat, milk, mustard], icon: 🍝, synonyms: [mac and cheese, macaroni and cheese, mac n cheese] }
+  - { name: spaghetti bolognese, contains: [wheat, milk, celery, beef, pork], icon: 🍝, synonyms: [spaghetti and meatballs] }
+  - { name: spaghetti carbonara, contains: [wheat, milk, egg, pork], icon: 🍝, synonyms: [carbonara] }
+  - { name: pasta bake, contains: [wheat, milk, celery, poultry], icon: 🍝 }
+  - { name: risotto, contains: [milk, celery, alcohol, poultry], icon: 🍚 }
+  - { name: paella, contains: [shellfish, fish, poultry, pork, celery], icon: 🥘 }
+  - { name: moussaka, contains: [wheat, milk, egg, lamb] }
+  - { name: cottage pie, contains: [milk, wheat, celery, beef, lamb], icon: 🥧, synonyms: [shepherd's pie] }
+  - { name: fish pie, contains: [fish, shellfish, milk, wheat, mustard], icon: 🥧 }
+  - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛,
+      synonyms: [chicken curry, chicken tikka masala, tikka masala, chicken korma, korma, butter chicken, jalfrezi, rogan josh,
+        thai green curry, biryani, katsu curry] }
+  - { name: chilli con carne, contains: [beef, wheat], icon: 🍲, synonyms: [chili con carne, chili with beans, beef chili] }
+  - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [beef stew, casserole, hotpot, goulash] }
+  - { name: sweet and sour chicken, contains: [poultry, wheat, soy, egg], synonyms: [orange chicken] }
+  - { name: chow mein, contains: [wheat, soy, egg, sesame, poultry, shellfish, peanut, fish], icon: 🍜,
+      synonyms: [lo mein, singapore noodles, pad thai] }
+  - { name: fried rice, contains: [egg, soy, wheat, sesame], icon: 🍚, carb: 28, synonyms: [egg fried rice] }
+  - { name: savoury rice, contains: [celery, wheat, soy], aisle: 'Pasta, rice & grains', icon: 🍚, location: cupboard, days: { fridge: 180, cupboard: 180 }, pack: 250 g, carb: 30,
+      synonyms: [rice mix, spanish rice, mexican rice, flavoured rice] }
+  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25,
+      synonyms: [enchiladas, quesadillas, taquitos, chimichangas, tamales] }
+  - { name: taco kit, contains: [wheat], aisle: 'Pasta, rice & grains', icon: 🌮, location: cupboard, days: { fridge: 180, cupboard: 180 }, carb: 45,
+      synonyms: [fajita kit, enchilada kit] }
+  - { name: mashed potato, contains: [milk], icon: 🥔, synonyms: [mash] }
+  - { name: instant mashed potato, contains: [milk, sulphites], aisle: 'Pasta, rice & grains', icon: 🥔, location: cupboard, days: { fridge: 300, freezer: 300, cupboard: 300, opened: 180 }, pack: 176 g, density: 0.3, carb: 74,
+      synonyms: [instant potatoes, potato flakes, instant mash] }
+  - { name: potato gratin, contains: [milk], icon: 🥔, synonyms: [dauphinoise potatoes, scalloped potatoes] }
+  - { name: cauliflower cheese, contains: [milk, wheat, mustard], icon: 🥦, carb: 6 }
+  - { name: spanish omelette, contains: [egg, milk], icon: 🍳, days: { fridge: 7 }, carb: 10, synonyms: [frittata, omelette, egg bites] }
+  - { name: quiche, contains: [wheat, milk, egg, pork], icon: 🥧, days: { freezer: 60 }, carb: 19, synonyms: [quiche lorraine] }
+  - { name: meat pie, contains: [wheat, milk, egg, beef, celery], icon: 🥧, carb: 22,
+      synonyms: [pie, steak pie, beef pie, steak and ale pie, steak and kidney pie] }
+  - { name: chicken pie, contains: [wheat, milk, egg, poultry, celery], icon: 🥧, carb: 22,
+      synonyms: [chicken pot pie, pot pie, chicken and mushroom pie] }
+  - { name: pork pie, contains: [wheat, egg, pork], icon: 🥧, days: { fridge: 7 }, pack: 300 g, carb: 24 }
+  - { name: sausage rolls, contains: [wheat, milk, egg, pork, mustard, sulphites], icon: 🥐, pack: 4 pcs, piece: 60, carb: 26 }
+  - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25,
+      synonyms: [cornish pasty, steak bake, empanadas, jamaican patty] }
+  - { name: samosas, contains: [wheat, mustard], icon: 🥟, pack: 4 pcs, piece: 50, carb: 28 }
+  - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [pakoras, bhajis] }
+  - { name: chicken kiev, contains: [poultry, wheat, milk, pork], icon: 🍗, days: { fridge: 2 }, pack: 2 pcs, piece: 130, carb: 12,
+      synonyms: [chicken kyiv, chicken cordon bleu] }
+  - { name: breaded chicken, contains: [poultry, wheat, egg, milk, celery], icon: 🍗, days: { fridge: 2 }, pack: 350 g, carb: 15,
+      synonyms: [chicken schnitzel, schnitzel, chicken goujons, chicken strips, fried chicken, southern fried chicken, popcorn chicken] }
+  - { name: chicken burgers, contains: [poultry, wheat, egg], icon: 🍔, days: { fridge: 2 }, pack: 4 pcs, piece: 95, carb: 15,
+      synonyms: [chicken patties] }
+  - { name: fishcakes, contains: [fish, wheat, milk, egg, mustard], icon: 🐟, pack: 2 pcs, piece: 135, carb: 18,
+      synonyms: [salmon fishcakes, cod fishcakes] }
+  - { name: crab cakes, contains: [shellfish, wheat, egg, mustard], icon: 🦀, pack: 2 pcs, piece: 85, carb: 10 }
+  - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12,
+      synonyms: [korean fish cakes, eomuk] }
+  - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8 }

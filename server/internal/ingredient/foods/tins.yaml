@@ -1,0 +1,111 @@
+category: Tins and jars
+defaults:
+  aisle: Tins & jars
+  icon: 🥫
+  location: cupboard
+  days: { fridge: 730, freezer: 60, cupboard: 730, opened: 3 }
+  pack: 400 g
+  density: 1
+foods:
+  - { name: canned tomatoes, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 400, carb: 3.5,
+      synonyms: [chopped tomatoes, tinned tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, whole peeled tomatoes,
+        stewed tomatoes, peeled plum tomatoes, canned plum tomatoes, san marzano tomatoes, polpa] }
+  - { name: passata, icon: 🍅, days: { fridge: 540, cupboard: 540, opened: 5 }, pack: 500 g, density: 1.03, carb: 4.5,
+      synonyms: [tomato passata, sieved tomatoes, strained tomatoes] }
+  - { name: tomato sauce, icon: 🍅, days: { fridge: 540, cupboard: 540, opened: 5 }, pack: 425 g, density: 1.03, carb: 5,
+      synonyms: [canned tomato sauce] }
+  - { name: tomato puree, icon: 🍅, days: { opened: 21 }, pack: 200 g, density: 1.1, carb: 15,
+      synonyms: [tomato paste, tomato concentrate] }
+  - { name: beans, icon: 🫘, piece: 240, density: 0.7, carb: 14, synonyms: [canned beans, mixed beans] }
+  - { name: kidney beans, parent: beans, synonyms: [red kidney beans, red beans] }
+  - { name: black beans, parent: beans, synonyms: [turtle beans] }
+  - { name: pinto beans, parent: beans }
+  - { name: borlotti beans, parent: beans, synonyms: [cranberry beans] }
+  - { name: white beans, parent: beans, synonyms: [great northern beans] }
+  - { name: cannellini beans, parent: white beans, synonyms: [cannellini] }
+  - { name: haricot beans, parent: white beans, synonyms: [navy beans] }
+  - { name: butter beans, parent: white beans, carb: 12, synonyms: [lima beans, gigantes] }
+  - { name: black-eyed beans, parent: beans, distinct: true, synonyms: [black-eyed peas, cowpeas] }
+  - { name: adzuki beans, parent: beans, distinct: true, carb: 18, synonyms: [aduki beans] }
+  - { name: chickpeas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [garbanzo beans, garbanzos, chana] }
+  - { name: pigeon peas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [gungo peas, gandules] }
+  - { name: canned lentils, icon: 🫘, piece: 240, density: 0.7, carb: 12, synonyms: [cooked lentils] }
+  - { name: canned fava beans, icon: 🫘, piece: 240, density: 0.7, carb: 10, synonyms: [ful medames, canned broad beans] }
+  - { name: baked beans, icon: 🫘, density: 1.05, carb: 13, synonyms: [beans in tomato sauce] }
+  - { name: refried beans, icon: 🫘, carb: 10 }
+  - { name: chilli beans, icon: 🫘, density: 0.7, carb: 13, synonyms: [chili beans] }
+  - { name: lupini beans, contains: [lupin], icon: 🫘, density: 0.7, carb: 7, synonyms: [lupin beans] }
+  - { name: sweetcorn, icon: 🌽, pack: 325 g, density: 0.7, carb: 15, synonyms: [corn, corn kernels, canned corn, whole kernel corn] }
+  - { name: creamed corn, icon: 🌽, carb: 17, synonyms: [cream style corn] }
+  - { name: hominy, icon: 🌽, density: 0.7, carb: 12 }
+  - { name: mushy peas, pack: 300 g, carb: 12, synonyms: [marrowfat peas, processed peas] }
+  - { name: canned potatoes, pack: 540 g, carb: 12 }
+  - { name: pumpkin puree, icon: 🎃, pack: 425 g, carb: 5, synonyms: [canned pumpkin] }
+  - { name: artichoke hearts, pack: 280 g, piece: 30, density: 0.7, carb: 3, synonyms: [marinated artichokes] }
+  - { name: hearts of palm, piece: 35, carb: 2 }
+  - { name: bamboo shoots, days: { opened: 5 }, pack: 225 g, density: 0.6, carb: 2 }
+  - { name: water chestnuts, pack: 225 g, piece: 8, density: 0.6, carb: 10 }
+  - { name: jackfruit, carb: 3, synonyms: [young jackfruit] }
+  - { name: ackee, pack: 540 g, carb: 1 }
+  - { name: coconut milk, icon: 🥥, days: { opened: 4 }, pack: 400 ml, piece: 400, carb: 3, synonyms: [canned coconut milk] }
+  - { name: coconut cream, icon: 🥥, days: { opened: 4 }, pack: 250 ml, carb: 4 }
+  - { name: creamed coconut, icon: 🥥, days: { opened: 30 }, pack: 200 g, carb: 8 }
+  - { name: canned peaches, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 12, synonyms: [peach slices, peach halves] }
+  - { name: canned pineapple, icon: 🍍, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 35, carb: 14,
+      synonyms: [pineapple chunks, pineapple rings, pineapple slices, crushed pineapple] }
+  - { name: canned pears, icon: 🍐, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 12, synonyms: [pear halves] }
+  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [canned fruit, fruit cups] }
+  - { name: apple sauce, icon: 🍎, days: { fridge: 360, cupboard: 360, opened: 7 }, pack: 270 g, carb: 18, synonyms: [apple puree] }
+  - { name: pie filling, icon: 🍒, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 27,
+      synonyms: [cherry pie filling, fruit compote, compote] }
+  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1 }
+  - { name: luncheon meat, contains: [pork], pack: 340 g, carb: 3, synonyms: [spam, canned ham] }
+  - { name: canned chicken, contains: [poultry], pack: 350 g }
+  - { name: canned spaghetti, contains: [wheat, milk], carb: 11, synonyms: [spaghetti hoops, spaghetti in tomato sauce] }
+  - { name: soup, contains: [celery, milk, wheat, poultry], icon: 🍲, carb: 7 }
+  - { name: tomato soup, parent: soup, distinct: true, freeFrom: [poultry, meat],
+      synonyms: [cream of tomato soup, tomato and basil soup] }
+  - { name: chicken soup, parent: soup, distinct: true, contains: [egg], synonyms: [chicken noodle soup, cream of chicken soup] }
+  - { name: vegetable soup, parent: soup, distinct: true, freeFrom: [poultry, meat],
+      synonyms: [minestrone, minestrone soup, leek and potato soup, pumpkin soup, carrot and coriander soup] }
+  - { name: mushroom soup, parent: soup, distinct: true, freeFrom: [poultry, meat], synonyms: [cream of mushroom soup] }
+  - { name: lentil soup, parent: soup, distinct: true, contains: [pork], synonyms: [pea and ham soup] }
+  - { name: beef soup, parent: soup, distinct: true, contains: [beef, lamb], synonyms: [oxtail soup, scotch broth, french onion soup] }
+  - { name: clam chowder, parent: soup, distinct: true, contains: [shellfish, fish, pork], synonyms: [chowder] }
+  - { name: instant soup, parent: soup, distinct: true, contains: [soy], days: { cupboard: 365 }, pack: 100 g, carb: 55,
+      synonyms: [cup soup, cup a soup, packet soup] }
+  - { name: miso soup, contains: [soy, fish], icon: 🍲, days: { cupboard: 365 }, pack: 60 g, carb: 25 }
+  - { name: olives, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 14 }, pack: 300 g, piece: 4, density: 0.65, carb: 1,
+      synonyms: [mixed olives, stuffed olives] }
+  - { name: black olives, parent: olives, carb: 3, synonyms: [kalamata olives, kalamata, ripe olives] }
+  - { name: green olives, parent: olives, synonyms: [manzanilla olives, queen olives] }
+  - { name: capers, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 100 g, density: 0.65, carb: 2,
+      synonyms: [caper berries] }
+  - { name: gherkins, contains: [mustard], icon: 🥒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 680 g, piece: 35, density: 0.65, carb: 4,
+      synonyms: [pickles, dill pickles, cornichons, pickled cucumbers, pickled gherkins] }
+  - { name: pickled onions, contains: [gluten, sulphites], icon: 🧅, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 440 g, piece: 12, density: 0.65, carb: 6,
+      synonyms: [silverskin onions] }
+  - { name: pickled beetroot, contains: [gluten], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 340 g, density: 0.65, carb: 9,
+      synonyms: [pickled beets] }
+  - { name: pickled jalapenos, icon: 🌶️, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 200 g, density: 0.65, carb: 3,
+      synonyms: [pickled chillies, pepperoncini, banana peppers] }
+  - { name: pickled ginger, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 190 g, density: 0.65, carb: 8,
+      synonyms: [sushi ginger, gari shoga, beni shoga] }
+  - { name: pickled radish, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 7,
+      synonyms: [takuan, danmuji] }
+  - { name: pickled vegetables, contains: [celery], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 5,
+      synonyms: [giardiniera, pickled cabbage, pickled turnips] }
+  - { name: roasted red peppers, icon: 🫑, days: { fridge: 365, cupboard: 365, opened: 7 }, pack: 450 g, piece: 80, density: 0.65, carb: 4,
+      synonyms: [roasted peppers, pimentos, piquillo peppers] }
+  - { name: sun-dried tomatoes, contains: [sulphites], icon: 🍅, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 280 g, piece: 6, density: 0.65, carb: 17,
+      synonyms: [semi-dried tomatoes, sunblush tomatoes] }
+  - { name: preserved lemons, icon: 🍋, days: { fridge: 365, cupboard: 365, opened: 90 }, pack: 220 g, piece: 35, density: 0.65, carb: 3 }
+  - { name: vine leaves, icon: 🌿, days: { fridge: 365, cupboard: 365, opened: 7 }, piece: 4, density: 0.65, carb: 2,
+      synonyms: [grape leaves] }
+  - { name: sauerkraut, icon: 🥬, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 500 g, density: 0.65, carb: 1.5 }
+  - { name: kimchi, contains: [fish, shellfish, soy], aisle: Chilled, icon: 🥬, location: fridge, days: { fridge: 180, cupboard: 2, opened: 60 }, pack: 300 g, density: 0.65, carb: 2.5 }
+  - { name: vegan kimchi, parent: kimchi, freeFrom: [fish, shellfish] }
+  - { name: chipotle in adobo, icon: 🌶️, days: { fridge: 365, cupboard: 365, opened: 14 }, pack: 200 g, piece: 15, density: 1.05, carb: 6,
+      synonyms: [chipotle chile, chipotle peppers, chipotle, chipotle chillies] }
+  - { name: chestnuts, contains: [tree_nut], icon: 🌰, days: { fridge: 365, cupboard: 365, opened: 5 }, pack: 180 g, piece: 8, density: 0.65, carb: 30,
+      synonyms: [cooked chestnuts, chestnut puree] }
