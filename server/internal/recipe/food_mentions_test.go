@@ -13,18 +13,16 @@ import (
 const maxFoodNameWords = 4
 
 // preparationWords are catalogue names that steps use for something else: what
-// the cook makes from the ingredients, a part of a food, a verb or a colour.
+// the cook makes from the ingredients, a part of a food, a verb or a utensil.
 var preparationWords = []string{
-	"batter", "broth", "cake", "crumb", "curry", "dip", "dough", "dressing", "dumpling", "fat", "gravy", "green", "herb",
-	"ice", "juice", "marinade", "mash", "meat", "meatball", "paste", "pastry", "patty", "pickle", "roast", "roll", "salad",
-	"salsa", "sandwich", "sauce", "seasoning", "seed", "slaw", "soup", "spice", "spread", "squash", "stew", "stir fry",
-	"syrup", "toast", "vegetable", "water", "wrap",
+	"batter", "broth", "cake", "casserole", "crisp", "crumb", "crumble", "curry", "dip", "dough", "dressing",
+	"dumpling", "fat", "fruit", "fry", "gravy", "green", "herb", "ice", "juice", "marinade", "mash", "meat",
+	"meatball", "omelette", "paste", "pastry", "patty", "pickle", "relish", "rib", "roast", "roll", "salad",
+	"salsa", "sandwich", "sauce", "seasoning", "seed", "slaw", "soup", "spice", "spread", "sprinkle", "stew",
+	"stir fry", "syrup", "tea", "toast", "vegetable", "wedge", "white sauce", "wrap",
 }
 
-var (
-	clauseSeparatorPattern = regexp.MustCompile(`[.,;:()]`)
-	wordPattern            = regexp.MustCompile(`[\p{L}']+`)
-)
+var clauseSeparatorPattern = regexp.MustCompile(`[.,;:()]`)
 
 // foodMention is a phrase of a step that is a name or synonym in the catalogue.
 type foodMention struct {
@@ -41,9 +39,10 @@ func findUnlistedFoods(recipe *Recipe, catalogue *ingredient.Catalogue) []string
 				return strings.Contains(" "+name+" ", " "+mention.phrase+" ")
 			})
 			isListedVariety := slices.ContainsFunc(recipe.Ingredients, func(item Ingredient) bool {
-				return item.Food.Satisfies(mention.food)
+				return item.Food.IsKindOf(mention.food) || item.Food.Satisfies(mention.food)
 			})
-			if !isPartOfListedName && !isListedVariety && !slices.Contains(preparationWords, mention.phrase) {
+			isExempt := mention.food.Name == "water" || slices.Contains(preparationWords, mention.phrase)
+			if !isPartOfListedName && !isListedVariety && !isExempt {
 				problems = append(problems, fmt.Sprintf("step %d: text names %q, which is not in ingredients", index+1, mention.phrase))
 			}
 		}
@@ -51,15 +50,15 @@ func findUnlistedFoods(recipe *Recipe, catalogue *ingredient.Catalogue) []string
 	return problems
 }
 
-// collectListedNames returns the normalised names of the dish and of its ingredients.
+// collectListedNames returns the normalised names of the dish, its ingredients and their juices.
 func collectListedNames(recipe *Recipe) []string {
 	names := append([]string{recipe.Title}, recipe.Aliases...)
 	for _, item := range recipe.Ingredients {
-		names = append(names, item.Food.Name)
-		names = append(names, item.Food.Synonyms...)
+		names = append(names, item.Food.ListNames()...)
+		names = append(names, item.Food.Name+" juice")
 	}
 	for index, name := range names {
-		names[index] = normalizeWords(wordPattern.FindAllString(name, -1))
+		names[index] = strings.Join(ingredient.SplitSingularWords(name), " ")
 	}
 	return names
 }
@@ -68,12 +67,13 @@ func collectListedNames(recipe *Recipe) []string {
 func findFoodMentions(text string, catalogue *ingredient.Catalogue) []foodMention {
 	var mentions []foodMention
 	for _, clause := range clauseSeparatorPattern.Split(text, -1) {
-		words := wordPattern.FindAllString(clause, -1)
+		words := ingredient.SplitSingularWords(clause)
 		for len(words) > 0 {
 			consumedCount := 1
 			for wordCount := min(maxFoodNameWords, len(words)); wordCount > 0; wordCount-- {
-				if food, ok := catalogue.Find(strings.Join(words[:wordCount], " ")); ok {
-					mentions = append(mentions, foodMention{phrase: normalizeWords(words[:wordCount]), food: food})
+				phrase := strings.Join(words[:wordCount], " ")
+				if food, ok := catalogue.Find(phrase); ok {
+					mentions = append(mentions, foodMention{phrase: phrase, food: food})
 					consumedCount = wordCount
 					break
 				}
@@ -82,14 +82,6 @@ func findFoodMentions(text string, catalogue *ingredient.Catalogue) []foodMentio
 		}
 	}
 	return mentions
-}
-
-func normalizeWords(words []string) string {
-	normalized := make([]string, len(words))
-	for index, word := range words {
-		normalized[index] = ingredient.NormalizeName(word)
-	}
-	return strings.Join(normalized, " ")
 }
 
 func TestUnlistedFoodIsReported(t *testing.T) {
