@@ -11,14 +11,15 @@ ingredients:
   - { food: bacon, amount: 120 g, note: diced }
   - { food: egg, amount: 2 }
   - { food: parmesan, amount: 50 g, note: finely grated }
+  - { food: olive oil, amount: 2 tsp }
   - { food: black pepper, amount: 1 tsp }
   - { food: salt, amount: 0.5 tsp }
 steps:
   - text: Boil the spaghetti in plenty of water with the salt for 9 to 10 minutes, until just tender.
     uses: [spaghetti, salt]
     timer: 9m
-  - text: Meanwhile, fry the bacon in a large dry pan over a medium heat for 6 minutes, until crisp. Turn off the heat.
-    uses: [bacon]
+  - text: Meanwhile, fry the bacon in the oil in a large pan over a medium heat for 6 minutes, until crisp. Turn off the heat.
+    uses: [bacon, olive oil]
     timer: 6m
   - text: Beat the eggs with the pepper and most of the parmesan.
     uses: [egg, black pepper, parmesan]
