@@ -8,6 +8,7 @@ import (
 	"image/color"
 	_ "image/jpeg" // Registers the JPEG decoder.
 	_ "image/png"  // Registers the PNG decoder.
+	"io"
 
 	"github.com/disintegration/imaging"
 )
@@ -24,8 +25,8 @@ var (
 )
 
 // ValidateImage checks the format and dimensions in an image's header, without decoding its pixels.
-func ValidateImage(data []byte) (contentType string, err error) {
-	header, format, err := image.DecodeConfig(bytes.NewReader(data))
+func ValidateImage(reader io.Reader) (contentType string, err error) {
+	header, format, err := image.DecodeConfig(reader)
 	if err != nil || (format != "jpeg" && format != "png") || header.Width == 0 || header.Height == 0 {
 		return "", ErrUnsupportedFormat
 	}
@@ -37,7 +38,7 @@ func ValidateImage(data []byte) (contentType string, err error) {
 
 // decodeImage returns opaque pixels with the EXIF orientation applied. Transparent areas become white.
 func decodeImage(data []byte) (*image.NRGBA, error) {
-	if _, err := ValidateImage(data); err != nil {
+	if _, err := ValidateImage(bytes.NewReader(data)); err != nil {
 		return nil, err
 	}
 	decoded, err := imaging.Decode(bytes.NewReader(data), imaging.AutoOrientation(true))

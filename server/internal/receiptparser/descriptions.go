@@ -1,0 +1,55 @@
+package receiptparser
+
+import (
+	"regexp"
+	"strings"
+)
+
+var (
+	// itemCode matches a barcode or article number, with the flags that tills join to it.
+	itemCode = regexp.MustCompile(`(?:\(\d{1,2}\))?\d{7,}[A-Z]{0,2}\b|\d{7,}|(?:^|\s)\d{5,6}(?:\s|$)`)
+	// produceCode matches a price look-up code, alone or padded with zeros to the length of a barcode.
+	produceCode = regexp.MustCompile(`(?:^|[\s=#])0*(9?[34]\d{3})(?:K[A-Z]?)?(?:\s|$)`)
+	// weighedMark matches the "WT" before a product whose weight is on the row above.
+	weighedMark = regexp.MustCompile(`^\W*[A-Z]?WT\s`)
+	// bracketedCount matches the count in "(2)0612345".
+	bracketedCount = regexp.MustCompile(`^\W?\((\d{1,2})\) ?\d{5,}`)
+	// leadingMarks matches symbols, a sale mark, the weighed-item mark, a short code and one-letter flag cells.
+	leadingMarks = regexp.MustCompile(`^(?:\(SALE\)|[^\p{L}\d(]+|[A-Z]?WT\s|(?:[A-Z]|SC)\s\s|\d{4}\s|[A-Z]-\b|K\+|PC\s)+`)
+	// trailingMarks matches symbols, a short code and flag cells.
+	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|PC|[A-Z]?F|[HG]?MRJ|RQ|\d{4}))+$`)
+	// zeroInWord and letterInSize match the confusion of O and 0 in a word and in a pack size.
+	zeroInWord   = regexp.MustCompile(`\b[A-Za-z]*0[A-Za-z]{2,}\b|\b[A-Za-z]{3,}0\b`)
+	letterInSize = regexp.MustCompile(`(?i)\d[\dO]*O[\dO]*(?:ML|GRAMS?|GM?|KG)\b`)
+)
+
+func removeCodes(text string) string {
+	return itemCode.ReplaceAllString(text, cellSeparator)
+}
+
+// findCode returns the digits of the first item code in text, or "".
+func findCode(text string) string {
+	return strings.TrimFunc(itemCode.FindString(text), func(r rune) bool { return r < '0' || r > '9' })
+}
+
+// findProduceCode returns the price look-up code in text, or "".
+func findProduceCode(text string) string {
+	if match := produceCode.FindStringSubmatch(text); match != nil {
+		return match[1]
+	}
+	return ""
+}
+
+// cleanDescription removes codes and flags from the text before a row's amount.
+func cleanDescription(text string) string {
+	text = leadingMarks.ReplaceAllString(removeCodes(text), "")
+	text = trailingMarks.ReplaceAllString(text, "")
+	text = letterInSize.ReplaceAllStringFunc(text, zeroLookalikes.Replace)
+	text = zeroInWord.ReplaceAllStringFunc(text, func(word string) string {
+		if word == strings.ToUpper(word) || word[0] == '0' {
+			return strings.ReplaceAll(word, "0", "O")
+		}
+		return strings.ReplaceAll(word, "0", "o")
+	})
+	return collapseSpaces(text)
+}

@@ -1,0 +1,116 @@
+package receiptparser
+
+import (
+	"regexp"
+	"strings"
+)
+
+// entryKind is the role of a row on the receipt.
+type entryKind int
+
+const (
+	// kindText has words and no amount: a wrapped description, a product priced on another row, or prose.
+	kindText entryKind = iota
+	kindItem
+	// kindDetail has no description: a weight, a count, a code, an amount, or several of these.
+	kindDetail
+	kindDiscount
+	// kindSavingNotice is a saving that the price above it usually includes already.
+	kindSavingNotice
+	kindRegularPrice
+	kindNetPrice
+	kindVoid
+	kindExpiry
+	kindHeader
+	kindNote
+	kindSubtotal
+	kindTotal
+	kindTax
+	kindRounding
+	kindPayment
+	kindChange
+)
+
+// isSummary reports whether the kind belongs to the block of totals and payments.
+func (k entryKind) isSummary() bool {
+	return k >= kindSubtotal
+}
+
+// minAmountReach is how far across the receipt a row must extend for its last number to be its amount.
+const minAmountReach = 0.7
+
+// entry is a row with its parts identified.
+type entry struct {
+	row
+	kind entryKind
+	// body is the text before the amount, and description is body without measure, codes and flags.
+	body, description string
+	// amount is 0 when the row has none.
+	amount  money
+	measure *measure
+}
+
+var (
+	// unitPriceMarker matches a body whose trailing number is a unit price and not the row's amount.
+	unitPriceMarker = regexp.MustCompile(`(?i)(?:[@/]|(?:\d|kg|[l1]b|ea) *(?:[x×*]|for|at))$`)
+	// taxAndBalance matches the row "TAX .50 BAL 20.50".
+	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
+	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
+	taxRate = regexp.MustCompile(`\d *%`)
+)
+
+// parseEntries identifies the parts and the kind of each row.
+func (f moneyFormat) parseEntries(rows []row) []entry {
+	var entries []entry
+	for _, r := range rows {
+		r.text = f.repairNumbers(r.text)
+		if match := taxAndBalance.FindStringSubmatch(r.text); match != nil {
+			entries = append(entries, f.parseEntry(row{text: match[1], reach: 1, y: r.y}))
+			r.text = match[2]
+		}
+		entries = append(entries, f.parseEntry(r))
+	}
+	return entries
+}
+
+func (f moneyFormat) parseEntry(r row) entry {
+	body, printed, hasAmount := f.splitAmount(r.text)
+	parsed := entry{row: r, kind: classifyLabel(body), body: body, amount: printed.value}
+	if expiryLabel.MatchString(r.text) && !hasAmount {
+		parsed.kind = kindExpiry
+	}
+	if parsed.kind == kindHeader && hasAmount {
+		// A till that has no name for a product prints its department.
+		parsed.kind = kindText
+	}
+	if parsed.kind == kindNote && !hasDescription(body) && strings.ContainsAny(body, "0123456789") {
+		parsed.kind = kindText
+	}
+	if parsed.kind != kindText {
+		parsed.description = cleanDescription(body)
+		return parsed
+	}
+
+	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
+	if hasAmount && parsed.amount >= 0 && (isUnitPrice || r.reach < minAmountReach) {
+		parsed.body, parsed.amount, hasAmount = r.text, 0, false
+	}
+	description, found := f.splitMeasure(parsed.body)
+	parsed.description, parsed.measure = cleanDescription(description), found
+	switch {
+	case parsed.amount < 0:
+		parsed.kind = kindDiscount
+	case hasAmount && parsed.amount == 0:
+		parsed.kind = kindNote
+	case !hasDescription(parsed.description) && !isWrappedSize(parsed):
+		parsed.kind = kindDetail
+	case hasAmount:
+		parsed.kind = kindItem
+	}
+	return parsed
+}
+
+// isWrappedSize reports whether a row with no words is the end of a description, such as "500g".
+func isWrappedSize(parsed entry) bool {
+	return parsed.amount == 0 && parsed.measure == nil && countLetters(parsed.description) > 0
+}

@@ -1,0 +1,39 @@
+package receiptparser
+
+import "slices"
+
+// hasReceiptLayout tells a receipt from a flyer, a menu or a label. A receipt has totals, or is a section
+// of one in which most amounts end a row.
+func hasReceiptLayout(parts sections, isReconciled bool) bool {
+	const minSectionItemCount = 3
+	if isReconciled || slices.ContainsFunc(parts.summary, func(e entry) bool { return e.kind.isSummary() && e.amount != 0 }) {
+		return true
+	}
+	itemCount, otherCount := 0, 0
+	for _, e := range parts.purchases {
+		if isPurchase(e) {
+			itemCount++
+		} else if e.kind == kindText {
+			otherCount++
+		}
+	}
+	return itemCount >= minSectionItemCount && 2*itemCount >= otherCount
+}
+
+// hasGroceries reports whether enough lines name foods. Among many unknown names, a few resemble a food
+// by chance. Lines that are known not to be food are left out, because a grocer sells those too.
+func hasGroceries(lines []Line) bool {
+	const minFoodShare = 0.2
+	foodScore, candidateCount := 0.0, 0
+	for _, line := range lines {
+		if line.Match.IsFood || line.Match.NeedsReview {
+			candidateCount++
+		}
+		if line.Match.Food != nil && line.Match.NeedsReview {
+			foodScore += 0.4
+		} else if line.Match.Food != nil {
+			foodScore++
+		}
+	}
+	return foodScore > 0 && foodScore >= minFoodShare*float64(candidateCount)
+}

@@ -1,0 +1,113 @@
+package receiptparser
+
+import (
+	"regexp"
+	"strings"
+)
+
+// labelRule gives a kind to the rows whose label matches pattern. A label is a row's letters in lower
+// case with no spaces, because the recogniser both splits and joins words.
+type labelRule struct {
+	kind    entryKind
+	pattern *regexp.Regexp
+}
+
+// matchWhole matches a label that is one of keywords, with any of qualifiers and at most a stray letter
+// or two around it. "Total due" is then a total, and "Total yogurt" is not.
+func matchWhole(keywords, qualifiers string) *regexp.Regexp {
+	return regexp.MustCompile(`^[a-z]??x*(?:` + qualifiers + `)*(?:` + keywords + `)(?:` + qualifiers + `|` + keywords + `)*[a-z]?$`)
+}
+
+const (
+	currencyWords = `eur|euro|gbp|usd|aud|nzd|cad|sgd|chf|myr|rm|rp|rs|kr|nz`
+	taxWords      = `tax|taxes|vat|gst|hst|pst|qst|rst|sst|tps|tvq|tvh|tva|iva|mwst|ust|btw|moms|ppn|cgst|sgst`
+	totalWords    = `items?|tems|for|of|the|your|grand|net|nett|order|sales?|sold|amount|amt|due|to|pay|payable|purchase|final|` +
+		`invoice|bill|basket|goods|count|transaction|rounded|after|adj|rounding|savings|incl|including|inclusive|inc|with|ttc|` +
+		taxWords + `|` + currencyWords
+	paymentWords = `tend|tender|tendered|paid|payment|amount|amt|purchase|sale|credit|debit|card|gift|corp|chip|pin|us|by|` +
+		`received|total|back|out|due|your|member|` + currencyWords
+)
+
+// labelRules is in order of precedence.
+var labelRules = []labelRule{
+	{kindVoid, regexp.MustCompile(`^(?:item|line|entry)?void(?:ed)?|itemiscancel|cancel+editem|itemcancel|^cancel+ed$|errorcorrect|^storno`)},
+	{kindNetPrice, matchWhole(`priceyoupay|youpay|youpaid|yourprice|netprice|nowonly|now`, `sale|member`)},
+	{kindRegularPrice, matchWhole(`regular|reg|was|original|orig|normal|usual|rrp|retail`, `price|prc|ea|each|lb|kg`)},
+	{kindNote, regexp.MustCompile(`total(?:savings?|saved|discounts?|coupons?|spent|points|number|qty|quantity)|savings?(?:total|today|summary)|` +
+		`missedout|couldhave|wouldhave|(?:card|points?|remaining|previous|new|opening|closing|account|beginning|ending?|begin)bal|` +
+		`points?(?:earned|today|this|redeemed)|(?:bonus|base|fuel|reward|loyalty|clubcard|nectar)(?:points|pts)|^points|` +
+		`itemssold|numberofitems|^itemcount|cashier|supervisor|operator|agecheck|ageverif|dateofbirth|challenge$|` +
+		`(?:rewards?|loyalty|plus|club)(?:card|customer|member)(?:number|no)?x*$|^member(?:ship)?(?:number|no)?x*$|` +
+		`^(?:tel|phone|fax|time|date|open|opening(?:hours|times))$|^(?:mon|sat|sun)(?:day|urday)?(?:to)?(?:fri|sat|sun|$)|^www|taxinvoice`)},
+	{kindNote, matchWhole(`description|desc|qty|price|item|items|amount`, `unit|u|code|no|total|disc|tax|each|you|pay|`+currencyWords)},
+	{kindTax, matchWhole(taxWords+`|taxable`, `total|sales?|state|city|county|local|food|amount|amt|included|includes|incl|in|of|on|rate|low|high|paid|[a-h]`)},
+	{kindSubtotal, matchWhole(`subtotal|subtot|subttl|soustotal|zwischensumme|subtotaal|subtotale|netsales?|merchandise|`+
+		`totalbefore(?:savings|discounts?|tax)|balancebeforedeductions|totalexcl(?:uding)?`, totalWords)},
+	{kindTotal, matchWhole(`total|balance|bal|amountdue|amtdue|amountpayable|topay|netamount|netamt|summe|gesamt|gesamtbetrag|zuzahlen|`+
+		`totaal|tebetalen|totale|totalecomplessivo|apayer|apagar|importe|totalt|attbetala|suma|jumlah`, totalWords)},
+	{kindRounding, regexp.MustCompile(`^(?:cash|penny)?round(?:ing|edadj|off|adj|$)|^arrondi|^afronding`)},
+	{kindChange, matchWhole(`change|rueckgeld|ruckgeld|rendu|cambio|resto|wisselgeld|kembali`, `cash|due|your|amount|amt|given|`+currencyWords)},
+	{kindPayment, regexp.MustCompile(`^(?:visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|` +
+		`cashback|girocard|kartenzahlung|cartebancaire)|tend(?:ered)?$`)},
+	{kindPayment, matchWhole(`cash|card|debit|credit|tender|payment|paid|eft|ebt|mcard|master|discover|cheque|check|foodstamps?|`+
+		`karte|cb|especes|efectivo|tarjeta|contanti|pinnen|tunai|nets`, paymentWords)},
+	{kindSavingNotice, regexp.MustCompile(`you(?:have|just)?save|saved$`)},
+	{kindDiscount, regexp.MustCompile(`savings?|discount|coupon|ecpn|^(?:mfr|mfg|store|sc)?cpn|promotion|markdown|pricecut|pricereduction|` +
+		`rabatt|preisvorteil|korting|remise|descuento|sconto|diskon`)},
+	{kindDiscount, matchWhole(`offer|promo|multibuy|multisave|mealdeal|disc|save|reduced|reduction|tpd|voucher|cc`, `special|item|price|any|for|buy|less|member|staff|x`)},
+	{kindHeader, matchWhole(`grocery|groceries|produce|dairy|meat|meats|seafood|deli|bakery|bakeshop|frozen|refrig|refrigerated|chilled|`+
+		`ambient|beverages|liquor|household|pantry|bulk|natural|general|gen|miscellaneous|misc|hba|hbc|nonfood|fruitveg|fruitandveg|healthbeauty|bakedgoods|fridge|freezer|cupboard`,
+		`foods?|dept|department|merchandise|fresh|commercial|instore|service|and|items|your`)},
+}
+
+// feeLabel matches a charge that is part of the total but is not a product.
+var feeLabel = regexp.MustCompile(`^[a-z]?crv|deposit|^(?:btl|bottle|can)dep|pfand|statiegeld|consigne|(?:bag|recycling|recycle|enviro|environmental|eco|` +
+	`service|delivery|card)(?:fee|charge|levy|tax)|surcharge|redemptionval|donation|^carrierbag`)
+
+// correctableWords are long enough that one wrong letter still identifies them.
+var correctableWords = strings.Fields(`total subtotal balance savings saving discount change coupon regular amount promotion promotions payment mastercard`)
+
+var letterLookalikes = strings.NewReplacer("0", "o", "1", "l", "5", "s")
+
+// digitInWord matches a digit that stands for a letter.
+var digitInWord = regexp.MustCompile(`[A-Za-z][015][A-Za-z]{2}|[A-Za-z]{2}[015][A-Za-z]`)
+
+// createLabel returns the letters of text, with misread keywords corrected.
+func createLabel(text string) string {
+	words := listWords(digitInWord.ReplaceAllStringFunc(text, letterLookalikes.Replace))
+	for index, word := range words {
+		words[index] = correctWord(word)
+	}
+	return correctWord(strings.Join(words, ""))
+}
+
+// correctWord returns the keyword that word equals except for one wrong letter or a missing first letter.
+func correctWord(word string) string {
+	for _, keyword := range correctableWords {
+		if word == keyword[1:] || (len(word) == len(keyword) && len(listDifferences(word, keyword)) <= 1) {
+			return keyword
+		}
+	}
+	return word
+}
+
+// classifyLabel returns the kind that the words of body announce, or kindText.
+func classifyLabel(body string) entryKind {
+	kind := matchLabelRules(createLabel(body))
+	// Print from the back of the paper can add cells after a label.
+	if firstCell, _, hasMoreCells := strings.Cut(body, cellSeparator); kind == kindText && hasMoreCells {
+		if firstKind := matchLabelRules(createLabel(firstCell)); firstKind.isSummary() {
+			return firstKind
+		}
+	}
+	return kind
+}
+
+func matchLabelRules(label string) entryKind {
+	for _, rule := range labelRules {
+		if rule.pattern.MatchString(label) {
+			return rule.kind
+		}
+	}
+	return kindText
+}
