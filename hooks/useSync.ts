@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useHouseholdServices } from '../contexts/SessionContext';
+import { ApiError } from '../services/api';
+import { useIsOnline } from '../services/device';
+import type { SyncSnapshot } from '../services/sync';
+
+const OFFLINE_ERROR = new ApiError('network', 'The device is offline');
+
+/** Re-renders only when `select` returns another value, so it must not build an object. */
+export function useSyncSnapshot<Selection>(
+  select: (snapshot: SyncSnapshot) => Selection,
+): Selection {
+  const { snapshot } = useHouseholdServices().engine;
+  return useSyncExternalStore(snapshot.subscribe, () => select(snapshot.get()));
+}
+
+/** Polls every 3 seconds while the calling screen is focused and the app is active. */
+export function useSyncPolling(): void {
+  const services = useHouseholdServices();
+  useFocusEffect(useCallback(() => services.startPolling(), [services]));
+}
+
+/** Returns a function that sends the outbox and pulls. Its promise never rejects. */
+export function useSynchronize(): () => Promise<void> {
+  const { syncScheduler } = useHouseholdServices();
+  return useCallback(() => syncScheduler.requestRun(), [syncScheduler]);
+}
+
+/** The state of this device's first pull. Once `isLoaded` is true, `error` stays null. */
+export function useInitialSync(): { isLoaded: boolean; error: unknown } {
+  const { error } = useHouseholdServices().syncScheduler;
+  const isOnline = useIsOnline();
+  const isLoaded = useSyncSnapshot(snapshot => snapshot.isLoaded);
+  const pullError = useSyncExternalStore(error.subscribe, () =>
+    isLoaded ? null : error.get(),
+  );
+  return { isLoaded, error: isLoaded || isOnline ? pullError : OFFLINE_ERROR };
+}
+
+/** The number of edits and scans that the server does not have yet. */
+export function useUnsentCount(): number {
+  const { uploads } = useHouseholdServices().uploadQueue;
+  const editCount = useSyncSnapshot(snapshot => snapshot.unsentCount);
+  const scanCount = useSyncExternalStore(
+    uploads.subscribe,
+    () => uploads.get().filter(({ stage }) => stage === 'waiting').length,
+  );
+  return editCount + scanCount;
+}
