@@ -21,7 +21,8 @@ const DEVICE_LIBRARIES = [
 const ICON_INDEX = {
   name: 'lucide-react-native',
   allowTypeImports: true,
-  message: 'Metro does not tree-shake; import lucide-react-native/icons/<name>.',
+  message:
+    'Metro does not tree-shake; import lucide-react-native/icons/<name>.',
 };
 
 const DEV_MODULES = {

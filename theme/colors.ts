@@ -64,12 +64,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
 export const COLOR_TOKENS = Object.keys(LIGHT_COLORS) as ColorToken[];
 
 export type Tone =
-  | 'neutral'
-  | 'accent'
-  | 'success'
-  | 'warning'
-  | 'danger'
-  | 'info';
+  'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
 
 /** Foreground and background pairs with a contrast ratio of at least 4.5. */
 export const TONES: Record<

@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import { createContext, type ReactNode, useContext } from 'react';
 import type { Notifications, PushService } from './notifications';
 import type { Camera, ImageProcessor, PhotoLibrary } from './photos';
@@ -18,6 +19,8 @@ import type {
 export interface Device {
   /** Address of the API, with no trailing slash. */
   apiBaseUrl: string;
+  /** Replaces the network in tests. */
+  httpAdapter?: AxiosAdapter;
   clock: Clock;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;
