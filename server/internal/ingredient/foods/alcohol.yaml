@@ -1,4 +1,4 @@
-category: Beer, wine and spirits
+category: Alcohol
 defaults:
   aisle: Drinks
   icon: 🍷

@@ -1,4 +1,4 @@
-category: Rice, grains and pulses
+category: Grains and pulses
 defaults:
   aisle: 'Pasta, rice & grains'
   icon: 🌾

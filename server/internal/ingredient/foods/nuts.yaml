@@ -1,4 +1,4 @@
-category: Nuts, seeds and dried fruit
+category: Nuts and dried fruit
 defaults:
   aisle: Baking
   icon: 🥜

@@ -79,7 +79,7 @@ foods:
   - { name: japanese curry roux, contains: [wheat, soy, milk, mustard, celery], icon: 🍛, days: { opened: 28 }, pack: 92 g, piece: 20, carb: 42,
       synonyms: [curry roux, curry blocks] }
   - { name: curry sauce, contains: [milk, tree_nut, mustard], icon: 🍛, days: { opened: 3 }, pack: 450 g, carb: 9,
-      synonyms: [tikka masala sauce, korma sauce, butter chicken sauce, simmer sauce, cooking sauce, jalfrezi sauce, katsu sauce] }
+      synonyms: [tikka masala sauce, korma sauce, butter chicken sauce, simmer sauce, jalfrezi sauce, katsu sauce] }
   - { name: ketchup, contains: [celery], icon: 🍅, days: { opened: 180 }, pack: 460 g, density: 1.15, carb: 25,
       synonyms: [tomato ketchup, catsup] }
   - { name: brown sauce, contains: [gluten, wheat], days: { opened: 180 }, pack: 425 g, density: 1.15, carb: 28, synonyms: [steak sauce] }
@@ -117,6 +117,7 @@ foods:
   - { name: caesar dressing, parent: salad dressing, distinct: true, contains: [fish, rennet], carb: 4 }
   - { name: blue cheese dressing, parent: salad dressing, distinct: true, carb: 5 }
   - { name: sesame dressing, parent: salad dressing, distinct: true, contains: [sesame, soy, wheat], freeFrom: [milk], carb: 18 }
+  - { name: sauce, contains: [soy, wheat, milk, celery, mustard], days: { opened: 30 }, carb: 15 }
   - { name: marinade, contains: [soy, wheat, mustard], days: { opened: 30 }, carb: 20 }
   - { name: pasta sauce, contains: [celery], icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 500 g, density: 1.03, carb: 7,
       synonyms: [marinara sauce, marinara, spaghetti sauce, bolognese sauce, tomato and basil sauce, arrabbiata sauce,

@@ -7,8 +7,7 @@ defaults:
   pack: 150 g
   carb: 52
 foods:
-  - { name: crisps, contains: [milk, wheat], icon: 🥔,
-      synonyms: [potato chips, potato crisps, kettle chips, ready salted, salt and vinegar, cheese and onion] }
+  - { name: crisps, contains: [milk, wheat], icon: 🥔, synonyms: [potato chips, potato crisps, kettle chips] }
   - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips, veggie straws, lentil chips, kale chips] }
   - { name: plantain chips, icon: 🍌 }
   - { name: tortilla chips, icon: 🌽, pack: 200 g, carb: 60, synonyms: [corn chips, nachos, nacho chips] }

@@ -1,0 +1,236 @@
+package namematch
+
+import (
+	"fmt"
+	"maps"
+	"slices"
+	"strings"
+
+	"larderly/server/internal/ingredient"
+)
+
+// role is what a phrase contributes to the reading of a line.
+type role int
+
+const (
+	roleModifier role = iota
+	roleStore
+	roleQualifier
+	roleConnector
+	roleFood
+	roleFoodHint
+	roleNonFood
+	roleNonFoodHint
+)
+
+// Prior costs of phrases. Every cost in this package approximates a negative log probability.
+const (
+	commonFoodCost    = 4.5
+	foodCost          = 6.5
+	synonymCost       = 0.5
+	invertedOrderCost = 1.5
+	modifierCost      = 5.5
+	storeCost         = 6.0
+	brandCost         = 7.5
+	nonFoodCost       = 7.0
+	// loneWordCost applies to a word that the lexicon has only inside longer phrases.
+	loneWordCost = 8.5
+)
+
+// phrase is a word sequence with a meaning.
+type phrase struct {
+	// words are singular.
+	words []string
+	role  role
+	cost  float64
+	// text is the readable form.
+	text string
+	// food is set for roleFood and roleFoodHint.
+	food *ingredient.Food
+	// isAlias is true when text is a brand or shop term, not a name of food.
+	isAlias bool
+}
+
+// phraseNode is a node of a trie whose edges are words.
+type phraseNode struct {
+	children map[string]*phraseNode
+	phrase   *phrase
+}
+
+// lexicon indexes every known phrase and word.
+type lexicon struct {
+	root        phraseNode
+	speller     *speller
+	foodsByCode map[string]*ingredient.Food
+	ranks       map[*ingredient.Food]int
+}
+
+// lexiconBuilder records the first unknown food name, so that each step needs no error handling.
+type lexiconBuilder struct {
+	*lexicon
+	catalogue  *ingredient.Catalogue
+	vocabulary *vocabulary
+	phrases    []*phrase
+	err        error
+}
+
+// buildLexicon adds phrases in order of precedence: the first meaning of a word sequence stands.
+func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon, error) {
+	b := &lexiconBuilder{
+		lexicon:    &lexicon{speller: newSpeller(source.Abbreviations), foodsByCode: map[string]*ingredient.Food{}},
+		catalogue:  catalogue,
+		vocabulary: source,
+	}
+	b.addFoodNames()
+	b.addAliases(source.Aliases, roleFood)
+	b.addAliases(source.Hints, roleFoodHint)
+	for _, heading := range slices.Sorted(maps.Keys(source.NonFoods)) {
+		b.addPhrases(source.NonFoods[heading], roleNonFood, nonFoodCost)
+	}
+	b.addPhrases(source.NonFoodHints, roleNonFoodHint, nonFoodCost)
+	b.addPhrases(source.Qualifiers, roleQualifier, modifierCost)
+	b.addPhrases(source.Connectors, roleConnector, modifierCost)
+	b.addPhrases(slices.Concat(source.Descriptors, source.Modifiers), roleModifier, modifierCost)
+	b.addPhrases(source.Stores, roleStore, storeCost)
+	b.addPhrases(source.Makers, roleStore, brandCost)
+	b.addDerivedPhrases()
+	b.addCodes()
+	b.assignRanks()
+	return b.lexicon, b.err
+}
+
+func (b *lexiconBuilder) findFood(name string) *ingredient.Food {
+	food, ok := b.catalogue.Find(name)
+	if !ok && b.err == nil {
+		b.err = fmt.Errorf("food %q is not in the catalogue", name)
+	}
+	return food
+}
+
+func (b *lexiconBuilder) addFoodNames() {
+	isCommon := map[*ingredient.Food]bool{}
+	for _, name := range b.vocabulary.CommonFoods {
+		isCommon[b.findFood(name)] = true
+	}
+	for _, food := range b.catalogue.Foods() {
+		cost := foodCost
+		if isCommon[food] {
+			cost = commonFoodCost
+		}
+		b.addPhrase(phrase{text: food.DisplayName, role: roleFood, cost: cost, food: food})
+		for _, synonym := range food.Synonyms {
+			b.addPhrase(phrase{text: synonym, role: roleFood, cost: (cost+foodCost)/2 + synonymCost, food: food})
+		}
+	}
+	for _, name := range b.vocabulary.AmbiguousNames {
+		if ambiguous := b.findPhrase(ingredient.SplitSingularWords(name)); ambiguous != nil {
+			ambiguous.role = roleFoodHint
+		}
+	}
+}
+
+func (b *lexiconBuilder) addAliases(aliasesByFood map[string][]string, aliasRole role) {
+	for _, name := range slices.Sorted(maps.Keys(aliasesByFood)) {
+		for _, alias := range aliasesByFood[name] {
+			b.addPhrase(phrase{text: alias, role: aliasRole, cost: brandCost, food: b.findFood(name), isAlias: true})
+		}
+	}
+}
+
+func (b *lexiconBuilder) addPhrases(texts []string, phraseRole role, cost float64) {
+	for _, text := range texts {
+		b.addPhrase(phrase{text: text, role: phraseRole, cost: cost})
+	}
+}
+
+// addPhrase ignores a text with digits, because lines are matched without their numbers.
+func (b *lexiconBuilder) addPhrase(entry phrase) {
+	if strings.ContainsAny(entry.text, digits) {
+		return
+	}
+	for _, spelling := range ingredient.SplitWords(entry.text) {
+		entry.words = append(entry.words, b.speller.addWord(spelling))
+	}
+	b.insertPhrase(entry)
+}
+
+// addDerivedPhrases adds the forms that tills print: the noun first ("onions red"),
+// a phrase without its "and", and each word on its own.
+func (b *lexiconBuilder) addDerivedPhrases() {
+	listedPhrases := slices.Clone(b.phrases)
+	for _, listed := range listedPhrases {
+		shortened := *listed
+		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" })
+		if len(shortened.words) < 2 {
+			continue
+		}
+		b.insertPhrase(shortened)
+		if listed.role == roleFood && !listed.isAlias {
+			inverted, lastIndex := shortened, len(shortened.words)-1
+			inverted.words = slices.Concat(shortened.words[lastIndex:], shortened.words[:lastIndex])
+			inverted.cost += invertedOrderCost
+			b.insertPhrase(inverted)
+		}
+	}
+	for _, listed := range listedPhrases {
+		for _, word := range listed.words {
+			b.insertPhrase(phrase{words: []string{word}, text: word, role: roleModifier, cost: loneWordCost})
+		}
+	}
+}
+
+func (b *lexiconBuilder) insertPhrase(entry phrase) {
+	node := &b.root
+	for _, word := range entry.words {
+		if node.children == nil {
+			node.children = map[string]*phraseNode{}
+		}
+		if node.children[word] == nil {
+			node.children[word] = &phraseNode{}
+		}
+		node = node.children[word]
+	}
+	if node.phrase == nil {
+		node.phrase = &entry
+		b.phrases = append(b.phrases, &entry)
+	}
+}
+
+func (b *lexiconBuilder) addCodes() {
+	for name, codes := range b.vocabulary.Codes {
+		for _, code := range codes {
+			b.foodsByCode[code] = b.findFood(name)
+		}
+	}
+}
+
+// assignRanks gives each food the rank of its nearest listed ancestor, or else of its category.
+func (b *lexiconBuilder) assignRanks() {
+	ranksByName := map[string]int{}
+	for rank, names := range b.vocabulary.Ranks {
+		for _, name := range names {
+			ranksByName[name] = rank
+		}
+	}
+	b.ranks = map[*ingredient.Food]int{}
+	for _, food := range b.catalogue.Foods() {
+		b.ranks[food] = ranksByName[food.Category]
+		for ancestor := food; ancestor != nil; ancestor = ancestor.Parent {
+			if rank, ok := ranksByName[ancestor.Name]; ok {
+				b.ranks[food] = rank
+				break
+			}
+		}
+	}
+}
+
+// findPhrase returns the phrase with exactly the given singular words, or nil.
+func (l *lexicon) findPhrase(words []string) *phrase {
+	node := &l.root
+	for _, word := range words {
+		if node = node.children[word]; node == nil {
+			return nil
+		}
+	}
+	return node.phrase
+}

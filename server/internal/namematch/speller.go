@@ -1,0 +1,151 @@
+package namematch
+
+import (
+	"maps"
+	"slices"
+	"strings"
+
+	"larderly/server/internal/ingredient"
+)
+
+// Costs of the ways in which printed letters differ from a word.
+const (
+	listedAbbreviationCost = 0.6
+	// shorteningCost applies once to a word with any letter dropped.
+	shorteningCost       = 1.0
+	droppedVowelCost     = 0.25
+	droppedConsonantCost = 1.2
+	truncationCost       = 0.5
+	truncatedLetterCost  = 0.2
+	confusedLetterCost   = 3.0
+	misspellingCost      = 4.5
+	missingSpaceCost     = 1.2
+	spuriousSpaceCost    = 2.0
+	maxWordCost          = 6.0
+	// maxJoinedWordCost applies to a word that is only part of a token.
+	maxJoinedWordCost = 4.5
+
+	minMisspelledLength = 5
+)
+
+// shortFormCosts[n] is the extra cost of reading a longer word from n letters.
+var shortFormCosts = [...]float64{1: 2.5, 2: 1.8, 3: 1.0, 4: 0.3}
+
+// confusableLetters lists, for a letter that OCR returned, the letters that it mistakes for it.
+var confusableLetters = [256]string{
+	'a': "r", 'b': "dr", 'c': "goe", 'd': "ob", 'e': "fc", 'f': "ep", 'g': "c", 'h': "mnw", 'i': "lt", 'k': "x",
+	'l': "i", 'm': "hnw", 'n': "mhw", 'o': "dqcu", 'p': "fr", 'q': "o", 'r': "pa", 't': "i", 'u': "vw", 'v': "uyw",
+	'w': "mh", 'x': "k", 'y': "v",
+}
+
+// spelling is one written form of a word.
+type spelling struct {
+	letters string
+	// word is the singular form.
+	word string
+}
+
+// wordReading says that the letters from some start index up to end spell word.
+type wordReading struct {
+	word string
+	end  int
+	cost float64
+}
+
+// speller finds the known words that a run of printed letters can stand for.
+type speller struct {
+	spellingsByInitial  [256][]spelling
+	isSpelling          map[string]bool
+	wordsByAbbreviation map[string][]string
+}
+
+func newSpeller(abbreviationsByWord map[string][]string) *speller {
+	s := &speller{isSpelling: map[string]bool{}, wordsByAbbreviation: map[string][]string{}}
+	for _, word := range slices.Sorted(maps.Keys(abbreviationsByWord)) {
+		for _, abbreviation := range abbreviationsByWord[word] {
+			s.wordsByAbbreviation[abbreviation] = append(s.wordsByAbbreviation[abbreviation], word)
+		}
+	}
+	return s
+}
+
+// addWord registers a word as written and in the singular, and returns the singular.
+func (s *speller) addWord(written string) string {
+	word := ingredient.Singularize(written)
+	for _, letters := range []string{word, written} {
+		// alignment accepts a plural "s" itself.
+		if !s.isSpelling[letters] && letters != word+"s" {
+			s.spellingsByInitial[letters[0]] = append(s.spellingsByInitial[letters[0]], spelling{letters, word})
+		}
+		s.isSpelling[letters] = true
+	}
+	return word
+}
+
+// listReadings returns, for each index of text.letters, the words that can start there.
+func (s *speller) listReadings(text line) [][]wordReading {
+	readings := make([][]wordReading, len(text.letters)+1)
+	for tokenStart := 0; tokenStart < len(text.letters); {
+		tokenEnd := text.findTokenEnd(tokenStart)
+		token := text.letters[tokenStart:tokenEnd]
+		isKnownToken := s.isSpelling[token]
+		for start := tokenStart; start < tokenEnd && (start == tokenStart || !isKnownToken); start++ {
+			readings[start] = s.alignWords(text, start, tokenEnd)
+		}
+		if !isKnownToken {
+			readings[tokenStart] = append(readings[tokenStart], s.listMisspelledWords(token, tokenEnd)...)
+		}
+		tokenStart = tokenEnd
+	}
+	return readings
+}
+
+func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
+	search := alignment{text: text, start: start}
+	initial := text.letters[start]
+	search.alignSpellings(s.spellingsByInitial[initial], 0)
+	for _, confused := range []byte(confusableLetters[initial]) {
+		search.alignSpellings(s.spellingsByInitial[confused], confusedLetterCost)
+	}
+	for end := start + 1; end <= tokenEnd; end++ {
+		for _, word := range s.wordsByAbbreviation[text.letters[start:end]] {
+			search.addReading(word, end, listedAbbreviationCost)
+		}
+	}
+	return search.readings
+}
+
+// listMisspelledWords returns the words that are one inserted, deleted or replaced letter away from token.
+func (s *speller) listMisspelledWords(token string, tokenEnd int) []wordReading {
+	if len(token) < minMisspelledLength {
+		return nil
+	}
+	var readings []wordReading
+	singular := strings.TrimSuffix(token, "s")
+	for _, spellings := range s.spellingsByInitial {
+		for _, candidate := range spellings {
+			if len(candidate.letters) >= minMisspelledLength &&
+				(isOneEditApart(token, candidate.letters) || singular != token && isOneEditApart(singular, candidate.letters)) {
+				readings = append(readings, wordReading{candidate.word, tokenEnd, misspellingCost})
+			}
+		}
+	}
+	return readings
+}
+
+func isOneEditApart(a, b string) bool {
+	if len(a) < len(b) {
+		a, b = b, a
+	}
+	if len(a)-len(b) > 1 {
+		return false
+	}
+	index := 0
+	for index < len(b) && a[index] == b[index] {
+		index++
+	}
+	if len(a) > len(b) {
+		return a[index+1:] == b[index:]
+	}
+	return index < len(a) && a[index+1:] == b[index+1:]
+}

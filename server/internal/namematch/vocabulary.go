@@ -1,0 +1,59 @@
+package namematch
+
+import (
+	"bytes"
+	"embed"
+	"fmt"
+	"io/fs"
+
+	"go.yaml.in/yaml/v3"
+)
+
+//go:embed vocabulary/*.yaml
+var vocabularyFiles embed.FS
+
+// vocabulary is the union of the files in vocabulary/, whose comments define each key.
+type vocabulary struct {
+	Descriptors []string `yaml:"descriptors"`
+	Qualifiers  []string `yaml:"qualifiers"`
+	Connectors  []string `yaml:"connectors"`
+	Modifiers   []string `yaml:"modifiers"`
+	Stores      []string `yaml:"stores"`
+	Makers      []string `yaml:"makers"`
+
+	// Aliases, Hints and Codes are keyed by food name.
+	Aliases map[string][]string `yaml:"aliases"`
+	Hints   map[string][]string `yaml:"hints"`
+	Codes   map[string][]string `yaml:"codes"`
+
+	// Abbreviations is keyed by the full word.
+	Abbreviations map[string][]string `yaml:"abbreviations"`
+
+	// NonFoods is keyed by a heading that only organises the file.
+	NonFoods     map[string][]string `yaml:"nonFoods"`
+	NonFoodHints []string            `yaml:"nonFoodHints"`
+
+	Ranks          map[int][]string `yaml:"ranks"`
+	CommonFoods    []string         `yaml:"commonFoods"`
+	AmbiguousNames []string         `yaml:"ambiguousNames"`
+}
+
+func loadVocabulary() (*vocabulary, error) {
+	paths, err := fs.Glob(vocabularyFiles, "vocabulary/*.yaml")
+	if err != nil {
+		return nil, fmt.Errorf("list vocabulary files: %w", err)
+	}
+	var result vocabulary
+	for _, path := range paths {
+		data, err := vocabularyFiles.ReadFile(path)
+		if err != nil {
+			return nil, fmt.Errorf("read %s: %w", path, err)
+		}
+		decoder := yaml.NewDecoder(bytes.NewReader(data))
+		decoder.KnownFields(true)
+		if err := decoder.Decode(&result); err != nil {
+			return nil, fmt.Errorf("decode %s: %w", path, err)
+		}
+	}
+	return &result, nil
+}

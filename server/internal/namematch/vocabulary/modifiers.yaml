@@ -1,0 +1,92 @@
+# Descriptors change neither the food nor its allergens, so a typed name may include them.
+descriptors: [a, aged, australian, baby, bag, bagged, beaten, big, blanched, block, boiled, bone in, boneless, bottle,
+  bottled, box, british, bunch, bunched, cage free, can, canadian, canned, carton, chilled, chopped, chunks, chunky,
+  classic, coarse, cooked, crumbled, crumbles, crunchy, crushed, cubed, cubes, decaf, decaffeinated, deveined, diced,
+  diet, dozen, drain, drained, dried, dry, english, extra, extra large, fairtrade, family pack, family size, farmed,
+  fat free, fillets, filtered, fine, finely, firm, florets, free range, french, fresh, freshly, frozen, full fat,
+  giant, grass fed, grated, ground, halal, half, half fat, halves, head, homemade, irish, italian, jar, jumbo, kosher,
+  large, lean, leaves, leftover, less sodium, light, lightly, lite, local, loose, low fat, low salt, low sodium,
+  mature, medium, melted, mild, minced, mini, multipack, natural, no added sugar, nonfat, of, organic, original, pack,
+  packet, part skim, pasteurised, pasture raised, peeled, pieces, pitted, plain, portions, premium, punnet, pure, raw,
+  ready to eat, reduced fat, reduced salt, reduced sodium, regular, rinsed, ripe, roasted, roughly, salted, scottish,
+  seedless, sharp, shelled, shredded, skin on, skinless, sliced, slices, small, smoked, smooth, soft, soften, softened,
+  some, spanish, sprigs, stalks, strips, sugar free, sweetened, thick, thin, thinly, tin, tinned, toasted, tray,
+  trimmed, tub, unbleached, unroasted, unsalted, unsmoked, unsweetened, unwashed, unwaxed, value, vintage, wafer thin,
+  washed, welsh, whole, wild, wild caught, wonky]
+
+# Qualifiers remove an allergen or an animal product that the plain food has.
+qualifiers: [alcohol free, dairy free, egg free, free from, gluten free, meat free, meatless, non dairy, nut free,
+  peanut free, plant based, soy free, vegan, vegetarian, wheat free]
+
+# Connectors introduce an accompaniment: in "tuna in olive oil" the product comes first.
+connectors: [in, with]
+
+# Other words that describe a product without naming it.
+modifiers: [active, added, alaskan, all, all butter, all natural, ambient, american, and, angus, applewood, approved,
+  artisan, asian, assorted, at, atlantic, aussie, authentic, autumn, bake, baked, bakery, baking, balls, barbecue,
+  barn, base, basic, basics, bbq, belgian, best, better, bio, bite size, bites, bits, black, blend, blue, bold, bonus,
+  bottom, bowl, braised, brand, breakfast, breast, brine, brown, brunch, bucket, budget, buffalo, bulb, bulk, butcher,
+  buttery, by, caffeine free, caged, cajun, calcium, california, carbonated, carved, case, center, centre, chargrilled,
+  cheesy, chewy, chinese, chocolatey, choice, chop, christmas, citrus, clamshell, class, clearance, cluster, co,
+  coated, cold, cold pressed, company, concentrate, container, continental, cooking, cool, cornish, count, counter,
+  country, covered, cracked, creamy, crinkle, crinkle cut, crisp, crispy, crowns, crunch, crust, crusty, ct, cultured,
+  cup, cured, cut, cutlet, cuts, daily, dairy, dark, de, deep, deep pan, deli, delicious, deluxe, dinner, dipped,
+  dipping, double, dry roasted, duo, dutch, ea, each, easter, easy, eating, economy, el, essential, essentials, estate,
+  european, everyday, exotic, extract, family, fancy, farm, farmhouse, farms, fat, fiber, fibre, field, filled,
+  filling, fingers, fire, five, flakes, flame, flat, flavor, flavored, flavour, flavoured, florida, food, foods, for,
+  four, free, fried, from concentrate, frosted, fruity, fun size, gallon, garden, german, glazed, gold, golden, good,
+  gourmet, grade, grain, gram, great, greek, greek style, green, greenhouse, grill, grilled, grocery, grown,
+  hand cooked, harvest, hass, hawaiian, healthy, hearts, hearty, heritage, hickory, high, holiday, home, homestyle,
+  honey roasted, hot, hothouse, hydroponic, iced, imported, inc, indian, instant, instore, island, item, japanese,
+  jerk, jersey, joint, juicy, junior, just, kernels, kettle cooked, kg, kids, king, king size, kitchen, korean, la,
+  lactose free, lb, le, leg, less, lightly salted, liter, litre, little, live, log, loin, long, long life, low, ltd,
+  lunch, luxury, malted, maple, marinated, market, masala, max, meal, meal deal, meat, meaty, mediterranean, medley,
+  mesquite, mexican, microwave, milky, minis, mix, mixed, moroccan, mountain, multi, multigrain, my, 'n', nature,
+  natures, net, new, new york, 'no', no pulp, no salt, no sugar, not from concentrate, nutty, oak, ocean, offer, old,
+  old fashioned, omega, 'on', on the vine, one, only, or, orchard, ounce, oven, oz, pacific, packed, party, paste, per,
+  perfect, perfectly, peri peri, petite, picnic, piece, pink, pint, piri piri, pk, pkg, pkt, plus, pods, polish, pot,
+  pouch, pound, powder, prepack, prepacked, prepared, pressed, price, prime, probiotic, produce, promo, protein, pulp,
+  puree, purple, qty, quart, quarter, quarters, queen, quick, rainbow, range, ready, real, recipe, red, reduced,
+  refined, reserve, rib, rich, ridged, rings, ripen, river, roast, roasting, rolled, root, round, rounds, royal, rspca,
+  rump, rustic, rye, sachet, sale, salted caramel, salty, saver, savers, savoury, sea, sea salted, seasonal, seasoned,
+  seeded, select, selection, shank, shapes, share, sharing, shaved, shells, short, shoulder, side, signature, silver,
+  simple, simply, single, six, size, sized, skinny, sleeve, slice, slim, smart, smoky, snacking, sour, southern,
+  sparkling, spears, special, spiced, spicy, split, spring, springwater, square, squares, squeezed, squeezy, star,
+  steam, steamed, stem, stewed, stick, sticks, still, stone baked, stonebaked, straight cut, strong, stuffed, style,
+  summer, sun, sunny, super, supreme, sweet, swiss, table, tandoori, tangy, tasty, ten, tender, tenderloin, texas,
+  thai, the, thigh, thin crust, thins, three, tikka, tips, to, top, topped, topping, traditional, tricolour, trio,
+  triple, tropical, turkish, twelve, twin, twists, two, uht, ultimate, ultra, uncured, unsweet, valley, variety, vine,
+  vine ripened, virgin, vitamin enriched, wagyu, wavy, wedge, wheat, wheel, whipped, white, whole grain, whole wheat,
+  wholegrain, wholemeal, wholesome, wide, winter, with bits, wt, yellow, young, zero, zesty]
+
+# Retailers and their own-brand ranges.
+stores: [albertsons, aldi, archer farms, asda, ashfields, baresa, best choice, birchwood, black and gold, boswell,
+  bowl and basket, bramwells, brooklea, budgens, centra, central market, checkers, clancys, co op, coles, community co,
+  comp, compliments, coop, corale, costco, countdown, cowbelle, cp, creamfields, duchy, dulano, dunnes, eastmans,
+  emporium, ess, essential everyday, extra special, fairprice, farm boy, favorite day, finest, fl, food club,
+  food lion, four seasons, freshness guaranteed, freshona, friendly farms, gg, good and gather, great value, greenwise,
+  growers harvest, gv, gw, hannaford, happy farms, harris teeter, hcf, hearty food, heb, hill country fare, homebrand,
+  ht, hubbards, hy vee, hyv, iceland, iga, irresistible, irresistibles, js, just essentials, kirkland,
+  kirkland signature, krgr, kro, kroger, ks, lidl, loblaws, lucerne, m, m and s, macro, market pantry, marketside,
+  marks and spencer, meijer, members mark, milbona, mjr, mks, mm, morrisons, mp, ms, natures pick, natures promise,
+  new world, nightingale, nn, no name, o organics, oaklands, ocado, odd bunch, og, open nature, paknsave, pams, pbx,
+  pc, pick n pay, pnp, presidents choice, private selection, prsl, psst, pub, publix, redmere, rosedene, rowan hill,
+  safeway, sainsburys, sams choice, sb, shoprite, sig, signature select, simple truth, simply nature, smart price,
+  so organic, sobeys, spar, specially selected, sprouts farmers, sr, sso, st, stamford street, sto, stockwell,
+  stop and shop, suntrail, supervalu, sv, t, target, taste the difference, tesco, the best, the deli, tj, tjs,
+  trader joes, ttd, vemondo, village bakery, vons, waitrose, walmart, wb, weg, wegmans, western family, wf, wfm,
+  whole foods, willow farm, winco, wm, woodside, woolworths, wr, ww]
+
+# Brands that sell many kinds of food, and so name none.
+makers: [amoy, amys, annies, arla, armour, aunt bessies, ayam, batchelors, baxters, bernard matthews, betty crocker,
+  beyond, birds eye, blue dragon, boars head, bobs red mill, bushs, cauldron, charlie bighams, cirio, colmans,
+  continental, dairy farmers, danone, darigold, del monte, devondale, dole, dr oetker, driscolls, duncan hines,
+  earthbound, east end, edgell, entenmanns, findus, foster farms, frito lay, galbani, gardein, general mills, ginsters,
+  golden circle, gortons, goya, green giant, hellers, herdez, hersheys, higgidy, hillshire farm, homepride, hood,
+  horizon, hormel, hunts, impossible, inghams, keebler, kemps, kikkoman, kind, knorr, kraft, la costena, land o lakes,
+  lee kum kee, leggos, libbys, lilydale, linda mccartney, loyd grossman, maggi, maple leaf, mars, masterfoods, mccain,
+  mccormick, morningstar, motts, mutti, nabisco, napolina, natco, nestle, newmans own, ocean spray, old el paso,
+  ore ida, organic valley, ortega, pataks, pauls, pepperidge farm, perdue, pillsbury, post, president, princes,
+  progresso, pukka, rajah, reeses, sacla, sanitarium, sara lee, schneiders, schwartz, sealord, sharwoods, smithfield,
+  spc, steggles, sunkist, swanson, taylor farms, tegel, tillamook, trs, tyson, unilever, watties, weight watchers,
+  welchs, western, whitworths, yeo valley, youngs]
