@@ -1,0 +1,40 @@
+import { ApiError } from '../../services/api';
+import { registerAccountRoutes } from './accounts';
+import { registerHouseholdRoutes } from './households';
+import { registerIngredientRoutes } from './ingredients';
+import { MemoryDatabase } from './MemoryDatabase';
+import { registerPantryEventRoutes } from './pantryEvents';
+import { registerReceiptRoutes } from './receipts';
+import { registerRecordRoutes } from './records';
+import { Router } from './Router';
+
+export * from './fixtures';
+
+const RESOURCES = [
+  registerAccountRoutes,
+  registerHouseholdRoutes,
+  registerIngredientRoutes,
+  registerPantryEventRoutes,
+  registerReceiptRoutes,
+  registerRecordRoutes,
+];
+
+/** The API in memory, for Jest. It stores records and returns fixtures for computed routes. */
+export class MemoryServer extends Router {
+  readonly database: MemoryDatabase;
+
+  constructor() {
+    const database = new MemoryDatabase();
+    super(({ route, token, householdId }) => {
+      if (route.startsWith('/auth/')) {
+        return;
+      }
+      const user = database.getUser(token);
+      if (householdId && householdId !== user.householdId) {
+        throw new ApiError('not_a_member', `Not a member of ${householdId}`);
+      }
+    });
+    this.database = database;
+    RESOURCES.forEach(registerRoutes => registerRoutes(this, database));
+  }
+}

@@ -1,0 +1,3 @@
+export * from '../memoryServer';
+export * from './environment';
+export * from './render';
