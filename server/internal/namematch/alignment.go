@@ -84,7 +84,7 @@ func (a *alignment) endWord(state alignmentState) {
 		cost += shortFormCosts[length]
 	}
 	a.addReading(a.candidate.word, state.textIndex, cost)
-	if length > 2 && !a.text.isBoundary[state.textIndex] && a.text.letters[state.textIndex] == 's' {
+	if a.candidate.acceptsPlural && length > 2 && !a.text.isBoundary[state.textIndex] && a.text.letters[state.textIndex] == 's' {
 		a.addReading(a.candidate.word, state.textIndex+1, cost)
 	}
 }

@@ -37,6 +37,9 @@ const (
 	loneWordCost = 8.5
 )
 
+// minHintLength excludes short lone words, which are as likely to be abbreviations of something else.
+const minHintLength = 6
+
 // phrase is a word sequence with a meaning.
 type phrase struct {
 	// words are singular.
@@ -77,7 +80,7 @@ type lexiconBuilder struct {
 // buildLexicon adds phrases in order of precedence: the first meaning of a word sequence stands.
 func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon, error) {
 	b := &lexiconBuilder{
-		lexicon:    &lexicon{speller: newSpeller(source.Abbreviations), foodsByCode: map[string]*ingredient.Food{}},
+		lexicon:    &lexicon{speller: newSpeller(source.Abbreviations, source.DistinctPlurals), foodsByCode: map[string]*ingredient.Food{}},
 		catalogue:  catalogue,
 		vocabulary: source,
 	}
@@ -94,6 +97,7 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 	b.addPhrases(source.Stores, roleStore, storeCost)
 	b.addPhrases(source.Makers, roleStore, brandCost)
 	b.addDerivedPhrases()
+	b.addLoneWords()
 	b.addCodes()
 	b.assignRanks()
 	return b.lexicon, b.err
@@ -123,7 +127,7 @@ func (b *lexiconBuilder) addFoodNames() {
 		}
 	}
 	for _, name := range b.vocabulary.AmbiguousNames {
-		if ambiguous := b.findPhrase(ingredient.SplitSingularWords(name)); ambiguous != nil {
+		if ambiguous := b.findPhraseByText(name); ambiguous != nil {
 			ambiguous.role = roleFoodHint
 		}
 	}
@@ -154,11 +158,9 @@ func (b *lexiconBuilder) addPhrase(entry phrase) {
 	b.insertPhrase(entry)
 }
 
-// addDerivedPhrases adds the forms that tills print: the noun first ("onions red"),
-// a phrase without its "and", and each word on its own.
+// addDerivedPhrases adds the forms that tills print: the noun first ("onions red"), and no "and".
 func (b *lexiconBuilder) addDerivedPhrases() {
-	listedPhrases := slices.Clone(b.phrases)
-	for _, listed := range listedPhrases {
+	for _, listed := range slices.Clone(b.phrases) {
 		shortened := *listed
 		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" })
 		if len(shortened.words) < 2 {
@@ -172,11 +174,32 @@ func (b *lexiconBuilder) addDerivedPhrases() {
 			b.insertPhrase(inverted)
 		}
 	}
-	for _, listed := range listedPhrases {
+}
+
+func (b *lexiconBuilder) addLoneWords() {
+	phrasesByLoneWord := map[string][]*phrase{}
+	for _, listed := range b.phrases {
 		for _, word := range listed.words {
-			b.insertPhrase(phrase{words: []string{word}, text: word, role: roleModifier, cost: loneWordCost})
+			if b.findPhrase([]string{word}) == nil {
+				phrasesByLoneWord[word] = append(phrasesByLoneWord[word], listed)
+			}
 		}
 	}
+	for word, phrases := range phrasesByLoneWord {
+		b.insertPhrase(newLoneWordPhrase(word, phrases))
+	}
+}
+
+// newLoneWordPhrase returns the meaning of a word that occurs only inside phrases. It hints at a food
+// when all of them name that food, as "alfredo" does, and is otherwise neutral.
+func newLoneWordPhrase(word string, phrases []*phrase) phrase {
+	lone := phrase{words: []string{word}, text: word, role: roleModifier, cost: loneWordCost}
+	food := phrases[0].food
+	namesOtherFood := func(other *phrase) bool { return other.food == nil || other.isAlias || !other.food.IsKindOf(food) }
+	if len(word) >= minHintLength && !slices.ContainsFunc(phrases, namesOtherFood) {
+		lone.role, lone.food, lone.isAlias = roleFoodHint, food, true
+	}
+	return lone
 }
 
 func (b *lexiconBuilder) insertPhrase(entry phrase) {
@@ -222,6 +245,15 @@ func (b *lexiconBuilder) assignRanks() {
 			}
 		}
 	}
+}
+
+// findPhraseByText returns the phrase that text spells exactly, or nil.
+func (l *lexicon) findPhraseByText(text string) *phrase {
+	words := ingredient.SplitWords(text)
+	for index, written := range words {
+		words[index] = l.speller.findWord(written)
+	}
+	return l.findPhrase(words)
 }
 
 // findPhrase returns the phrase with exactly the given singular words, or nil.

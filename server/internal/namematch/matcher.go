@@ -15,9 +15,7 @@ import (
 )
 
 const (
-	// maxConfidentSpellingCost is the highest spelling cost of a match that needs no review.
-	maxConfidentSpellingCost = 3.5
-	// minConfidentMargin is the least cost by which such a match beats an unrelated food.
+	// minConfidentMargin is the least cost by which a match that needs no review beats an unrelated food.
 	minConfidentMargin = 1.0
 	maxAlternatives    = 3
 )
@@ -66,21 +64,25 @@ func (m *Matcher) MatchReceiptText(description string) Match {
 	path := findBestPath(segments)
 	headIndex := m.lexicon.findHead(path)
 
-	isConfident := headIndex >= 0 && path[headIndex].spellingCost <= maxConfidentSpellingCost
+	isConfident := headIndex >= 0 && path[headIndex].isConfident()
 	if food := m.findFoodByCode(description); food != nil && (!isConfident || path[headIndex].hasRole(roleNonFoodHint)) {
 		return Match{Food: food, Name: food.DisplayName, IsFood: true}
 	}
 	if headIndex < 0 {
-		return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
+		guessedPath := m.lexicon.guessHead(segments, path)
+		if guessedPath == nil {
+			return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
+		}
+		path, headIndex = guessedPath, m.lexicon.findHead(guessedPath)
 	}
 	if path[headIndex].getFood() == nil {
 		needsReview := !isConfident || path[headIndex].hasRole(roleNonFoodHint)
 		return Match{Name: formatUnknownName(description, text, path), NeedsReview: needsReview}
 	}
-	return m.buildFoodMatch(segments, path, headIndex)
+	return m.buildFoodMatch(segments, path, headIndex, isConfident)
 }
 
-func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex int) Match {
+func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex int, isConfident bool) Match {
 	head := path[headIndex]
 	product := m.lexicon.refineHead(path, headIndex)
 	name := product.text
@@ -96,7 +98,7 @@ func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex
 		IsFrozen: slices.ContainsFunc(path, func(s segment) bool {
 			return s.phrase != nil && slices.Contains(s.phrase.words, "frozen")
 		}),
-		NeedsReview: head.spellingCost > maxConfidentSpellingCost ||
+		NeedsReview: !isConfident ||
 			product.role == roleFoodHint && product.isAlias ||
 			len(dietaryWords) > 0 ||
 			head.spellingCost > 0 && len(rivals) > 0 && rivals[0].cost-head.cost < minConfidentMargin,
@@ -145,7 +147,7 @@ func listRivals(segments [][]segment, head segment) []segment {
 	var rivals []segment
 	for _, candidate := range segments[head.start] {
 		food := candidate.getFood()
-		if food != nil && candidate.end == head.end && !food.IsKindOf(head.getFood()) && !head.getFood().IsKindOf(food) {
+		if food != nil && candidate.end == head.end && !food.Satisfies(head.getFood()) && !head.getFood().Satisfies(food) {
 			rivals = append(rivals, candidate)
 		}
 	}
@@ -167,7 +169,7 @@ func listAlternatives(candidates []segment, chosen *ingredient.Food) []*ingredie
 func formatUnknownName(description string, text line, path []segment) string {
 	var name strings.Builder
 	for _, part := range path {
-		if part.phrase != nil && part.spellingCost > 0 && part.spellingCost <= toleratedSpellingCost {
+		if part.phrase != nil && part.spellingCost > 0 && part.computeDoubt() == 0 {
 			name.WriteString(" " + strings.ToLower(part.phrase.text) + " ")
 			continue
 		}

@@ -16,6 +16,11 @@ const (
 	misplacedStoreCost = 2.0
 )
 
+const (
+	toleratedCostPerLetter = 0.3
+	maxConfidentDoubt      = 1.8
+)
+
 // segment reads letters[start:end] of a line as one phrase.
 type segment struct {
 	start, end int
@@ -92,6 +97,16 @@ func findBestPath(segments [][]segment) []segment {
 	}
 	slices.Reverse(path)
 	return path
+}
+
+// computeDoubt returns the spelling cost beyond what is usual for an abbreviation of s's length.
+// More printed letters fit fewer phrases by chance, so they tolerate more.
+func (s segment) computeDoubt() float64 {
+	return max(0, s.spellingCost-toleratedCostPerLetter*float64(s.end-s.start))
+}
+
+func (s segment) isConfident() bool {
+	return s.computeDoubt() <= maxConfidentDoubt
 }
 
 func (s segment) hasRole(expected role) bool {

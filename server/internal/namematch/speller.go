@@ -17,8 +17,11 @@ const (
 	droppedConsonantCost = 1.2
 	truncationCost       = 0.5
 	truncatedLetterCost  = 0.2
+	contractionCost      = 2.5
 	confusedLetterCost   = 3.0
-	misspellingCost      = 4.5
+	misspellingCost      = 5.0
+	// reinterpretationCost applies to reading a token that is itself a known word as another word.
+	reinterpretationCost = 2.5
 	missingSpaceCost     = 1.2
 	spuriousSpaceCost    = 2.0
 	maxWordCost          = 6.0
@@ -43,6 +46,8 @@ type spelling struct {
 	letters string
 	// word is the singular form.
 	word string
+	// acceptsPlural is true when letters followed by "s" spell the same word.
+	acceptsPlural bool
 }
 
 // wordReading says that the letters from some start index up to end spell word.
@@ -57,10 +62,11 @@ type speller struct {
 	spellingsByInitial  [256][]spelling
 	isSpelling          map[string]bool
 	wordsByAbbreviation map[string][]string
+	distinctPlurals     []string
 }
 
-func newSpeller(abbreviationsByWord map[string][]string) *speller {
-	s := &speller{isSpelling: map[string]bool{}, wordsByAbbreviation: map[string][]string{}}
+func newSpeller(abbreviationsByWord map[string][]string, distinctPlurals []string) *speller {
+	s := &speller{isSpelling: map[string]bool{}, wordsByAbbreviation: map[string][]string{}, distinctPlurals: distinctPlurals}
 	for _, word := range slices.Sorted(maps.Keys(abbreviationsByWord)) {
 		for _, abbreviation := range abbreviationsByWord[word] {
 			s.wordsByAbbreviation[abbreviation] = append(s.wordsByAbbreviation[abbreviation], word)
@@ -69,13 +75,21 @@ func newSpeller(abbreviationsByWord map[string][]string) *speller {
 	return s
 }
 
-// addWord registers a word as written and in the singular, and returns the singular.
+// findWord returns the form under which the lexicon stores a written word: its singular, as a rule.
+func (s *speller) findWord(written string) string {
+	if slices.Contains(s.distinctPlurals, written) {
+		return written
+	}
+	return ingredient.Singularize(written)
+}
+
+// addWord registers the spellings of a written word and returns its stored form.
 func (s *speller) addWord(written string) string {
-	word := ingredient.Singularize(written)
+	word := s.findWord(written)
 	for _, letters := range []string{word, written} {
-		// alignment accepts a plural "s" itself.
 		if !s.isSpelling[letters] && letters != word+"s" {
-			s.spellingsByInitial[letters[0]] = append(s.spellingsByInitial[letters[0]], spelling{letters, word})
+			entry := spelling{letters: letters, word: word, acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s")}
+			s.spellingsByInitial[letters[0]] = append(s.spellingsByInitial[letters[0]], entry)
 		}
 		s.isSpelling[letters] = true
 	}
@@ -92,12 +106,24 @@ func (s *speller) listReadings(text line) [][]wordReading {
 		for start := tokenStart; start < tokenEnd && (start == tokenStart || !isKnownToken); start++ {
 			readings[start] = s.alignWords(text, start, tokenEnd)
 		}
-		if !isKnownToken {
+		if isKnownToken {
+			s.penalizeReinterpretations(token, readings[tokenStart])
+		} else {
 			readings[tokenStart] = append(readings[tokenStart], s.listMisspelledWords(token, tokenEnd)...)
 		}
+		readings[tokenStart] = append(readings[tokenStart], s.listContractedWords(text, token, tokenEnd)...)
 		tokenStart = tokenEnd
 	}
 	return readings
+}
+
+// penalizeReinterpretations keeps "bag" from reading as "bagel". Initials and listed abbreviations are exempt.
+func (s *speller) penalizeReinterpretations(token string, readings []wordReading) {
+	for index, reading := range readings {
+		if len(token) > 2 && reading.cost > 0 && !slices.Contains(s.wordsByAbbreviation[token], reading.word) {
+			readings[index].cost += reinterpretationCost
+		}
+	}
 }
 
 func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
@@ -113,6 +139,23 @@ func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
 		}
 	}
 	return search.readings
+}
+
+// listContractedWords returns the words that initials and the next token contract, as in "c/nut" and "st/berry".
+func (s *speller) listContractedWords(text line, initials string, tailStart int) []wordReading {
+	if len(initials) > 2 || tailStart == len(text.letters) {
+		return nil
+	}
+	tailEnd := text.findTokenEnd(tailStart)
+	tail := ingredient.Singularize(text.letters[tailStart:tailEnd])
+	var readings []wordReading
+	for _, candidate := range s.spellingsByInitial[initials[0]] {
+		rest, hasInitials := strings.CutPrefix(candidate.letters, initials)
+		if hasInitials && len(tail) > 2 && len(rest) > len(tail)+1 && strings.HasSuffix(rest, tail) {
+			readings = append(readings, wordReading{candidate.word, tailEnd, contractionCost})
+		}
+	}
+	return readings
 }
 
 // listMisspelledWords returns the words that are one inserted, deleted or replaced letter away from token.

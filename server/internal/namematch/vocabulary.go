@@ -33,9 +33,10 @@ type vocabulary struct {
 	NonFoods     map[string][]string `yaml:"nonFoods"`
 	NonFoodHints []string            `yaml:"nonFoodHints"`
 
-	Ranks          map[int][]string `yaml:"ranks"`
-	CommonFoods    []string         `yaml:"commonFoods"`
-	AmbiguousNames []string         `yaml:"ambiguousNames"`
+	Ranks           map[int][]string `yaml:"ranks"`
+	CommonFoods     []string         `yaml:"commonFoods"`
+	AmbiguousNames  []string         `yaml:"ambiguousNames"`
+	DistinctPlurals []string         `yaml:"distinctPlurals"`
 }
 
 func loadVocabulary() (*vocabulary, error) {

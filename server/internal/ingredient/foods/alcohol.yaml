@@ -14,16 +14,23 @@ foods:
   - { name: white wine, parent: wine, distinct: true,
       synonyms: [dry white wine, sauvignon blanc, chardonnay, pinot grigio, pinot gris, riesling, chenin blanc, moscato] }
   - { name: rose wine, parent: wine, distinct: true, synonyms: [rose] }
-  - { name: sparkling wine, parent: wine, distinct: true, icon: 🍾, days: { opened: 1 }, synonyms: [prosecco, champagne, cava, brut] }
-  - { name: mulled wine, parent: wine, distinct: true, carb: 12, synonyms: [sangria] }
+  - { name: sparkling wine, parent: wine, distinct: true, icon: 🍾, days: { opened: 1 }, synonyms: [brut] }
+  - { name: prosecco, parent: sparkling wine }
+  - { name: champagne, parent: sparkling wine }
+  - { name: cava, parent: sparkling wine }
+  - { name: mulled wine, parent: wine, distinct: true, carb: 12 }
+  - { name: sangria, parent: mulled wine }
   - { name: sherry, contains: [alcohol, sulphites], days: { opened: 28 }, carb: 4, synonyms: [dry sherry] }
   - { name: port, contains: [alcohol, sulphites], days: { opened: 28 }, carb: 12 }
-  - { name: marsala, contains: [alcohol, sulphites], days: { opened: 60 }, carb: 12, synonyms: [marsala wine, madeira] }
+  - { name: marsala, contains: [alcohol, sulphites], days: { opened: 60 }, carb: 12, synonyms: [marsala wine] }
+  - { name: madeira, parent: marsala }
   - { name: vermouth, contains: [alcohol, sulphites], days: { opened: 60 }, carb: 5, synonyms: [dry vermouth] }
-  - { name: sake, contains: [alcohol], icon: 🍶, days: { opened: 28 }, pack: 300 ml, carb: 5, synonyms: [cooking sake, soju] }
-  - { name: beer, contains: [alcohol, gluten, wheat], icon: 🍺, days: { fridge: 180, cupboard: 180, opened: 1 }, pack: 1760 ml, piece: 440, carb: 3.5 }
+  - { name: sake, contains: [alcohol], icon: 🍶, days: { opened: 28 }, pack: 300 ml, carb: 5, synonyms: [cooking sake] }
+  - { name: soju, parent: sake }
+  - { name: beer, contains: [alcohol, gluten, wheat], icon: 🍺, days: { fridge: 180, cupboard: 180, opened: 1 }, pack: 1760 ml, piece: 440, carb: 3.5,
+      synonyms: [ipa, pale ale, craft beer] }
   - { name: lager, parent: beer, synonyms: [pilsner] }
-  - { name: ale, parent: beer, pack: 500 ml, synonyms: [ipa, pale ale, bitter] }
+  - { name: ale, parent: beer, pack: 500 ml, synonyms: [bitter] }
   - { name: stout, parent: beer, distinct: true, synonyms: [porter] }
   - { name: alcohol-free beer, contains: [gluten, wheat], icon: 🍺, days: { fridge: 180, cupboard: 180, opened: 1 }, pack: 1320 ml, carb: 5,
       synonyms: [non-alcoholic beer] }
@@ -36,13 +43,16 @@ foods:
   - { name: rum, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,
       synonyms: [dark rum, white rum, spiced rum, cachaca] }
   - { name: whisky, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,
-      synonyms: [whiskey, bourbon, scotch, bourbon whiskey] }
+      synonyms: [whiskey, scotch] }
+  - { name: bourbon, parent: whisky, synonyms: [bourbon whiskey] }
   - { name: brandy, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,
-      synonyms: [cognac, calvados, kirsch, pisco] }
-  - { name: tequila, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,
-      synonyms: [mezcal] }
+      synonyms: [calvados, kirsch, pisco] }
+  - { name: cognac, parent: brandy }
+  - { name: tequila, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94 }
+  - { name: mezcal, parent: tequila }
   - { name: liqueur, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 1.05, carb: 28,
-      synonyms: [orange liqueur, triple sec, coffee liqueur, schnapps, aperitif, limoncello] }
+      synonyms: [orange liqueur, triple sec, coffee liqueur, schnapps, aperitif] }
+  - { name: limoncello, parent: liqueur }
   - { name: amaretto, contains: [alcohol, tree_nut], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 1.08, carb: 35 }
   - { name: cream liqueur, contains: [alcohol, milk], icon: 🥃, days: { fridge: 180, freezer: 1825, cupboard: 180 }, pack: 700 ml, density: 1.05, carb: 24,
       synonyms: [irish cream] }

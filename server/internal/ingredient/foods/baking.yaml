@@ -27,7 +27,8 @@ foods:
   - { name: cassava flour, carb: 80, synonyms: [fufu flour, manioc flour, pounded yam flour, yam flour] }
   - { name: cornflour, icon: 🌽, carb: 90, synonyms: [cornstarch] }
   - { name: potato starch, density: 0.65, carb: 80, synonyms: [potato flour] }
-  - { name: tapioca starch, carb: 88, synonyms: [tapioca flour, arrowroot] }
+  - { name: tapioca starch, carb: 88, synonyms: [tapioca flour] }
+  - { name: arrowroot, parent: tapioca starch }
   - { name: cornmeal, icon: 🌽, density: 0.65, carb: 73, synonyms: [yellow cornmeal, maize meal, maize flour] }
   - { name: masa harina, icon: 🌽, pack: 1 kg, density: 0.5, carb: 69, synonyms: [masa] }
   - { name: arepa flour, icon: 🌽, pack: 1 kg, density: 0.65, carb: 75, synonyms: [masarepa, precooked cornmeal] }
@@ -40,11 +41,14 @@ foods:
   - { name: brown sugar, parent: sugar, pack: 500 g, carb: 97,
       synonyms: [light brown sugar, soft brown sugar, dark brown sugar, muscovado sugar] }
   - { name: demerara sugar, parent: sugar, pack: 500 g, synonyms: [raw sugar, turbinado sugar] }
-  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [jaggery, coconut sugar, panela, piloncillo, rock sugar] }
+  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo, rock sugar] }
+  - { name: jaggery, parent: palm sugar }
+  - { name: coconut sugar, parent: palm sugar }
   - { name: icing sugar, icon: 🍬, density: 0.52, carb: 100, synonyms: [powdered sugar, confectioners sugar] }
   - { name: sweetener, icon: 🍬, days: { cupboard: 730 }, pack: 100 g, density: 0.85, synonyms: [stevia, sugar substitute, erythritol] }
   - { name: golden syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 79,
-      synonyms: [syrup, pancake syrup] }
+      synonyms: [syrup] }
+  - { name: pancake syrup, parent: golden syrup }
   - { name: corn syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 77,
       synonyms: [light corn syrup, glucose syrup, rice syrup] }
   - { name: maple syrup, icon: 🍁, days: { fridge: 365, cupboard: 730, opened: 180 }, pack: 250 ml, density: 1.32, carb: 67 }
@@ -52,9 +56,11 @@ foods:
       synonyms: [agave, agave nectar] }
   - { name: date syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 70 }
   - { name: treacle, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 70,
-      synonyms: [black treacle, molasses] }
+      synonyms: [black treacle] }
+  - { name: molasses, parent: treacle }
   - { name: chocolate sauce, contains: [milk, soy], icon: 🍫, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 300 g, density: 1.3, carb: 62,
-      synonyms: [chocolate syrup, dessert sauce] }
+      synonyms: [dessert sauce] }
+  - { name: chocolate syrup, parent: chocolate sauce }
   - { name: baking powder, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 170 g, density: 0.9, carb: 28 }
   - { name: bicarbonate of soda, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 200 g, density: 1.1,
       synonyms: [baking soda, bicarb, bicarb soda] }
@@ -80,14 +86,18 @@ foods:
   - { name: sprinkles, contains: [soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 80 g, density: 0.9, carb: 90,
       synonyms: [cake decorations, hundreds and thousands] }
   - { name: icing, contains: [milk, soy], icon: 🧁, days: { fridge: 365, cupboard: 300, opened: 14 }, pack: 400 g, density: 0.9, carb: 70,
-      synonyms: [frosting, buttercream, fondant icing] }
+      synonyms: [buttercream, fondant icing] }
+  - { name: frosting, parent: icing }
   - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65,
       synonyms: [almond paste] }
   - { name: cocoa powder, icon: 🍫, days: { fridge: 365, cupboard: 365 }, pack: 250 g, density: 0.42, carb: 20,
       synonyms: [cocoa, cacao powder, unsweetened cocoa] }
   - { name: custard powder, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 300 g, carb: 88 }
   - { name: cake mix, contains: [wheat, milk, soy, egg], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 425 g, density: 0.9, carb: 78,
-      synonyms: [brownie mix, muffin mix, cookie mix, cornbread mix] }
+      synonyms: [cookie mix] }
+  - { name: brownie mix, parent: cake mix }
+  - { name: muffin mix, parent: cake mix }
+  - { name: cornbread mix, parent: cake mix }
   - { name: pancake mix, contains: [wheat, milk, egg], icon: 🥞, days: { fridge: 365, cupboard: 270 }, density: 0.9, carb: 72,
       synonyms: [waffle mix, batter mix, baking mix] }
   - { name: bread mix, contains: [wheat, soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 68,
@@ -109,11 +119,15 @@ foods:
       synonyms: [meringue nests, pavlova] }
   - { name: puff pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 360, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 35 }
   - { name: shortcrust pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 42,
-      synonyms: [pastry, pie crust, pie dough, pastry case, pie shell] }
+      synonyms: [pastry, pie dough, pastry case, pie shell] }
+  - { name: pie crust, parent: shortcrust pastry }
   - { name: filo pastry, contains: [wheat], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 270 g, piece: 38, density: 0, carb: 55,
       synonyms: [phyllo, filo, phyllo dough, filo sheets] }
   - { name: pizza dough, contains: [wheat], aisle: Chilled, icon: 🍕, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 400 g, piece: 400, density: 0, carb: 46,
-      synonyms: [pizza base, pizza crust] }
+      synonyms: [pizza crust] }
+  - { name: pizza base, parent: pizza dough }
   - { name: cookie dough, contains: [wheat, milk, egg, soy], aisle: Chilled, icon: 🍪, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 2, thawed: 2 }, pack: 450 g, density: 0, carb: 60 }
   - { name: crescent dough, contains: [wheat, milk, soy], aisle: Chilled, icon: 🥐, location: fridge, days: { fridge: 60, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 225 g, density: 0, carb: 42,
-      synonyms: [biscuit dough, crescent rolls, croissant dough] }
+      synonyms: [croissant dough] }
+  - { name: biscuit dough, parent: crescent dough }
+  - { name: crescent rolls, parent: crescent dough }

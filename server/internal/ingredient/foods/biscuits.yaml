@@ -8,27 +8,33 @@ defaults:
   carb: 64
 foods:
   - { name: biscuits, contains: [wheat, milk, soy, egg], piece: 14, synonyms: [cookies] }
-  - { name: digestive biscuits, parent: biscuits, freeFrom: [egg], pack: 400 g, piece: 15, synonyms: [digestives, graham crackers] }
+  - { name: digestive biscuits, parent: biscuits, freeFrom: [egg], pack: 400 g, piece: 15, synonyms: [digestives] }
+  - { name: graham crackers, parent: digestive biscuits }
   - { name: rich tea biscuits, parent: biscuits, freeFrom: [egg], piece: 8, synonyms: [rich tea, marie biscuits, malted milk biscuits] }
   - { name: chocolate biscuits, parent: biscuits, distinct: true, synonyms: [chocolate digestives, chocolate cookies] }
   - { name: chocolate chip cookies, parent: biscuits, distinct: true, days: { cupboard: 60 }, synonyms: [choc chip cookies] }
   - { name: shortbread, parent: biscuits, distinct: true, freeFrom: [soy, egg], synonyms: [shortbread fingers, butter cookies] }
-  - { name: ginger biscuits, parent: biscuits, distinct: true, synonyms: [ginger nuts, gingersnaps, gingerbread, speculoos] }
-  - { name: cream biscuits, parent: biscuits, distinct: true, synonyms: [custard creams, bourbon creams, sandwich cookies] }
-  - { name: oat biscuits, parent: biscuits, distinct: true, synonyms: [oatmeal cookies, anzac biscuits, oatmeal raisin cookies] }
+  - { name: ginger biscuits, parent: biscuits, distinct: true, synonyms: [ginger nuts, gingersnaps, speculoos] }
+  - { name: gingerbread, parent: ginger biscuits }
+  - { name: cream biscuits, parent: biscuits, distinct: true, synonyms: [bourbon creams, sandwich cookies] }
+  - { name: custard creams, parent: cream biscuits }
+  - { name: oat biscuits, parent: biscuits, distinct: true, synonyms: [anzac biscuits, oatmeal raisin cookies] }
+  - { name: oatmeal cookies, parent: oat biscuits }
   - { name: fig rolls, parent: biscuits, distinct: true, synonyms: [fig bars] }
   - { name: jaffa cakes, parent: biscuits, distinct: true }
   - { name: wafers, parent: biscuits, distinct: true, contains: [tree_nut], synonyms: [wafer biscuits, wafer rolls] }
   - { name: biscotti, parent: biscuits, distinct: true, contains: [tree_nut], synonyms: [amaretti, cantuccini] }
   - { name: peanut butter cookies, parent: biscuits, distinct: true, contains: [peanut] }
-  - { name: macarons, contains: [egg, tree_nut, milk], days: { fridge: 7, freezer: 90, cupboard: 7, opened: 3 }, pack: 120 g,
-      synonyms: [macaroons] }
+  - { name: macarons, contains: [egg, tree_nut, milk], days: { fridge: 7, freezer: 90, cupboard: 7, opened: 3 }, pack: 120 g }
+  - { name: macaroons, parent: macarons }
   - { name: ice cream cones, contains: [wheat, soy], icon: 🍦, pack: 60 g, synonyms: [waffle cones] }
   - { name: crackers, contains: [wheat, milk, soy], icon: 🍘, days: { fridge: 240, cupboard: 240, opened: 60 }, pack: 200 g, piece: 7,
       synonyms: [cream crackers, water biscuits, water crackers, saltines, wheat crackers, savoury biscuits] }
-  - { name: cheese crackers, parent: crackers, distinct: true, synonyms: [cheese biscuits, cheese straws] }
+  - { name: cheese crackers, parent: crackers, distinct: true, synonyms: [cheese biscuits] }
+  - { name: cheese straws, parent: cheese crackers }
   - { name: crispbread, contains: [wheat, sesame], icon: 🍘, days: { fridge: 240, cupboard: 240, opened: 60 }, piece: 10,
-      synonyms: [rye crispbread, melba toast] }
+      synonyms: [rye crispbread] }
+  - { name: melba toast, parent: crispbread }
   - { name: oatcakes, contains: [gluten], icon: 🍘, days: { fridge: 180, cupboard: 180 }, piece: 10, carb: 55 }
   - { name: rice cakes, icon: 🍘, days: { fridge: 180, cupboard: 180 }, pack: 130 g, piece: 8, carb: 78,
       synonyms: [corn cakes, corn thins] }

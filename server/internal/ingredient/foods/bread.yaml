@@ -10,14 +10,16 @@ foods:
   - { name: bread, contains: [wheat, soy], piece: 38, density: 0.25, synonyms: [loaf, sliced bread, sandwich bread, toastie loaf, toast] }
   - { name: white bread, parent: bread, synonyms: [white loaf, farmhouse loaf, bloomer, tiger bread, tiger loaf, italian bread] }
   - { name: wholemeal bread, parent: bread, carb: 37,
-      synonyms: [brown bread, whole wheat bread, wheat bread, wholegrain bread, wholemeal loaf] }
-  - { name: seeded bread, parent: bread, contains: [sesame], carb: 38,
-      synonyms: [multigrain bread, granary bread, seeded loaf, multiseed bread, grain bread] }
+      synonyms: [brown bread, whole wheat bread, wheat bread, wholegrain bread, wholemeal loaf, wholewheat loaf] }
+  - { name: seeded bread, parent: bread, contains: [sesame], carb: 38, synonyms: [seeded loaf, multiseed bread, grain bread] }
+  - { name: multigrain bread, parent: seeded bread }
+  - { name: granary bread, parent: seeded bread }
   - { name: sourdough bread, parent: bread, freeFrom: [soy], days: { cupboard: 4 }, pack: 500 g, piece: 50, carb: 49,
       synonyms: [sourdough, sourdough loaf, crusty bread, country bread, boule] }
   - { name: gluten-free bread, parent: bread, contains: [egg], freeFrom: [wheat, gluten], pack: 500 g }
   - { name: rye bread, parent: bread, distinct: true, freeFrom: [soy], days: { cupboard: 7 }, pack: 500 g, carb: 42,
-      synonyms: [pumpernickel, dark rye bread] }
+      synonyms: [dark rye bread] }
+  - { name: pumpernickel, parent: rye bread }
   - { name: soda bread, parent: bread, distinct: true, contains: [milk], freeFrom: [soy], days: { cupboard: 3 }, pack: 400 g,
       synonyms: [wheaten bread] }
   - { name: baguette, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { fridge: 3, cupboard: 2 }, pack: 1 pcs, piece: 250, carb: 52,
@@ -25,16 +27,18 @@ foods:
   - { name: ciabatta, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { cupboard: 3 }, pack: 1 pcs, piece: 270, carb: 48,
       synonyms: [ciabatta rolls, panini rolls] }
   - { name: focaccia, contains: [wheat], days: { cupboard: 3 }, pack: 1 pcs, piece: 300 }
-  - { name: brioche, contains: [wheat, egg, milk], days: { cupboard: 7 }, pack: 400 g, piece: 35, carb: 50,
-      synonyms: [brioche loaf, challah] }
+  - { name: brioche, contains: [wheat, egg, milk], days: { cupboard: 7 }, pack: 400 g, piece: 35, carb: 50, synonyms: [brioche loaf] }
+  - { name: challah, parent: brioche }
   - { name: fruit loaf, contains: [wheat, milk, soy], days: { cupboard: 7 }, pack: 400 g, piece: 35, carb: 55,
-      synonyms: [raisin bread, malt loaf, cinnamon raisin bread] }
+      synonyms: [cinnamon raisin bread] }
+  - { name: raisin bread, parent: fruit loaf }
+  - { name: malt loaf, parent: fruit loaf }
   - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g }
   - { name: bread rolls, contains: [wheat, soy], icon: 🥖, days: { cupboard: 4 }, pack: 6 pcs, piece: 65, carb: 48,
       synonyms: [rolls, buns, baps, dinner rolls, sub rolls, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes,
         sandwich thins] }
   - { name: burger buns, parent: bread rolls, contains: [sesame], icon: 🍔, synonyms: [hamburger buns] }
-  - { name: hot dog rolls, parent: bread rolls, icon: 🌭, synonyms: [hot dog buns, finger rolls] }
+  - { name: hot dog buns, parent: bread rolls, icon: 🌭, synonyms: [hot dog rolls, finger rolls] }
   - { name: brioche buns, parent: bread rolls, contains: [egg, milk], days: { cupboard: 7 }, pack: 4 pcs, synonyms: [brioche rolls] }
   - { name: bao buns, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 6 pcs, piece: 35,
       synonyms: [steamed buns] }
@@ -49,15 +53,19 @@ foods:
   - { name: naan, contains: [wheat, milk], icon: 🫓, days: { cupboard: 7 }, pack: 2 pcs, piece: 130, carb: 48,
       synonyms: [naan bread, garlic naan] }
   - { name: flatbread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 4 pcs, piece: 80, carb: 50,
-      synonyms: [lavash, khobez, turkish bread, lebanese bread] }
-  - { name: chapatis, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 45, carb: 44, synonyms: [roti] }
+      synonyms: [khobez, turkish bread, lebanese bread] }
+  - { name: lavash, parent: flatbread }
+  - { name: chapatis, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 45, carb: 44 }
+  - { name: roti, parent: chapatis }
   - { name: parathas, contains: [wheat, milk], aisle: Frozen, icon: 🫓, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 5 pcs, piece: 80, carb: 42 }
   - { name: tortillas, contains: [wheat], icon: 🫓, days: { fridge: 60, freezer: 180, cupboard: 30 }, pack: 8 pcs, piece: 60, carb: 48,
       synonyms: [wraps, tortilla wraps] }
   - { name: flour tortillas, parent: tortillas, synonyms: [wheat tortillas] }
   - { name: corn tortillas, parent: tortillas, distinct: true, freeFrom: [wheat, gluten], days: { cupboard: 25 }, pack: 12 pcs, piece: 26, carb: 39 }
   - { name: taco shells, aisle: 'Pasta, rice & grains', icon: 🌮, days: { fridge: 180, cupboard: 180, opened: 14 }, pack: 12 pcs, piece: 13, carb: 57,
-      synonyms: [tostadas, tostada shells] }
+      synonyms: [tostada shells] }
+  - { name: tostadas, parent: taco shells }
   - { name: poppadoms, aisle: 'Pasta, rice & grains', icon: 🫓, days: { fridge: 120, cupboard: 120, opened: 7 }, pack: 8 pcs, piece: 9, carb: 42,
       synonyms: [papadums, papad] }
   - { name: croutons, contains: [wheat, milk], aisle: Sauces & oils, icon: 🥗, days: { fridge: 150, cupboard: 150, opened: 30 }, pack: 100 g, density: 0.2, carb: 65 }
+  - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g }

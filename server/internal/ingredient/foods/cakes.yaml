@@ -8,7 +8,7 @@ defaults:
   carb: 52
 foods:
   - { name: cake, contains: [wheat, egg, milk, soy],
-      synonyms: [sponge cake, victoria sponge, madeira cake, pound cake, birthday cake, loaf cake, cake slices, angel food cake] }
+      synonyms: [sponge cake, victoria sponge, madeira cake, birthday cake, loaf cake, cake slices, angel food cake] }
   - { name: chocolate cake, parent: cake, synonyms: [fudge cake, mud cake, chocolate gateau, gateau] }
   - { name: carrot cake, parent: cake, contains: [tree_nut] }
   - { name: lemon cake, parent: cake, synonyms: [lemon drizzle, lemon drizzle cake] }
@@ -19,7 +19,9 @@ foods:
   - { name: cupcakes, parent: cake, icon: 🧁, pack: 4 pcs, piece: 60, synonyms: [fairy cakes] }
   - { name: banana bread, parent: cake, contains: [tree_nut], synonyms: [banana loaf] }
   - { name: lamingtons, parent: cake }
-  - { name: brownies, contains: [wheat, egg, milk, soy, tree_nut], icon: 🍫, pack: 250 g, synonyms: [blondies] }
+  - { name: pound cake, parent: cake }
+  - { name: brownies, contains: [wheat, egg, milk, soy, tree_nut], icon: 🍫, pack: 250 g }
+  - { name: blondies, parent: brownies }
   - { name: flapjacks, contains: [gluten, milk], days: { fridge: 21, cupboard: 21 }, pack: 250 g }
   - { name: muffins, contains: [wheat, egg, milk, soy], icon: 🧁, pack: 4 pcs, piece: 90,
       synonyms: [blueberry muffins, chocolate muffins, chocolate chip muffins] }
@@ -31,24 +33,32 @@ foods:
   - { name: pain au chocolat, contains: [wheat, egg, milk, soy], icon: 🥐, days: { cupboard: 3 }, pack: 4 pcs, piece: 60,
       synonyms: [chocolate croissants] }
   - { name: danish pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
-      synonyms: [danish, pain aux raisins, turnovers, apple turnovers, strudel, apple strudel] }
+      synonyms: [danish, pain aux raisins, turnovers, apple strudel] }
+  - { name: apple turnovers, parent: danish pastries }
+  - { name: strudel, parent: danish pastries }
   - { name: cinnamon rolls, contains: [wheat, egg, milk], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
       synonyms: [cinnamon buns, cinnamon swirls, iced buns, belgian buns] }
   - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones, buttermilk biscuits] }
-  - { name: hot cross buns, contains: [wheat, egg, milk, soy], days: { cupboard: 5 }, pack: 4 pcs, piece: 70, synonyms: [teacakes] }
-  - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes, crepes, blinis] }
+  - { name: hot cross buns, contains: [wheat, egg, milk, soy], days: { cupboard: 5 }, pack: 4 pcs, piece: 70 }
+  - { name: teacakes, parent: hot cross buns }
+  - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes, blinis] }
+  - { name: crepes, parent: pancakes }
   - { name: waffles, contains: [wheat, egg, milk, soy], icon: 🧇, days: { fridge: 14, cupboard: 14 }, pack: 6 pcs, piece: 40,
       synonyms: [belgian waffles] }
   - { name: fruit pie, contains: [wheat, egg, milk], icon: 🥧, days: { freezer: 240, cupboard: 2 }, pack: 500 g, carb: 35,
-      synonyms: [apple pie, cherry pie, peach pie, blueberry pie] }
+      synonyms: [peach pie, blueberry pie] }
+  - { name: apple pie, parent: fruit pie }
+  - { name: cherry pie, parent: fruit pie }
   - { name: pumpkin pie, contains: [wheat, egg, milk], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g, carb: 33 }
   - { name: pecan pie, contains: [wheat, egg, milk, tree_nut], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g }
   - { name: mince pies, contains: [wheat, egg, milk, sulphites, tree_nut, alcohol], icon: 🥧, days: { fridge: 30, cupboard: 30 }, pack: 6 pcs, piece: 55 }
-  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g,
-      synonyms: [jam tarts, custard tarts, lemon tart, fruit tart, egg tarts] }
+  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g, synonyms: [fruit tart, egg tarts] }
+  - { name: jam tarts, parent: tart }
+  - { name: custard tarts, parent: tart }
+  - { name: lemon tart, parent: tart }
   - { name: bakewell tart, contains: [wheat, egg, milk, tree_nut, sulphites], icon: 🥧, days: { fridge: 14, cupboard: 14 }, pack: 300 g,
       synonyms: [cherry bakewells, frangipane] }
-  - { name: panettone, contains: [wheat, egg, milk, tree_nut, sulphites], days: { fridge: 90, cupboard: 90 }, pack: 750 g,
-      synonyms: [stollen] }
+  - { name: panettone, contains: [wheat, egg, milk, tree_nut, sulphites], days: { fridge: 90, cupboard: 90 }, pack: 750 g }
+  - { name: stollen, parent: panettone }
   - { name: christmas pudding, contains: [wheat, egg, milk, tree_nut, sulphites, alcohol], days: { fridge: 365, freezer: 365, cupboard: 365 } }
   - { name: baklava, contains: [wheat, milk, tree_nut, honey], days: { fridge: 14, cupboard: 14 }, pack: 250 g }

@@ -10,9 +10,9 @@ defaults:
 foods:
   - { name: cereal, contains: [wheat, gluten], synonyms: [breakfast cereal] }
   - { name: cornflakes, parent: cereal, freeFrom: [wheat], carb: 82, synonyms: [frosted flakes] }
-  - { name: bran flakes, parent: cereal, carb: 65, synonyms: [raisin bran, bran cereal] }
-  - { name: wheat biscuits, parent: cereal, pack: 430 g, piece: 19, carb: 68, synonyms: [shredded wheat, wheat biscuit cereal] }
-  - { name: puffed rice, parent: cereal, freeFrom: [wheat], carb: 85, synonyms: [rice cereal, rice pops, crisped rice] }
+  - { name: bran cereal, parent: cereal, carb: 65, synonyms: [raisin bran, bran flakes] }
+  - { name: wheat cereal, parent: cereal, pack: 430 g, piece: 19, carb: 68, synonyms: [shredded wheat, wheat biscuits] }
+  - { name: rice cereal, parent: cereal, freeFrom: [wheat], carb: 85, synonyms: [puffed rice, rice pops, crisped rice] }
   - { name: chocolate cereal, parent: cereal, contains: [milk, soy] }
   - { name: honey nut cereal, parent: cereal, contains: [peanut, tree_nut, honey] }
   - { name: granola, contains: [wheat, tree_nut, honey], density: 0.45, carb: 58, synonyms: [oat clusters] }

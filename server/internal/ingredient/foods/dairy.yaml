@@ -7,7 +7,7 @@ defaults:
   pack: 300 ml
   density: 1.03
 foods:
-  - { name: milk, contains: [milk], pack: 2 l, carb: 4.8, synonyms: [cow's milk, dairy milk, fresh milk] }
+  - { name: milk, contains: [milk], pack: 2 l, carb: 4.8, synonyms: [cow's milk, fresh milk] }
   - { name: whole milk, parent: milk, synonyms: [full fat milk, full cream milk, homogenized milk, vitamin d milk, homo milk] }
   - { name: semi-skimmed milk, parent: milk, synonyms: [semi skimmed, 2% milk, 1% milk, reduced fat milk, low fat milk, lite milk] }
   - { name: skimmed milk, parent: milk, synonyms: [skim milk, fat free milk, nonfat milk, trim milk] }
@@ -16,7 +16,9 @@ foods:
       synonyms: [uht milk] }
   - { name: goat's milk, parent: milk, pack: 1 l }
   - { name: chocolate milk, contains: [milk], pack: 1 l, carb: 10 }
-  - { name: milkshake, contains: [milk], pack: 400 ml, carb: 10, synonyms: [flavoured milk, strawberry milk, banana milk, milk drink] }
+  - { name: milkshake, contains: [milk], pack: 400 ml, carb: 10, synonyms: [flavoured milk, milk drink] }
+  - { name: strawberry milk, parent: milkshake }
+  - { name: banana milk, parent: milkshake }
   - { name: buttermilk, contains: [milk], days: { fridge: 14 }, carb: 5 }
   - { name: kefir, contains: [milk], pack: 500 ml, carb: 4.5 }
   - { name: eggnog, contains: [milk, egg], days: { fridge: 5 }, pack: 1 l, carb: 12 }
@@ -28,7 +30,8 @@ foods:
   - { name: half and half, parent: cream, days: { fridge: 7 }, pack: 473 ml, carb: 4.5 }
   - { name: clotted cream, contains: [milk], days: { fridge: 14, opened: 4 }, pack: 227 g, carb: 2 }
   - { name: whipped cream, contains: [milk], days: { fridge: 21, opened: 0 }, pack: 250 g, density: 0.3, carb: 12,
-      synonyms: [squirty cream, whipped topping, aerosol cream] }
+      synonyms: [squirty cream, aerosol cream] }
+  - { name: whipped topping, parent: whipped cream }
   - { name: sour cream, contains: [milk], days: { fridge: 21 }, density: 1, carb: 4,
       synonyms: [soured cream, crema, mexican crema, smetana] }
   - { name: creme fraiche, parent: sour cream, carb: 3 }
@@ -38,10 +41,17 @@ foods:
   - { name: greek yogurt, parent: yogurt, carb: 4, synonyms: [greek yoghurt, greek style yogurt, greek style yoghurt, strained yogurt] }
   - { name: skyr, parent: yogurt, pack: 450 g, carb: 4, synonyms: [icelandic yogurt] }
   - { name: fruit yogurt, contains: [milk], days: { fridge: 14, freezer: 30, opened: 3 }, pack: 450 g, piece: 125, carb: 14,
-      synonyms: [strawberry yogurt, vanilla yogurt, peach yogurt, raspberry yogurt, blueberry yogurt, cherry yogurt, mango yogurt,
-        flavoured yogurt] }
+      synonyms: [flavoured yogurt] }
+  - { name: strawberry yogurt, parent: fruit yogurt }
+  - { name: vanilla yogurt, parent: fruit yogurt }
+  - { name: peach yogurt, parent: fruit yogurt }
+  - { name: raspberry yogurt, parent: fruit yogurt }
+  - { name: blueberry yogurt, parent: fruit yogurt }
+  - { name: cherry yogurt, parent: fruit yogurt }
+  - { name: mango yogurt, parent: fruit yogurt }
   - { name: yogurt drink, contains: [milk], days: { fridge: 21 }, pack: 600 ml, carb: 12,
-      synonyms: [drinking yogurt, probiotic drink, lassi, ayran] }
+      synonyms: [drinking yogurt, probiotic drink, ayran] }
+  - { name: lassi, parent: yogurt drink }
   - { name: fromage frais, contains: [milk], days: { fridge: 14 }, pack: 300 g, carb: 10 }
   - { name: quark, contains: [milk], pack: 250 g, carb: 4, synonyms: [curd cheese, twarog, farmer's cheese] }
   - { name: labneh, contains: [milk], days: { fridge: 14 }, pack: 250 g, carb: 4 }
@@ -62,4 +72,5 @@ foods:
   - { name: milk powder, contains: [milk], aisle: Baking, location: cupboard, days: { fridge: 365, cupboard: 365, opened: 90 }, pack: 340 g, density: 0.5, carb: 50,
       synonyms: [powdered milk, dried milk, dry milk] }
   - { name: dulce de leche, contains: [milk], aisle: Baking, location: cupboard, days: { fridge: 365, cupboard: 365, opened: 14 }, pack: 397 g, density: 1.3, carb: 55,
-      synonyms: [caramel, caramel sauce, toffee sauce] }
+      synonyms: [caramel, toffee sauce] }
+  - { name: caramel sauce, parent: dulce de leche }

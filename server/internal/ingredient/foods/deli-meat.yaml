@@ -8,11 +8,11 @@ defaults:
   carb: 1
 foods:
   - { name: bacon, contains: [pork], aisle: Meat & fish, days: { opened: 7 }, pack: 300 g, piece: 28,
-      synonyms: [bacon rashers, rashers, back bacon, streaky bacon, smoked bacon, unsmoked bacon, canadian bacon, middle bacon,
-        bacon medallions] }
-  - { name: bacon lardons, parent: bacon, pack: 200 g, piece: 0, synonyms: [lardons, bacon bits] }
+      synonyms: [bacon rashers, rashers, back bacon, streaky bacon, smoked bacon, unsmoked bacon, middle bacon, bacon medallions] }
+  - { name: lardons, parent: bacon, pack: 200 g, piece: 0, synonyms: [bacon lardons, bacon bits] }
   - { name: pancetta, parent: bacon, days: { fridge: 21 }, pack: 130 g, piece: 8 }
   - { name: guanciale, parent: bacon, days: { fridge: 21 }, piece: 0 }
+  - { name: canadian bacon, parent: bacon }
   - { name: turkey bacon, contains: [poultry], days: { fridge: 14, opened: 7 }, pack: 200 g, piece: 22, synonyms: [turkey rashers] }
   - { name: gammon, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 750 g, piece: 220,
       synonyms: [gammon steak, gammon joint, ham steak, ham joint] }
@@ -31,8 +31,10 @@ foods:
       synonyms: [cooking chorizo, chorizo sausage, chorizo ring] }
   - { name: nduja, contains: [pork], days: { fridge: 60, opened: 14 }, pack: 90 g, density: 1 }
   - { name: smoked sausage, contains: [pork, mustard], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
-      synonyms: [kielbasa, polish sausage, kabanos, smoked pork sausage] }
+      synonyms: [polish sausage, smoked pork sausage] }
   - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille] }
+  - { name: kielbasa, parent: smoked sausage }
+  - { name: kabanos, parent: smoked sausage }
   - { name: chinese sausage, contains: [pork, soy, wheat, alcohol], icon: 🌭, days: { fridge: 90, opened: 21 }, pack: 350 g, piece: 35, carb: 15,
       synonyms: [lap cheong] }
   - { name: hot dogs, contains: [pork, beef, poultry, milk, mustard, celery], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 350 g, piece: 45, carb: 3,
@@ -44,11 +46,14 @@ foods:
   - { name: roast beef, contains: [beef], days: { fridge: 5 }, pack: 100 g, piece: 25, synonyms: [cooked beef] }
   - { name: bresaola, contains: [beef], days: { fridge: 30 }, pack: 80 g, piece: 8 }
   - { name: cooked chicken, contains: [poultry], icon: 🍗, days: { fridge: 4, freezer: 120 }, pack: 300 g, carb: 0,
-      synonyms: [roast chicken, rotisserie chicken, deli chicken, chicken slices, shredded chicken, grilled chicken] }
+      synonyms: [deli chicken, chicken slices, shredded chicken, grilled chicken] }
+  - { name: roast chicken, parent: cooked chicken }
+  - { name: rotisserie chicken, parent: cooked chicken }
   - { name: cooked turkey, contains: [poultry], icon: 🦃, piece: 20,
       synonyms: [sliced turkey, turkey slices, deli turkey, roast turkey, smoked turkey, turkey ham] }
   - { name: deli meat, contains: [pork, beef, poultry, milk], piece: 15,
       synonyms: [lunch meat, cold cuts, charcuterie, antipasto, cooked meat] }
   - { name: pulled pork, contains: [pork, mustard], icon: 🍖, pack: 380 g, carb: 8 }
   - { name: pate, contains: [pork, poultry, milk, egg, wheat], pack: 170 g, carb: 3,
-      synonyms: [liver pate, brussels pate, chicken liver pate, liverwurst] }
+      synonyms: [liver pate, brussels pate, chicken liver pate] }
+  - { name: liverwurst, parent: pate }

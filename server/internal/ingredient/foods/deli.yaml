@@ -10,7 +10,8 @@ defaults:
 foods:
   - { name: hummus, contains: [sesame], icon: 🥣, days: { fridge: 7 }, synonyms: [houmous, hommus, humous] }
   - { name: guacamole, icon: 🥑, days: { fridge: 4, freezer: 90 }, carb: 3 }
-  - { name: tzatziki, contains: [milk], icon: 🥣, days: { fridge: 7 }, carb: 4, synonyms: [raita] }
+  - { name: tzatziki, contains: [milk], icon: 🥣, days: { fridge: 7 }, carb: 4 }
+  - { name: raita, parent: tzatziki }
   - { name: baba ganoush, contains: [sesame], icon: 🍆, carb: 5 }
   - { name: taramasalata, contains: [fish, wheat, egg], icon: 🥣, carb: 6 }
   - { name: dip, contains: [milk, egg, mustard], icon: 🥣, days: { fridge: 14, opened: 7 }, carb: 6,
@@ -18,7 +19,8 @@ foods:
   - { name: coleslaw, contains: [egg, mustard, milk], days: { fridge: 4 }, pack: 300 g, carb: 8, synonyms: [slaw] }
   - { name: coleslaw mix, aisle: Fruit & veg, pack: 400 g, density: 0.3, carb: 4, synonyms: [slaw mix] }
   - { name: potato salad, contains: [egg, mustard], days: { fridge: 4 }, pack: 300 g, carb: 13 }
-  - { name: pasta salad, contains: [wheat, egg, milk, mustard], days: { fridge: 4 }, pack: 300 g, carb: 20, synonyms: [macaroni salad] }
+  - { name: pasta salad, contains: [wheat, egg, milk, mustard], days: { fridge: 4 }, pack: 300 g, carb: 20 }
+  - { name: macaroni salad, parent: pasta salad }
   - { name: egg salad, contains: [egg, mustard], days: { fridge: 3 }, carb: 2, synonyms: [egg mayonnaise, egg mayo] }
   - { name: chicken salad, contains: [poultry, egg, mustard, celery], days: { fridge: 3 }, carb: 5, synonyms: [coronation chicken] }
   - { name: tuna salad, contains: [fish, egg, mustard, celery], days: { fridge: 3 }, carb: 4, synonyms: [tuna mayo] }
@@ -27,7 +29,8 @@ foods:
   - { name: salad kit, contains: [milk, egg, wheat, soy, mustard, tree_nut], days: { fridge: 4 }, pack: 300 g, carb: 9,
       synonyms: [chopped salad kit] }
   - { name: greek salad, contains: [milk], days: { fridge: 3 }, carb: 4 }
-  - { name: tabbouleh, contains: [wheat], days: { fridge: 3 }, carb: 20, synonyms: [couscous salad, grain salad] }
+  - { name: tabbouleh, contains: [wheat], days: { fridge: 3 }, carb: 20, synonyms: [grain salad] }
+  - { name: couscous salad, parent: tabbouleh }
   - { name: bean salad, contains: [mustard], days: { fridge: 4 }, carb: 15, synonyms: [three bean salad] }
   - { name: seaweed salad, contains: [sesame, soy, wheat], carb: 12 }
   - { name: prawn cocktail, contains: [shellfish, egg, mustard], icon: 🦐, days: { fridge: 2 }, pack: 170 g, carb: 4,
@@ -38,9 +41,13 @@ foods:
   - { name: cheese sandwich, parent: sandwich, freeFrom: [pork, poultry, meat], synonyms: [ploughmans sandwich] }
   - { name: egg sandwich, parent: sandwich, freeFrom: [pork, poultry, meat], synonyms: [egg and cress sandwich] }
   - { name: ham sandwich, parent: sandwich, synonyms: [blt, blt sandwich, ham and cheese sandwich, bacon sandwich] }
-  - { name: chicken sandwich, parent: sandwich, synonyms: [chicken wrap, chicken salad sandwich, chicken caesar wrap, turkey sandwich] }
-  - { name: tuna sandwich, parent: sandwich, contains: [fish], freeFrom: [pork, poultry, meat], synonyms: [tuna wrap, salmon sandwich] }
+  - { name: chicken sandwich, parent: sandwich, synonyms: [chicken salad sandwich, chicken caesar wrap] }
+  - { name: chicken wrap, parent: chicken sandwich }
+  - { name: turkey sandwich, parent: chicken sandwich }
+  - { name: tuna sandwich, parent: sandwich, contains: [fish], freeFrom: [pork, poultry, meat], synonyms: [tuna wrap] }
+  - { name: salmon sandwich, parent: tuna sandwich }
   - { name: prawn sandwich, parent: sandwich, contains: [shellfish], freeFrom: [pork, poultry, meat] }
   - { name: sushi, contains: [fish, shellfish, soy, wheat, sesame, egg, mustard], icon: 🍣, days: { fridge: 1, opened: 1 }, density: 0, carb: 28,
-      synonyms: [california roll, sushi rolls, poke bowl] }
+      synonyms: [california roll, sushi rolls] }
+  - { name: poke bowl, parent: sushi }
   - { name: scotch eggs, contains: [egg, pork, wheat, mustard], icon: 🥚, pack: 2 pcs, piece: 113, carb: 16 }

@@ -7,26 +7,34 @@ defaults:
   pack: 400 g
   carb: 24
 foods:
-  - { name: dessert, contains: [milk, egg, soy, wheat], synonyms: [pudding, dessert pots, chocolate pudding, vanilla pudding] }
+  - { name: dessert, contains: [milk, egg, soy, wheat], synonyms: [dessert pots, chocolate pudding, vanilla pudding] }
+  - { name: pudding, parent: dessert }
   - { name: cheesecake, contains: [milk, egg, wheat, soy, gelatin], icon: 🍰, days: { fridge: 5, freezer: 90 }, carb: 30 }
   - { name: trifle, contains: [milk, egg, wheat, gelatin, alcohol], days: { fridge: 4 } }
   - { name: tiramisu, contains: [milk, egg, wheat, alcohol, soy], days: { fridge: 4 } }
   - { name: mousse, contains: [milk, egg, soy, gelatin], pack: 240 g, synonyms: [chocolate mousse] }
-  - { name: creme caramel, contains: [milk, egg], synonyms: [flan, creme brulee] }
+  - { name: creme caramel, contains: [milk, egg], synonyms: [flan] }
+  - { name: creme brulee, parent: creme caramel }
   - { name: panna cotta, contains: [milk, gelatin], pack: 200 g }
   - { name: rice pudding, contains: [milk], days: { fridge: 14 }, carb: 16, synonyms: [creamed rice] }
   - { name: jelly, contains: [gelatin], aisle: Baking, location: cupboard, days: { fridge: 300, cupboard: 300 }, pack: 135 g, carb: 15,
       synonyms: [jello, jelly pots, gelatin dessert] }
-  - { name: profiteroles, contains: [milk, egg, wheat, soy], days: { fridge: 2 }, pack: 250 g,
-      synonyms: [eclairs, cream cakes, cream puffs] }
-  - { name: crumble, contains: [wheat, milk], icon: 🥧, days: { fridge: 4 }, pack: 500 g, carb: 35, synonyms: [apple crumble, cobbler] }
-  - { name: sponge pudding, contains: [wheat, milk, egg], carb: 45, synonyms: [sticky toffee pudding] }
+  - { name: profiteroles, contains: [milk, egg, wheat, soy], days: { fridge: 2 }, pack: 250 g, synonyms: [cream cakes, cream puffs] }
+  - { name: eclairs, parent: profiteroles }
+  - { name: crumble, contains: [wheat, milk], icon: 🥧, days: { fridge: 4 }, pack: 500 g, carb: 35, synonyms: [apple crumble] }
+  - { name: cobbler, parent: crumble }
+  - { name: sponge pudding, contains: [wheat, milk, egg], carb: 45 }
+  - { name: sticky toffee pudding, parent: sponge pudding }
   - { name: ice cream, contains: [milk, egg, soy], aisle: Frozen, icon: 🍨, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 }, pack: 900 ml, density: 0.55,
-      synonyms: [vanilla ice cream, chocolate ice cream, strawberry ice cream, gelato, frozen dessert] }
+      synonyms: [strawberry ice cream, frozen dessert] }
   - { name: nut ice cream, parent: ice cream, distinct: true, contains: [tree_nut, peanut],
       synonyms: [pistachio ice cream, butter pecan ice cream, peanut butter ice cream] }
   - { name: ice cream bars, parent: ice cream, distinct: true, contains: [tree_nut, wheat], icon: 🍦, pack: 4 pcs, piece: 75,
-      synonyms: [ice cream sandwiches, ice cream sticks, choc ices] }
+      synonyms: [ice cream sticks, choc ices] }
+  - { name: ice cream sandwiches, parent: ice cream bars }
+  - { name: vanilla ice cream, parent: ice cream }
+  - { name: chocolate ice cream, parent: ice cream }
+  - { name: gelato, parent: ice cream }
   - { name: vegan ice cream, contains: [soy, tree_nut], aisle: Frozen, icon: 🍨, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 }, pack: 460 ml, density: 0.55,
       synonyms: [dairy-free ice cream] }
   - { name: frozen yogurt, contains: [milk], aisle: Frozen, icon: 🍨, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 }, pack: 500 ml, density: 0.55 }

@@ -10,22 +10,26 @@ foods:
   - { name: water, icon: 💧, days: { fridge: 730, freezer: 730, cupboard: 730, opened: 0 }, density: 1, staple: true,
       synonyms: [tap water, cold water, warm water, hot water, boiling water, ice water, bottled water, still water, spring water,
         mineral water, drinking water, purified water] }
-  - { name: sparkling water, icon: 💧, density: 1, synonyms: [soda water, club soda, seltzer, carbonated water, sparkling mineral water] }
+  - { name: sparkling water, icon: 💧, density: 1, synonyms: [club soda, seltzer, carbonated water, sparkling mineral water] }
+  - { name: soda water, parent: sparkling water }
+  - { name: aloe drink, pack: 500 ml, carb: 8, synonyms: [aloe vera drink] }
+  - { name: milk tea, contains: [milk], icon: 🧋, days: { opened: 1 }, pack: 500 ml, carb: 12, synonyms: [bubble tea, boba tea] }
   - { name: flavoured water, icon: 💧, pack: 1 l, synonyms: [flavored water, vitamin water] }
   - { name: ice, aisle: Frozen, icon: 🧊, location: freezer, days: { fridge: 1, freezer: 365, cupboard: 1, opened: 0 }, pack: 2 kg, piece: 25, density: 0.92, staple: true,
       synonyms: [ice cubes, crushed ice] }
   - { name: tonic water, pack: 1 l, carb: 8, synonyms: [tonic] }
   - { name: coconut water, icon: 🥥, days: { fridge: 360, cupboard: 360, opened: 2 }, pack: 1 l, carb: 4 }
-  - { name: soft drink, carb: 10,
-      synonyms: [soda, fizzy drink, pop, soda pop, orange soda, cream soda, root beer, lemon lime soda, orangeade] }
+  - { name: soft drink, carb: 10, synonyms: [soda, fizzy drink, pop, soda pop, orange soda, cream soda, lemon lime soda, orangeade] }
   - { name: cola, parent: soft drink, distinct: true, synonyms: [diet cola] }
   - { name: lemonade, parent: soft drink, distinct: true, icon: 🍋, synonyms: [pink lemonade, limeade] }
   - { name: ginger beer, parent: soft drink, distinct: true }
   - { name: ginger ale, parent: soft drink, distinct: true, pack: 1 l }
+  - { name: root beer, parent: soft drink }
   - { name: energy drink, pack: 500 ml, carb: 11 }
   - { name: sports drink, pack: 500 ml, carb: 6, synonyms: [isotonic drink, electrolyte drink] }
-  - { name: cordial, contains: [sulphites], days: { opened: 30 }, pack: 1 l, density: 1.1, carb: 25,
-      synonyms: [fruit squash, orange squash, blackcurrant squash, elderflower cordial, high juice, dilute] }
+  - { name: fruit squash, contains: [sulphites], days: { opened: 30 }, pack: 1 l, density: 1.1, carb: 25,
+      synonyms: [cordial, orange squash, blackcurrant squash, high juice, dilute] }
+  - { name: elderflower cordial, contains: [sulphites], days: { opened: 30 }, pack: 500 ml, density: 1.2, carb: 60 }
   - { name: drink mix, days: { cupboard: 540, opened: 30 }, pack: 200 g, carb: 90 }
   - { name: iced tea, pack: 1.5 l, carb: 7, synonyms: [ice tea, sweet tea] }
   - { name: kombucha, location: fridge, days: { fridge: 60, cupboard: 2 }, pack: 330 ml, carb: 3 }
@@ -33,20 +37,28 @@ foods:
   - { name: protein shake, contains: [milk, soy], days: { opened: 2 }, pack: 330 ml, carb: 6,
       synonyms: [protein drink, nutrition shake, meal replacement] }
   - { name: juice, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 21, cupboard: 1, opened: 7 }, pack: 1 l, density: 1.04, carb: 11,
-      synonyms: [fruit juice, tropical juice, juice drink, fruit drink, fruit punch, nectar, juice boxes] }
+      synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes] }
   - { name: orange juice, parent: juice, distinct: true, icon: 🍊, carb: 10, synonyms: [oj] }
-  - { name: apple juice, parent: juice, distinct: true, icon: 🍎, synonyms: [apple cider] }
+  - { name: apple juice, parent: juice, distinct: true, icon: 🍎 }
+  - { name: apple cider, parent: apple juice }
   - { name: pineapple juice, parent: juice, distinct: true, icon: 🍍, carb: 13 }
   - { name: cranberry juice, parent: juice, distinct: true, carb: 12 }
   - { name: grape juice, parent: juice, distinct: true, icon: 🍇, carb: 15 }
   - { name: grapefruit juice, parent: juice, distinct: true, carb: 9 }
   - { name: mango juice, parent: juice, distinct: true, icon: 🥭, carb: 13, synonyms: [mango nectar] }
+  - { name: guava juice, parent: juice, distinct: true, carb: 13 }
+  - { name: guava nectar, parent: guava juice }
+  - { name: peach juice, parent: juice, distinct: true, icon: 🍑, carb: 13, synonyms: [peach nectar, apricot nectar] }
+  - { name: cherry juice, parent: juice, distinct: true, icon: 🍒, carb: 13 }
   - { name: pomegranate juice, parent: juice, distinct: true, carb: 13 }
   - { name: prune juice, parent: juice, distinct: true, carb: 17 }
+  - { name: fruit punch, parent: juice }
   - { name: tomato juice, icon: 🍅, days: { fridge: 365, cupboard: 365, opened: 7 }, pack: 1 l, density: 1.04, carb: 3.5 }
   - { name: vegetable juice, contains: [celery], aisle: Chilled, icon: 🥕, location: fridge, days: { fridge: 21, cupboard: 1, opened: 7 }, pack: 1 l, density: 1.04, carb: 6,
-      synonyms: [carrot juice, green juice] }
+      synonyms: [green juice] }
+  - { name: carrot juice, parent: vegetable juice }
   - { name: smoothie, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 10, cupboard: 1 }, pack: 750 ml, density: 1.04, carb: 12,
       synonyms: [fruit smoothie] }
   - { name: iced coffee, contains: [milk], aisle: Chilled, icon: ☕, location: fridge, days: { fridge: 21, cupboard: 1, opened: 2 }, pack: 250 ml, density: 1.04, carb: 9,
-      synonyms: [cold brew, latte, cappuccino, cold brew coffee, mocha] }
+      synonyms: [cold brew, cappuccino, cold brew coffee, mocha] }
+  - { name: latte, parent: iced coffee }

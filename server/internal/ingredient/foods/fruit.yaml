@@ -24,9 +24,11 @@ foods:
       synonyms: [navel oranges, valencia oranges, orange zest, cara cara oranges] }
   - { name: blood oranges, parent: oranges, piece: 140 }
   - { name: mandarins, icon: 🍊, days: { fridge: 14, cupboard: 10 }, pack: 600 g, piece: 75, carb: 11.5,
-      synonyms: [mandarin oranges, easy peelers, tangerines, tangelos] }
+      synonyms: [mandarin oranges, easy peelers] }
   - { name: clementines, parent: mandarins }
   - { name: satsumas, parent: mandarins }
+  - { name: tangerines, parent: mandarins }
+  - { name: tangelos, parent: mandarins }
   - { name: lemons, icon: 🍋, days: { fridge: 21, cupboard: 10 }, pack: 1 pcs, piece: 100, density: 1, carb: 6.5,
       synonyms: [lemon zest, lemon wedges, lemon peel, lemon rind, meyer lemons] }
   - { name: limes, icon: 🍋, days: { fridge: 21, cupboard: 10 }, pack: 1 pcs, piece: 65, density: 1, carb: 8,
@@ -53,7 +55,9 @@ foods:
   - { name: peaches, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 4 pcs, piece: 150, carb: 8,
       synonyms: [flat peaches, donut peaches] }
   - { name: nectarines, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 4 pcs, piece: 140, carb: 9 }
-  - { name: plums, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 400 g, piece: 65, carb: 10, synonyms: [pluots, damsons, greengages] }
+  - { name: plums, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 400 g, piece: 65, carb: 10, synonyms: [pluots] }
+  - { name: damsons, parent: plums }
+  - { name: greengages, parent: plums }
   - { name: apricots, icon: 🍑, days: { fridge: 3 }, pack: 320 g, piece: 40, carb: 9 }
   - { name: figs, icon: 🍇, days: { fridge: 3 }, pack: 4 pcs, piece: 50, carb: 16 }
   - { name: mango, icon: 🥭, days: { freezer: 180 }, pack: 1 pcs, piece: 300, carb: 13.5 }
@@ -73,17 +77,19 @@ foods:
   - { name: passion fruit, icon: 🥭, pack: 3 pcs, piece: 35, carb: 13 }
   - { name: persimmon, icon: 🍊, pack: 3 pcs, piece: 160, carb: 15, synonyms: [sharon fruit, kaki] }
   - { name: lychees, icon: 🍒, pack: 250 g, piece: 15, carb: 15 }
-  - { name: longans, icon: 🍒, pack: 250 g, piece: 10, carb: 14, synonyms: [rambutans] }
+  - { name: longans, icon: 🍒, pack: 250 g, piece: 10, carb: 14 }
+  - { name: rambutans, parent: longans }
   - { name: guava, icon: 🍐, days: { fridge: 4 }, piece: 90, carb: 9 }
   - { name: feijoas, icon: 🥝, days: { fridge: 5 }, piece: 50, carb: 9 }
   - { name: dragon fruit, icon: 🥭, days: { fridge: 14 }, pack: 1 pcs, piece: 350, carb: 11, synonyms: [pitaya] }
   - { name: star fruit, icon: ⭐, pack: 1 pcs, piece: 90, carb: 4, synonyms: [carambola] }
   - { name: physalis, icon: 🍊, pack: 100 g, carb: 9, synonyms: [cape gooseberries] }
   - { name: prickly pear, icon: 🌵, piece: 100, carb: 6 }
-  - { name: cherimoya, icon: 🍈, days: { fridge: 4 }, pack: 1 pcs, piece: 350, carb: 15, synonyms: [custard apple, soursop] }
+  - { name: cherimoya, icon: 🍈, days: { fridge: 4 }, pack: 1 pcs, piece: 350, carb: 15, synonyms: [custard apple] }
+  - { name: soursop, parent: cherimoya }
   - { name: durian, icon: 🍈, days: { fridge: 4 }, carb: 23 }
   - { name: breadfruit, icon: 🍈, days: { fridge: 4 }, pack: 1 pcs, piece: 1200, carb: 22 }
   - { name: coconut, icon: 🥥, location: cupboard, days: { fridge: 14, cupboard: 7 }, pack: 1 pcs, piece: 400, density: 0.35, carb: 6 }
   - { name: rhubarb, icon: 🌱, days: { fridge: 5 }, pack: 400 g, piece: 80, carb: 3 }
   - { name: fruit salad, icon: 🍓, days: { fridge: 4, cupboard: 1 }, pack: 300 g, carb: 11,
-      synonyms: [fruit, mixed fruit, fruit medley, fruit bowl, fruit platter, fruit pot] }
+      synonyms: [fruit, mixed fruit, fruit medley, fruit bowl, fruit platter, fruit pot, fruit salad bowl] }

@@ -20,31 +20,36 @@ foods:
   - { name: sticky rice, parent: rice, distinct: true, synonyms: [glutinous rice, sweet rice] }
   - { name: wild rice, parent: rice, distinct: true, pack: 250 g, carb: 69, synonyms: [black rice, red rice] }
   - { name: microwave rice, icon: 🍚, days: { opened: 2 }, pack: 250 g, density: 0.7, carb: 30,
-      synonyms: [cooked rice, ready rice, steamed rice, pilau rice, rice pouch] }
+      synonyms: [cooked rice, ready rice, steamed rice, rice pouch] }
+  - { name: pilau rice, parent: microwave rice }
   - { name: couscous, contains: [wheat], density: 0.73, carb: 72 }
   - { name: giant couscous, parent: couscous, distinct: true, pack: 300 g, synonyms: [pearl couscous, israeli couscous] }
   - { name: bulgur wheat, contains: [wheat], carb: 63, synonyms: [bulgur, bulghar wheat, cracked wheat] }
   - { name: freekeh, contains: [wheat], pack: 250 g, carb: 58 }
-  - { name: farro, contains: [wheat], carb: 60, synonyms: [spelt, wheat berries] }
+  - { name: farro, contains: [wheat], carb: 60, synonyms: [wheat berries] }
+  - { name: spelt, parent: farro }
   - { name: pearl barley, contains: [gluten], carb: 62, synonyms: [barley] }
   - { name: quinoa, pack: 300 g, density: 0.75, carb: 57 }
   - { name: buckwheat, carb: 62, synonyms: [buckwheat groats, kasha] }
   - { name: millet, carb: 64 }
   - { name: fonio, carb: 75 }
   - { name: amaranth, carb: 58 }
-  - { name: sorghum, carb: 66, synonyms: [teff] }
+  - { name: sorghum, carb: 66 }
+  - { name: teff, parent: sorghum }
   - { name: polenta, icon: 🌽, density: 0.65, carb: 74 }
   - { name: grits, parent: polenta, synonyms: [corn grits, hominy grits] }
   - { name: semolina, contains: [wheat], density: 0.7, carb: 69, synonyms: [farina, rava, sooji] }
   - { name: garri, density: 0.6, carb: 82, synonyms: [gari, cassava meal] }
   - { name: poha, density: 0.35, carb: 76, synonyms: [flattened rice] }
-  - { name: tapioca, density: 0.65, carb: 88, synonyms: [tapioca pearls, sago] }
+  - { name: tapioca, density: 0.65, carb: 88, synonyms: [tapioca pearls] }
+  - { name: sago, parent: tapioca }
   - { name: oats, contains: [gluten], aisle: Breakfast, icon: 🥣, pack: 1 kg, density: 0.38, carb: 58,
       synonyms: [porridge oats, rolled oats, oatmeal, porridge, jumbo oats, quick oats, steel cut oats, old fashioned oats,
         instant oats] }
   - { name: gluten-free oats, parent: oats, freeFrom: [gluten], pack: 450 g }
   - { name: oat bran, contains: [gluten], aisle: Breakfast, density: 0.45, carb: 50 }
-  - { name: wheat bran, contains: [wheat], aisle: Breakfast, density: 0.3, carb: 25, synonyms: [wheat germ, bran] }
+  - { name: wheat bran, contains: [wheat], aisle: Breakfast, density: 0.3, carb: 25, synonyms: [bran] }
+  - { name: wheat germ, parent: wheat bran }
   - { name: lentils, icon: 🫘, carb: 50, synonyms: [dried lentils, dal, dhal] }
   - { name: red lentils, parent: lentils, distinct: true, synonyms: [split red lentils, masoor dal] }
   - { name: green lentils, parent: lentils }
@@ -58,5 +63,5 @@ foods:
   - { name: mung beans, icon: 🫘, carb: 46 }
   - { name: dried chickpeas, icon: 🫘, carb: 50 }
   - { name: dried beans, contains: [gluten], icon: 🫘, carb: 45, synonyms: [dry beans, soup mix] }
-  - { name: dried black-eyed beans, icon: 🫘, carb: 49, synonyms: [dried black-eyed peas] }
+  - { name: dried black-eyed peas, icon: 🫘, carb: 49, synonyms: [dried black-eyed beans] }
   - { name: dried broad beans, icon: 🫘, carb: 33, synonyms: [dried fava beans, split fava beans] }

@@ -15,8 +15,9 @@ foods:
   - { name: romaine lettuce, parent: lettuce, synonyms: [romaine, cos lettuce, romaine hearts, cos] }
   - { name: little gem lettuce, parent: lettuce, pack: 2 pcs, piece: 110, synonyms: [little gem, gem lettuce, baby gem] }
   - { name: salad, parent: lettuce, icon: 🥗, days: { opened: 2 }, pack: 150 g, piece: 0,
-      synonyms: [salad leaves, mixed salad, mixed leaves, salad mix, salad greens, mixed greens, spring mix, mesclun, baby leaf salad,
-        leaf salad, garden salad, green salad, side salad, bistro salad, salad bag, salad blend] }
+      synonyms: [salad leaves, mixed salad, mixed leaves, salad mix, salad greens, mixed greens, mesclun, baby leaf salad, leaf salad,
+        garden salad, green salad, side salad, bistro salad, salad bag, salad blend] }
+  - { name: spring mix, parent: salad }
   - { name: lamb's lettuce, parent: lettuce, pack: 80 g, piece: 0, synonyms: [mache] }
   - { name: spinach, pack: 250 g, synonyms: [leaf spinach, spinach leaves] }
   - { name: baby spinach, parent: spinach, synonyms: [baby leaf spinach] }
@@ -30,7 +31,8 @@ foods:
   - { name: chard, carb: 2, synonyms: [swiss chard, rainbow chard, silverbeet] }
   - { name: spring greens, pack: 400 g, carb: 2, synonyms: [greens, leafy greens] }
   - { name: collard greens, parent: spring greens, synonyms: [collards] }
-  - { name: turnip greens, parent: spring greens, synonyms: [beet greens] }
+  - { name: turnip greens, parent: spring greens }
+  - { name: beet greens, parent: turnip greens }
   - { name: mustard greens, contains: [mustard] }
   - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2, synonyms: [bok choy, pak choy, bok choi, baby bok choy] }
   - { name: choi sum, parent: pak choi, piece: 40, synonyms: [choy sum, yu choy] }
@@ -38,7 +40,10 @@ foods:
   - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }
   - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [endive, belgian endive, witloof] }
   - { name: radicchio, pack: 1 pcs, piece: 250, carb: 3.5 }
-  - { name: escarole, pack: 1 pcs, piece: 350, carb: 0.5, synonyms: [frisee, curly endive] }
+  - { name: escarole, pack: 1 pcs, piece: 350, carb: 0.5, synonyms: [curly endive] }
+  - { name: frisee, parent: escarole }
   - { name: sorrel, pack: 50 g }
   - { name: fenugreek leaves, pack: 100 g, synonyms: [methi] }
   - { name: perilla leaves, pack: 20 g, piece: 1, synonyms: [shiso] }
+  - { name: chrysanthemum greens, synonyms: [tong ho] }
+  - { name: dandelion greens, carb: 6 }

@@ -29,7 +29,8 @@ foods:
   - { name: lard, contains: [pork], aisle: Dairy & eggs, icon: 🧈, location: fridge, days: { fridge: 180, cupboard: 30 }, pack: 250 g,
       synonyms: [pork fat, bacon fat] }
   - { name: beef dripping, contains: [beef, wheat], aisle: Dairy & eggs, icon: 🧈, location: fridge, days: { fridge: 180, cupboard: 30 }, pack: 250 g,
-      synonyms: [tallow, suet] }
+      synonyms: [tallow] }
+  - { name: suet, parent: beef dripping }
   - { name: duck fat, contains: [poultry], icon: 🧈, days: { opened: 30 }, pack: 250 g, synonyms: [goose fat] }
   - { name: shortening, contains: [soy], aisle: Baking, icon: 🧈, pack: 450 g,
       synonyms: [vegetable shortening, vegetable fat, vegetable suet] }

@@ -9,17 +9,20 @@ defaults:
   carb: 70
 foods:
   - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta] }
-  - { name: spaghetti, parent: pasta, synonyms: [spaghettini, angel hair, capellini, bucatini, angel hair pasta] }
+  - { name: spaghetti, parent: pasta, synonyms: [spaghettini, bucatini] }
+  - { name: angel hair pasta, parent: pasta, synonyms: [angel hair, capellini] }
   - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate, ziti] }
-  - { name: fusilli, parent: pasta, synonyms: [rotini, pasta spirals, pasta twists] }
+  - { name: fusilli, parent: pasta, synonyms: [pasta spirals, pasta twists] }
+  - { name: rotini pasta, parent: pasta, synonyms: [rotini] }
   - { name: linguine, parent: pasta, synonyms: [linguini] }
   - { name: rigatoni, parent: pasta }
   - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows, ditalini, cavatappi] }
-  - { name: farfalle, parent: pasta, synonyms: [bow-tie pasta, pasta bows] }
-  - { name: conchiglie, parent: pasta, synonyms: [pasta shells] }
+  - { name: farfalle pasta, parent: pasta, synonyms: [farfalle, bow-tie pasta, pasta bows] }
+  - { name: shell pasta, parent: pasta, synonyms: [conchiglie, pasta shells] }
   - { name: orecchiette, parent: pasta }
   - { name: wholewheat pasta, parent: pasta, carb: 62, synonyms: [wholemeal pasta, whole grain pasta] }
-  - { name: tagliatelle, parent: pasta, contains: [egg], synonyms: [fettuccine, fettucine] }
+  - { name: tagliatelle, parent: pasta, contains: [egg] }
+  - { name: fettuccine, parent: pasta, contains: [egg], synonyms: [fettucine] }
   - { name: pappardelle, parent: pasta, contains: [egg] }
   - { name: gluten-free pasta, parent: pasta, freeFrom: [wheat, gluten],
       synonyms: [gluten-free spaghetti, gluten-free penne, lentil pasta, chickpea pasta] }

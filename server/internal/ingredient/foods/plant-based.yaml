@@ -40,7 +40,7 @@ foods:
   - { name: soy cream, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 2,
       synonyms: [soya cream] }
   - { name: soy yogurt, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 500 g, density: 1.03, carb: 2,
-      synonyms: [soya yogurt, vegan yogurt, dairy-free yogurt, plant-based yogurt] }
+      synonyms: [soya yogurt, vegan yogurt, dairy-free yogurt, plant-based yogurt, soya yoghurt, soy yoghurt] }
   - { name: coconut yogurt, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 350 g, density: 1.03, carb: 6 }
   - { name: vegan cheese, contains: [tree_nut], aisle: Dairy & eggs, icon: 🧀, days: { fridge: 120, opened: 7 }, pack: 200 g, density: 0.45, carb: 20,
       synonyms: [dairy-free cheese, plant-based cheese, vegan cheddar] }

@@ -9,7 +9,8 @@ foods:
   - { name: chicken, contains: [poultry], synonyms: [chicken pieces, chicken portions, diced chicken] }
   - { name: chicken breasts, parent: chicken, piece: 170,
       synonyms: [chicken breast fillets, chicken fillets, chicken breast halves, chicken mini fillets, chicken tenderloins,
-        chicken cutlets, chicken tenders] }
+        chicken cutlets, chicken breast steaks, chicken breast strips, chicken breast tenders] }
+  - { name: chicken tenders, parent: chicken breasts }
   - { name: chicken thighs, parent: chicken, piece: 110, synonyms: [chicken thigh fillets, thigh fillets] }
   - { name: chicken legs, parent: chicken, pack: 1 kg, piece: 250, synonyms: [chicken leg quarters, chicken marylands] }
   - { name: chicken drumsticks, parent: chicken, pack: 1 kg, piece: 110, synonyms: [drumsticks] }
@@ -17,8 +18,8 @@ foods:
   - { name: whole chicken, parent: chicken, distinct: true, days: { freezer: 360 }, pack: 1.5 kg, piece: 1500,
       synonyms: [roasting chicken, fryer chicken] }
   - { name: chicken mince, contains: [poultry], days: { freezer: 90 }, pack: 500 g, synonyms: [ground chicken, minced chicken] }
-  - { name: chicken sausages, contains: [poultry, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 50, carb: 4,
-      synonyms: [turkey sausages] }
+  - { name: chicken sausages, contains: [poultry, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 50, carb: 4 }
+  - { name: turkey sausages, parent: chicken sausages }
   - { name: turkey, contains: [poultry], icon: 🦃, pack: 500 g, synonyms: [diced turkey] }
   - { name: turkey breast, parent: turkey, piece: 125, synonyms: [turkey steaks, turkey breast steaks, turkey escalopes] }
   - { name: turkey thigh, parent: turkey, piece: 500, synonyms: [turkey leg, turkey drumstick] }
@@ -31,5 +32,7 @@ foods:
   - { name: duck legs, parent: duck, distinct: true, pack: 2 pcs, piece: 220 }
   - { name: goose, contains: [poultry], icon: 🦆, days: { freezer: 180 }, pack: 4 kg }
   - { name: quail, contains: [poultry], days: { freezer: 180 }, pack: 2 pcs, piece: 150 }
-  - { name: pheasant, contains: [poultry], days: { freezer: 180 }, pack: 1 pcs, piece: 800, synonyms: [guinea fowl, partridge] }
+  - { name: pheasant, contains: [poultry], days: { freezer: 180 }, pack: 1 pcs, piece: 800 }
+  - { name: guinea fowl, parent: pheasant }
+  - { name: partridge, parent: pheasant }
   - { name: poussin, contains: [poultry], pack: 1 pcs, piece: 450, synonyms: [cornish hen] }

@@ -8,10 +8,11 @@ defaults:
   carb: 14
 foods:
   - { name: ready meal, contains: [wheat, milk, egg, soy, celery, meat],
-      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, meal kit, dinner kit] }
+      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, meal kit, dinner kit, frozen entree] }
   - { name: pizza, contains: [wheat, milk, pork], icon: 🍕, days: { freezer: 360 }, pack: 1 pcs, piece: 380, carb: 28 }
-  - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat],
-      synonyms: [margherita pizza, margherita, four cheese pizza, vegetable pizza, veggie pizza] }
+  - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat], synonyms: [margherita, four cheese pizza, veggie pizza] }
+  - { name: margherita pizza, parent: cheese pizza }
+  - { name: vegetable pizza, parent: cheese pizza }
   - { name: pepperoni pizza, parent: pizza, distinct: true, contains: [beef, mustard],
       synonyms: [meat feast pizza, ham and pineapple pizza, supreme pizza, sausage pizza] }
   - { name: chicken pizza, parent: pizza, distinct: true, contains: [poultry] }
@@ -24,21 +25,31 @@ foods:
   - { name: risotto, contains: [milk, celery, alcohol, poultry], icon: 🍚 }
   - { name: paella, contains: [shellfish, fish, poultry, pork, celery], icon: 🥘 }
   - { name: moussaka, contains: [wheat, milk, egg, lamb] }
-  - { name: cottage pie, contains: [milk, wheat, celery, beef, lamb], icon: 🥧, synonyms: [shepherd's pie] }
+  - { name: cottage pie, contains: [milk, wheat, celery, beef, lamb], icon: 🥧 }
+  - { name: shepherd's pie, parent: cottage pie }
   - { name: fish pie, contains: [fish, shellfish, milk, wheat, mustard], icon: 🥧 }
   - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛,
-      synonyms: [chicken curry, chicken tikka masala, tikka masala, chicken korma, korma, butter chicken, jalfrezi, rogan josh,
-        thai green curry, biryani, katsu curry] }
+      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry] }
+  - { name: chicken curry, parent: curry }
+  - { name: chicken tikka masala, parent: curry }
+  - { name: chicken korma, parent: curry }
+  - { name: butter chicken, parent: curry }
+  - { name: biryani, parent: curry }
   - { name: chilli con carne, contains: [beef, wheat], icon: 🍲, synonyms: [chili con carne, chili with beans, beef chili] }
-  - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [beef stew, casserole, hotpot, goulash] }
+  - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [casserole, hotpot, goulash] }
+  - { name: beef stew, parent: stew }
   - { name: sweet and sour chicken, contains: [poultry, wheat, soy, egg], synonyms: [orange chicken] }
   - { name: chow mein, contains: [wheat, soy, egg, sesame, poultry, shellfish, peanut, fish], icon: 🍜,
-      synonyms: [lo mein, singapore noodles, pad thai] }
+      synonyms: [lo mein, singapore noodles] }
+  - { name: pad thai, parent: chow mein }
   - { name: fried rice, contains: [egg, soy, wheat, sesame], icon: 🍚, carb: 28, synonyms: [egg fried rice] }
   - { name: savoury rice, contains: [celery, wheat, soy], aisle: 'Pasta, rice & grains', icon: 🍚, location: cupboard, days: { fridge: 180, cupboard: 180 }, pack: 250 g, carb: 30,
       synonyms: [rice mix, spanish rice, mexican rice, flavoured rice] }
-  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25,
-      synonyms: [enchiladas, quesadillas, taquitos, chimichangas, tamales] }
+  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25, synonyms: [chimichangas] }
+  - { name: enchiladas, parent: burritos }
+  - { name: quesadillas, parent: burritos }
+  - { name: taquitos, parent: burritos }
+  - { name: tamales, parent: burritos }
   - { name: taco kit, contains: [wheat], aisle: 'Pasta, rice & grains', icon: 🌮, location: cupboard, days: { fridge: 180, cupboard: 180 }, carb: 45,
       synonyms: [fajita kit, enchilada kit] }
   - { name: mashed potato, contains: [milk], icon: 🥔, synonyms: [mash] }
@@ -46,22 +57,32 @@ foods:
       synonyms: [instant potatoes, potato flakes, instant mash] }
   - { name: potato gratin, contains: [milk], icon: 🥔, synonyms: [dauphinoise potatoes, scalloped potatoes] }
   - { name: cauliflower cheese, contains: [milk, wheat, mustard], icon: 🥦, carb: 6 }
-  - { name: spanish omelette, contains: [egg, milk], icon: 🍳, days: { fridge: 7 }, carb: 10, synonyms: [frittata, omelette, egg bites] }
+  - { name: spanish omelette, contains: [egg, milk], icon: 🍳, days: { fridge: 7 }, carb: 10, synonyms: [egg bites] }
+  - { name: frittata, parent: spanish omelette }
+  - { name: omelette, parent: spanish omelette }
   - { name: quiche, contains: [wheat, milk, egg, pork], icon: 🥧, days: { freezer: 60 }, carb: 19, synonyms: [quiche lorraine] }
   - { name: meat pie, contains: [wheat, milk, egg, beef, celery], icon: 🥧, carb: 22,
-      synonyms: [pie, steak pie, beef pie, steak and ale pie, steak and kidney pie] }
+      synonyms: [pie, beef pie, steak and ale pie, steak and kidney pie] }
+  - { name: steak pie, parent: meat pie }
   - { name: chicken pie, contains: [wheat, milk, egg, poultry, celery], icon: 🥧, carb: 22,
       synonyms: [chicken pot pie, pot pie, chicken and mushroom pie] }
   - { name: pork pie, contains: [wheat, egg, pork], icon: 🥧, days: { fridge: 7 }, pack: 300 g, carb: 24 }
   - { name: sausage rolls, contains: [wheat, milk, egg, pork, mustard, sulphites], icon: 🥐, pack: 4 pcs, piece: 60, carb: 26 }
   - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25,
-      synonyms: [cornish pasty, steak bake, empanadas, jamaican patty] }
+      synonyms: [cornish pasty, steak bake, jamaican patty] }
+  - { name: empanadas, parent: pasty }
   - { name: samosas, contains: [wheat, mustard], icon: 🥟, pack: 4 pcs, piece: 50, carb: 28 }
-  - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [pakoras, bhajis] }
+  - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [bhajis] }
+  - { name: pakoras, parent: onion bhajis }
   - { name: chicken kiev, contains: [poultry, wheat, milk, pork], icon: 🍗, days: { fridge: 2 }, pack: 2 pcs, piece: 130, carb: 12,
       synonyms: [chicken kyiv, chicken cordon bleu] }
   - { name: breaded chicken, contains: [poultry, wheat, egg, milk, celery], icon: 🍗, days: { fridge: 2 }, pack: 350 g, carb: 15,
-      synonyms: [chicken schnitzel, schnitzel, chicken goujons, chicken strips, fried chicken, southern fried chicken, popcorn chicken] }
+      synonyms: [schnitzel, southern fried chicken] }
+  - { name: chicken schnitzel, parent: breaded chicken }
+  - { name: chicken goujons, parent: breaded chicken }
+  - { name: chicken strips, parent: breaded chicken }
+  - { name: fried chicken, parent: breaded chicken }
+  - { name: popcorn chicken, parent: breaded chicken }
   - { name: chicken burgers, contains: [poultry, wheat, egg], icon: 🍔, days: { fridge: 2 }, pack: 4 pcs, piece: 95, carb: 15,
       synonyms: [chicken patties] }
   - { name: fishcakes, contains: [fish, wheat, milk, egg, mustard], icon: 🐟, pack: 2 pcs, piece: 135, carb: 18,

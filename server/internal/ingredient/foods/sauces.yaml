@@ -23,8 +23,8 @@ foods:
   - { name: plum sauce, density: 1.2, carb: 43, synonyms: [duck sauce] }
   - { name: black bean sauce, contains: [soy, wheat], days: { cupboard: 540 }, carb: 18, synonyms: [black bean garlic sauce] }
   - { name: fermented black beans, contains: [soy], density: 0.6, carb: 12, synonyms: [douchi, salted black beans] }
-  - { name: black bean paste, contains: [soy, wheat], density: 1.2, carb: 30,
-      synonyms: [chunjang, sweet bean sauce, yellow bean sauce, tianmianjiang] }
+  - { name: black bean paste, contains: [soy, wheat], density: 1.2, carb: 30, synonyms: [chunjang, sweet bean sauce, tianmianjiang] }
+  - { name: yellow bean sauce, parent: black bean paste }
   - { name: teriyaki sauce, contains: [soy, wheat, alcohol], density: 1.2, carb: 25, synonyms: [teriyaki, teriyaki marinade] }
   - { name: ponzu, contains: [soy, wheat, fish], pack: 250 ml, carb: 12 }
   - { name: tonkatsu sauce, contains: [soy, wheat, celery], density: 1.2, carb: 30, synonyms: [okonomiyaki sauce, yakisoba sauce] }
@@ -47,13 +47,15 @@ foods:
       synonyms: [rice wine, chinese rice wine, chinese cooking wine, shaoxing rice wine] }
   - { name: wasabi, contains: [mustard], pack: 43 g, carb: 40, synonyms: [wasabi paste] }
   - { name: hot sauce, icon: 🌶️, days: { opened: 180 }, pack: 150 ml, density: 1.03, carb: 2,
-      synonyms: [hot pepper sauce, pepper sauce, tabasco, tabasco sauce, tabasco pepper sauce, louisiana hot sauce, buffalo sauce] }
+      synonyms: [hot pepper sauce, pepper sauce, tabasco, tabasco sauce, tabasco pepper sauce, louisiana hot sauce] }
   - { name: chilli sauce, parent: hot sauce, carb: 15, synonyms: [chili sauce] }
   - { name: sriracha, parent: hot sauce, pack: 435 ml, density: 1.1, carb: 18, synonyms: [sriracha sauce] }
   - { name: peri peri sauce, parent: hot sauce, pack: 250 ml, carb: 4, synonyms: [piri piri sauce] }
+  - { name: buffalo sauce, parent: hot sauce }
   - { name: sweet chilli sauce, icon: 🌶️, pack: 300 ml, density: 1.25, carb: 48, synonyms: [sweet chili sauce, thai sweet chilli sauce] }
   - { name: chilli paste, icon: 🌶️, pack: 200 g, carb: 7,
-      synonyms: [chili paste, sambal oelek, sambal, chilli garlic sauce, chili garlic sauce, garlic chili sauce] }
+      synonyms: [chili paste, sambal oelek, chilli garlic sauce, chili garlic sauce, garlic chili sauce] }
+  - { name: sambal, parent: chilli paste }
   - { name: thai chilli paste, contains: [shellfish, fish, soy], icon: 🌶️, carb: 40, synonyms: [nam prik pao, chilli jam] }
   - { name: chipotle paste, icon: 🌶️, days: { opened: 28 }, pack: 95 g, carb: 14 }
   - { name: harissa, icon: 🌶️, days: { opened: 42 }, pack: 130 g, carb: 8, synonyms: [harissa paste, rose harissa] }
@@ -82,7 +84,8 @@ foods:
       synonyms: [tikka masala sauce, korma sauce, butter chicken sauce, simmer sauce, jalfrezi sauce, katsu sauce] }
   - { name: ketchup, contains: [celery], icon: 🍅, days: { opened: 180 }, pack: 460 g, density: 1.15, carb: 25,
       synonyms: [tomato ketchup, catsup] }
-  - { name: brown sauce, contains: [gluten, wheat], days: { opened: 180 }, pack: 425 g, density: 1.15, carb: 28, synonyms: [steak sauce] }
+  - { name: brown sauce, contains: [gluten, wheat], days: { opened: 180 }, pack: 425 g, density: 1.15, carb: 28 }
+  - { name: steak sauce, parent: brown sauce }
   - { name: barbecue sauce, contains: [mustard, celery], days: { opened: 120 }, pack: 450 g, density: 1.15, carb: 38,
       synonyms: [bbq sauce] }
   - { name: worcestershire sauce, contains: [fish, gluten], days: { opened: 365 }, pack: 150 ml, carb: 20, synonyms: [worcester sauce] }
@@ -94,11 +97,12 @@ foods:
   - { name: salad cream, contains: [egg, mustard], days: { opened: 60 }, pack: 425 g, density: 1, carb: 18 }
   - { name: tartare sauce, contains: [egg, mustard], days: { opened: 30 }, pack: 180 g, density: 1, carb: 10,
       synonyms: [tartar sauce, remoulade] }
-  - { name: burger sauce, contains: [egg, mustard], days: { opened: 30 }, density: 1, carb: 14,
-      synonyms: [fry sauce, thousand island dressing, seafood sauce, marie rose sauce] }
+  - { name: burger sauce, contains: [egg, mustard], days: { opened: 30 }, density: 1, carb: 14, synonyms: [fry sauce, marie rose sauce] }
+  - { name: thousand island dressing, parent: burger sauce }
+  - { name: seafood sauce, parent: burger sauce }
   - { name: cocktail sauce, contains: [fish], days: { opened: 180 }, carb: 26 }
-  - { name: hollandaise sauce, contains: [egg, milk, mustard], days: { opened: 3 }, pack: 165 g, density: 1, carb: 4,
-      synonyms: [bearnaise sauce] }
+  - { name: hollandaise sauce, contains: [egg, milk, mustard], days: { opened: 3 }, pack: 165 g, density: 1, carb: 4 }
+  - { name: bearnaise sauce, parent: hollandaise sauce }
   - { name: mustard, contains: [mustard], days: { opened: 365 }, pack: 200 g, density: 1.05, carb: 3,
       synonyms: [yellow mustard, american mustard, german mustard, brown mustard] }
   - { name: dijon mustard, parent: mustard, contains: [sulphites], synonyms: [dijon] }
@@ -107,24 +111,29 @@ foods:
   - { name: honey mustard, contains: [mustard, honey, egg], carb: 25 }
   - { name: horseradish, contains: [egg, milk, mustard, sulphites], pack: 180 g, density: 1, carb: 12,
       synonyms: [horseradish sauce, creamed horseradish, prepared horseradish] }
-  - { name: mint sauce, contains: [gluten], icon: 🌿, pack: 165 g, carb: 18, synonyms: [mint jelly] }
+  - { name: mint sauce, contains: [gluten], icon: 🌿, pack: 165 g, carb: 18 }
+  - { name: mint jelly, parent: mint sauce }
   - { name: cranberry sauce, days: { cupboard: 730, opened: 14 }, pack: 200 g, density: 1.15, carb: 38 }
   - { name: salad dressing, contains: [mustard, egg, milk], icon: 🥗, days: { cupboard: 300, opened: 30 }, pack: 250 ml, density: 1, carb: 9,
       synonyms: [dressing] }
-  - { name: vinaigrette, parent: salad dressing, distinct: true, contains: [sulphites], freeFrom: [egg, milk],
-      synonyms: [french dressing, italian dressing, balsamic dressing] }
+  - { name: vinaigrette, parent: salad dressing, distinct: true, contains: [sulphites], freeFrom: [egg, milk] }
+  - { name: french dressing, parent: vinaigrette }
+  - { name: italian dressing, parent: vinaigrette }
+  - { name: balsamic dressing, parent: vinaigrette }
   - { name: ranch dressing, parent: salad dressing, distinct: true, contains: [soy], carb: 5, synonyms: [ranch] }
   - { name: caesar dressing, parent: salad dressing, distinct: true, contains: [fish, rennet], carb: 4 }
   - { name: blue cheese dressing, parent: salad dressing, distinct: true, carb: 5 }
   - { name: sesame dressing, parent: salad dressing, distinct: true, contains: [sesame, soy, wheat], freeFrom: [milk], carb: 18 }
-  - { name: sauce, contains: [soy, wheat, milk, celery, mustard], days: { opened: 30 }, carb: 15 }
+  - { name: sauce, contains: [soy, wheat, milk, celery, mustard], days: { opened: 30 }, carb: 15, synonyms: [cooking sauce] }
   - { name: marinade, contains: [soy, wheat, mustard], days: { opened: 30 }, carb: 20 }
   - { name: pasta sauce, contains: [celery], icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 500 g, density: 1.03, carb: 7,
-      synonyms: [marinara sauce, marinara, spaghetti sauce, bolognese sauce, tomato and basil sauce, arrabbiata sauce,
-        tomato pasta sauce, napoletana sauce] }
+      synonyms: [marinara sauce, spaghetti sauce, bolognese sauce, tomato and basil sauce, arrabbiata sauce, tomato pasta sauce,
+        napoletana sauce, marinara, vodka sauce] }
   - { name: pizza sauce, icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 300 g, density: 1.03, carb: 7 }
   - { name: white sauce, contains: [milk, wheat, egg], days: { opened: 4 }, pack: 450 g, density: 1.03, carb: 6,
-      synonyms: [bechamel sauce, alfredo sauce, cheese sauce, lasagne sauce] }
+      synonyms: [bechamel sauce, lasagne sauce] }
+  - { name: alfredo sauce, parent: white sauce }
+  - { name: cheese sauce, parent: white sauce }
   - { name: carbonara sauce, contains: [milk, egg, pork, wheat], days: { opened: 3 }, pack: 350 g, carb: 5 }
   - { name: pesto, contains: [milk, tree_nut, egg, rennet], icon: 🌿, days: { fridge: 180, cupboard: 180, opened: 7 }, pack: 190 g, density: 1, carb: 5,
       synonyms: [green pesto, basil pesto, pesto sauce] }
@@ -132,19 +141,25 @@ foods:
   - { name: vegan pesto, parent: pesto, freeFrom: [milk, egg, rennet] }
   - { name: tapenade, contains: [fish], icon: 🫒, days: { cupboard: 270, opened: 14 }, pack: 130 g, density: 1, carb: 3 }
   - { name: salsa, icon: 🍅, days: { opened: 14 }, pack: 300 g, density: 1.03, carb: 6,
-      synonyms: [tomato salsa, salsa dip, picante sauce, taco sauce] }
+      synonyms: [tomato salsa, salsa dip, picante sauce] }
   - { name: salsa verde, parent: salsa, distinct: true, synonyms: [tomatillo salsa] }
   - { name: pico de gallo, parent: salsa, aisle: Chilled, location: fridge, days: { fridge: 5, cupboard: 1, opened: 3 },
       synonyms: [fresh salsa] }
+  - { name: taco sauce, parent: salsa }
   - { name: enchilada sauce, contains: [wheat], icon: 🌶️, days: { opened: 4 }, pack: 280 g, density: 1.03, carb: 6 }
   - { name: mole, contains: [peanut, tree_nut, sesame, wheat, soy], days: { opened: 30 }, carb: 38, synonyms: [mole paste, mole sauce] }
   - { name: chimichurri, contains: [sulphites], icon: 🌿, days: { opened: 14 }, density: 1, carb: 4 }
   - { name: chutney, contains: [mustard, sulphites], days: { opened: 30 }, pack: 300 g, density: 1.25, carb: 40,
-      synonyms: [onion chutney, tomato chutney, caramelised onion chutney] }
+      synonyms: [caramelised onion chutney] }
+  - { name: onion chutney, parent: chutney }
+  - { name: tomato chutney, parent: chutney }
   - { name: mango chutney, icon: 🥭, days: { opened: 30 }, pack: 360 g, density: 1.3, carb: 58 }
   - { name: sandwich pickle, contains: [gluten, mustard, sulphites, wheat], days: { opened: 42 }, pack: 360 g, density: 1.15, carb: 28,
-      synonyms: [sweet pickle, pickle relish, relish, piccalilli, burger relish] }
-  - { name: lime pickle, contains: [mustard], pack: 280 g, carb: 7, synonyms: [mango pickle, achar] }
+      synonyms: [sweet pickle, pickle relish, burger relish] }
+  - { name: relish, parent: sandwich pickle }
+  - { name: piccalilli, parent: sandwich pickle }
+  - { name: lime pickle, contains: [mustard], pack: 280 g, carb: 7, synonyms: [achar] }
+  - { name: mango pickle, parent: lime pickle }
   - { name: tahini, contains: [sesame], days: { opened: 60 }, pack: 300 g, density: 1.02, carb: 12,
       synonyms: [tahini paste, sesame paste] }
   - { name: pomegranate molasses, days: { opened: 365 }, pack: 250 ml, density: 1.35, carb: 65 }
@@ -152,3 +167,7 @@ foods:
   - { name: lime juice, icon: 🍋, days: { opened: 60 }, pack: 250 ml, density: 1.03, carb: 8 }
   - { name: liquid smoke, pack: 100 ml, density: 1 }
   - { name: browning sauce, pack: 150 ml, carb: 40, synonyms: [gravy browning] }
+  - { name: dipping sauce, contains: [soy, wheat, sesame], carb: 20, synonyms: [dumpling sauce] }
+  - { name: xo sauce, contains: [shellfish, fish, pork, soy, wheat], pack: 200 g, carb: 12 }
+  - { name: hot pot base, contains: [soy, wheat, sesame, beef], pack: 200 g, carb: 15, synonyms: [hot pot soup base, soup base] }
+  - { name: fermented tofu, contains: [soy, sesame, alcohol], carb: 4, synonyms: [fermented bean curd] }

@@ -10,54 +10,72 @@ foods:
   - { name: white fish, parent: fish, synonyms: [white fish fillets] }
   - { name: cod, parent: white fish, synonyms: [cod fillets, cod loin] }
   - { name: haddock, parent: white fish, synonyms: [haddock fillets] }
-  - { name: pollock, parent: white fish, synonyms: [pollack, coley, saithe] }
-  - { name: hake, parent: white fish, synonyms: [hoki] }
+  - { name: pollock, parent: white fish, synonyms: [pollack, saithe] }
+  - { name: coley, parent: pollock }
+  - { name: hake, parent: white fish }
+  - { name: hoki, parent: hake }
   - { name: tilapia, parent: white fish, piece: 120 }
-  - { name: basa, parent: white fish, piece: 120, synonyms: [pangasius, swai, river cobbler] }
-  - { name: sea bass, parent: white fish, pack: 180 g, piece: 90, synonyms: [branzino, barramundi] }
+  - { name: basa, parent: white fish, piece: 120, synonyms: [pangasius, river cobbler] }
+  - { name: swai, parent: basa }
+  - { name: sea bass, parent: white fish, pack: 180 g, piece: 90, synonyms: [branzino] }
+  - { name: barramundi, parent: sea bass }
   - { name: sea bream, parent: white fish, pack: 180 g, piece: 90, synonyms: [bream, dorade] }
-  - { name: snapper, parent: white fish, synonyms: [red snapper, grouper] }
-  - { name: halibut, parent: white fish, piece: 170, synonyms: [turbot] }
-  - { name: sole, parent: white fish, piece: 120, synonyms: [lemon sole, plaice, flounder] }
+  - { name: snapper, parent: white fish, synonyms: [red snapper] }
+  - { name: grouper, parent: snapper }
+  - { name: halibut, parent: white fish, piece: 170 }
+  - { name: turbot, parent: halibut }
+  - { name: sole, parent: white fish, piece: 120, synonyms: [lemon sole] }
+  - { name: plaice, parent: sole }
+  - { name: flounder, parent: sole }
   - { name: catfish, parent: white fish, days: { freezer: 90 } }
   - { name: monkfish, parent: white fish }
-  - { name: whiting, parent: white fish, piece: 100, synonyms: [flathead] }
+  - { name: whiting, parent: white fish, piece: 100 }
+  - { name: flathead, parent: whiting }
   - { name: salmon, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
       synonyms: [salmon fillets, atlantic salmon, sockeye salmon, salmon portions, salmon steaks] }
   - { name: trout, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
-      synonyms: [rainbow trout, sea trout, steelhead, arctic char] }
+      synonyms: [rainbow trout, sea trout, steelhead] }
+  - { name: arctic char, parent: trout }
   - { name: mackerel, parent: fish, distinct: true, days: { freezer: 90 }, piece: 100 }
   - { name: tuna steak, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
       synonyms: [fresh tuna, ahi tuna, yellowfin tuna] }
-  - { name: swordfish, parent: fish, distinct: true, days: { freezer: 90 }, piece: 170, synonyms: [mahi mahi] }
+  - { name: swordfish, parent: fish, distinct: true, days: { freezer: 90 }, piece: 170 }
+  - { name: mahi mahi, parent: swordfish }
   - { name: herring, parent: fish, distinct: true, days: { freezer: 90 }, piece: 120 }
-  - { name: fresh sardines, parent: fish, distinct: true, days: { freezer: 90 }, piece: 60, synonyms: [sprats, whitebait] }
+  - { name: fresh sardines, parent: fish, distinct: true, days: { freezer: 90 }, piece: 60 }
+  - { name: sprats, parent: fresh sardines }
+  - { name: whitebait, parent: fresh sardines }
   - { name: eel, parent: fish, distinct: true, days: { freezer: 90 } }
   - { name: carp, parent: fish, distinct: true, piece: 200 }
   - { name: fish pie mix, contains: [fish], pack: 340 g }
   - { name: smoked salmon, contains: [fish], days: { fridge: 14, opened: 3 }, pack: 100 g, piece: 25, synonyms: [lox, gravlax] }
   - { name: smoked trout, contains: [fish], days: { fridge: 14, opened: 3 }, pack: 125 g, piece: 60 }
   - { name: smoked mackerel, contains: [fish], days: { fridge: 14, opened: 3 }, pack: 250 g, piece: 80 }
-  - { name: smoked haddock, contains: [fish], days: { fridge: 3 }, piece: 140, synonyms: [smoked cod, smoked fish] }
+  - { name: smoked haddock, contains: [fish], days: { fridge: 3 }, piece: 140, synonyms: [smoked fish] }
+  - { name: smoked cod, parent: smoked haddock }
   - { name: kippers, contains: [fish], days: { fridge: 7 }, pack: 200 g, piece: 100, synonyms: [smoked herring] }
   - { name: salt cod, contains: [fish], days: { fridge: 90, cupboard: 30 }, pack: 250 g, synonyms: [saltfish, bacalao, stockfish] }
   - { name: pickled herring, contains: [fish, mustard], days: { fridge: 120, opened: 7 }, pack: 260 g, piece: 40, carb: 12,
       synonyms: [rollmops] }
-  - { name: fish roe, contains: [fish], days: { fridge: 14, opened: 2 }, pack: 50 g, density: 1, carb: 2,
-      synonyms: [caviar, roe, tobiko] }
+  - { name: fish roe, contains: [fish], days: { fridge: 14, opened: 2 }, pack: 50 g, density: 1, carb: 2, synonyms: [roe, tobiko] }
+  - { name: caviar, parent: fish roe }
   - { name: prawns, contains: [shellfish], icon: 🦐, pack: 200 g, piece: 15,
       synonyms: [shrimp, king prawns, tiger prawns, jumbo shrimp, raw prawns] }
   - { name: cooked prawns, parent: prawns, days: { fridge: 3 }, piece: 5, synonyms: [cooked shrimp, cold water prawns] }
-  - { name: crayfish, contains: [shellfish], icon: 🦞, pack: 150 g, synonyms: [crawfish, langoustines] }
+  - { name: crayfish, contains: [shellfish], icon: 🦞, pack: 150 g, synonyms: [crawfish] }
+  - { name: langoustines, parent: crayfish }
   - { name: lobster, contains: [shellfish], icon: 🦞, pack: 1 pcs, piece: 500, synonyms: [lobster tails] }
   - { name: crab, contains: [shellfish], icon: 🦀, days: { freezer: 90 }, pack: 100 g, synonyms: [crab meat, crab legs, dressed crab] }
   - { name: seafood sticks, contains: [fish, shellfish, egg, wheat, soy], icon: 🦀, days: { fridge: 14, opened: 3 }, pack: 250 g, piece: 16, carb: 14,
       synonyms: [crab sticks, surimi, imitation crab] }
   - { name: mussels, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 1 kg, piece: 20, carb: 3 }
-  - { name: clams, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 500 g, piece: 15, carb: 3, synonyms: [cockles] }
+  - { name: clams, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 500 g, piece: 15, carb: 3 }
+  - { name: cockles, parent: clams }
   - { name: oysters, contains: [shellfish], icon: 🦪, days: { fridge: 5, freezer: 90 }, pack: 6 pcs, piece: 80, carb: 4 }
   - { name: scallops, contains: [shellfish], icon: 🦪, pack: 200 g, piece: 25, carb: 3, synonyms: [sea scallops, bay scallops] }
-  - { name: squid, contains: [shellfish], icon: 🦑, pack: 300 g, piece: 100, carb: 3, synonyms: [calamari, squid rings, cuttlefish] }
+  - { name: squid, contains: [shellfish], icon: 🦑, pack: 300 g, piece: 100, carb: 3, synonyms: [squid rings] }
+  - { name: calamari, parent: squid }
+  - { name: cuttlefish, parent: squid }
   - { name: octopus, contains: [shellfish], icon: 🐙, pack: 500 g, carb: 2 }
   - { name: seafood mix, contains: [shellfish, fish], icon: 🦐, pack: 350 g, carb: 2, synonyms: [mixed seafood, seafood, marinara mix] }
   - { name: dried shrimp, contains: [shellfish], aisle: Herbs & spices, icon: 🦐, location: cupboard, days: { fridge: 180, freezer: 365, cupboard: 180 }, pack: 100 g, density: 0.45,
@@ -68,7 +86,8 @@ foods:
   - { name: tuna, contains: [fish], aisle: Tins & jars, location: cupboard, days: { fridge: 1095, freezer: 60, cupboard: 1095, opened: 3 }, pack: 145 g, piece: 110,
       synonyms: [canned tuna, tuna chunks, tuna flakes, albacore tuna, chunk light tuna] }
   - { name: sardines, contains: [fish], aisle: Tins & jars, location: cupboard, days: { fridge: 730, freezer: 60, cupboard: 730, opened: 3 }, pack: 120 g, piece: 25,
-      synonyms: [canned sardines, pilchards] }
+      synonyms: [canned sardines] }
+  - { name: pilchards, parent: sardines }
   - { name: anchovies, contains: [fish], aisle: Tins & jars, location: cupboard, days: { fridge: 365, freezer: 60, cupboard: 365, opened: 3 }, pack: 50 g, piece: 4, density: 1,
       synonyms: [anchovy fillets, anchovy paste] }
   - { name: canned salmon, contains: [fish], aisle: Tins & jars, location: cupboard, days: { fridge: 730, freezer: 60, cupboard: 730, opened: 3 }, pack: 213 g,

@@ -10,7 +10,7 @@ foods:
   - { name: crisps, contains: [milk, wheat], icon: 🥔, synonyms: [potato chips, potato crisps, kettle chips] }
   - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips, veggie straws, lentil chips, kale chips] }
   - { name: plantain chips, icon: 🍌 }
-  - { name: tortilla chips, icon: 🌽, pack: 200 g, carb: 60, synonyms: [corn chips, nachos, nacho chips] }
+  - { name: tortilla chips, icon: 🌽, pack: 200 g, carb: 60, synonyms: [corn chips, nachos, nacho chips, tortilla strips] }
   - { name: cheese puffs, contains: [milk], icon: 🌽, synonyms: [corn puffs, corn snacks, cheese curls] }
   - { name: pitta chips, contains: [wheat], synonyms: [pita chips, bagel chips] }
   - { name: popcorn, contains: [milk], pack: 100 g, synonyms: [microwave popcorn, kettle corn] }
@@ -21,21 +21,27 @@ foods:
   - { name: pork scratchings, contains: [pork, wheat], icon: 🥓, days: { fridge: 120, cupboard: 120 }, pack: 70 g, carb: 1,
       synonyms: [pork rinds, chicharrones, pork crackling] }
   - { name: beef jerky, contains: [beef, soy, wheat], icon: 🥩, days: { fridge: 360, freezer: 360, cupboard: 360 }, pack: 70 g, carb: 12,
-      synonyms: [jerky, biltong, meat sticks] }
+      synonyms: [jerky] }
+  - { name: biltong, parent: beef jerky }
+  - { name: meat sticks, parent: beef jerky }
   - { name: bombay mix, contains: [peanut, tree_nut, wheat, mustard], icon: 🥜, days: { fridge: 120, cupboard: 120 }, pack: 200 g, carb: 42,
-      synonyms: [snack mix, party mix] }
+      synonyms: [party mix] }
+  - { name: snack mix, parent: bombay mix }
   - { name: wasabi peas, contains: [wheat, soy, mustard], days: { fridge: 120, cupboard: 120 } }
   - { name: seaweed snacks, contains: [sesame], icon: 🌿, days: { fridge: 180, cupboard: 180, opened: 1 }, pack: 20 g, carb: 5,
       synonyms: [roasted seaweed] }
   - { name: snacks, contains: [wheat, milk, soy], synonyms: [savoury snacks] }
   - { name: cereal bars, contains: [wheat, milk, soy, tree_nut, peanut], icon: 🍫, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 5 pcs, piece: 35, carb: 62,
-      synonyms: [granola bars, muesli bars, breakfast bars, snack bars, oat bars] }
-  - { name: protein bars, contains: [milk, soy, tree_nut, peanut, gluten], icon: 🍫, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 1 pcs, piece: 55, carb: 30,
-      synonyms: [energy bars] }
+      synonyms: [breakfast bars, snack bars, oat bars] }
+  - { name: granola bars, parent: cereal bars }
+  - { name: muesli bars, parent: cereal bars }
+  - { name: protein bars, contains: [milk, soy, tree_nut, peanut, gluten], icon: 🍫, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 1 pcs, piece: 55, carb: 30 }
+  - { name: energy bars, parent: protein bars }
   - { name: nut bars, contains: [tree_nut, peanut, soy], icon: 🍫, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 5 pcs, piece: 35, carb: 35,
       synonyms: [fruit and nut bars] }
   - { name: fruit snacks, contains: [gelatin], icon: 🍓, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 5 pcs, piece: 20, carb: 75,
-      synonyms: [fruit bars, fruit leather, fruit rolls] }
+      synonyms: [fruit leather, fruit rolls] }
+  - { name: fruit bars, parent: fruit snacks }
   - { name: baby food, contains: [milk, wheat], aisle: Other, icon: 🍼, days: { fridge: 365, freezer: 60, cupboard: 365, opened: 2 }, pack: 120 g, carb: 10,
       synonyms: [baby puree, baby pouch] }
   - { name: baby formula, contains: [milk, soy, fish], aisle: Other, icon: 🍼, days: { fridge: 365, freezer: 60, cupboard: 365, opened: 30 }, pack: 800 g, carb: 55,

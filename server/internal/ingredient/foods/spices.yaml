@@ -17,7 +17,8 @@ foods:
         salt and pepper, salt and ground black pepper] }
   - { name: white pepper, carb: 42, synonyms: [ground white pepper] }
   - { name: sichuan pepper, density: 0.35, synonyms: [sichuan peppercorns, szechuan pepper, szechwan peppercorns, szechuan peppercorns] }
-  - { name: green peppercorns, synonyms: [pink peppercorns] }
+  - { name: green peppercorns }
+  - { name: pink peppercorns, parent: green peppercorns }
   - { name: garlic salt, density: 1.1, carb: 15, synonyms: [onion salt] }
   - { name: celery salt, contains: [celery], density: 1.1, carb: 5 }
   - { name: seasoning, contains: [celery, mustard], pack: 100 g, density: 0.8,
@@ -85,7 +86,8 @@ foods:
   - { name: tandoori masala, contains: [mustard], icon: 🍛, synonyms: [tandoori spice, tikka seasoning, biryani masala] }
   - { name: sambar powder, contains: [mustard, wheat], icon: 🍛, synonyms: [sambar masala] }
   - { name: chinese five spice, synonyms: [five spice, five-spice powder, chinese five-spice powder] }
-  - { name: mixed spice, synonyms: [pumpkin pie spice, pumpkin spice, gingerbread spice] }
+  - { name: mixed spice, synonyms: [pumpkin pie spice, gingerbread spice] }
+  - { name: pumpkin spice, parent: mixed spice }
   - { name: ras el hanout }
   - { name: baharat, synonyms: [seven spice, lebanese seven spice, shawarma spice] }
   - { name: za'atar, contains: [sesame], carb: 15 }
@@ -93,10 +95,12 @@ foods:
   - { name: berbere }
   - { name: suya spice, contains: [peanut], synonyms: [yaji] }
   - { name: jerk seasoning }
-  - { name: cajun seasoning, days: { cupboard: 365 }, density: 0.6, synonyms: [cajun spice, creole seasoning, blackening seasoning] }
+  - { name: cajun seasoning, days: { cupboard: 365 }, density: 0.6, synonyms: [cajun spice, blackening seasoning] }
+  - { name: creole seasoning, parent: cajun seasoning }
   - { name: old bay seasoning, contains: [celery, mustard], density: 0.7, carb: 5, synonyms: [seafood seasoning] }
   - { name: taco seasoning, contains: [wheat], days: { cupboard: 365 }, pack: 30 g, density: 0.6, carb: 45,
-      synonyms: [fajita seasoning, taco seasoning mix, mexican seasoning] }
+      synonyms: [taco seasoning mix, mexican seasoning] }
+  - { name: fajita seasoning, parent: taco seasoning }
   - { name: lemon pepper, density: 0.7 }
   - { name: shichimi togarashi, contains: [sesame], synonyms: [togarashi] }
   - { name: furikake, contains: [sesame, fish, soy] }

@@ -12,16 +12,24 @@ foods:
   - { name: jam, icon: 🍓, days: { opened: 180 }, carb: 62, synonyms: [preserves, conserve, fruit spread] }
   - { name: strawberry jam, parent: jam, synonyms: [strawberry preserves, strawberry jelly, strawberry conserve] }
   - { name: raspberry jam, parent: jam, synonyms: [raspberry preserves, raspberry conserve] }
-  - { name: blackcurrant jam, parent: jam, synonyms: [blueberry jam, blackberry jam, cherry jam, plum jam] }
+  - { name: blackcurrant jam, parent: jam }
+  - { name: blueberry jam, parent: blackcurrant jam }
+  - { name: blackberry jam, parent: blackcurrant jam }
+  - { name: cherry jam, parent: blackcurrant jam }
+  - { name: plum jam, parent: blackcurrant jam }
   - { name: grape jelly, parent: jam, synonyms: [grape jam] }
-  - { name: apricot jam, parent: jam, distinct: true, icon: 🍑, synonyms: [apricot preserves, peach jam] }
+  - { name: apricot jam, parent: jam, distinct: true, icon: 🍑, synonyms: [apricot preserves] }
+  - { name: peach jam, parent: apricot jam }
   - { name: lingonberry jam, parent: jam, distinct: true, carb: 42 }
   - { name: redcurrant jelly, parent: jam, distinct: true }
-  - { name: fig jam, parent: jam, distinct: true, synonyms: [quince paste, membrillo, guava paste] }
+  - { name: fig jam, parent: jam, distinct: true, synonyms: [membrillo] }
+  - { name: quince paste, parent: fig jam }
+  - { name: guava paste, parent: fig jam }
   - { name: marmalade, icon: 🍊, days: { opened: 180 }, carb: 64, synonyms: [orange marmalade] }
   - { name: lemon curd, contains: [egg, milk], icon: 🍋, days: { opened: 42 }, carb: 60 }
   - { name: peanut butter, contains: [peanut], icon: 🥜, days: { cupboard: 180 }, density: 1.08, carb: 14 }
-  - { name: almond butter, contains: [tree_nut], icon: 🌰, pack: 170 g, density: 1.05, carb: 9, synonyms: [nut butter] }
+  - { name: almond butter, contains: [tree_nut], icon: 🌰, pack: 170 g, density: 1.05, carb: 9 }
+  - { name: nut butter, parent: almond butter }
   - { name: cashew butter, contains: [tree_nut], icon: 🌰, days: { cupboard: 90 }, pack: 170 g, density: 1.05, carb: 26 }
   - { name: sunflower seed butter, icon: 🌻, density: 1.05, carb: 15 }
   - { name: chocolate spread, contains: [tree_nut, milk, soy], icon: 🍫, pack: 400 g, density: 1.2, carb: 56,

@@ -9,11 +9,14 @@ defaults:
   carb: 0.7
 foods:
   - { name: stock, contains: [celery, poultry, beef], piece: 500,
-      synonyms: [broth, bouillon, stock cubes, stock pots, bouillon cubes, stock powder] }
-  - { name: chicken stock, parent: stock, freeFrom: [beef], synonyms: [chicken broth, chicken bouillon, chicken stock cubes, bone broth] }
-  - { name: beef stock, parent: stock, freeFrom: [poultry], synonyms: [beef broth, beef bouillon, beef stock cubes] }
+      synonyms: [broth, bouillon, stock cubes, stock pots, bouillon cubes, stock powder, soup cubes] }
+  - { name: chicken stock, parent: stock, freeFrom: [beef],
+      synonyms: [chicken broth, chicken bouillon, chicken stock cubes, bone broth, chicken soup cubes, chicken cubes,
+        chicken stock pots] }
+  - { name: beef stock, parent: stock, freeFrom: [poultry],
+      synonyms: [beef broth, beef bouillon, beef stock cubes, beef cubes, beef stock pots] }
   - { name: vegetable stock, parent: stock, freeFrom: [poultry, beef, meat],
-      synonyms: [vegetable broth, vegetable bouillon, vegetable stock cubes, veg stock] }
+      synonyms: [vegetable broth, vegetable bouillon, vegetable stock cubes, veg stock, vegetable cubes, vegetable stock pots] }
   - { name: lamb stock, parent: stock, contains: [lamb], freeFrom: [poultry, beef] }
   - { name: ham stock, parent: stock, contains: [pork], freeFrom: [poultry, beef], synonyms: [pork stock] }
   - { name: fish stock, parent: stock, distinct: true, contains: [fish, shellfish], freeFrom: [poultry, beef, meat],

@@ -21,11 +21,14 @@ foods:
   - { name: black beans, parent: beans, synonyms: [turtle beans] }
   - { name: pinto beans, parent: beans }
   - { name: borlotti beans, parent: beans, synonyms: [cranberry beans] }
-  - { name: white beans, parent: beans, synonyms: [great northern beans] }
+  - { name: white beans, parent: beans }
   - { name: cannellini beans, parent: white beans, synonyms: [cannellini] }
-  - { name: haricot beans, parent: white beans, synonyms: [navy beans] }
-  - { name: butter beans, parent: white beans, carb: 12, synonyms: [lima beans, gigantes] }
-  - { name: black-eyed beans, parent: beans, distinct: true, synonyms: [black-eyed peas, cowpeas] }
+  - { name: haricot beans, parent: white beans }
+  - { name: navy beans, parent: haricot beans }
+  - { name: butter beans, parent: white beans, carb: 12, synonyms: [gigantes] }
+  - { name: lima beans, parent: butter beans }
+  - { name: great northern beans, parent: white beans }
+  - { name: black-eyed peas, parent: beans, distinct: true, synonyms: [black-eyed beans, black eye peas, black eye beans, cowpeas] }
   - { name: adzuki beans, parent: beans, distinct: true, carb: 18, synonyms: [aduki beans] }
   - { name: chickpeas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [garbanzo beans, garbanzos, chana] }
   - { name: pigeon peas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [gungo peas, gandules] }
@@ -66,29 +69,37 @@ foods:
   - { name: tomato soup, parent: soup, distinct: true, freeFrom: [poultry, meat],
       synonyms: [cream of tomato soup, tomato and basil soup] }
   - { name: chicken soup, parent: soup, distinct: true, contains: [egg], synonyms: [chicken noodle soup, cream of chicken soup] }
-  - { name: vegetable soup, parent: soup, distinct: true, freeFrom: [poultry, meat],
-      synonyms: [minestrone, minestrone soup, leek and potato soup, pumpkin soup, carrot and coriander soup] }
+  - { name: vegetable soup, parent: soup, distinct: true, freeFrom: [poultry, meat], synonyms: [carrot and coriander soup] }
+  - { name: minestrone soup, parent: vegetable soup, synonyms: [minestrone] }
+  - { name: leek and potato soup, parent: vegetable soup }
+  - { name: pumpkin soup, parent: vegetable soup }
   - { name: mushroom soup, parent: soup, distinct: true, freeFrom: [poultry, meat], synonyms: [cream of mushroom soup] }
-  - { name: lentil soup, parent: soup, distinct: true, contains: [pork], synonyms: [pea and ham soup] }
-  - { name: beef soup, parent: soup, distinct: true, contains: [beef, lamb], synonyms: [oxtail soup, scotch broth, french onion soup] }
+  - { name: lentil soup, parent: soup, distinct: true, contains: [pork] }
+  - { name: pea and ham soup, parent: lentil soup }
+  - { name: beef soup, parent: soup, distinct: true, contains: [beef, lamb], synonyms: [oxtail soup, scotch broth] }
+  - { name: french onion soup, parent: beef soup }
   - { name: clam chowder, parent: soup, distinct: true, contains: [shellfish, fish, pork], synonyms: [chowder] }
   - { name: instant soup, parent: soup, distinct: true, contains: [soy], days: { cupboard: 365 }, pack: 100 g, carb: 55,
       synonyms: [cup soup, cup a soup, packet soup] }
   - { name: miso soup, contains: [soy, fish], icon: 🍲, days: { cupboard: 365 }, pack: 60 g, carb: 25 }
   - { name: olives, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 14 }, pack: 300 g, piece: 4, density: 0.65, carb: 1,
       synonyms: [mixed olives, stuffed olives] }
-  - { name: black olives, parent: olives, carb: 3, synonyms: [kalamata olives, kalamata, ripe olives] }
+  - { name: black olives, parent: olives, carb: 3, synonyms: [ripe olives] }
+  - { name: kalamata olives, parent: black olives, synonyms: [kalamata] }
   - { name: green olives, parent: olives, synonyms: [manzanilla olives, queen olives] }
   - { name: capers, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 100 g, density: 0.65, carb: 2,
       synonyms: [caper berries] }
-  - { name: gherkins, contains: [mustard], icon: 🥒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 680 g, piece: 35, density: 0.65, carb: 4,
-      synonyms: [pickles, dill pickles, cornichons, pickled cucumbers, pickled gherkins] }
+  - { name: pickles, contains: [mustard], icon: 🥒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 680 g, piece: 35, density: 0.65, carb: 4,
+      synonyms: [dill pickles, pickled cucumbers, pickle spears, bread and butter pickles, pickle chips] }
+  - { name: gherkins, parent: pickles, synonyms: [cornichons, pickled gherkins] }
   - { name: pickled onions, contains: [gluten, sulphites], icon: 🧅, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 440 g, piece: 12, density: 0.65, carb: 6,
       synonyms: [silverskin onions] }
   - { name: pickled beetroot, contains: [gluten], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 340 g, density: 0.65, carb: 9,
       synonyms: [pickled beets] }
   - { name: pickled jalapenos, icon: 🌶️, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 200 g, density: 0.65, carb: 3,
-      synonyms: [pickled chillies, pepperoncini, banana peppers] }
+      synonyms: [pickled chillies] }
+  - { name: pepperoncini, parent: pickled jalapenos }
+  - { name: banana peppers, parent: pickled jalapenos }
   - { name: pickled ginger, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 190 g, density: 0.65, carb: 8,
       synonyms: [sushi ginger, gari shoga, beni shoga] }
   - { name: pickled radish, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 7,
@@ -96,7 +107,8 @@ foods:
   - { name: pickled vegetables, contains: [celery], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 5,
       synonyms: [giardiniera, pickled cabbage, pickled turnips] }
   - { name: roasted red peppers, icon: 🫑, days: { fridge: 365, cupboard: 365, opened: 7 }, pack: 450 g, piece: 80, density: 0.65, carb: 4,
-      synonyms: [roasted peppers, pimentos, piquillo peppers] }
+      synonyms: [roasted peppers, piquillo peppers] }
+  - { name: pimentos, parent: roasted red peppers }
   - { name: sun-dried tomatoes, contains: [sulphites], icon: 🍅, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 280 g, piece: 6, density: 0.65, carb: 17,
       synonyms: [semi-dried tomatoes, sunblush tomatoes] }
   - { name: preserved lemons, icon: 🍋, days: { fridge: 365, cupboard: 365, opened: 90 }, pack: 220 g, piece: 35, density: 0.65, carb: 3 }
@@ -109,3 +121,6 @@ foods:
       synonyms: [chipotle chile, chipotle peppers, chipotle, chipotle chillies] }
   - { name: chestnuts, contains: [tree_nut], icon: 🌰, days: { fridge: 365, cupboard: 365, opened: 5 }, pack: 180 g, piece: 8, density: 0.65, carb: 30,
       synonyms: [cooked chestnuts, chestnut puree] }
+  - { name: preserved vegetables, contains: [mustard], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 150 g, carb: 5,
+      synonyms: [preserved mustard greens, pickled mustard greens, preserved mustard stem, zha cai, ya cai] }
+  - { name: canned vegetables, carb: 7, synonyms: [canned mixed vegetables] }

@@ -62,8 +62,9 @@ foods:
   - { name: tomatoes, icon: 🍅, days: { freezer: 60, cupboard: 5 }, pack: 6 pcs, piece: 100, carb: 2.7,
       synonyms: [vine tomatoes, salad tomatoes, roma tomatoes, plum tomatoes, beef tomatoes, beefsteak tomatoes, truss tomatoes,
         heirloom tomatoes, tomatoes on the vine, round tomatoes] }
-  - { name: cherry tomatoes, parent: tomatoes, pack: 300 g, piece: 15,
-      synonyms: [grape tomatoes, baby plum tomatoes, baby tomatoes, piccolo tomatoes, cocktail tomatoes] }
+  - { name: cherry tomatoes, parent: tomatoes, pack: 300 g, piece: 15, synonyms: [baby tomatoes, piccolo tomatoes, cocktail tomatoes] }
+  - { name: grape tomatoes, parent: cherry tomatoes }
+  - { name: baby plum tomatoes, parent: cherry tomatoes }
   - { name: green tomatoes, parent: tomatoes, distinct: true }
   - { name: tomatillos, icon: 🍅, days: { fridge: 14 }, pack: 450 g, piece: 40, carb: 4 }
   - { name: bell peppers, icon: 🫑, days: { freezer: 180 }, pack: 3 pcs, piece: 160, carb: 4,
@@ -82,8 +83,9 @@ foods:
       synonyms: [jalapeno peppers, jalapeno chillies, jalapeno chili, jalapeno chile] }
   - { name: serrano chillies, parent: chillies, piece: 8, synonyms: [serrano peppers, serrano chile, serrano chili] }
   - { name: bird's eye chillies, parent: chillies, pack: 25 g, piece: 2, synonyms: [thai chillies, thai chile, thai chili, bird chile] }
-  - { name: scotch bonnet, parent: chillies, pack: 40 g, piece: 10,
-      synonyms: [scotch bonnet chillies, scotch bonnet peppers, habanero, habanero peppers, habanero chile] }
+  - { name: scotch bonnet, parent: chillies, pack: 40 g, piece: 10, synonyms: [scotch bonnet chillies, scotch bonnet peppers] }
+  - { name: habanero chillies, parent: scotch bonnet, synonyms: [habanero peppers, habanero chile] }
+  - { name: habanero, parent: habanero chillies }
   - { name: poblano peppers, parent: chillies, distinct: true, pack: 2 pcs, piece: 110, carb: 4,
       synonyms: [poblano, poblano chile, pasilla peppers] }
   - { name: cucumber, icon: 🥒, days: { fridge: 6, freezer: 30 }, pack: 1 pcs, piece: 350, carb: 3,
@@ -100,7 +102,8 @@ foods:
   - { name: butternut squash, parent: squash, synonyms: [butternut, butternut pumpkin] }
   - { name: pumpkin, parent: squash, piece: 1500, carb: 6 }
   - { name: acorn squash, parent: squash, piece: 700 }
-  - { name: kabocha squash, parent: squash, synonyms: [kabocha] }
+  - { name: kabocha squash, parent: squash, synonyms: [japanese pumpkin] }
+  - { name: kabocha, parent: kabocha squash }
   - { name: spaghetti squash, parent: squash, distinct: true, carb: 5.5 }
   - { name: chayote, icon: 🍐, days: { fridge: 14 }, pack: 1 pcs, piece: 220, carb: 3, synonyms: [choko, christophene] }
   - { name: bitter melon, icon: 🥒, days: { fridge: 5 }, piece: 150, carb: 1, synonyms: [karela, bitter gourd] }
@@ -111,7 +114,8 @@ foods:
       synonyms: [broccolini, tenderstem, sprouting broccoli, purple sprouting broccoli] }
   - { name: chinese broccoli, parent: broccoli, pack: 250 g, piece: 40, synonyms: [gai lan, kai lan] }
   - { name: broccoli rabe, icon: 🥦, days: { fridge: 5 }, carb: 1, synonyms: [rapini] }
-  - { name: cauliflower, icon: 🥦, days: { fridge: 5 }, pack: 1 pcs, piece: 650, carb: 3, synonyms: [cauliflower florets, romanesco] }
+  - { name: cauliflower, icon: 🥦, days: { fridge: 5 }, pack: 1 pcs, piece: 650, carb: 3, synonyms: [cauliflower florets] }
+  - { name: romanesco, parent: cauliflower }
   - { name: cauliflower rice, icon: 🥦, days: { fridge: 4 }, pack: 300 g, carb: 3, synonyms: [riced cauliflower] }
   - { name: cabbage, days: { fridge: 14 }, pack: 1 pcs, piece: 900, density: 0.35, carb: 3.5,
       synonyms: [green cabbage, white cabbage, sweetheart cabbage, pointed cabbage, hispi cabbage] }
@@ -142,9 +146,12 @@ foods:
   - { name: portobello mushrooms, parent: mushrooms, pack: 250 g, piece: 80,
       synonyms: [portabella mushrooms, flat mushrooms, portobello, field mushrooms] }
   - { name: shiitake mushrooms, parent: mushrooms, pack: 125 g, carb: 4, synonyms: [shiitake] }
-  - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4, synonyms: [king oyster mushrooms] }
-  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [chanterelles, exotic mushrooms] }
-  - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki, shimeji mushrooms] }
+  - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4 }
+  - { name: king oyster mushrooms, parent: oyster mushrooms }
+  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms] }
+  - { name: chanterelles, parent: wild mushrooms }
+  - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki] }
+  - { name: shimeji mushrooms, parent: enoki mushrooms }
   - { name: dried mushrooms, parent: mushrooms, distinct: true, aisle: Herbs & spices, location: cupboard, days: { fridge: 365, cupboard: 365, opened: 90 }, pack: 30 g, piece: 3, density: 0.2, carb: 55 }
   - { name: dried porcini, parent: dried mushrooms, synonyms: [porcini, porcini mushrooms, ceps] }
   - { name: dried shiitake, parent: dried mushrooms, synonyms: [dried shiitake mushrooms] }
@@ -164,3 +171,7 @@ foods:
       synonyms: [edamame beans, soya beans, soybeans] }
   - { name: broad beans, aisle: Frozen, icon: 🌱, location: freezer, days: { fridge: 3, cupboard: 1 }, pack: 500 g, carb: 8,
       synonyms: [fava beans] }
+  - { name: winter melon, icon: 🍈, days: { fridge: 14 }, pack: 1 kg, carb: 1, synonyms: [ash gourd] }
+  - { name: luffa, icon: 🥒, days: { fridge: 5 }, pack: 1 pcs, piece: 300, carb: 3, synonyms: [ridge gourd, sponge gourd] }
+  - { name: burdock root, icon: 🥕, days: { fridge: 14 }, carb: 14, synonyms: [gobo] }
+  - { name: fiddleheads, icon: 🌱, days: { fridge: 3 }, carb: 3 }

@@ -1,41 +1,72 @@
 # Brands and shop terms that identify one food, even beside a flavour: "Fanta orange" is a soft drink.
 aliases:
+  semi-skimmed milk: [s skim, s skim milk, s skimmed milk, semi milk, semi skim, ss milk]
+  oven chip: [chunky chips, crinkle cut chips, crinkle fries, home chips, homestyle chips, mccain chips,
+    steak cut chips, straight cut chips]
+  baked bean: [beanz, heinz beans]
+  cereal: [all bran, apple jacks, capn crunch, cheerios, chex, cinnamon toast, cinnamon toast crunch, cookie crisp,
+    corn pops, curiously cinnamon, froot loops, fruit and fibre, fruity pebbles, golden grahams, grape nuts,
+    honey bunches, honey bunches of oats, honey smacks, honeycomb cereal, just right, kashi, kix, krave, life cereal,
+    lucky charms, mini wheats, nesquik cereal, nutri grain cereal, nutrigrain, oatibix, raisin nut bran, shreddies,
+    special k, sultana bran, total cereal, trix, weetos, wheaties]
+  mint sweet: [altoids, eclipse, extra strong mints, ice breakers, mentos, mint imperials, mints, polo mints, smint,
+    softmints, tic tac, trebor]
+  yogurt: [activia, astro, brown cow, chobani, crunch corner, dannon, danonino, fresh n fruity, frubes, fruit corner,
+    gippsland, glenisk, gogurt, iogo, jalna, liberte, liberte greek, light and fit, m light, meadow fresh yoghurt,
+    muller, muller corner, muller light, mullerlight, noosa, oikos, onken, rachels, siggis, ski, stonyfield,
+    the collective, two good, vaalia, wallaby, yocrunch, yop, yoplait, yopro]
+  canned peach: [peaches in juice, peaches in syrup]
+  canned pineapple: [pineapple in juice, pineapple in syrup]
+  canned pear: [pears in juice, pears in syrup]
+  hot dog bun: [hd buns]
+  swiss cheese: [baby swiss, sliced swiss, swiss sliced]
   cola: [coca cola, coke, coke zero, diet coke, pepsi, pepsi max]
-  soft drink: [appletiser, barqs, dr pepper, fanta, fresca, irn bru, jarritos, kirks, lilt, mirinda, mountain dew,
-    mtn dew, olipop, orangina, poppi, sprite, squirt, starry, sunkist soda, tango, vimto]
+  soft drink: [a and w, appletiser, barqs, bundaberg, club orange, crush soda, dandelion and burdock, dr pepper, fanta,
+    faygo, fresca, fruitopia, irn bru, jarritos, kirks, l and p, lilt, mello yello, mirinda, mountain dew, mtn dew,
+    mug root beer, oasis, olipop, orangina, poppi, ramune, sanpellegrino limonata, shasta, sierra mist, sprite, squirt,
+    starry, sunkist soda, tango, tizer, vimto, zevia]
   ginger ale: [canada dry]
-  energy drink: [celsius, lucozade, monster energy, red bull, relentless, rockstar]
+  energy drink: [alani nu, bang energy, celsius, lucozade, monster energy, mother energy, prime energy, red bull,
+    relentless, rockstar, v energy]
   sports drink: [body armor, gatorade, powerade]
-  sparkling water: [bubly, la croix, pellegrino, perrier, polar seltzer, san pellegrino, sparkling ice, spindrift,
-    topo chico, waterloo]
-  water: [alkaline water, aquafina, arrowhead, ballygowan, buxton, crystal geyser, dasani, deer park, distilled water,
-    evian, fiji water, highland spring, mount franklin, ozarka, poland spring, pure life, smartwater, volvic]
+  sparkling water: [bubly, la croix, lightly sparkling, pellegrino, perrier, perrier water, polar seltzer,
+    san pellegrino, soda stream, sparkling ice, sparkling spring, spindrift, topo chico, waterloo]
+  water: [alkaline water, aquafina, arrowhead, ashbeck, ballygowan, buxton, crystal geyser, dasani, deer park,
+    distilled water, essentia, evian, fiji water, harrogate, highland spring, ice mountain, mount franklin,
+    nestle pure life, ozarka, poland spring, pump water, pure life, smartwater, volvic, zephyrhills]
   tonic water: [fever tree]
   coconut water: [vita coco]
-  cordial: [cottees, miwadi, ribena, robinsons]
+  fruit squash: [cottees, double strength, miwadi, quadruple strength, ribena, robinsons, sqsh, squash nas]
   drink mix: [crystal light, kool aid]
   iced tea: [arizona, gold peak, nestea, pure leaf, snapple]
-  juice: [capri sun, copella, floridas natural, fruit shoot, juicy juice, just juice, minute maid, rubicon, sunny d,
-    tropicana]
+  juice: [apple and eve, capri sun, cawston, ceres, copella, cran apple, cran grape, daily juice, floridas natural,
+    fruit shoot, hawaiian punch, hi c, honest kids, juicy juice, jumex, just juice, keri, kerns, minute maid, nudie,
+    rubicon, simply orange, sunny d, tropicana]
   smoothie: [bolthouse, innocent, naked juice]
-  coffee: [arabica, cafe bustelo, colombian, dark roast, folgers, french roast, illy, lavazza, maxwell house,
-    medium roast, peets, starbucks, tim hortons, vittoria]
+  coffee: [arabica, breakfast blend, cafe bustelo, carte noire, colombian, dark roast, dunkin, flat white, folgers,
+    french roast, gevalia, house blend, illy, kicking horse, lavazza, maxwell house, medium roast, nabob, peets,
+    seattles best, starbucks, taylors, tim hortons, vittoria, yuban]
   instant coffee: [azera, douwe egberts, gold blend, kenco, moccona, nescafe]
   coffee pod: [dolce gusto, keurig, nespresso, tassimo]
   iced coffee: [frappuccino]
-  tea: [assam, barrys, bigelow, celestial seasonings, darjeeling, dilmah, lipton, lyons tea, pg tips, tazo, teapigs,
-    tetley, twinings, typhoo, yorkshire tea]
+  tea: [assam, barrys, bell tea, bigelow, bushells, celestial seasonings, clipper, darjeeling, dilmah, lipton,
+    lyons tea, pg tips, pukka tea, red rose, tazo, tbags, tea bag, teapigs, tetley, twinings, typhoo, yogi tea,
+    yorkshire tea]
   hot chocolate: [nesquik, swiss miss]
   malted milk drink: [horlicks, milo, ovaltine]
   protein shake: [core power, ensure, huel, muscle milk, premier protein, slimfast, up and go]
-  beer: [asahi, becks, blue moon, brewdog, bud light, budweiser, carling, carlsberg, coors, corona, desperados,
-    fosters, heineken, kronenbourg, labatt, michelob, miller lite, modelo, molson, moretti, pabst, peroni, sam adams,
-    san miguel, sierra nevada, stella, stella artois, tsingtao, victoria bitter]
+  beer: [amstel, asahi, becks, blue moon, brewdog, bud light, budweiser, busch, carling, carlsberg, castle lager,
+    coopers, coors, corona, desperados, doom bar, dos equis, fosters, great northern lager, grolsch, heineken,
+    hobgoblin, keystone, kronenbourg, labatt, lagunitas, madri, michelob, miller lite, modelo, molson, moretti,
+    natural light, old speckled hen, pabst, pacifico, peroni, sam adams, san miguel, sierra nevada, speights,
+    steinlager, stella, stella artois, tecate, tennents, tiger beer, tooheys, tsingtao, tuborg, victoria bitter,
+    yuengling]
   stout: [guinness]
   cider: [angry orchard, bulmers, kopparberg, magners, rekorderlig, somersby, strongbow, thatchers]
   hard seltzer: [white claw]
-  wine: [barefoot, blossom hill, campo viejo, casillero, echo falls, hardys, jacobs creek, mcguigan, oyster bay,
-    sutter home, woodbridge, yellow tail]
+  wine: [apothic, barefoot, beringer, blossom hill, bota box, brancott, campo viejo, casillero, echo falls, franzia,
+    gallo, hardys, jacobs creek, josh cellars, kendall jackson, la marca, lindemans, mcguigan, oyster bay, sutter home,
+    villa maria, wolf blass, woodbridge, yellow tail]
   white wine: [sauv blanc, sav blanc]
   red wine: [bordeaux, cab sauv, cab sav, cotes du rhone]
   vodka: [absolut, grey goose, smirnoff, titos]
@@ -44,8 +75,8 @@ aliases:
   whisky: [famous grouse, jack daniels, jameson, jim beam, johnnie walker]
   liqueur: [aperol, campari, cointreau, grand marnier, kahlua, pimms]
   cream liqueur: [baileys]
-  milk: [avonmore, blue top, cravendale, fairlife, full cream, half gallon milk, lactaid, natrel]
-  semi-skimmed milk: [s skim, semi milk, semi skim]
+  milk: [avonmore, blue milk, blue top, cravendale, dairy pure, fairlife, full cream, half gallon milk, lactaid,
+    milk pints, natrel, prairie farms, shamrock farms, skimmed pints, whole pints]
   skimmed milk: [skim, skimmed]
   milkshake: [frijj, shake, yazoo]
   oat milk: [alpro oat, minor figures, oat barista, oatly, planet oat, silk oat]
@@ -58,26 +89,24 @@ aliases:
   butter: [anchor spreadable, challenge butter, country life, kerrygold, lurpak, western star]
   margarine: [becel, benecol, blue bonnet, clover, country crock, dairygold, flora, i cant believe its not butter,
     meadow lea, nuttelex, olivani, smart balance, stork, utterly butterly, vitalite]
-  yogurt: [activia, chobani, dannon, danonino, frubes, glenisk, gogurt, jalna, liberte, light and fit, muller,
-    muller corner, mullerlight, noosa, oikos, onken, siggis, stonyfield, vaalia, yoplait]
   greek yogurt: [fage]
   yogurt drink: [actimel, danimals, yakult]
   fromage frais: [munch bunch, petits filous]
   rice pudding: [muller rice]
   cheddar: [cathedral city, davidstow, dubliner, pilgrims choice, seriously strong]
-  cheese: [bega, cracker barrel, leerdammer, port salut, sargento, velveeta]
-  cheese slice: [kraft singles]
+  cheese: [armstrong, bega, black diamond, cabot, castello, cheer tasty, cheestix, cracker barrel, leerdammer,
+    port salut, saint agur, sargento, velveeta]
+  processed cheese: [kraft singles]
   string cheese: [babybel, cheestrings]
   cheese spread: [cheez whiz, dairylea, laughing cow, primula]
   cream cheese: [boursin, philadelphia, philly]
   vegan cheese: [daiya, violife]
   egg: [egglands, egglands best, happy egg]
-  bread: [batard, brennans, burgen, cob loaf, daves killer, dempsters, helgas, hovis, kingsmill, natures own, oroweat,
-    pain de campagne, tip top, vogels, warburtons, wonder bread]
+  bread: [abbotts, arnold, batard, brennans, brownberry, burgen, cob loaf, country harvest, daves killer, dempsters,
+    ezekiel, helgas, hovis, irwins, jacksons, kingsmill, levain, molenberg, natures harvest, natures own, oroweat,
+    pain de campagne, pain rustique, pane di casa, pat the baker, roberts bakery, schar, sunblest, tip top, tiptop,
+    vogels, warburtons, wonder, wonder bread]
   bread roll: [kings hawaiian, petit pain, slider buns]
-  cereal: [all bran, apple jacks, capn crunch, cheerios, chex, cinnamon toast crunch, corn pops, froot loops,
-    fruit and fibre, fruity pebbles, golden grahams, grape nuts, honey bunches, kashi, krave, lucky charms,
-    mini wheats, nutri grain cereal, shreddies, special k, sultana bran]
   wheat biscuit: [weet bix, weetabix]
   cornflake: [frosties]
   puffed rice: [rice bubbles, rice krispies]
@@ -86,42 +115,55 @@ aliases:
   muesli: [alpen, dorset cereals]
   oat: [flahavans, oat so simple, ready brek]
   toaster pastry: [pop tarts]
-  cereal bar: [belvita, chewy bars, fiber one, fibre one, go ahead, nature valley, nutri grain]
+  cereal bar: [belvita, brunch bar, carmans, chewy bars, fiber one, fibre one, go ahead, kashi bar, lcms,
+    nature valley, nutri grain, rice krispies squares, rice krispies treats, tracker]
   protein bar: [clif, clif bar, grenade, quest bar, rxbar]
   nut bar: [kind bar, larabar, nakd]
-  biscuit: [arnotts, biscoff, foxs, garibaldi, griffins, hobnobs, jammie dodgers, lotus biscoff, maryland, mcvities,
-    milano, nice biscuits, nilla, scotch finger, viennese]
+  biscuit: [arnotts, bahlsen, belvita biscuits, biscoff, bn biscuits, borders, club biscuits, cookie time, crawfords,
+    dare cookies, famous amos, foxs, garibaldi, griffins, hello panda, hobnobs, jammie dodgers, leibniz, lorna doone,
+    lotus biscoff, maryland, mcvities, milano, monte carlo, nice biscuits, nilla, nutter butter, party rings, pocky,
+    rusks, scotch finger, tates, teddy grahams, tiny teddy, viennese, voortman, wagon wheels]
   cream biscuit: [oreo]
   chocolate biscuit: [choco leibniz, penguin, tim tam]
   chocolate chip cookie: [chips ahoy]
-  cracker: [arnotts shapes, carrs, club crackers, jacobs, jatz, ritz, salada, triscuit, tuc, vita weat, wheat thins]
+  cracker: [arnotts shapes, breton, carrs, cheds, club crackers, crunchmaster, huntley and palmers, jacobs, jatz,
+    premium plus, ritz, salada, savoy crackers, snax, town house, triscuit, tuc, vita weat, wheat thins, wheatables]
   cheese cracker: [cheez it, goldfish, mini cheddars]
   crispbread: [cruskits, ryvita, wasa]
   rice cake: [snack a jacks]
-  crisp: [bluebird, cape cod, cheese and onion, chips, hula hoops, lays, mccoys, miss vickies, pom bear, popchips,
-    pringles, ready salted, red rock deli, ruffles, salt and vinegar, salt vinegar, seabrook, sensations, smiths,
-    sour cream and onion, sun chips, tayto, tyrrells, utz, walkers]
+  crisp: [bluebird, cape cod, cheese and onion, chips, chipsticks, discos, frazzles, golden wonder, grain waves, herrs,
+    hula hoops, hunky dorys, keoghs, kettle brand, lays, mccoys, miss vickies, monster munch, nik naks, old dutch,
+    pom bear, popchips, pringles, quavers, ready salted, red rock deli, ruffles, salt and vinegar, salt vinegar,
+    seabrook, sensations, simba, skips, smiths, sour cream and onion, squares crisps, sun chips, sunbites, tayto,
+    terra chips, thins chips, tyrrells, utz, walkers, walkers prawn cocktail, wise chips, wotsits, zapps]
   tortilla chip: [doritos, fritos, santitas, takis, tostitos]
-  cheese puff: [cheetos, cheezels, funyuns, monster munch, pirates booty, quavers, skips, twisties, wotsits]
+  cheese puff: [cheetos, cheezels, funyuns, pirates booty, twisties]
   popcorn: [butterkist, orville, pop secret, propercorn, skinny pop, smartfood]
   beef jerky: [jack links, peperami, slim jim]
   nut: [planters]
-  chocolate: [aero, after eight, bounty, cadbury, caramilk, cherry ripe, chocolate orange, crunchie, freddo, galaxy,
-    ghirardelli, godiva, green and blacks, hershey kisses, kinder, lindor, lindt, m and ms, maltesers, milka, milkybar,
-    minstrels, ritter sport, rolo, smarties, tonys, twirl, whittakers, wispa, yorkie]
+  chocolate: [aero, after eight, boost bar, bounty, bournville, brookside, cadbury, caramilk, cherry ripe,
+    chocolate orange, chomp, coffee crisp, crunchie, curly wurly, daim, dove chocolate, flake bar, freddo, freddos,
+    galaxy, ghirardelli, godiva, green and blacks, guylian, hershey kisses, hersheys bar, kinder, lindor, lindt,
+    lion bar, m and ms, maltesers, matchmakers, milk duds, milka, milkybar, mini eggs, minstrels, munchies, oh henry,
+    old gold, picnic bar, revels, ripple, ritter sport, rolo, russell stover, smarties, terrys, three musketeers,
+    toffee crisp, toffifee, tonys, twirl, violet crumble, whittakers, wispa, york patties, yorkie]
   milk chocolate: [dairy milk]
   peanut chocolate: [butterfinger, peanut m and ms, reeses cups, snickers]
   nut chocolate: [almond joy, ferrero, ferrero rocher, kinder bueno, toblerone]
   wafer chocolate: [kit kat, tunnocks, twix]
   caramel chocolate: [double decker, mars bar, milky way]
   assorted chocolate: [celebrations, heroes, milk tray, quality street, thorntons]
-  sweet: [airheads, allens, chupa chups, jolly rancher, nerds, skittles, starburst, swizzels, werthers]
+  sweet: [airheads, allens, bassetts, bonbons, candy canes, candy corn, chupa chups, dots candy, drumstick lollies,
+    fruitella, hi chew, hot tamales, humbugs, jolly rancher, laffy taffy, life savers, love hearts, maoam,
+    mike and ike, minties, natural confectionery, nerds, pascall, pez, randoms, refreshers, ring pop, sherbet lemons,
+    skittles, squashies, starburst, sweetarts, swizzels, tootsie, werthers]
   gummy sweet: [haribo, maynards, percy pig, rowntrees, sour patch, starmix, swedish fish, tangfastics, trolli]
   liquorice: [red vines, twizzlers]
-  mint sweet: [altoids, mentos, polo mints, tic tac, trebor]
-  chewing gum: [airwaves, orbit, trident, wrigleys]
-  ice cream: [ben and jerrys, ben jerrys, blue bell, breyers, carte dor, chapmans, connoisseur, dreyers, edys,
-    haagen dazs, halo top, talenti, viennetta]
+  chewing gum: [airwaves, dentyne, excel gum, extra gum, extra peppermint, extra spearmint, hubba bubba, juicy fruit,
+    orbit, trident, wrigleys]
+  ice cream: [ben and jerry, ben and jerrys, ben jerrys, blue bell, blue bunny, breyers, bulla, carte dor, chapmans,
+    connoisseur, cookies and cream, dreyers, edys, haagen, haagen dazs, halo top, hokey pokey, kellys, mackies,
+    mint choc chip, neapolitan, peters, rocky road, streets, talenti, turkey hill, viennetta]
   ice cream bar: [cornetto, klondike, magnum]
   ice lolly: [calippo, outshine, solero, zooper dooper]
   cake: [battenberg, hostess, little debbie, mr kipling, twinkies]
@@ -129,8 +171,9 @@ aliases:
   waffle: [eggo]
   pizza: [chicago town, digiorno, freschetta, goodfellas, pizza express, red baron, ristorante, tombstone, totinos]
   pizza roll: [bagel bites, hot pockets]
-  ready meal: [hamburger helper, healthy choice, hungry man, lean cuisine, lunchables, marie callenders, rustlers,
-    stouffers]
+  ready meal: [amys bowl, bangers and mash, banquet, hamburger helper, healthy choice, hot pot meal, hungry man,
+    lean cuisine, lunchables, marie callenders, michelinas, on the menu, rendang, roast dinner, rustlers,
+    sausage and mash, smart ones, stouffers, stroganoff, toad in the hole]
   macaroni cheese: [kraft dinner, mac cheese]
   canned spaghetti: [chef boyardee, spaghettios]
   instant noodle: [indomie, koka, maruchan, mi goreng, nissin, nongshim, pot noodle, shin ramyun, super noodles]
@@ -148,10 +191,10 @@ aliases:
   worcestershire sauce: [lea and perrins, worcestershire]
   ranch dressing: [hidden valley]
   sandwich pickle: [branston pickle]
-  gherkin: [claussen, mt olive, vlasic]
+  pickle: [claussen, mt olive, vlasic]
   hummus: [sabra]
   chocolate spread: [nutella]
-  peanut butter: [jif, pb, skippy, sun pat]
+  peanut butter: [jif, pb, pb creamy, skippy, sun pat]
   jam: [bonne maman, hartleys, smuckers]
   yeast extract: [bovril, marmite, vegemite]
   sweetener: [canderel, splenda, truvia]
@@ -161,7 +204,7 @@ aliases:
   puff pastry: [jus rol]
   mycoprotein: [quorn]
   canned tomato: [can tomatoes, rotel, tin tomatoes]
-  hot dog: [ball park]
+  hot dog: [ball park, hebrew national, nathans]
   seafood stick: [krab]
   chicken breast: [bsb, chicken supreme]
   banana: [chiquita]
@@ -170,6 +213,23 @@ aliases:
   apple: [ambrosia apples, cosmic crisp, cripps pink, envy apples, kanzi]
   mango: [alphonso, ataulfo, kensington pride]
   pumpkin: [jap pumpkin, kent pumpkin]
+  english muffin: [thomas muffins]
+  fruit snack: [fruit by the foot, fruit roll ups, fruit strings, fruit winders, gushers, welchs fruit snacks, yoyos]
+  cherry tomato: [cherubs, perino, sugardrop, sungold, sweet solanato]
+  grape: [cotton candy grapes, crimson seedless, sable grapes, thompson seedless]
+  deli meat: [buddig, land o frost]
+  tofu: [nasoya, tofoo]
+  salsa: [pace]
+  salad dressing: [briannas, kens, marzetti, praise, wish bone]
+  baby food: [beech nut, ellas kitchen, gerber, organix, rafferty]
+  baby formula: [aptamil, cow and gate, enfamil, karicare, similac]
+  jelly: [aeroplane jelly, jell o]
+  pudding: [angel delight]
+  dessert: [gu, rolo dessert]
+  apple sauce: [gogo squeez]
+  almond: [blue diamond]
+  raisin: [sun maid]
+  white sauce: [bechamel]
 
 # Brands and words that suggest a food only when the line names no other.
 hints:
@@ -193,7 +253,7 @@ hints:
   flour: [allinson, gold medal, king arthur, mcdougalls, robin hood]
   salt: [maldon, morton, saxa]
   olive oil: [bertolli, filippo berio]
-  salad: [caesar, florette, fresh express]
+  salad: [caesar, florette, fresh express, leaf mix]
   apple: [fuji, gala, jazz]
   orange: [navel, valencia]
   tomato: [campari tomatoes, roma, truss]
@@ -203,3 +263,11 @@ hints:
   energy drink: [energy, monster]
   cereal bar: [bar]
   soy sauce: [soy, soya]
+  chicken breast: [breast, breast fillets, breast steaks]
+  chicken thigh: [thighs]
+  bread: [batch, best of both, farmhouse, half and half loaf, medium white, sliced white, soft white, sprouted,
+    thick white, white medium, white sliced, white thick, wholemeal medium]
+  ready meal: [meal]
+  egg white: [whites]
+  biscuit: [creams]
+  tea: [brew]

@@ -2,17 +2,17 @@
 # "lemon yogurt", "soup chicken". Each entry is a category or a food, which covers its varieties.
 ranks:
   1: [Fresh herbs, Spices and seasonings]
-  2: [Fruit, Leafy greens, Nuts and dried fruit, Vegetables, cocoa powder, coconut milk, dulce de leche, golden syrup,
-    honey, maple syrup, sugar, sweetcorn, vanilla extract]
+  2: [Fruit, Leafy greens, Nuts and dried fruit, Vegetables, coconut milk, dulce de leche, golden syrup, honey,
+    maple syrup, sugar, sweetcorn, vanilla extract]
   3: [Baking, Cheese, Chocolate and sweets, Dairy, Eggs, Grains and pulses, Jams and spreads, Oils and vinegars,
     Sauces and condiments, Tins and jars, nut, salad]
-  4: [Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, chewing gum,
-    cottage cheese, cream cheese, flour, jam, mayonnaise, milk, mint sweet, oat, rice, seasoning, sweet]
-  5: [Alcohol, Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste,
-    curry sauce, instant noodle, marinade, pasta sauce, ravioli, salad dressing, sauce, sausage, tortellini]
+  4: [Alcohol, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, chewing gum,
+    cottage cheese, cream cheese, flour, jam, milk, mint sweet, oat, rice, seasoning, sweet]
+  5: [Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste, curry sauce,
+    instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, tortellini]
   6: [Biscuits and crackers, Breakfast cereal, Cakes and pastries, Desserts, Ready meals, Snacks, cake mix,
-    coffee creamer, fruit yogurt, icing, milkshake, protein powder, protein shake, sandwich, soup, yogurt,
-    yogurt drink]
+    coffee creamer, energy drink, flavoured water, fruit squash, fruit yogurt, iced tea, icing, milkshake,
+    protein powder, protein shake, sandwich, soup, sparkling water, sports drink, tea, yogurt, yogurt drink]
   7: [baby food, cereal bar, crisp, ice cream, protein bar]
 
 # Foods in most baskets. They win when an abbreviation fits several foods.
@@ -29,8 +29,11 @@ commonFoods: [almond, almond milk, apple, asparagus, avocado, bacon, bagel, bake
   tortilla chip, tuna, turkey, water, watermelon, whole milk, wine, yogurt]
 
 # Catalogue names that often mean something else, and so count only when the line names no other food.
-ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, buns, caramel, casserole, chipotle, cocktail, cos, danish,
-  dessert, devon, dilute, elbows, entree, fish, flan, fruit, gim, greens, herbs, hing, ice, infusion, leftovers, loaf,
-  margherita, marrow, masa, mash, mince, nectar, pop, port, ranch, ribs, roe, rolls, rose, scotch, seafood, seeds,
-  sesame, snack, spices, spread, steak, stir fry, sub, sweets, syrup, toast, toastie, vanilla, veg, vegetables,
-  veggies, wedges, wings]
+ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, caramel, casserole, chipotle, cocktail, cos, danish,
+  dessert, devon, dilute, elbows, entree, fish, flan, fruit, gim, greens, herbs, hing, ice, infusion, latte, leftovers,
+  loaf, madeira, margherita, marrow, masa, mash, mince, mocha, nectar, pop, port, pudding, ranch, relish, roe, rolls,
+  rose, scotch, seafood, seeds, sesame, snack, spices, spread, sprouts, steak, stir fry, sub, syrup, toast, toastie,
+  vanilla, veg, vegetables, veggies, wedges]
+
+# Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
+distinctPlurals: [creams, crisps, greens, mints, singles, sweets, thins, whites]
