@@ -8,13 +8,6 @@ import (
 const (
 	// detectorStride is the number that the detector's input dimensions must be multiples of.
 	detectorStride = 32
-	// textThreshold is the probability above which a pixel of the detector's output is text.
-	textThreshold           = 0.3
-	minComponentPixelCount  = 9
-	minComponentProbability = 0.5
-	minComponentThickness   = 2
-	// unclipRatio undoes the shrinking of text regions that the detector was trained to predict.
-	unclipRatio = 1.6
 )
 
 var detectorNormalization = normalization{
@@ -63,63 +56,4 @@ func (d *detector) detectRegions(source *image.NRGBA, area region, scale point) 
 // roundToMultiple returns the positive multiple of step that is nearest to value.
 func roundToMultiple(value float64, step int) int {
 	return max(1, int(math.Round(value/float64(step)))) * step
-}
-
-// findComponents returns the pixels of each 8-connected text area in a probability map.
-func findComponents(probabilities []float32, width, height int) [][]point {
-	var components [][]point
-	isVisited := make([]bool, len(probabilities))
-	for start, probability := range probabilities {
-		if isVisited[start] || probability <= textThreshold {
-			continue
-		}
-		isVisited[start] = true
-		var pixels []point
-		var probabilitySum float32
-		for stack := []int{start}; len(stack) > 0; {
-			index := stack[len(stack)-1]
-			stack = stack[:len(stack)-1]
-			x, y := index%width, index/width
-			probabilitySum += probabilities[index]
-			pixels = append(pixels, point{float64(x), float64(y)})
-			for row := max(y-1, 0); row <= min(y+1, height-1); row++ {
-				for column := max(x-1, 0); column <= min(x+1, width-1); column++ {
-					if neighbour := row*width + column; !isVisited[neighbour] && probabilities[neighbour] > textThreshold {
-						isVisited[neighbour] = true
-						stack = append(stack, neighbour)
-					}
-				}
-			}
-		}
-		if len(pixels) >= minComponentPixelCount && probabilitySum/float32(len(pixels)) >= minComponentProbability {
-			components = append(components, pixels)
-		}
-	}
-	return components
-}
-
-// fitRegions encloses each component in a region. A component that is too short to have an angle of its
-// own takes the median angle of the others.
-func fitRegions(components [][]point, pixelSize float64) []region {
-	var elongatedAngles []float64
-	for _, component := range components {
-		if angle, isElongated := findPrincipalAngle(component); isElongated {
-			elongatedAngles = append(elongatedAngles, angle)
-		}
-	}
-	medianAngle := computeMedian(elongatedAngles)
-	var regions []region
-	for _, component := range components {
-		angle, isElongated := findPrincipalAngle(component)
-		if !isElongated {
-			angle = medianAngle
-		}
-		core := enclosePoints(component, angle)
-		if min(core.width, core.height) < minComponentThickness*pixelSize {
-			continue
-		}
-		core = core.addMargin(pixelSize / 2)
-		regions = append(regions, core.addMargin(unclipRatio*core.width*core.height/(2*(core.width+core.height))))
-	}
-	return regions
 }

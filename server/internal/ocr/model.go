@@ -44,6 +44,10 @@ type model struct {
 }
 
 func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, err error) {
+	onnxData, err = rewriteNodes(onnxData, fuseBlocks)
+	if err != nil {
+		return nil, fmt.Errorf("rewrite model graph: %w", err)
+	}
 	options, err := ort.NewSessionOptions()
 	if err != nil {
 		return nil, err

@@ -4,6 +4,7 @@ import (
 	"context"
 	"image"
 	"math"
+	"slices"
 
 	"github.com/disintegration/imaging"
 )
@@ -45,43 +46,58 @@ func (e *Engine) findUprightPage(ctx context.Context, source *image.NRGBA) (page
 
 // chooseDirection returns candidate or its 180° turn, whichever reads with more confident characters.
 func (e *Engine) chooseDirection(ctx context.Context, candidate page) (best page, confidentCount int, err error) {
-	upright, err := e.probeText(ctx, candidate, 0)
+	chosen, err := e.probeText(ctx, candidate, 0)
 	if err != nil {
 		return page{}, 0, err
 	}
-	if upright.characterCount >= decisiveCharacterCount &&
-		float64(upright.confidentCount) >= decisiveConfidentShare*float64(upright.characterCount) {
-		return candidate, upright.confidentCount, nil
-	}
-	inverted, err := e.probeText(ctx, candidate, math.Pi)
-	if err != nil {
-		return page{}, 0, err
-	}
-	if inverted.confidentCount > upright.confidentCount {
-		return candidate.turnClockwise().turnClockwise(), inverted.confidentCount, nil
-	}
-	return candidate, upright.confidentCount, nil
-}
-
-// probeText reads a sample of the wide regions, turned by angle, and returns their summed counts.
-func (e *Engine) probeText(ctx context.Context, candidate page, angle float64) (transcript, error) {
-	var wideRegions, probes []region
-	for _, r := range candidate.regions {
-		if r.isWide() {
-			wideRegions = append(wideRegions, region{r.center, min(r.width, probeAspectRatio*r.height), r.height, r.angle + angle})
+	if !chosen.isDecisive() {
+		inverted, err := e.probeText(ctx, candidate, math.Pi)
+		if err != nil {
+			return page{}, 0, err
+		}
+		if inverted.confidentCount > chosen.confidentCount {
+			candidate, chosen = candidate.turnClockwise().turnClockwise(), inverted
 		}
 	}
+	candidate.characterPitch = chosen.characterPitch
+	return candidate, chosen.confidentCount, nil
+}
+
+// probe is the result of reading a sample of a page.
+type probe struct {
+	characterCount, confidentCount int
+	// characterPitch is the median distance between characters, in pixels of the page.
+	characterPitch float64
+}
+
+func (p probe) isDecisive() bool {
+	return p.characterCount >= decisiveCharacterCount && float64(p.confidentCount) >= decisiveConfidentShare*float64(p.characterCount)
+}
+
+// probeText reads the middle of some of the wide regions, turned by angle.
+func (e *Engine) probeText(ctx context.Context, candidate page, angle float64) (probe, error) {
+	wideRegions := slices.DeleteFunc(slices.Clone(candidate.regions), func(r region) bool { return !r.isWide() })
 	step := (len(wideRegions) + probeRegionCount - 1) / probeRegionCount
-	for index := 0; index < len(wideRegions); index += step {
-		probes = append(probes, wideRegions[index])
+	var samples []region
+	for index := step / 2; index < len(wideRegions); index += step {
+		r := wideRegions[index]
+		samples = append(samples, region{r.center, min(r.width, probeAspectRatio*r.height), r.height, r.angle + angle})
 	}
-	transcripts, err := e.recognizer.readRegions(ctx, candidate.pixels, probes)
-	var sum transcript
-	for _, t := range transcripts {
-		sum.characterCount += t.characterCount
-		sum.confidentCount += t.confidentCount
+	transcripts, err := e.recognizer.readRegions(ctx, candidate.pixels, samples, 0)
+	if err != nil {
+		return probe{}, err
 	}
-	return sum, err
+	var result probe
+	var pitches []float64
+	for index, t := range transcripts {
+		result.characterCount += len(t)
+		result.confidentCount += t.countConfidentCharacters()
+		if t.computeConfidence() > decisiveConfidentShare {
+			pitches = append(pitches, t.measurePitch()*recognizerStride*samples[index].height/cropHeight)
+		}
+	}
+	result.characterPitch = computeMedian(pitches)
+	return result, nil
 }
 
 // isMostlyVertical reports whether tall regions outweigh wide ones by summed length.

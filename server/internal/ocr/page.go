@@ -23,6 +23,8 @@ const (
 type page struct {
 	pixels  *image.NRGBA
 	regions []region
+	// characterPitch is the usual distance between characters in pixels, or 0 when it is not known.
+	characterPitch float64
 }
 
 // turnClockwise returns the page turned by 90°.
@@ -62,16 +64,16 @@ func (e *Engine) readPage(ctx context.Context, upright page) ([]TextBox, error) 
 	if err != nil {
 		return nil, err
 	}
-	transcripts, err := e.recognizer.readRegions(ctx, upright.pixels, regions)
+	transcripts, err := e.recognizer.readRegions(ctx, upright.pixels, regions, upright.characterPitch)
 	if err != nil {
 		return nil, err
 	}
 	var boxes []TextBox
 	for index, t := range transcripts {
-		if r := regions[index]; t.confidence >= minBoxConfidence {
+		if r, confidence := regions[index], t.computeConfidence(); confidence >= minBoxConfidence {
 			boxes = append(boxes, TextBox{
-				Text: t.text, CenterX: r.center.x, CenterY: r.center.y,
-				Width: r.width, Height: r.height, Angle: r.angle, Confidence: t.confidence,
+				Text: t.formatText(), CenterX: r.center.x, CenterY: r.center.y,
+				Width: r.width, Height: r.height, Angle: r.angle, Confidence: confidence,
 			})
 		}
 	}

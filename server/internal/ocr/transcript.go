@@ -1,0 +1,117 @@
+package ocr
+
+import (
+	"strings"
+	"unicode"
+)
+
+const (
+	blankClass = 0
+	// spaceThreshold is low because the model, trained mostly on Chinese text, seldom ranks a space first.
+	spaceThreshold = 0.05
+	// minSpaceGap is the least distance across a space, relative to that between adjacent characters. In a
+	// monospaced font the model also sees a space beside each narrow letter.
+	minSpaceGap = 1.25
+	// confidentProbability is the probability above which a character counts as certain.
+	confidentProbability = 0.9
+)
+
+// character is one character of the recogniser's output, other than a space.
+type character struct {
+	text        string
+	probability float64
+	// step is the index of the output step at which the character starts.
+	step int
+	// followsSpace is true when the model saw a space since the previous character.
+	followsSpace bool
+}
+
+// transcript is the recogniser's output for one region.
+type transcript []character
+
+// alphabet maps the recogniser's output classes to characters.
+type alphabet struct {
+	// characters starts with the CTC blank and ends with the space.
+	characters []string
+	// allowedClasses lists the Latin characters and currency signs, which are the only ones decoded.
+	allowedClasses []int
+}
+
+func newAlphabet(dictionary string) alphabet {
+	characters := append(append([]string{""}, strings.Split(dictionary, "\n")...), " ")
+	var allowedClasses []int
+	for class, text := range characters {
+		if !strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxLatin1 && r != '￥' }) {
+			allowedClasses = append(allowedClasses, class)
+		}
+	}
+	return alphabet{characters: characters, allowedClasses: allowedClasses}
+}
+
+// decodeSteps applies greedy CTC decoding to the class probabilities of consecutive steps.
+func (a alphabet) decodeSteps(probabilities []float32) transcript {
+	classCount := len(a.characters)
+	spaceClass := classCount - 1
+	var decoded transcript
+	previousClass, followsSpace := blankClass, false
+	for step := range len(probabilities) / classCount {
+		classes := probabilities[step*classCount:]
+		bestClass := blankClass
+		for _, class := range a.allowedClasses {
+			if classes[class] > classes[bestClass] {
+				bestClass = class
+			}
+		}
+		if bestClass == blankClass || bestClass == spaceClass || bestClass == previousClass {
+			followsSpace = followsSpace || classes[spaceClass] >= spaceThreshold
+		} else {
+			decoded = append(decoded, character{a.characters[bestClass], float64(classes[bestClass]), step, followsSpace})
+			followsSpace = false
+		}
+		previousClass = bestClass
+	}
+	return decoded
+}
+
+func (t transcript) formatText() string {
+	pitch := t.measurePitch()
+	var text strings.Builder
+	for index, c := range t {
+		if index > 0 && c.followsSpace && float64(c.step-t[index-1].step) >= minSpaceGap*pitch {
+			text.WriteByte(' ')
+		}
+		text.WriteString(c.text)
+	}
+	return text.String()
+}
+
+// measurePitch returns the mean number of steps between the characters of a word, or 0 when no word has two.
+func (t transcript) measurePitch() float64 {
+	stepCount, gapCount := 0, 0
+	for index := 1; index < len(t); index++ {
+		if !t[index].followsSpace {
+			stepCount += t[index].step - t[index-1].step
+			gapCount++
+		}
+	}
+	return float64(stepCount) / float64(max(gapCount, 1))
+}
+
+// computeConfidence returns the mean probability of the characters, or 0 when there are none.
+func (t transcript) computeConfidence() float64 {
+	sum := 0.0
+	for _, c := range t {
+		sum += c.probability
+	}
+	return sum / float64(max(len(t), 1))
+}
+
+func (t transcript) countConfidentCharacters() int {
+	count := 0
+	for _, c := range t {
+		if c.probability > confidentProbability {
+			count++
+		}
+	}
+	return count
+}
