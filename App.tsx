@@ -1,5 +1,6 @@
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { UiProviders } from './components/UiProviders';
+import { SessionProvider } from './contexts/SessionContext';
 import { AppNavigation } from './navigation/AppNavigation';
 import { type Device, DeviceProvider } from './services/device';
 
@@ -8,7 +9,12 @@ export function App({ device }: { device: Device }) {
     <DeviceProvider device={device}>
       <UiProviders>
         <ErrorBoundary onError={device.splashScreen.hide}>
-          <AppNavigation />
+          <SessionProvider>
+            {/* A crash in a screen stops here, so the session keeps sending its outbox. */}
+            <ErrorBoundary onError={device.splashScreen.hide}>
+              <AppNavigation />
+            </ErrorBoundary>
+          </SessionProvider>
         </ErrorBoundary>
       </UiProviders>
     </DeviceProvider>

@@ -68,6 +68,7 @@ export function SwipeActionRow({
   }
 
   const swipeGesture = usePanGesture({
+    testID: `swipe-${itemId}`,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {

@@ -19,6 +19,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };
+  NewPassword: { email: string };
   Onboarding: undefined;
   CreateHousehold: undefined;
   JoinHousehold: undefined;

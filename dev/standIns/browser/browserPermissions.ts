@@ -1,6 +1,6 @@
 import type { PermissionStatus } from '../../../services/device';
 
-export type PermissionName = 'camera' | 'notifications' | 'exactAlarms';
+type PermissionName = 'camera' | 'notifications' | 'exactAlarms';
 
 /** A permission is granted on request, unless localStorage has `permission.<name>` set to `denied`. */
 export function createBrowserPermission(name: PermissionName) {
