@@ -1232,6 +1232,7 @@ components:
       type: object
       required:
         - canonicalName
+        - displayName
         - synonyms
         - parent
         - category
@@ -1247,6 +1248,7 @@ components:
         - gramsPerMillilitre
       properties:
         canonicalName: { type: string }
+        displayName: { type: string }
         synonyms:
           type: array
           items: { type: string }
