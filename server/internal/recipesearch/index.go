@@ -1,0 +1,123 @@
+// Package recipesearch finds recipes by text. It forgives plurals, accents, an unfinished word and a typo.
+package recipesearch
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/hbollon/go-edlib"
+
+	"larderly/server/internal/ingredient"
+	"larderly/server/internal/recipe"
+)
+
+// The relevance of a word depends on the field in which a recipe has it.
+const (
+	titleRelevance      = 4
+	aliasRelevance      = 3
+	mainFieldRelevance  = 2
+	ingredientRelevance = 1
+)
+
+const (
+	minTypoWordLength = 4
+	// maxQueryWords bounds the number of vocabulary scans.
+	maxQueryWords = 8
+)
+
+var stopWords = []string{"a", "an", "and", "the", "with", "of", "in", "on", "for", "recipe", "dish", "food"}
+
+// Relevance maps each matching recipe to a score. A higher score is a better match.
+type Relevance map[*recipe.Recipe]int
+
+// Index is an inverted index of recipes. It is safe for concurrent use.
+type Index struct {
+	recipes         []*recipe.Recipe
+	relevanceByWord map[string]Relevance
+}
+
+// NewIndex indexes the titles, aliases, cuisines, tags and ingredients of recipes.
+func NewIndex(recipes []*recipe.Recipe) *Index {
+	index := &Index{recipes: recipes, relevanceByWord: make(map[string]Relevance)}
+	for _, indexed := range recipes {
+		index.addText(indexed, titleRelevance, indexed.Title)
+		index.addText(indexed, aliasRelevance, indexed.Aliases...)
+		index.addText(indexed, mainFieldRelevance, indexed.Cuisine, indexed.MainIngredient.Name)
+		index.addText(indexed, mainFieldRelevance, indexed.Tags...)
+		for _, used := range indexed.Ingredients {
+			index.addText(indexed, ingredientRelevance, used.Food.Name)
+			// One-word synonyms (cilantro, zucchini) are other names. Longer ones hold unrelated words.
+			for _, synonym := range used.Food.Synonyms {
+				if !strings.Contains(synonym, " ") {
+					index.addText(indexed, ingredientRelevance, synonym)
+				}
+			}
+			for ancestor := used.Food.Parent; ancestor != nil; ancestor = ancestor.Parent {
+				index.addText(indexed, ingredientRelevance, ancestor.Name)
+			}
+		}
+	}
+	return index
+}
+
+func (i *Index) addText(indexed *recipe.Recipe, score int, texts ...string) {
+	for _, word := range ingredient.SplitSingularWords(strings.Join(texts, " ")) {
+		if i.relevanceByWord[word] == nil {
+			i.relevanceByWord[word] = make(Relevance)
+		}
+		i.relevanceByWord[word][indexed] = max(i.relevanceByWord[word][indexed], score)
+	}
+}
+
+// Search returns the recipes that match every word of query. A blank query matches all recipes.
+func (i *Index) Search(query string) Relevance {
+	result := make(Relevance, len(i.recipes))
+	for _, indexed := range i.recipes {
+		result[indexed] = 0
+	}
+	words := slices.DeleteFunc(ingredient.SplitSingularWords(query), func(word string) bool {
+		return slices.Contains(stopWords, word)
+	})
+	for _, word := range words[:min(len(words), maxQueryWords)] {
+		wordRelevance := i.matchWord(word)
+		for candidate := range result {
+			if score, isMatch := wordRelevance[candidate]; isMatch {
+				result[candidate] += score
+			} else {
+				delete(result, candidate)
+			}
+		}
+	}
+	return result
+}
+
+// matchWord reads word as an indexed word, or else as the start of one, or else as a typo of one.
+func (i *Index) matchWord(word string) Relevance {
+	if relevance, isIndexed := i.relevanceByWord[word]; isIndexed {
+		return relevance
+	}
+	if relevance := i.mergeWords(func(indexed string) bool { return strings.HasPrefix(indexed, word) }); len(relevance) > 0 {
+		return relevance
+	}
+	return i.mergeWords(func(indexed string) bool { return isTypo(word, indexed) })
+}
+
+func (i *Index) mergeWords(isMatch func(indexedWord string) bool) Relevance {
+	merged := make(Relevance)
+	for word, relevance := range i.relevanceByWord {
+		if !isMatch(word) {
+			continue
+		}
+		for candidate, score := range relevance {
+			merged[candidate] = max(merged[candidate], score)
+		}
+	}
+	return merged
+}
+
+// isTypo reports whether one insertion, deletion, substitution or transposition turns typed into indexed.
+func isTypo(typed, indexed string) bool {
+	lengthDifference := len(typed) - len(indexed)
+	return len(typed) >= minTypoWordLength && lengthDifference >= -1 && lengthDifference <= 1 &&
+		edlib.OSADamerauLevenshteinDistance(typed, indexed) <= 1
+}

@@ -1,0 +1,93 @@
+package suggestion
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"larderly/server/internal/calendar"
+	"larderly/server/internal/ingredient"
+	"larderly/server/internal/quantity"
+	"larderly/server/internal/recipe"
+)
+
+// expiryWindowDays is the "soon" window.
+const expiryWindowDays = 3
+
+// IsExpiring reports whether expiryDate is today or within the next three days.
+func IsExpiring(expiryDate, today calendar.Date) bool {
+	daysLeft := today.DaysUntil(expiryDate)
+	return daysLeft >= 0 && daysLeft <= expiryWindowDays
+}
+
+// StockItem is an active pantry item whose food is in the catalogue.
+type StockItem struct {
+	ID         uuid.UUID
+	Name       string
+	Food       *ingredient.Food
+	Quantity   quantity.Quantity
+	ExpiryDate calendar.Date
+	UnitPrice  decimal.Decimal
+}
+
+// Stock is what a household can cook with today.
+type Stock struct {
+	Today calendar.Date
+	// itemsByRequiredFood lists the usable items for each recipe ingredient, earliest expiry first.
+	itemsByRequiredFood map[*ingredient.Food][]*StockItem
+	staples             foodSet
+}
+
+// NewStock indexes items and the household's own staples. Expired perishables are left out.
+func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, today calendar.Date) *Stock {
+	stock := &Stock{Today: today, itemsByRequiredFood: map[*ingredient.Food][]*StockItem{}, staples: foodSet{}}
+	byExpiry := func(a, b *StockItem) int { return b.ExpiryDate.DaysUntil(a.ExpiryDate) }
+	for _, item := range slices.SortedStableFunc(slices.Values(items), byExpiry) {
+		if item.Food.IsPerishable && item.ExpiryDate.Before(today) {
+			continue
+		}
+		for _, required := range e.satisfiedFoods[item.Food] {
+			stock.itemsByRequiredFood[required] = append(stock.itemsByRequiredFood[required], item)
+		}
+	}
+	for _, staple := range staples {
+		for _, required := range e.satisfiedFoods[staple] {
+			stock.staples[required] = true
+		}
+	}
+	return stock
+}
+
+// IsStaple reports whether required counts as present without a pantry item.
+func (s *Stock) IsStaple(required *ingredient.Food) bool {
+	return required.IsStaple || s.staples[required]
+}
+
+// Has reports whether required is present, in any amount.
+func (s *Stock) Has(required *ingredient.Food) bool {
+	return s.IsStaple(required) || len(s.itemsByRequiredFood[required]) > 0
+}
+
+// SumAvailable returns the stock of required in its own unit. It reports false when an item cannot be converted.
+func (s *Stock) SumAvailable(required recipe.Ingredient) (decimal.Decimal, bool) {
+	total := decimal.Zero
+	for _, item := range s.itemsByRequiredFood[required.Food] {
+		available, isConvertible := estimateQuantity(item.Quantity, required.Quantity.Unit, item.Food, required.Food)
+		if !isConvertible {
+			return decimal.Zero, false
+		}
+		total = total.Add(available)
+	}
+	return total, true
+}
+
+// estimateQuantity converts amount to unit with the piece weight or density of the first food that has one.
+func estimateQuantity(amount quantity.Quantity, unit quantity.Unit, foods ...*ingredient.Food) (decimal.Decimal, bool) {
+	for _, food := range foods {
+		if converted, isConvertible := food.EstimateQuantity(amount, unit); isConvertible {
+			return converted.Amount, true
+		}
+	}
+	return decimal.Zero, false
+}
