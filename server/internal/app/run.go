@@ -1,0 +1,45 @@
+package app
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"larderly/server/internal/mail"
+	"larderly/server/internal/ocr"
+)
+
+const shutdownTimeout = 25 * time.Second
+
+// Run serves with the real clock and OCR engine until SIGINT or SIGTERM, and then shuts down gracefully.
+func Run(config Config, sender mail.Sender, logger *slog.Logger) error {
+	ctx, stopSignals := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
+	defer stopSignals()
+
+	adapters := Adapters{Mail: sender, Clock: time.Now, Logger: logger}
+	if config.Role != RoleAPI {
+		if err := config.validateOCR(); err != nil {
+			return err
+		}
+		engine, err := ocr.NewEngine(ocr.Config{RuntimeLibraryPath: config.OCRRuntimeLibrary, ModelDirectory: config.OCRModelDirectory})
+		if err != nil {
+			return fmt.Errorf("start OCR engine: %w", err)
+		}
+		defer engine.Close()
+		adapters.Recognizer = engine
+	}
+	application, err := Start(ctx, config, adapters)
+	if err != nil {
+		return err
+	}
+	logger.Info("server started", "role", config.Role, "url", application.URL)
+
+	<-ctx.Done()
+	logger.Info("server stopping")
+	shutdownCtx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
+	defer cancel()
+	return application.Stop(shutdownCtx)
+}

@@ -1,0 +1,80 @@
+// Package httpapi implements the routes of openapi.yaml on top of the services.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
+
+	"larderly/server/internal/account"
+	"larderly/server/internal/api"
+	"larderly/server/internal/auth"
+	"larderly/server/internal/cookbook"
+	"larderly/server/internal/cooking"
+	"larderly/server/internal/database"
+	"larderly/server/internal/datasync"
+	"larderly/server/internal/household"
+	"larderly/server/internal/mealplan"
+	"larderly/server/internal/pantry"
+	"larderly/server/internal/problem"
+	"larderly/server/internal/ratelimit"
+	"larderly/server/internal/receipt"
+	"larderly/server/internal/shopping"
+)
+
+// Server implements api.StrictServerInterface. A method that returns an error has its response
+// ignored, and the error is written by writeError.
+type Server struct {
+	api.StrictServerInterface
+
+	DB         *database.DB
+	Logger     *slog.Logger
+	Limiter    *ratelimit.Limiter
+	RateLimits ratelimit.Limits
+	// ClientAddressHeader names the header to which a trusted reverse proxy appends the client's
+	// address. When it is empty, the connection's remote address is used.
+	ClientAddressHeader string
+
+	Accounts   *account.Service
+	Auth       *auth.Service
+	Cookbook   *cookbook.Service
+	Cooking    *cooking.Service
+	Households *household.Service
+	MealPlan   *mealplan.Service
+	Pantry     *pantry.Service
+	Receipts   *receipt.Service
+	Shopping   *shopping.Service
+	Sync       *datasync.Service
+}
+
+// NewHandler returns the handler of all routes.
+func (s *Server) NewHandler() (http.Handler, error) {
+	routes, err := loadRoutes()
+	if err != nil {
+		return nil, err
+	}
+	mux := http.NewServeMux()
+	mux.HandleFunc("/", func(writer http.ResponseWriter, request *http.Request) {
+		s.writeError(writer, request, problem.New(problem.NotFound, "no route has this method and path"))
+	})
+	strictHandler := api.NewStrictHandlerWithOptions(s, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  s.writeDecodingError,
+		ResponseErrorHandlerFunc: s.writeError,
+	})
+	api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
+		BaseRouter:       mux,
+		Middlewares:      []api.MiddlewareFunc{s.newContractMiddleware(routes)},
+		ErrorHandlerFunc: s.writeDecodingError,
+	})
+	return gzhttp.GzipHandler(mux), nil
+}
+
+// CheckHealth implements GET /healthz.
+func (s *Server) CheckHealth(ctx context.Context, _ api.CheckHealthRequestObject) (api.CheckHealthResponseObject, error) {
+	if err := s.DB.Pool.Ping(ctx); err != nil {
+		return nil, problem.New(problem.Unavailable, "the database is unreachable")
+	}
+	return api.CheckHealth200JSONResponse{Status: "ok"}, nil
+}
