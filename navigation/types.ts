@@ -4,12 +4,13 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MealPlanEntry } from '../services/api';
 
 // Parameters are ids and small options, never records: a screen reads its record from the cache.
 
 export type TabParamList = {
   Home: undefined;
-  Pantry: { filter?: 'expiring' } | undefined;
+  Pantry: { filter?: 'all' | 'expiring' } | undefined;
   Scan: undefined;
   Assistant: undefined;
   Lists: { section?: 'plan' | 'shopping' } | undefined;
@@ -27,8 +28,20 @@ export type RootStackParamList = {
   ReceiptReview: { receiptId: string };
   ReceiptHistory: undefined;
   ItemEditor: { itemId?: string } | undefined;
-  RecipeSearch: { query?: string } | undefined;
-  RecipeDetail: { recipeId: string; mealPlanEntryId?: string };
+  RecipeSearch:
+    | {
+        query?: string;
+        /** Lists the recipes that use the food with this canonical name. */
+        ingredient?: string;
+        /** Makes a tap on a result plan it for this meal. */
+        planFor?: Pick<MealPlanEntry, 'date' | 'slot'>;
+      }
+    | undefined;
+  RecipeDetail: {
+    recipeId: string;
+    servings?: number;
+    mealPlanEntryId?: string;
+  };
   CookingMode: { cookSessionId: string };
   DeductReview: { cookSessionId: string };
   Savings: undefined;

@@ -10,6 +10,7 @@ import {
 import type { CollectionName, RecordTypes } from '../../services/sync';
 import { createCollections } from '../../services/sync/records';
 import { buildHousehold, MEMBER, OWNER, TEST_PASSWORD } from './fixtures';
+import { RECIPES } from './recipeFixtures';
 
 export interface StoredAccount extends Omit<User, 'householdId' | 'role'> {
   password: string;
@@ -28,6 +29,7 @@ export class MemoryDatabase {
   readonly records = createCollections();
   readonly pantryEvents = new Map<string, PantryEvent>();
   readonly receipts = new Map<string, Receipt>();
+  recipes = RECIPES;
 
   /** Stores records under a new revision, as another phone's edit would. */
   putRecords<Name extends CollectionName>(

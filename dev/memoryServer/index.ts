@@ -5,10 +5,12 @@ import { registerIngredientRoutes } from './ingredients';
 import { MemoryDatabase } from './MemoryDatabase';
 import { registerPantryEventRoutes } from './pantryEvents';
 import { registerReceiptRoutes } from './receipts';
+import { registerRecipeRoutes } from './recipes';
 import { registerRecordRoutes } from './records';
 import { Router } from './Router';
 
 export * from './fixtures';
+export * from './recipeFixtures';
 
 const RESOURCES = [
   registerAccountRoutes,
@@ -16,6 +18,7 @@ const RESOURCES = [
   registerIngredientRoutes,
   registerPantryEventRoutes,
   registerReceiptRoutes,
+  registerRecipeRoutes,
   registerRecordRoutes,
 ];
 

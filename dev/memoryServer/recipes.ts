@@ -1,0 +1,105 @@
+import type { PantryItem, Recipe, RecipeIngredient } from '../../services/api';
+import { isFinished } from '../../services/sync';
+import { addDecimals } from '../../utils/decimal';
+import { listExpiringItems } from '../../utils/expiry';
+import { matchesSearch } from '../../utils/foodName';
+import { convertQuantity } from '../../utils/quantity';
+import { listRecipeConflicts } from '../../utils/recipeConflicts';
+import { TODAY } from './fixtures';
+import { type MemoryDatabase, requireFound } from './MemoryDatabase';
+import type { Router } from './Router';
+
+const PAGE_SIZE = 20;
+
+function assessIngredient(
+  ingredient: RecipeIngredient,
+  items: PantryItem[],
+): RecipeIngredient {
+  const amounts = items
+    .filter(item => item.canonicalName === ingredient.canonicalName)
+    .map(item => convertQuantity(item.quantity, item.unit, ingredient.unit));
+  if (ingredient.availability === 'staple' || amounts.length === 0) {
+    return ingredient;
+  }
+  const availableAmount = amounts.every(amount => amount !== null)
+    ? addDecimals(...amounts)
+    : null;
+  return { ...ingredient, availability: 'have', availableAmount };
+}
+
+/** Compares a recipe with the pantry, by exact canonical name, and with the dietary profile. */
+export function assessRecipe(recipe: Recipe, database: MemoryDatabase): Recipe {
+  const items = database
+    .listRecords('pantryItems')
+    .filter(item => !isFinished(item) && usesFood(recipe, item.canonicalName));
+  const ingredients = recipe.ingredients.map(ingredient =>
+    assessIngredient(ingredient, items),
+  );
+  const missingCount = ingredients.filter(
+    ({ availability }) => availability === 'missing',
+  ).length;
+  return {
+    ...recipe,
+    ingredients,
+    missingCount,
+    coverage: 1 - missingCount / ingredients.length,
+    conflicts: listRecipeConflicts(recipe, database.household),
+    expiringFoods: listExpiringItems(items, TODAY).map(
+      ({ canonicalName, expiryDate }) => ({ canonicalName, expiryDate }),
+    ),
+  };
+}
+
+function usesFood(recipe: Recipe, canonicalName: string): boolean {
+  return recipe.ingredients.some(
+    ingredient => ingredient.canonicalName === canonicalName,
+  );
+}
+
+export function registerRecipeRoutes(router: Router, database: MemoryDatabase) {
+  const listRecipes = () =>
+    database.recipes.map(recipe => assessRecipe(recipe, database));
+
+  router.on('get', '/recipes', ({ query }) => {
+    const { cuisine, maxReadyTime, diet, ingredient, page = 1 } = query;
+    const recipes = listRecipes().filter(
+      recipe =>
+        matchesSearch(recipe.title, query.query ?? '') &&
+        (!cuisine || recipe.cuisine === cuisine) &&
+        (!maxReadyTime || recipe.readyMinutes <= maxReadyTime) &&
+        (!diet || recipe.diets.includes(diet)) &&
+        (!ingredient || usesFood(recipe, ingredient)) &&
+        (!query.pantryOnly || recipe.missingCount === 0) &&
+        (!query.favouritesOnly || recipe.isFavourite),
+    );
+    return {
+      recipes: recipes.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
+      totalCount: recipes.length,
+    };
+  });
+
+  router.on('get', '/recipes/{recipeId}', ({ path: { recipeId } }) =>
+    requireFound(
+      listRecipes().find(({ id }) => id === recipeId),
+      recipeId,
+    ),
+  );
+
+  router.on('put', '/recipes/{recipeId}/favourite', ({ path, body }) => {
+    database.recipes = database.recipes.map(recipe =>
+      recipe.id === path.recipeId ? { ...recipe, ...body } : recipe,
+    );
+  });
+
+  router.on('get', '/suggestions', () => {
+    const recipes = listRecipes().filter(
+      ({ conflicts, ingredients }) =>
+        conflicts.length === 0 &&
+        ingredients.some(({ availability }) => availability === 'have'),
+    );
+    return {
+      cookTonight: recipes.filter(({ missingCount }) => missingCount === 0),
+      closestMatches: recipes.filter(({ missingCount }) => missingCount > 0),
+    };
+  });
+}

@@ -1,0 +1,196 @@
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useApi } from '../contexts/SessionContext';
+import type {
+  ApiClient,
+  Recipe,
+  RecipePage,
+  RecipeSummary,
+  Suggestions,
+} from '../services/api';
+import type { QueryParameters } from '../services/api/routes';
+import { createDerivedQueryKey } from '../services/session/queryClient';
+import { listRecipeConflicts } from '../utils/recipeConflicts';
+import { useFoodConflicts } from './useFoodConflicts';
+import { useHousehold } from './useHousehold';
+
+const SEARCH_QUERY_KEY = createDerivedQueryKey('recipeSearch');
+const PREFETCH_STALE_TIME_MS = 60 * 60 * 1000;
+
+export type RecipeFilters = Omit<
+  NonNullable<QueryParameters<'get', '/recipes'>>,
+  'page'
+>;
+
+function buildRecipeQuery(api: ApiClient, recipeId: string) {
+  return queryOptions({
+    queryKey: createDerivedQueryKey('recipe', recipeId),
+    queryFn: ({ signal }) =>
+      api.get('/recipes/{recipeId}', { path: { recipeId }, signal }),
+    meta: { isPersisted: true },
+  });
+}
+
+/** Returns a selector that updates the conflicts of a recipe that was cached under an earlier dietary profile. */
+function useCurrentConflicts(): (recipe: Recipe) => Recipe {
+  const household = useHousehold();
+  const getFoodConflicts = useFoodConflicts();
+  return useCallback(
+    recipe => {
+      const knownConflicts = [
+        ...recipe.conflicts,
+        ...recipe.ingredients.flatMap(getFoodConflicts),
+      ];
+      const conflicts = listRecipeConflicts(
+        { ...recipe, conflicts: knownConflicts },
+        household,
+      );
+      return { ...recipe, conflicts };
+    },
+    [getFoodConflicts, household],
+  );
+}
+
+/** Stays pending while `recipeId` is undefined. */
+export function useRecipe(recipeId: string | undefined) {
+  return useQuery({
+    ...buildRecipeQuery(useApi(), recipeId ?? ''),
+    enabled: recipeId !== undefined,
+    select: useCurrentConflicts(),
+  });
+}
+
+function listLoadedRecipes(results: UseQueryResult<Recipe>[]): Recipe[] {
+  return results.flatMap(({ data }) => data ?? []);
+}
+
+/** Returns those of the recipes that have loaded. */
+export function useRecipesById(recipeIds: string[]): Map<string, Recipe> {
+  const api = useApi();
+  const select = useCurrentConflicts();
+  const recipes = useQueries({
+    queries: [...new Set(recipeIds)].map(recipeId => ({
+      ...buildRecipeQuery(api, recipeId),
+      select,
+    })),
+    combine: listLoadedRecipes,
+  });
+  return useMemo(
+    () => new Map(recipes.map(recipe => [recipe.id, recipe])),
+    [recipes],
+  );
+}
+
+/** Stores the recipes on the device, so that they open offline. Memoize `recipeIds`. */
+export function usePrefetchRecipes(recipeIds: string[]): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const recipeId of recipeIds) {
+      queryClient.prefetchQuery({
+        ...buildRecipeQuery(api, recipeId),
+        staleTime: PREFETCH_STALE_TIME_MS,
+      });
+    }
+  }, [api, queryClient, recipeIds]);
+}
+
+/** Returns a filter that also drops recipes that were cached before the dietary profile excluded them. */
+function useConflictFilter(): (recipes: RecipeSummary[]) => RecipeSummary[] {
+  const household = useHousehold();
+  return useCallback(
+    recipes =>
+      recipes.filter(
+        recipe => listRecipeConflicts(recipe, household).length === 0,
+      ),
+    [household],
+  );
+}
+
+export function useSuggestions() {
+  const api = useApi();
+  const omitConflicting = useConflictFilter();
+  return useQuery({
+    queryKey: createDerivedQueryKey('suggestions'),
+    queryFn: ({ signal }) => api.get('/suggestions', { signal }),
+    meta: { isPersisted: true },
+    select: useCallback(
+      ({ cookTonight, closestMatches }: Suggestions): Suggestions => ({
+        cookTonight: omitConflicting(cookTonight),
+        closestMatches: omitConflicting(closestMatches),
+      }),
+      [omitConflicting],
+    ),
+  });
+}
+
+/** Returns mains that suit the household, for when the pantry suggests none. */
+export function useSampleRecipes() {
+  const api = useApi();
+  const omitConflicting = useConflictFilter();
+  return useQuery({
+    queryKey: createDerivedQueryKey('sampleRecipes'),
+    queryFn: ({ signal }) => api.get('/recipes', { signal }),
+    meta: { isPersisted: true },
+    select: useCallback(
+      ({ recipes }: RecipePage) =>
+        omitConflicting(recipes).filter(({ course }) => course === 'main'),
+      [omitConflicting],
+    ),
+  });
+}
+
+export function useRecipeSearch(filters: RecipeFilters) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: [...SEARCH_QUERY_KEY, filters],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/recipes', { query: { ...filters, page: pageParam }, signal }),
+    initialPageParam: 1,
+    getNextPageParam: ({ recipes, totalCount }, pages) => {
+      const loadedCount = pages.flatMap(page => page.recipes).length;
+      const hasNextPage = recipes.length > 0 && loadedCount < totalCount;
+      return hasNextPage ? pages.length + 1 : null;
+    },
+    placeholderData: previousData => previousData,
+    select: mergePages,
+  });
+}
+
+/** A pantry change between two requests reorders the results, so a recipe can be on two pages. */
+function mergePages({ pages }: { pages: RecipePage[] }): RecipePage {
+  const recipesById = new Map(
+    pages.flatMap(page => page.recipes).map(recipe => [recipe.id, recipe]),
+  );
+  return {
+    recipes: [...recipesById.values()],
+    totalCount: pages[0]?.totalCount ?? 0,
+  };
+}
+
+/** The mutation stays pending until the recipe is refetched. Calls for one recipe run in order. */
+export function useSetFavourite(recipeId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    scope: { id: `favourite/${recipeId}` },
+    mutationFn: (isFavourite: boolean) =>
+      api.put('/recipes/{recipeId}/favourite', {
+        path: { recipeId },
+        body: { isFavourite },
+      }),
+    onSuccess: () => {
+      queryClient.invalidateQueries({ queryKey: SEARCH_QUERY_KEY });
+      const { queryKey } = buildRecipeQuery(api, recipeId);
+      return queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}
