@@ -17,11 +17,14 @@ var componentsByFlag = map[string][]string{
 	"gelatine": {"gelatin"}, "pig": {"pork"}, "chicken": {"poultry"}, "redmeat": {"beef", "lamb", "pork"},
 }
 
+// minSuffixLength lets "berries" match strawberry without letting "oats" match goat.
+const minSuffixLength = 5
+
 // flagQualifiers are words that state the restriction rather than the food: "no pork", "nut allergy".
 var flagQualifiers = []string{"no", "free", "allergy", "allergic", "to", "intolerance", "intolerant"}
 
 // MatchFlag returns the foods that a household's custom flag excludes, sorted by Name.
-// A food matches when its name contains the flag or the flag's singular form, when a synonym has the flag
+// A food matches when its name contains the flag, when its name or a synonym has the flag's singular
 // as whole words, when it is a kind of the food that the flag names, or when it has the flag's allergen or group.
 // A blank flag matches nothing.
 func (c *Catalogue) MatchFlag(flag string) []*Food {
@@ -32,19 +35,25 @@ func (c *Catalogue) MatchFlag(flag string) []*Food {
 		return nil
 	}
 	phrase := strings.Join(words, " ")
-	substrings := []string{strings.TrimSpace(FoldText(flag)), phrase}
 	namedFood, isNamed := c.Find(phrase)
+	substrings := []string{strings.TrimSpace(FoldText(flag)), " " + phrase + " "}
+	if len(phrase) >= minSuffixLength {
+		substrings = append(substrings, phrase+" ")
+	}
 	if isNamed {
-		substrings = append(substrings, namedFood.Name)
+		substrings = append(substrings, " "+namedFood.Name+" ")
 	}
 	components := listFlagComponents(computeLookupKey(phrase))
+	// "gluten" does not match the name "gluten-free pasta".
+	freeFromRemover := strings.NewReplacer(phrase+"-free", "", phrase+" free", "")
 
 	var matches []*Food
 	for _, food := range c.foods {
-		nameContains := func(substring string) bool { return strings.Contains(food.Name, substring) }
+		name, synonyms := freeFromRemover.Replace(" "+food.Name+" "), freeFromRemover.Replace(c.synonymTexts[food])
+		nameContains := func(substring string) bool { return strings.Contains(name, substring) }
 		hasComponent := func(component string) bool { return slices.Contains(components, component) }
 		if slices.ContainsFunc(substrings, nameContains) ||
-			strings.Contains(c.synonymTexts[food], " "+phrase+" ") ||
+			strings.Contains(synonyms, " "+phrase+" ") ||
 			isNamed && food.IsKindOf(namedFood) ||
 			slices.ContainsFunc(food.ListComponents(), hasComponent) {
 			matches = append(matches, food)

@@ -16,7 +16,8 @@ var irregularSingulars = map[string]string{
 	"quiches": "quiche", "brioches": "brioche", "mousses": "mousse", "sloes": "sloe", "roes": "roe",
 	"molasses": "molasses", "grits": "grits", "haggis": "haggis", "frais": "frais", "cassis": "cassis",
 	"coulis": "coulis", "schnapps": "schnapps", "bitters": "bitters", "calvados": "calvados", "pois": "pois",
-	"leftovers": "leftovers", "gras": "gras", "ras": "ras",
+	"leftovers": "leftovers", "boerewors": "boerewors", "kabanos": "kabanos", "aminos": "aminos",
+	"physalis": "physalis", "manis": "manis", "gras": "gras", "ras": "ras",
 }
 
 var pluralSuffixes = []struct{ plural, singular string }{

@@ -2,11 +2,14 @@ package namematch
 
 import "strings"
 
+// minJoinedLength is the shortest truncation that may share a token with another word, except at the end of the line.
+const minJoinedLength = 3
+
 // alignment searches for the words that the letters from start can stand for.
 type alignment struct {
 	text      line
 	start     int
-	candidate spelling
+	candidate *spelling
 	readings  []wordReading
 }
 
@@ -21,8 +24,18 @@ type alignmentState struct {
 
 // alignSpellings aligns each spelling, taking its first letter as matched at initialCost.
 func (a *alignment) alignSpellings(spellings []spelling, initialCost float64) {
-	for _, a.candidate = range spellings {
-		a.advance(alignmentState{textIndex: a.start + 1, wordIndex: 1, cost: initialCost})
+	// Unless the first letter ends its token, a candidate must also hold the second.
+	requiredLetters := ^uint32(0)
+	if second := a.start + 1; !a.text.isBoundary[second] {
+		requiredLetters = computeLetterSet(a.text.letters[second : second+1])
+		if initialCost == 0 {
+			requiredLetters |= computeLetterSet(confusableLetters[a.text.letters[second]])
+		}
+	}
+	for index := range spellings {
+		if a.candidate = &spellings[index]; a.candidate.letterSet&requiredLetters != 0 || len(a.candidate.letters) == 1 {
+			a.advance(alignmentState{textIndex: a.start + 1, wordIndex: 1, cost: initialCost})
+		}
 	}
 }
 
@@ -42,7 +55,7 @@ func (a *alignment) advance(state alignmentState) {
 	}
 	printed, word := a.text.letters[state.textIndex], a.candidate.letters
 	state.textIndex++
-	for state.wordIndex < len(word) && state.cost <= maxWordCost {
+	for state.wordIndex < len(word) && state.cost <= a.getMaxCost() {
 		letter := word[state.wordIndex]
 		state.wordIndex++
 		if letter == printed {
@@ -51,7 +64,7 @@ func (a *alignment) advance(state alignmentState) {
 		}
 		if !state.isShortened && strings.IndexByte(confusableLetters[printed], letter) >= 0 {
 			confused := state
-			confused.cost += confusedLetterCost
+			confused.cost += computeConfusionCost(printed, letter)
 			a.advance(confused)
 		}
 		if state.crossesSpace {
@@ -69,11 +82,13 @@ func (a *alignment) advance(state alignmentState) {
 func (a *alignment) endWord(state alignmentState) {
 	cost, length := state.cost, state.textIndex-a.start
 	if remainder := len(a.candidate.letters) - state.wordIndex; remainder > 0 {
-		if state.crossesSpace || length < 3 && !a.text.isBoundary[state.textIndex] {
+		isLineEnd := state.textIndex == len(a.text.letters)
+		isWholeToken := a.text.isBoundary[a.start] && a.text.isBoundary[state.textIndex]
+		if state.crossesSpace || length < minJoinedLength && !isWholeToken && !isLineEnd {
 			return
 		}
 		cost += truncatedLetterCost * float64(remainder)
-		if state.textIndex < len(a.text.letters) {
+		if !isLineEnd {
 			cost += truncationCost
 		}
 		if !state.isShortened {
@@ -89,8 +104,15 @@ func (a *alignment) endWord(state alignmentState) {
 	}
 }
 
+func (a *alignment) getMaxCost() float64 {
+	if a.text.isBoundary[a.start] {
+		return maxWordCost
+	}
+	return maxJoinedWordCost
+}
+
 func (a *alignment) addReading(word string, end int, cost float64) {
-	maxCost := maxWordCost
+	maxCost := a.getMaxCost()
 	for _, edge := range [...]int{a.start, end} {
 		if !a.text.isBoundary[edge] {
 			cost += missingSpaceCost / 2
@@ -100,6 +122,21 @@ func (a *alignment) addReading(word string, end int, cost float64) {
 	if cost <= maxCost {
 		a.readings = append(a.readings, wordReading{word, end, cost})
 	}
+}
+
+func computeLetterSet(letters string) uint32 {
+	var set uint32
+	for _, letter := range []byte(letters) {
+		set |= 1 << (letter - 'a')
+	}
+	return set
+}
+
+func computeConfusionCost(printed, letter byte) float64 {
+	if printed == 'i' && letter == 'l' || printed == 'l' && letter == 'i' {
+		return confusedStrokeCost
+	}
+	return confusedLetterCost
 }
 
 // computeDropCost returns the cost of omitting word[index]. Vowels and redundant consonants go first.

@@ -53,7 +53,8 @@ func (l *lexicon) scoreHead(candidate segment) float64 {
 	case candidate.hasRole(roleFoodHint):
 		return foodHintScore - foodSpellingWeight*doubt
 	case candidate.hasRole(roleNonFood):
-		return nonFoodScore - nonFoodSpellingWeight*doubt
+		// Skipping a food is worse than listing a non-food, so even a usual abbreviation counts against it.
+		return nonFoodScore - candidate.spellingCost - nonFoodSpellingWeight*doubt
 	case candidate.hasRole(roleNonFoodHint):
 		return nonFoodHintScore - nonFoodSpellingWeight*doubt
 	default:
@@ -71,7 +72,7 @@ func (l *lexicon) guessHead(segments [][]segment, path []segment) []segment {
 		for last := first; last < len(path); last++ {
 			replacedCost += path[last].cost
 			for _, candidate := range segments[path[first].start] {
-				isProduct := candidate.hasRole(roleFood) || candidate.hasRole(roleNonFood)
+				isProduct := candidate.getFood() != nil || candidate.hasRole(roleNonFood)
 				if isProduct && candidate.computeDoubt() <= maxGuessDoubt && candidate.end == path[last].end && candidate.cost-replacedCost < lowestExtraCost {
 					lowestExtraCost = candidate.cost - replacedCost
 					bestPath = slices.Concat(path[:first], []segment{candidate}, path[last+1:])

@@ -25,20 +25,15 @@ const (
 
 // Prior costs of phrases. Every cost in this package approximates a negative log probability.
 const (
-	commonFoodCost    = 4.5
-	foodCost          = 6.5
-	synonymCost       = 0.5
-	invertedOrderCost = 1.5
-	modifierCost      = 5.5
-	storeCost         = 6.0
-	brandCost         = 7.5
-	nonFoodCost       = 7.0
-	// loneWordCost applies to a word that the lexicon has only inside longer phrases.
-	loneWordCost = 8.5
+	commonFoodCost = 4.5
+	foodCost       = 6.5
+	synonymCost    = 0.5
+	descriptorCost = 5.5
+	modifierCost   = 6.3
+	storeCost      = 6.0
+	brandCost      = 7.5
+	nonFoodCost    = 7.0
 )
-
-// minHintLength excludes short lone words, which are as likely to be abbreviations of something else.
-const minHintLength = 6
 
 // phrase is a word sequence with a meaning.
 type phrase struct {
@@ -52,6 +47,8 @@ type phrase struct {
 	food *ingredient.Food
 	// isAlias is true when text is a brand or shop term, not a name of food.
 	isAlias bool
+	// isInverted is true when words has the last word of text first.
+	isInverted bool
 }
 
 // phraseNode is a node of a trie whose edges are words.
@@ -91,13 +88,14 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 		b.addPhrases(source.NonFoods[heading], roleNonFood, nonFoodCost)
 	}
 	b.addPhrases(source.NonFoodHints, roleNonFoodHint, nonFoodCost)
-	b.addPhrases(source.Qualifiers, roleQualifier, modifierCost)
-	b.addPhrases(source.Connectors, roleConnector, modifierCost)
-	b.addPhrases(slices.Concat(source.Descriptors, source.Modifiers), roleModifier, modifierCost)
+	b.addPhrases(source.Qualifiers, roleQualifier, descriptorCost)
+	b.addPhrases(source.Connectors, roleConnector, descriptorCost)
+	b.addPhrases(source.Descriptors, roleModifier, descriptorCost)
+	b.addPhrases(source.Modifiers, roleModifier, modifierCost)
 	b.addPhrases(source.Stores, roleStore, storeCost)
 	b.addPhrases(source.Makers, roleStore, brandCost)
-	b.addDerivedPhrases()
-	b.addLoneWords()
+	b.addReorderedPhrases()
+	b.addFragments()
 	b.addCodes()
 	b.assignRanks()
 	return b.lexicon, b.err
@@ -156,50 +154,6 @@ func (b *lexiconBuilder) addPhrase(entry phrase) {
 		entry.words = append(entry.words, b.speller.addWord(spelling))
 	}
 	b.insertPhrase(entry)
-}
-
-// addDerivedPhrases adds the forms that tills print: the noun first ("onions red"), and no "and".
-func (b *lexiconBuilder) addDerivedPhrases() {
-	for _, listed := range slices.Clone(b.phrases) {
-		shortened := *listed
-		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" })
-		if len(shortened.words) < 2 {
-			continue
-		}
-		b.insertPhrase(shortened)
-		if listed.role == roleFood && !listed.isAlias {
-			inverted, lastIndex := shortened, len(shortened.words)-1
-			inverted.words = slices.Concat(shortened.words[lastIndex:], shortened.words[:lastIndex])
-			inverted.cost += invertedOrderCost
-			b.insertPhrase(inverted)
-		}
-	}
-}
-
-func (b *lexiconBuilder) addLoneWords() {
-	phrasesByLoneWord := map[string][]*phrase{}
-	for _, listed := range b.phrases {
-		for _, word := range listed.words {
-			if b.findPhrase([]string{word}) == nil {
-				phrasesByLoneWord[word] = append(phrasesByLoneWord[word], listed)
-			}
-		}
-	}
-	for word, phrases := range phrasesByLoneWord {
-		b.insertPhrase(newLoneWordPhrase(word, phrases))
-	}
-}
-
-// newLoneWordPhrase returns the meaning of a word that occurs only inside phrases. It hints at a food
-// when all of them name that food, as "alfredo" does, and is otherwise neutral.
-func newLoneWordPhrase(word string, phrases []*phrase) phrase {
-	lone := phrase{words: []string{word}, text: word, role: roleModifier, cost: loneWordCost}
-	food := phrases[0].food
-	namesOtherFood := func(other *phrase) bool { return other.food == nil || other.isAlias || !other.food.IsKindOf(food) }
-	if len(word) >= minHintLength && !slices.ContainsFunc(phrases, namesOtherFood) {
-		lone.role, lone.food, lone.isAlias = roleFoodHint, food, true
-	}
-	return lone
 }
 
 func (b *lexiconBuilder) insertPhrase(entry phrase) {

@@ -19,7 +19,7 @@ var (
 			`pk|pack|ct|count|pcs?|ea|pt|pints?|qt|gal|dz|doz)\b|[sx]\b|x\d+)`)
 	camelCasePattern = regexp.MustCompile(`([a-z])([A-Z][a-z])`)
 	// misreadDigitPattern finds a digit that OCR returned for a letter: between letters, or at a word's edge.
-	misreadDigitPattern = regexp.MustCompile(`[a-z](?:00|[01568])[a-z]|\b[058][a-z]{3}|[a-z]{3}[05]\b`)
+	misreadDigitPattern = regexp.MustCompile(`[a-z](?:00|[01568])[a-z]|\b[015][a-z]{2}|\b8[a-z]{3}|[a-z]{3}[015]\b`)
 	digitReplacer       = strings.NewReplacer("0", "o", "1", "i", "5", "s", "6", "g", "8", "b")
 	letterRunPattern    = regexp.MustCompile(`[a-z]+`)
 )
@@ -34,7 +34,7 @@ type line struct {
 func parseLine(description string) line {
 	text := sizePattern.ReplaceAllString(description, " ")
 	text = ingredient.FoldText(camelCasePattern.ReplaceAllString(text, "$1 $2"))
-	// The second pass finds digits whose neighbouring letter the first pass consumed, as in "t0m4t0".
+	// The second pass finds digits whose neighbouring letter the first pass consumed, as in "c0c0a".
 	for range 2 {
 		text = misreadDigitPattern.ReplaceAllStringFunc(text, digitReplacer.Replace)
 	}

@@ -64,7 +64,7 @@ func (m *Matcher) MatchReceiptText(description string) Match {
 	path := findBestPath(segments)
 	headIndex := m.lexicon.findHead(path)
 
-	isConfident := headIndex >= 0 && path[headIndex].isConfident()
+	isConfident := headIndex >= 0 && path[headIndex].isConfident() && !sharesTokenWithUnknown(text, path, headIndex)
 	if food := m.findFoodByCode(description); food != nil && (!isConfident || path[headIndex].hasRole(roleNonFoodHint)) {
 		return Match{Food: food, Name: food.DisplayName, IsFood: true}
 	}
@@ -109,6 +109,12 @@ func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex
 	return match
 }
 
+// sharesTokenWithUnknown reports whether path[index] may be a chance part of an unknown word, as "ham" is of "hamper".
+func sharesTokenWithUnknown(text line, path []segment, index int) bool {
+	return !text.isBoundary[path[index].start] && path[index-1].phrase == nil ||
+		!text.isBoundary[path[index].end] && path[index+1].phrase == nil
+}
+
 func (m *Matcher) findFoodByCode(description string) *ingredient.Food {
 	for _, token := range ingredient.SplitWords(description) {
 		code := strings.TrimLeft(token, "0")
@@ -130,16 +136,26 @@ func listDietaryWords(path []segment, headIndex int, product *phrase) []string {
 		if index == headIndex || other.phrase == nil || slices.Contains(product.words, other.phrase.words[0]) {
 			continue
 		}
-		addsAllergen := other.phrase.food != nil && !other.phrase.isAlias &&
-			slices.ContainsFunc(other.phrase.food.Allergens, func(allergen ingredient.Allergen) bool {
-				return !slices.Contains(product.food.Allergens, allergen)
-			})
+		addsAllergen := slices.ContainsFunc(listNamedAllergens(other.phrase), func(allergen ingredient.Allergen) bool {
+			return !slices.Contains(product.food.Allergens, allergen)
+		})
 		removesAllergen := other.hasRole(roleQualifier) && len(product.food.ListComponents()) > 0
 		if addsAllergen || removesAllergen {
 			words = append(words, ingredient.NormalizeName(other.phrase.text))
 		}
 	}
 	return words
+}
+
+// listNamedAllergens returns the allergens of the food that named names, or the allergen that it is ("wheat").
+func listNamedAllergens(named *phrase) []ingredient.Allergen {
+	if named.role == roleFood && !named.isAlias {
+		return named.food.Allergens
+	}
+	if allergen := ingredient.Allergen(named.text); slices.Contains(ingredient.Allergens, allergen) {
+		return []ingredient.Allergen{allergen}
+	}
+	return nil
 }
 
 // listRivals returns the readings of the head's letters as unrelated foods, cheapest first.

@@ -11,14 +11,14 @@ import (
 const (
 	unknownTokenCost    = 2.5
 	unknownLetterCost   = 2.1
-	unknownFragmentCost = 2.5
+	unknownFragmentCost = 3.5
 	// misplacedStoreCost applies to a store or maker that does not start the line.
 	misplacedStoreCost = 2.0
 )
 
 const (
 	toleratedCostPerLetter = 0.3
-	maxConfidentDoubt      = 1.8
+	maxConfidentDoubt      = 1.4
 )
 
 // segment reads letters[start:end] of a line as one phrase.

@@ -10,7 +10,8 @@ import (
 
 // Costs of the ways in which printed letters differ from a word.
 const (
-	listedAbbreviationCost = 0.6
+	// listedAbbreviationCost is divided by the abbreviation's length.
+	listedAbbreviationCost = 2.4
 	// shorteningCost applies once to a word with any letter dropped.
 	shorteningCost       = 1.0
 	droppedVowelCost     = 0.25
@@ -18,15 +19,17 @@ const (
 	truncationCost       = 0.5
 	truncatedLetterCost  = 0.2
 	contractionCost      = 2.5
-	confusedLetterCost   = 3.0
-	misspellingCost      = 5.0
-	// reinterpretationCost applies to reading a token that is itself a known word as another word.
+	// confusedStrokeCost applies between "i" and "l", which many fonts print alike.
+	confusedStrokeCost = 1.2
+	confusedLetterCost = 3.0
+	misspellingCost    = 5.0
+	// reinterpretationCost applies to reading a token that is a known word or a listed abbreviation as another word.
 	reinterpretationCost = 2.5
 	missingSpaceCost     = 1.2
-	spuriousSpaceCost    = 2.0
+	spuriousSpaceCost    = 1.5
 	maxWordCost          = 6.0
 	// maxJoinedWordCost applies to a word that is only part of a token.
-	maxJoinedWordCost = 4.5
+	maxJoinedWordCost = 4.0
 
 	minMisspelledLength = 5
 )
@@ -36,8 +39,8 @@ var shortFormCosts = [...]float64{1: 2.5, 2: 1.8, 3: 1.0, 4: 0.3}
 
 // confusableLetters lists, for a letter that OCR returned, the letters that it mistakes for it.
 var confusableLetters = [256]string{
-	'a': "r", 'b': "dr", 'c': "goe", 'd': "ob", 'e': "fc", 'f': "ep", 'g': "c", 'h': "mnw", 'i': "lt", 'k': "x",
-	'l': "i", 'm': "hnw", 'n': "mhw", 'o': "dqcu", 'p': "fr", 'q': "o", 'r': "pa", 't': "i", 'u': "vw", 'v': "uyw",
+	'a': "r", 'b': "dr", 'c': "goe", 'd': "ob", 'e': "fc", 'f': "ep", 'g': "c", 'h': "mnw", 'i': "lt", 'j': "i", 'k': "x",
+	'l': "i", 'm': "hnw", 'n': "mhw", 'o': "dqcu", 'p': "fr", 'q': "o", 'r': "pa", 's': "g", 't': "i", 'u': "vw", 'v': "uyw",
 	'w': "mh", 'x': "k", 'y': "v",
 }
 
@@ -48,6 +51,8 @@ type spelling struct {
 	word string
 	// acceptsPlural is true when letters followed by "s" spell the same word.
 	acceptsPlural bool
+	// letterSet has a bit for each letter after the first.
+	letterSet uint32
 }
 
 // wordReading says that the letters from some start index up to end spell word.
@@ -86,14 +91,35 @@ func (s *speller) findWord(written string) string {
 // addWord registers the spellings of a written word and returns its stored form.
 func (s *speller) addWord(written string) string {
 	word := s.findWord(written)
-	for _, letters := range []string{word, written} {
+	forms := []string{word, written}
+	if len(word) > 3 && !slices.Contains(s.distinctPlurals, word+"s") {
+		forms = append(forms, pluralizeWord(word))
+	}
+	for _, letters := range forms {
 		if !s.isSpelling[letters] && letters != word+"s" {
-			entry := spelling{letters: letters, word: word, acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s")}
+			entry := spelling{
+				letters:       letters,
+				word:          word,
+				acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s"),
+				letterSet:     computeLetterSet(letters[1:]),
+			}
 			s.spellingsByInitial[letters[0]] = append(s.spellingsByInitial[letters[0]], entry)
 		}
 		s.isSpelling[letters] = true
 	}
 	return word
+}
+
+func pluralizeWord(word string) string {
+	for _, ending := range []string{"o", "ch", "sh", "x"} {
+		if strings.HasSuffix(word, ending) {
+			return word + "es"
+		}
+	}
+	if stem, ok := strings.CutSuffix(word, "ry"); ok {
+		return stem + "ries"
+	}
+	return word + "s"
 }
 
 // listReadings returns, for each index of text.letters, the words that can start there.
@@ -106,8 +132,8 @@ func (s *speller) listReadings(text line) [][]wordReading {
 		for start := tokenStart; start < tokenEnd && (start == tokenStart || !isKnownToken); start++ {
 			readings[start] = s.alignWords(text, start, tokenEnd)
 		}
-		if isKnownToken {
-			s.penalizeReinterpretations(token, readings[tokenStart])
+		if isKnownToken || s.wordsByAbbreviation[token] != nil {
+			s.penalizeReinterpretations(token, tokenEnd, readings[tokenStart])
 		} else {
 			readings[tokenStart] = append(readings[tokenStart], s.listMisspelledWords(token, tokenEnd)...)
 		}
@@ -117,10 +143,12 @@ func (s *speller) listReadings(text line) [][]wordReading {
 	return readings
 }
 
-// penalizeReinterpretations keeps "bag" from reading as "bagel". Initials and listed abbreviations are exempt.
-func (s *speller) penalizeReinterpretations(token string, readings []wordReading) {
+// penalizeReinterpretations keeps "bag" from reading as "bagel". Initials are exempt,
+// and so is a word that continues past the token ("chick peas").
+func (s *speller) penalizeReinterpretations(token string, tokenEnd int, readings []wordReading) {
 	for index, reading := range readings {
-		if len(token) > 2 && reading.cost > 0 && !slices.Contains(s.wordsByAbbreviation[token], reading.word) {
+		if len(token) > 2 && reading.cost > 0 && reading.end <= tokenEnd &&
+			!slices.Contains(s.wordsByAbbreviation[token], reading.word) {
 			readings[index].cost += reinterpretationCost
 		}
 	}
@@ -131,11 +159,11 @@ func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
 	initial := text.letters[start]
 	search.alignSpellings(s.spellingsByInitial[initial], 0)
 	for _, confused := range []byte(confusableLetters[initial]) {
-		search.alignSpellings(s.spellingsByInitial[confused], confusedLetterCost)
+		search.alignSpellings(s.spellingsByInitial[confused], computeConfusionCost(initial, confused))
 	}
 	for end := start + 1; end <= tokenEnd; end++ {
 		for _, word := range s.wordsByAbbreviation[text.letters[start:end]] {
-			search.addReading(word, end, listedAbbreviationCost)
+			search.addReading(word, end, listedAbbreviationCost/float64(end-start))
 		}
 	}
 	return search.readings

@@ -7,7 +7,7 @@ defaults:
   pack: 750 ml
   density: 1
 foods:
-  - { name: wine, contains: [alcohol, sulphites], days: { opened: 3 }, carb: 2.6 }
+  - { name: wine, contains: [alcohol, sulphites], days: { opened: 3 }, carb: 2.6, synonyms: [cooking wine] }
   - { name: red wine, parent: wine, distinct: true, days: { fridge: 1095, cupboard: 1095 },
       synonyms: [dry red wine, merlot, cabernet sauvignon, cabernet, shiraz, malbec, pinot noir, rioja, chianti, zinfandel, tempranillo,
         red blend] }

@@ -38,14 +38,15 @@ foods:
   - { name: panko breadcrumbs, parent: breadcrumbs, pack: 150 g, density: 0.25, synonyms: [panko] }
   - { name: sugar, icon: 🍬, pack: 1 kg, density: 0.85, carb: 100, synonyms: [white sugar, granulated sugar, cane sugar] }
   - { name: caster sugar, parent: sugar, synonyms: [superfine sugar, castor sugar, golden caster sugar] }
-  - { name: brown sugar, parent: sugar, pack: 500 g, carb: 97,
-      synonyms: [light brown sugar, soft brown sugar, dark brown sugar, muscovado sugar] }
+  - { name: brown sugar, parent: sugar, pack: 500 g, carb: 97, synonyms: [light brown sugar, soft brown sugar, dark brown sugar] }
+  - { name: muscovado sugar, parent: brown sugar }
   - { name: demerara sugar, parent: sugar, pack: 500 g, synonyms: [raw sugar, turbinado sugar] }
   - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo, rock sugar] }
   - { name: jaggery, parent: palm sugar }
   - { name: coconut sugar, parent: palm sugar }
   - { name: icing sugar, icon: 🍬, density: 0.52, carb: 100, synonyms: [powdered sugar, confectioners sugar] }
-  - { name: sweetener, icon: 🍬, days: { cupboard: 730 }, pack: 100 g, density: 0.85, synonyms: [stevia, sugar substitute, erythritol] }
+  - { name: sweetener, icon: 🍬, days: { cupboard: 730 }, pack: 100 g, density: 0.85, synonyms: [sugar substitute, erythritol] }
+  - { name: stevia, parent: sweetener }
   - { name: golden syrup, icon: 🍯, days: { fridge: 365, cupboard: 365, opened: 180 }, pack: 450 g, density: 1.4, carb: 79,
       synonyms: [syrup] }
   - { name: pancake syrup, parent: golden syrup }
@@ -73,12 +74,13 @@ foods:
   - { name: agar agar, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 30 g, density: 0.5, synonyms: [agar] }
   - { name: pectin, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.9 }
   - { name: vanilla extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, carb: 13,
-      synonyms: [vanilla, vanilla essence, vanilla bean paste, vanilla paste] }
+      synonyms: [vanilla, vanilla essence, vanilla paste] }
   - { name: vanilla pod, parent: vanilla extract, distinct: true, pack: 2 pcs, piece: 3, synonyms: [vanilla bean] }
+  - { name: vanilla bean paste, parent: vanilla extract }
   - { name: almond extract, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9,
       synonyms: [almond essence] }
-  - { name: peppermint extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9,
-      synonyms: [lemon extract, flavouring] }
+  - { name: peppermint extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, synonyms: [flavouring] }
+  - { name: lemon extract, parent: peppermint extract }
   - { name: rose water, icon: 🌹, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1 }
   - { name: orange blossom water, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1,
       synonyms: [orange flower water] }
@@ -88,41 +90,45 @@ foods:
   - { name: icing, contains: [milk, soy], icon: 🧁, days: { fridge: 365, cupboard: 300, opened: 14 }, pack: 400 g, density: 0.9, carb: 70,
       synonyms: [buttercream, fondant icing] }
   - { name: frosting, parent: icing }
-  - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65,
-      synonyms: [almond paste] }
+  - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65 }
+  - { name: almond paste, parent: marzipan }
   - { name: cocoa powder, icon: 🍫, days: { fridge: 365, cupboard: 365 }, pack: 250 g, density: 0.42, carb: 20,
       synonyms: [cocoa, cacao powder, unsweetened cocoa] }
   - { name: custard powder, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 300 g, carb: 88 }
-  - { name: cake mix, contains: [wheat, milk, soy, egg], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 425 g, density: 0.9, carb: 78,
-      synonyms: [cookie mix] }
+  - { name: cake mix, contains: [wheat, milk, soy, egg], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 425 g, density: 0.9, carb: 78 }
   - { name: brownie mix, parent: cake mix }
   - { name: muffin mix, parent: cake mix }
+  - { name: cookie mix, parent: cake mix }
   - { name: cornbread mix, parent: cake mix }
   - { name: pancake mix, contains: [wheat, milk, egg], icon: 🥞, days: { fridge: 365, cupboard: 270 }, density: 0.9, carb: 72,
-      synonyms: [waffle mix, batter mix, baking mix] }
+      synonyms: [batter mix, baking mix] }
+  - { name: waffle mix, parent: pancake mix }
   - { name: bread mix, contains: [wheat, soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 68,
       synonyms: [pizza base mix] }
   - { name: pudding mix, contains: [milk], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.9, carb: 85,
       synonyms: [dessert mix] }
   - { name: glace cherries, contains: [sulphites], icon: 🍒, days: { fridge: 365, cupboard: 365 }, pack: 200 g, piece: 5, density: 0.9, carb: 70,
-      synonyms: [maraschino cherries, cocktail cherries] }
+      synonyms: [cocktail cherries] }
+  - { name: maraschino cherries, parent: glace cherries }
   - { name: mixed peel, contains: [sulphites], icon: 🍊, days: { fridge: 365, cupboard: 365 }, pack: 200 g, density: 0.65, carb: 70,
       synonyms: [candied peel] }
   - { name: stem ginger, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 350 g, piece: 18, density: 0.9, carb: 75,
-      synonyms: [crystallised ginger, candied ginger] }
+      synonyms: [candied ginger] }
+  - { name: crystallised ginger, parent: stem ginger }
   - { name: mincemeat, contains: [sulphites, tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 410 g, density: 1.2, carb: 62 }
   - { name: red bean paste, icon: 🧁, days: { fridge: 365, cupboard: 365, opened: 5 }, pack: 400 g, density: 1.2, carb: 50,
       synonyms: [anko, sweet red bean paste] }
   - { name: sponge fingers, contains: [wheat, egg], icon: 🍪, days: { fridge: 365 }, pack: 175 g, piece: 8, density: 0.9, carb: 78,
       synonyms: [ladyfingers, savoiardi] }
   - { name: meringues, contains: [egg], icon: 🧁, days: { fridge: 365, cupboard: 120 }, pack: 8 pcs, piece: 13, density: 0.9, carb: 94,
-      synonyms: [meringue nests, pavlova] }
+      synonyms: [meringue nests] }
+  - { name: pavlova, parent: meringues }
   - { name: puff pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 360, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 35 }
   - { name: shortcrust pastry, contains: [wheat, milk], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 2, thawed: 2 }, pack: 320 g, piece: 320, density: 0, carb: 42,
       synonyms: [pastry, pie dough, pastry case, pie shell] }
   - { name: pie crust, parent: shortcrust pastry }
   - { name: filo pastry, contains: [wheat], aisle: Chilled, icon: 🥧, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 270 g, piece: 38, density: 0, carb: 55,
-      synonyms: [phyllo, filo, phyllo dough, filo sheets] }
+      synonyms: [phyllo, filo, phyllo dough, filo sheets, phyllo pastry] }
   - { name: pizza dough, contains: [wheat], aisle: Chilled, icon: 🍕, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 2, thawed: 2 }, pack: 400 g, piece: 400, density: 0, carb: 46,
       synonyms: [pizza crust] }
   - { name: pizza base, parent: pizza dough }

@@ -20,7 +20,8 @@ foods:
   - { name: custard creams, parent: cream biscuits }
   - { name: oat biscuits, parent: biscuits, distinct: true, synonyms: [anzac biscuits, oatmeal raisin cookies] }
   - { name: oatmeal cookies, parent: oat biscuits }
-  - { name: fig rolls, parent: biscuits, distinct: true, synonyms: [fig bars] }
+  - { name: fig rolls, parent: biscuits, distinct: true }
+  - { name: fig bars, parent: fig rolls }
   - { name: jaffa cakes, parent: biscuits, distinct: true }
   - { name: wafers, parent: biscuits, distinct: true, contains: [tree_nut], synonyms: [wafer biscuits, wafer rolls] }
   - { name: biscotti, parent: biscuits, distinct: true, contains: [tree_nut], synonyms: [amaretti, cantuccini] }
@@ -36,9 +37,10 @@ foods:
       synonyms: [rye crispbread] }
   - { name: melba toast, parent: crispbread }
   - { name: oatcakes, contains: [gluten], icon: 🍘, days: { fridge: 180, cupboard: 180 }, piece: 10, carb: 55 }
-  - { name: rice cakes, icon: 🍘, days: { fridge: 180, cupboard: 180 }, pack: 130 g, piece: 8, carb: 78,
-      synonyms: [corn cakes, corn thins] }
+  - { name: rice cakes, icon: 🍘, days: { fridge: 180, cupboard: 180 }, pack: 130 g, piece: 8, carb: 78, synonyms: [corn thins] }
+  - { name: corn cakes, parent: rice cakes }
   - { name: rice crackers, contains: [soy, wheat], icon: 🍘, days: { fridge: 180, cupboard: 180 }, pack: 100 g, carb: 80 }
   - { name: breadsticks, contains: [wheat, sesame], icon: 🥖, days: { fridge: 180, cupboard: 180 }, pack: 125 g, piece: 5,
       synonyms: [grissini] }
   - { name: matzo, contains: [wheat], icon: 🍘, days: { fridge: 240, cupboard: 240 }, piece: 28, carb: 80 }
+  - { name: stroopwafels, contains: [wheat, egg, milk, soy], icon: 🧇 }

@@ -8,9 +8,12 @@ defaults:
   carb: 45
 foods:
   - { name: bread, contains: [wheat, soy], piece: 38, density: 0.25, synonyms: [loaf, sliced bread, sandwich bread, toastie loaf, toast] }
-  - { name: white bread, parent: bread, synonyms: [white loaf, farmhouse loaf, bloomer, tiger bread, tiger loaf, italian bread] }
+  - { name: white bread, parent: bread, synonyms: [white loaf, farmhouse loaf, bloomer, tiger loaf] }
+  - { name: tiger bread, parent: white bread }
+  - { name: italian bread, parent: white bread }
   - { name: wholemeal bread, parent: bread, carb: 37,
-      synonyms: [brown bread, whole wheat bread, wheat bread, wholegrain bread, wholemeal loaf, wholewheat loaf] }
+      synonyms: [whole wheat bread, wheat bread, wholegrain bread, wholemeal loaf, wholewheat loaf] }
+  - { name: brown bread, parent: wholemeal bread }
   - { name: seeded bread, parent: bread, contains: [sesame], carb: 38, synonyms: [seeded loaf, multiseed bread, grain bread] }
   - { name: multigrain bread, parent: seeded bread }
   - { name: granary bread, parent: seeded bread }
@@ -25,7 +28,7 @@ foods:
   - { name: baguette, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { fridge: 3, cupboard: 2 }, pack: 1 pcs, piece: 250, carb: 52,
       synonyms: [french bread, french stick, baton, demi baguette] }
   - { name: ciabatta, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { cupboard: 3 }, pack: 1 pcs, piece: 270, carb: 48,
-      synonyms: [ciabatta rolls, panini rolls] }
+      synonyms: [ciabatta rolls, panini rolls, ciabatta baguette, ciabatta loaf] }
   - { name: focaccia, contains: [wheat], days: { cupboard: 3 }, pack: 1 pcs, piece: 300 }
   - { name: brioche, contains: [wheat, egg, milk], days: { cupboard: 7 }, pack: 400 g, piece: 35, carb: 50, synonyms: [brioche loaf] }
   - { name: challah, parent: brioche }
@@ -35,17 +38,20 @@ foods:
   - { name: malt loaf, parent: fruit loaf }
   - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g }
   - { name: bread rolls, contains: [wheat, soy], icon: 🥖, days: { cupboard: 4 }, pack: 6 pcs, piece: 65, carb: 48,
-      synonyms: [rolls, buns, baps, dinner rolls, sub rolls, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes,
-        sandwich thins] }
+      synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins] }
   - { name: burger buns, parent: bread rolls, contains: [sesame], icon: 🍔, synonyms: [hamburger buns] }
   - { name: hot dog buns, parent: bread rolls, icon: 🌭, synonyms: [hot dog rolls, finger rolls] }
-  - { name: brioche buns, parent: bread rolls, contains: [egg, milk], days: { cupboard: 7 }, pack: 4 pcs, synonyms: [brioche rolls] }
+  - { name: brioche buns, parent: bread rolls, contains: [egg, milk], days: { cupboard: 7 }, pack: 4 pcs }
+  - { name: brioche rolls, parent: brioche buns }
+  - { name: dinner rolls, parent: bread rolls }
+  - { name: sub rolls, parent: bread rolls }
   - { name: bao buns, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 6 pcs, piece: 35,
-      synonyms: [steamed buns] }
+      synonyms: [steamed buns, bao, mantou] }
   - { name: bagels, contains: [wheat, sesame], icon: 🥯, pack: 5 pcs, piece: 85, carb: 50 }
   - { name: english muffins, contains: [wheat, soy, milk], pack: 4 pcs, piece: 65, carb: 42,
       synonyms: [toasting muffins, breakfast muffins] }
-  - { name: crumpets, contains: [wheat], pack: 6 pcs, piece: 55, carb: 38, synonyms: [pikelets] }
+  - { name: crumpets, contains: [wheat], pack: 6 pcs, piece: 55, carb: 38 }
+  - { name: pikelets, parent: crumpets }
   - { name: garlic bread, contains: [wheat, milk], aisle: Chilled, icon: 🥖, location: fridge, days: { fridge: 5, cupboard: 1 }, pack: 200 g, piece: 200, carb: 42,
       synonyms: [garlic baguette] }
   - { name: pitta bread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 60, carb: 52,
@@ -53,8 +59,9 @@ foods:
   - { name: naan, contains: [wheat, milk], icon: 🫓, days: { cupboard: 7 }, pack: 2 pcs, piece: 130, carb: 48,
       synonyms: [naan bread, garlic naan] }
   - { name: flatbread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 4 pcs, piece: 80, carb: 50,
-      synonyms: [khobez, turkish bread, lebanese bread] }
+      synonyms: [khobez, lebanese bread] }
   - { name: lavash, parent: flatbread }
+  - { name: turkish bread, parent: flatbread }
   - { name: chapatis, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 45, carb: 44 }
   - { name: roti, parent: chapatis }
   - { name: parathas, contains: [wheat, milk], aisle: Frozen, icon: 🫓, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 5 pcs, piece: 80, carb: 42 }
@@ -68,4 +75,5 @@ foods:
   - { name: poppadoms, aisle: 'Pasta, rice & grains', icon: 🫓, days: { fridge: 120, cupboard: 120, opened: 7 }, pack: 8 pcs, piece: 9, carb: 42,
       synonyms: [papadums, papad] }
   - { name: croutons, contains: [wheat, milk], aisle: Sauces & oils, icon: 🥗, days: { fridge: 150, cupboard: 150, opened: 30 }, pack: 100 g, density: 0.2, carb: 65 }
-  - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g }
+  - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g,
+      synonyms: [dough] }

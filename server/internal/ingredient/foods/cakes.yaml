@@ -30,25 +30,30 @@ foods:
   - { name: croissants, contains: [wheat, egg, milk], icon: 🥐, days: { cupboard: 3 }, pack: 4 pcs, piece: 55, carb: 43,
       synonyms: [butter croissants] }
   - { name: almond croissants, parent: croissants, distinct: true, contains: [tree_nut] }
-  - { name: pain au chocolat, contains: [wheat, egg, milk, soy], icon: 🥐, days: { cupboard: 3 }, pack: 4 pcs, piece: 60,
-      synonyms: [chocolate croissants] }
+  - { name: pain au chocolat, contains: [wheat, egg, milk, soy], icon: 🥐, days: { cupboard: 3 }, pack: 4 pcs, piece: 60 }
+  - { name: chocolate croissants, parent: pain au chocolat }
   - { name: danish pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
-      synonyms: [danish, pain aux raisins, turnovers, apple strudel] }
+      synonyms: [danish, turnovers] }
+  - { name: pain aux raisins, parent: danish pastries }
   - { name: apple turnovers, parent: danish pastries }
   - { name: strudel, parent: danish pastries }
+  - { name: apple strudel, parent: danish pastries }
   - { name: cinnamon rolls, contains: [wheat, egg, milk], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
-      synonyms: [cinnamon buns, cinnamon swirls, iced buns, belgian buns] }
+      synonyms: [cinnamon buns, cinnamon swirls, belgian buns] }
+  - { name: iced buns, parent: cinnamon rolls }
   - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones, buttermilk biscuits] }
   - { name: hot cross buns, contains: [wheat, egg, milk, soy], days: { cupboard: 5 }, pack: 4 pcs, piece: 70 }
   - { name: teacakes, parent: hot cross buns }
-  - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes, blinis] }
+  - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes] }
   - { name: crepes, parent: pancakes }
+  - { name: blinis, parent: pancakes }
   - { name: waffles, contains: [wheat, egg, milk, soy], icon: 🧇, days: { fridge: 14, cupboard: 14 }, pack: 6 pcs, piece: 40,
       synonyms: [belgian waffles] }
-  - { name: fruit pie, contains: [wheat, egg, milk], icon: 🥧, days: { freezer: 240, cupboard: 2 }, pack: 500 g, carb: 35,
-      synonyms: [peach pie, blueberry pie] }
+  - { name: fruit pie, contains: [wheat, egg, milk], icon: 🥧, days: { freezer: 240, cupboard: 2 }, pack: 500 g, carb: 35 }
   - { name: apple pie, parent: fruit pie }
   - { name: cherry pie, parent: fruit pie }
+  - { name: peach pie, parent: fruit pie }
+  - { name: blueberry pie, parent: fruit pie }
   - { name: pumpkin pie, contains: [wheat, egg, milk], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g, carb: 33 }
   - { name: pecan pie, contains: [wheat, egg, milk, tree_nut], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g }
   - { name: mince pies, contains: [wheat, egg, milk, sulphites, tree_nut, alcohol], icon: 🥧, days: { fridge: 30, cupboard: 30 }, pack: 6 pcs, piece: 55 }
@@ -62,3 +67,14 @@ foods:
   - { name: stollen, parent: panettone }
   - { name: christmas pudding, contains: [wheat, egg, milk, tree_nut, sulphites, alcohol], days: { fridge: 365, freezer: 365, cupboard: 365 } }
   - { name: baklava, contains: [wheat, milk, tree_nut, honey], days: { fridge: 14, cupboard: 14 }, pack: 250 g }
+  - { name: sweet pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 80,
+      synonyms: [bear claws, palmiers, sweet bread, pan dulce, conchas] }
+  - { name: churros, contains: [wheat, egg, milk], days: { cupboard: 2 }, pack: 200 g }
+  - { name: cannoli, contains: [wheat, egg, milk, tree_nut], location: fridge, days: { fridge: 2, cupboard: 1 }, pack: 200 g }
+  - { name: fritters, contains: [wheat, egg, milk], icon: 🍩, days: { cupboard: 2 }, pack: 200 g, synonyms: [apple fritters] }
+  - { name: madeleines, contains: [wheat, egg, milk], days: { fridge: 21, cupboard: 21 }, pack: 250 g }
+  - { name: traybake, contains: [wheat, egg, milk, soy, tree_nut], days: { fridge: 14, cupboard: 14 }, pack: 200 g,
+      synonyms: [millionaire's shortbread, caramel slices] }
+  - { name: moon cakes, contains: [wheat, egg, tree_nut, peanut, sesame], icon: 🥮, days: { fridge: 30, cupboard: 30 }, pack: 200 g }
+  - { name: indian sweets, contains: [milk, wheat, tree_nut], icon: 🍬, days: { fridge: 14, cupboard: 7 }, pack: 250 g,
+      synonyms: [ladoo, gulab jamun, barfi, jalebi] }

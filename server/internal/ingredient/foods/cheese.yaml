@@ -10,7 +10,8 @@ defaults:
 foods:
   - { name: cheese, contains: [milk], days: { fridge: 60 }, pack: 350 g, piece: 20,
       synonyms: [hard cheese, grated cheese, shredded cheese, cheese blend, mexican cheese, mexican cheese blend, tasty cheese] }
-  - { name: cheddar, parent: cheese, synonyms: [cheddar cheese, mature cheddar, sharp cheddar, mild cheddar] }
+  - { name: cheddar, parent: cheese,
+      synonyms: [cheddar cheese, mature cheddar, sharp cheddar, mild cheddar, white cheddar, white cheddar cheese] }
   - { name: red leicester, parent: cheese, synonyms: [red leicester cheese] }
   - { name: double gloucester, parent: cheese }
   - { name: monterey jack, parent: cheese, pack: 225 g, synonyms: [jack cheese, monterey jack cheese] }

@@ -17,11 +17,13 @@ foods:
   - { name: chocolate chips, parent: chocolate, aisle: Baking, pack: 200 g,
       synonyms: [chocolate chunks, choc chips, dark chocolate chips, chocolate morsels] }
   - { name: chocolate buttons, parent: chocolate, synonyms: [chocolate coins] }
-  - { name: chocolate egg, parent: chocolate, distinct: true, contains: [egg], synonyms: [easter egg, creme egg] }
+  - { name: chocolate egg, parent: chocolate, distinct: true, contains: [egg], synonyms: [creme egg] }
+  - { name: easter egg, parent: chocolate egg }
   - { name: nut chocolate bar, parent: chocolate, distinct: true, contains: [tree_nut],
       synonyms: [nut chocolate, hazelnut chocolate, almond chocolate, fruit and nut chocolate] }
   - { name: peanut chocolate bar, parent: chocolate, distinct: true, contains: [peanut, egg],
-      synonyms: [peanut chocolate, peanut butter cups, chocolate peanuts] }
+      synonyms: [peanut chocolate, chocolate peanuts] }
+  - { name: peanut butter cups, parent: peanut chocolate bar }
   - { name: wafer chocolate bar, parent: chocolate, distinct: true, contains: [wheat, gluten],
       synonyms: [wafer chocolate, chocolate wafer, chocolate biscuit bar] }
   - { name: caramel chocolate bar, parent: chocolate, distinct: true, contains: [egg, gluten, wheat],
@@ -31,11 +33,13 @@ foods:
   - { name: sweets, contains: [gelatin], icon: 🍬, pack: 180 g, density: 0, carb: 85,
       synonyms: [candy, lollies, confectionery, hard candy, boiled sweets, pick and mix, chewy sweets] }
   - { name: gummy sweets, parent: sweets, distinct: true, days: { cupboard: 180 },
-      synonyms: [gummies, gummy bears, jelly sweets, wine gums, jelly babies, gummy candy, fruit pastilles, gummi] }
+      synonyms: [gummies, jelly sweets, jelly babies, gummy candy, fruit pastilles, gummi] }
+  - { name: gummy bears, parent: gummy sweets }
+  - { name: wine gums, parent: gummy sweets }
   - { name: jelly beans, parent: gummy sweets }
   - { name: lollipops, parent: sweets, distinct: true, icon: 🍭 }
   - { name: liquorice, parent: sweets, distinct: true, contains: [wheat], synonyms: [licorice, liquorice allsorts] }
-  - { name: toffee, parent: sweets, distinct: true, contains: [milk, soy], synonyms: [butterscotch] }
+  - { name: toffee, parent: sweets, distinct: true, contains: [milk, soy], synonyms: [butterscotch, taffy] }
   - { name: fudge, parent: toffee }
   - { name: mint sweets, contains: [gelatin], icon: 🍬, pack: 50 g, density: 0, carb: 85, synonyms: [peppermints, breath mints] }
   - { name: chewing gum, contains: [soy], icon: 🍬, pack: 30 g, density: 0, carb: 2, synonyms: [gum, bubble gum] }
@@ -44,4 +48,4 @@ foods:
   - { name: turkish delight, contains: [tree_nut], icon: 🍬, pack: 180 g, density: 0, carb: 85 }
   - { name: halva, contains: [sesame, tree_nut], icon: 🍬, pack: 180 g, density: 0, carb: 50 }
   - { name: nougat, contains: [tree_nut, egg, honey], icon: 🍬, pack: 180 g, density: 0, carb: 75 }
-  - { name: candy floss, icon: 🍬, pack: 50 g, density: 0, carb: 98, synonyms: [cotton candy] }
+  - { name: candy floss, icon: 🍬, pack: 50 g, density: 0, carb: 98, synonyms: [cotton candy, fairy floss] }

@@ -20,7 +20,7 @@ foods:
   - { name: strawberry milk, parent: milkshake }
   - { name: banana milk, parent: milkshake }
   - { name: buttermilk, contains: [milk], days: { fridge: 14 }, carb: 5 }
-  - { name: kefir, contains: [milk], pack: 500 ml, carb: 4.5 }
+  - { name: kefir, contains: [milk], pack: 500 ml, carb: 4.5, synonyms: [amasi] }
   - { name: eggnog, contains: [milk, egg], days: { fridge: 5 }, pack: 1 l, carb: 12 }
   - { name: cream, contains: [milk], days: { opened: 4 }, density: 1, carb: 3, synonyms: [fresh cream] }
   - { name: double cream, parent: cream, distinct: true, synonyms: [heavy cream, heavy whipping cream, thickened cream] }
@@ -59,8 +59,8 @@ foods:
       synonyms: [salted butter, sweet cream butter] }
   - { name: unsalted butter, parent: butter }
   - { name: spreadable butter, parent: butter, pack: 500 g, synonyms: [butter spread, spreadable] }
-  - { name: garlic butter, contains: [milk], icon: 🧈, days: { fridge: 30, opened: 14 }, pack: 100 g, density: 0.95, carb: 2,
-      synonyms: [herb butter] }
+  - { name: garlic butter, contains: [milk], icon: 🧈, days: { fridge: 30, opened: 14 }, pack: 100 g, density: 0.95, carb: 2 }
+  - { name: herb butter, parent: garlic butter }
   - { name: margarine, contains: [milk, soy], icon: 🧈, days: { fridge: 180, freezer: 360, opened: 60 }, pack: 500 g, density: 0.95, carb: 0.5,
       synonyms: [spread, buttery spread, olive spread, sunflower spread, baking spread, vegetable spread] }
   - { name: ghee, contains: [milk], aisle: Sauces & oils, icon: 🧈, location: cupboard, days: { fridge: 365, cupboard: 180, opened: 90 }, pack: 500 g, density: 0.91,

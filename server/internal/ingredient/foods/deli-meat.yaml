@@ -9,21 +9,24 @@ defaults:
 foods:
   - { name: bacon, contains: [pork], aisle: Meat & fish, days: { opened: 7 }, pack: 300 g, piece: 28,
       synonyms: [bacon rashers, rashers, back bacon, streaky bacon, smoked bacon, unsmoked bacon, middle bacon, bacon medallions] }
-  - { name: lardons, parent: bacon, pack: 200 g, piece: 0, synonyms: [bacon lardons, bacon bits] }
+  - { name: lardons, parent: bacon, pack: 200 g, piece: 0, synonyms: [bacon lardons] }
+  - { name: bacon bits, parent: lardons }
   - { name: pancetta, parent: bacon, days: { fridge: 21 }, pack: 130 g, piece: 8 }
   - { name: guanciale, parent: bacon, days: { fridge: 21 }, piece: 0 }
   - { name: canadian bacon, parent: bacon }
   - { name: turkey bacon, contains: [poultry], days: { fridge: 14, opened: 7 }, pack: 200 g, piece: 22, synonyms: [turkey rashers] }
   - { name: gammon, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 750 g, piece: 220,
-      synonyms: [gammon steak, gammon joint, ham steak, ham joint] }
+      synonyms: [gammon steak, gammon joint, ham joint] }
+  - { name: ham steak, parent: gammon }
   - { name: ham hock, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 700 g, piece: 700, synonyms: [smoked ham hock] }
   - { name: ham, contains: [pork], icon: 🍖, piece: 25,
       synonyms: [cooked ham, smoked ham, deli ham, black forest ham, leg ham, wiltshire ham] }
   - { name: honey roast ham, parent: ham, contains: [honey], carb: 3, synonyms: [honey ham] }
   - { name: breaded ham, parent: ham, contains: [wheat], carb: 3, synonyms: [crumbed ham] }
   - { name: prosciutto, contains: [pork], days: { fridge: 60 }, pack: 80 g, piece: 14, carb: 0,
-      synonyms: [parma ham, prosciutto crudo, cured ham, speck] }
+      synonyms: [parma ham, prosciutto crudo, cured ham] }
   - { name: serrano ham, parent: prosciutto, synonyms: [jamon, jamon serrano, iberico ham] }
+  - { name: speck, parent: prosciutto }
   - { name: salami, contains: [pork, milk, mustard], days: { fridge: 21, opened: 7 }, pack: 100 g, piece: 6,
       synonyms: [genoa salami, milano salami, saucisson, soppressata] }
   - { name: pepperoni, contains: [pork, beef, mustard], days: { fridge: 21, opened: 7 }, pack: 100 g, piece: 3, carb: 2 }
@@ -31,7 +34,7 @@ foods:
       synonyms: [cooking chorizo, chorizo sausage, chorizo ring] }
   - { name: nduja, contains: [pork], days: { fridge: 60, opened: 14 }, pack: 90 g, density: 1 }
   - { name: smoked sausage, contains: [pork, mustard], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
-      synonyms: [polish sausage, smoked pork sausage] }
+      synonyms: [polish sausage, smoked pork sausage, summer sausage] }
   - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille] }
   - { name: kielbasa, parent: smoked sausage }
   - { name: kabanos, parent: smoked sausage }
@@ -56,4 +59,5 @@ foods:
   - { name: pulled pork, contains: [pork, mustard], icon: 🍖, pack: 380 g, carb: 8 }
   - { name: pate, contains: [pork, poultry, milk, egg, wheat], pack: 170 g, carb: 3,
       synonyms: [liver pate, brussels pate, chicken liver pate] }
-  - { name: liverwurst, parent: pate }
+  - { name: liverwurst, parent: pate, synonyms: [braunschweiger] }
+  - { name: pork floss, contains: [pork, soy, wheat], aisle: Snacks, location: cupboard, days: { fridge: 180, cupboard: 180, opened: 30 }, pack: 115 g, carb: 30 }

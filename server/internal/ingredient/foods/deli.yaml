@@ -15,7 +15,8 @@ foods:
   - { name: baba ganoush, contains: [sesame], icon: 🍆, carb: 5 }
   - { name: taramasalata, contains: [fish, wheat, egg], icon: 🥣, carb: 6 }
   - { name: dip, contains: [milk, egg, mustard], icon: 🥣, days: { fridge: 14, opened: 7 }, carb: 6,
-      synonyms: [sour cream dip, onion dip, cheese dip, queso dip, spinach dip, ranch dip, nacho cheese] }
+      synonyms: [onion dip, cheese dip, queso dip, spinach dip, ranch dip, nacho cheese] }
+  - { name: sour cream dip, parent: dip }
   - { name: coleslaw, contains: [egg, mustard, milk], days: { fridge: 4 }, pack: 300 g, carb: 8, synonyms: [slaw] }
   - { name: coleslaw mix, aisle: Fruit & veg, pack: 400 g, density: 0.3, carb: 4, synonyms: [slaw mix] }
   - { name: potato salad, contains: [egg, mustard], days: { fridge: 4 }, pack: 300 g, carb: 13 }
@@ -51,3 +52,4 @@ foods:
       synonyms: [california roll, sushi rolls] }
   - { name: poke bowl, parent: sushi }
   - { name: scotch eggs, contains: [egg, pork, wheat, mustard], icon: 🥚, pack: 2 pcs, piece: 113, carb: 16 }
+  - { name: bruschetta, contains: [wheat], icon: 🍅, carb: 8, synonyms: [bruschetta topping] }

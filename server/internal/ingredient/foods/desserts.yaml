@@ -7,8 +7,10 @@ defaults:
   pack: 400 g
   carb: 24
 foods:
-  - { name: dessert, contains: [milk, egg, soy, wheat], synonyms: [dessert pots, chocolate pudding, vanilla pudding] }
+  - { name: dessert, contains: [milk, egg, soy, wheat], synonyms: [dessert pots] }
   - { name: pudding, parent: dessert }
+  - { name: chocolate pudding, parent: dessert }
+  - { name: vanilla pudding, parent: dessert }
   - { name: cheesecake, contains: [milk, egg, wheat, soy, gelatin], icon: 🍰, days: { fridge: 5, freezer: 90 }, carb: 30 }
   - { name: trifle, contains: [milk, egg, wheat, gelatin, alcohol], days: { fridge: 4 } }
   - { name: tiramisu, contains: [milk, egg, wheat, alcohol, soy], days: { fridge: 4 } }
@@ -23,7 +25,7 @@ foods:
   - { name: eclairs, parent: profiteroles }
   - { name: crumble, contains: [wheat, milk], icon: 🥧, days: { fridge: 4 }, pack: 500 g, carb: 35, synonyms: [apple crumble] }
   - { name: cobbler, parent: crumble }
-  - { name: sponge pudding, contains: [wheat, milk, egg], carb: 45 }
+  - { name: sponge pudding, contains: [wheat, milk, egg], carb: 45, synonyms: [spotted dick, jam roly poly] }
   - { name: sticky toffee pudding, parent: sponge pudding }
   - { name: ice cream, contains: [milk, egg, soy], aisle: Frozen, icon: 🍨, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 }, pack: 900 ml, density: 0.55,
       synonyms: [strawberry ice cream, frozen dessert] }

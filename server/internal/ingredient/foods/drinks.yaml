@@ -10,18 +10,19 @@ foods:
   - { name: water, icon: 💧, days: { fridge: 730, freezer: 730, cupboard: 730, opened: 0 }, density: 1, staple: true,
       synonyms: [tap water, cold water, warm water, hot water, boiling water, ice water, bottled water, still water, spring water,
         mineral water, drinking water, purified water] }
-  - { name: sparkling water, icon: 💧, density: 1, synonyms: [club soda, seltzer, carbonated water, sparkling mineral water] }
-  - { name: soda water, parent: sparkling water }
+  - { name: sparkling water, icon: 💧, density: 1, synonyms: [soda water, club soda, seltzer, carbonated water, sparkling mineral water] }
   - { name: aloe drink, pack: 500 ml, carb: 8, synonyms: [aloe vera drink] }
   - { name: milk tea, contains: [milk], icon: 🧋, days: { opened: 1 }, pack: 500 ml, carb: 12, synonyms: [bubble tea, boba tea] }
-  - { name: flavoured water, icon: 💧, pack: 1 l, synonyms: [flavored water, vitamin water] }
+  - { name: flavoured water, icon: 💧, pack: 1 l, synonyms: [flavored water] }
+  - { name: vitamin water, parent: flavoured water }
   - { name: ice, aisle: Frozen, icon: 🧊, location: freezer, days: { fridge: 1, freezer: 365, cupboard: 1, opened: 0 }, pack: 2 kg, piece: 25, density: 0.92, staple: true,
       synonyms: [ice cubes, crushed ice] }
   - { name: tonic water, pack: 1 l, carb: 8, synonyms: [tonic] }
   - { name: coconut water, icon: 🥥, days: { fridge: 360, cupboard: 360, opened: 2 }, pack: 1 l, carb: 4 }
   - { name: soft drink, carb: 10, synonyms: [soda, fizzy drink, pop, soda pop, orange soda, cream soda, lemon lime soda, orangeade] }
   - { name: cola, parent: soft drink, distinct: true, synonyms: [diet cola] }
-  - { name: lemonade, parent: soft drink, distinct: true, icon: 🍋, synonyms: [pink lemonade, limeade] }
+  - { name: lemonade, parent: soft drink, distinct: true, icon: 🍋, synonyms: [pink lemonade] }
+  - { name: limeade, parent: lemonade }
   - { name: ginger beer, parent: soft drink, distinct: true }
   - { name: ginger ale, parent: soft drink, distinct: true, pack: 1 l }
   - { name: root beer, parent: soft drink }
@@ -31,7 +32,8 @@ foods:
       synonyms: [cordial, orange squash, blackcurrant squash, high juice, dilute] }
   - { name: elderflower cordial, contains: [sulphites], days: { opened: 30 }, pack: 500 ml, density: 1.2, carb: 60 }
   - { name: drink mix, days: { cupboard: 540, opened: 30 }, pack: 200 g, carb: 90 }
-  - { name: iced tea, pack: 1.5 l, carb: 7, synonyms: [ice tea, sweet tea] }
+  - { name: iced tea, pack: 1.5 l, carb: 7, synonyms: [ice tea] }
+  - { name: sweet tea, parent: iced tea }
   - { name: kombucha, location: fridge, days: { fridge: 60, cupboard: 2 }, pack: 330 ml, carb: 3 }
   - { name: malt drink, contains: [gluten], pack: 330 ml, carb: 14 }
   - { name: protein shake, contains: [milk, soy], days: { opened: 2 }, pack: 330 ml, carb: 6,
@@ -60,5 +62,6 @@ foods:
   - { name: smoothie, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 10, cupboard: 1 }, pack: 750 ml, density: 1.04, carb: 12,
       synonyms: [fruit smoothie] }
   - { name: iced coffee, contains: [milk], aisle: Chilled, icon: ☕, location: fridge, days: { fridge: 21, cupboard: 1, opened: 2 }, pack: 250 ml, density: 1.04, carb: 9,
-      synonyms: [cold brew, cappuccino, cold brew coffee, mocha] }
+      synonyms: [cold brew, cappuccino, mocha] }
   - { name: latte, parent: iced coffee }
+  - { name: cold brew coffee, parent: iced coffee }

@@ -8,35 +8,40 @@ defaults:
   carb: 22
 foods:
   - { name: oven chips, contains: [wheat], icon: 🍟, days: { freezer: 360 }, pack: 900 g,
-      synonyms: [french fries, fries, frozen chips, potato fries, shoestring fries, steak fries, curly fries] }
+      synonyms: [french fries, fries, frozen chips, potato fries, shoestring fries, steak fries] }
+  - { name: curly fries, parent: oven chips }
   - { name: sweet potato fries, icon: 🍟, days: { freezer: 360 } }
   - { name: potato wedges, contains: [wheat], icon: 🥔, days: { freezer: 360 }, pack: 750 g, synonyms: [wedges] }
   - { name: hash browns, icon: 🥔, days: { freezer: 360 }, pack: 700 g, piece: 45, synonyms: [potato gems, rosti] }
   - { name: tater tots, parent: hash browns }
   - { name: roast potatoes, contains: [wheat], icon: 🥔, days: { freezer: 360 }, pack: 800 g }
-  - { name: potato waffles, contains: [wheat, milk], icon: 🥔, days: { freezer: 360 }, synonyms: [potato croquettes, potato smiles] }
-  - { name: croquettes, parent: potato waffles }
+  - { name: potato waffles, contains: [wheat, milk], icon: 🥔, days: { freezer: 360 }, synonyms: [croquettes, potato smiles] }
+  - { name: potato croquettes, parent: potato waffles }
   - { name: onion rings, contains: [wheat], icon: 🧅, carb: 32 }
   - { name: yorkshire puddings, contains: [wheat, egg, milk], pack: 12 pcs, piece: 20, carb: 35 }
   - { name: chicken nuggets, contains: [poultry, wheat, milk, soy, egg], icon: 🍗, days: { freezer: 90 }, piece: 18, carb: 16,
       synonyms: [nuggets, chicken dippers] }
   - { name: fish fingers, contains: [fish, wheat], icon: 🐟, pack: 10 pcs, piece: 28, carb: 20, synonyms: [fish sticks, cod fish fingers] }
-  - { name: breaded fish, contains: [fish, wheat, milk, mustard], icon: 🐟, pack: 4 pcs, piece: 125, carb: 18,
-      synonyms: [battered fish, crumbed fish] }
+  - { name: breaded fish, contains: [fish, wheat, milk, mustard], icon: 🐟, pack: 4 pcs, piece: 125, carb: 18, synonyms: [crumbed fish] }
+  - { name: battered fish, parent: breaded fish }
   - { name: battered cod, parent: breaded fish }
   - { name: breaded cod, parent: breaded fish }
   - { name: breaded haddock, parent: breaded fish }
   - { name: battered haddock, parent: breaded fish }
-  - { name: scampi, contains: [shellfish, wheat], icon: 🦐, pack: 220 g, synonyms: [breaded prawns, tempura prawns, popcorn shrimp] }
+  - { name: scampi, contains: [shellfish, wheat, egg], icon: 🦐, pack: 220 g, synonyms: [popcorn shrimp] }
+  - { name: breaded prawns, parent: scampi }
+  - { name: tempura prawns, parent: scampi }
   - { name: dumplings, contains: [wheat, soy, sesame, pork, shellfish, egg], icon: 🥟, pack: 400 g, piece: 20, carb: 25,
-      synonyms: [potstickers, dim sum, dim sims, mandu] }
+      synonyms: [potstickers, dim sims, mandu] }
   - { name: gyoza, parent: dumplings }
   - { name: wontons, parent: dumplings }
+  - { name: dim sum, parent: dumplings }
   - { name: pork buns, parent: dumplings }
   - { name: spring rolls, contains: [wheat, soy, sesame, egg], icon: 🥟, pack: 300 g, piece: 30, carb: 28 }
   - { name: egg rolls, parent: spring rolls }
   - { name: pierogi, contains: [wheat, milk, egg], icon: 🥟, piece: 38, carb: 30, synonyms: [perogies] }
   - { name: corn dogs, contains: [wheat, milk, egg, soy, pork, poultry], icon: 🌭, piece: 75, carb: 26 }
-  - { name: mozzarella sticks, contains: [milk, wheat, egg], icon: 🧀, pack: 250 g, piece: 22, carb: 26, synonyms: [jalapeno poppers] }
+  - { name: mozzarella sticks, contains: [milk, wheat, egg], icon: 🧀, pack: 250 g, piece: 22, carb: 26 }
+  - { name: jalapeno poppers, parent: mozzarella sticks }
   - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza pockets, pizza bites] }
   - { name: acai, icon: 🫐, pack: 400 g, carb: 4, synonyms: [acai puree] }

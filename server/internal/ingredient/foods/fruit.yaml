@@ -21,21 +21,21 @@ foods:
   - { name: plantains, icon: 🍌, location: cupboard, days: { fridge: 5, cupboard: 5 }, pack: 2 pcs, piece: 220, carb: 30,
       synonyms: [green plantains, ripe plantains] }
   - { name: oranges, icon: 🍊, days: { fridge: 21, cupboard: 10 }, pack: 4 pcs, piece: 180, carb: 9.5,
-      synonyms: [navel oranges, valencia oranges, orange zest, cara cara oranges] }
+      synonyms: [navel oranges, valencia oranges, orange zest, cara cara oranges, orange peel, orange rind] }
   - { name: blood oranges, parent: oranges, piece: 140 }
   - { name: mandarins, icon: 🍊, days: { fridge: 14, cupboard: 10 }, pack: 600 g, piece: 75, carb: 11.5,
-      synonyms: [mandarin oranges, easy peelers] }
+      synonyms: [mandarin oranges, easy peelers, sumo citrus] }
   - { name: clementines, parent: mandarins }
   - { name: satsumas, parent: mandarins }
   - { name: tangerines, parent: mandarins }
-  - { name: tangelos, parent: mandarins }
+  - { name: tangelos, parent: mandarins, synonyms: [minneola] }
   - { name: lemons, icon: 🍋, days: { fridge: 21, cupboard: 10 }, pack: 1 pcs, piece: 100, density: 1, carb: 6.5,
       synonyms: [lemon zest, lemon wedges, lemon peel, lemon rind, meyer lemons] }
   - { name: limes, icon: 🍋, days: { fridge: 21, cupboard: 10 }, pack: 1 pcs, piece: 65, density: 1, carb: 8,
-      synonyms: [lime zest, lime wedges, key limes] }
+      synonyms: [lime zest, lime wedges, key limes, lime rind, lime peel] }
   - { name: grapefruit, icon: 🍊, days: { fridge: 21, cupboard: 10 }, pack: 1 pcs, piece: 300, carb: 9,
       synonyms: [pink grapefruit, red grapefruit, ruby grapefruit] }
-  - { name: pomelo, icon: 🍊, days: { fridge: 14, cupboard: 7 }, pack: 1 pcs, piece: 900, carb: 9 }
+  - { name: pomelo, icon: 🍊, days: { fridge: 14, cupboard: 7 }, pack: 1 pcs, piece: 900, carb: 9, synonyms: [pummelo] }
   - { name: kumquats, icon: 🍊, days: { fridge: 21 }, pack: 200 g, piece: 15, carb: 9 }
   - { name: yuzu, icon: 🍋, days: { fridge: 5 }, pack: 1 pcs, piece: 100, carb: 7 }
   - { name: grapes, icon: 🍇, days: { freezer: 30, cupboard: 1 }, piece: 5, carb: 17,
@@ -55,7 +55,8 @@ foods:
   - { name: peaches, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 4 pcs, piece: 150, carb: 8,
       synonyms: [flat peaches, donut peaches] }
   - { name: nectarines, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 4 pcs, piece: 140, carb: 9 }
-  - { name: plums, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 400 g, piece: 65, carb: 10, synonyms: [pluots] }
+  - { name: plums, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 400 g, piece: 65, carb: 10 }
+  - { name: pluots, parent: plums }
   - { name: damsons, parent: plums }
   - { name: greengages, parent: plums }
   - { name: apricots, icon: 🍑, days: { fridge: 3 }, pack: 320 g, piece: 40, carb: 9 }
@@ -65,7 +66,8 @@ foods:
   - { name: papaya, icon: 🥭, days: { freezer: 180 }, pack: 1 pcs, piece: 500, carb: 9, synonyms: [pawpaw] }
   - { name: green papaya, parent: papaya, distinct: true, carb: 5 }
   - { name: pineapple, icon: 🍍, days: { fridge: 5, cupboard: 2, opened: 4 }, pack: 1 pcs, piece: 900, carb: 12 }
-  - { name: melon, icon: 🍈, days: { fridge: 10, freezer: 30, opened: 3 }, pack: 1 pcs, piece: 1200, carb: 8, synonyms: [galia melon] }
+  - { name: melon, icon: 🍈, days: { fridge: 10, freezer: 30, opened: 3 }, pack: 1 pcs, piece: 1200, carb: 8,
+      synonyms: [galia melon, canary melon, crenshaw melon, santa claus melon, piel de sapo] }
   - { name: cantaloupe, parent: melon, days: { fridge: 7 }, synonyms: [cantaloupe melon, rockmelon] }
   - { name: honeydew melon, parent: melon, days: { fridge: 4 }, synonyms: [honeydew] }
   - { name: watermelon, icon: 🍉, days: { fridge: 4, cupboard: 2, opened: 3 }, pack: 1 pcs, piece: 3000, carb: 7 }
@@ -93,3 +95,8 @@ foods:
   - { name: rhubarb, icon: 🌱, days: { fridge: 5 }, pack: 400 g, piece: 80, carb: 3 }
   - { name: fruit salad, icon: 🍓, days: { fridge: 4, cupboard: 1 }, pack: 300 g, carb: 11,
       synonyms: [fruit, mixed fruit, fruit medley, fruit bowl, fruit platter, fruit pot, fruit salad bowl] }
+  - { name: loquats, icon: 🍑, days: { fridge: 5 }, piece: 20, carb: 10 }
+  - { name: jujubes, days: { fridge: 14 }, piece: 15, carb: 20 }
+  - { name: mangosteens, piece: 80, carb: 16 }
+  - { name: sapote, icon: 🥭, days: { fridge: 4 }, pack: 1 pcs, piece: 500, carb: 25, synonyms: [mamey, sapodilla] }
+  - { name: tamarillos, icon: 🍅, days: { fridge: 10 }, piece: 60, carb: 4 }

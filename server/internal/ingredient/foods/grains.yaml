@@ -18,7 +18,9 @@ foods:
   - { name: risotto rice, parent: rice, distinct: true, pack: 500 g, synonyms: [arborio rice, carnaroli rice, arborio] }
   - { name: paella rice, parent: rice, distinct: true, pack: 500 g, synonyms: [bomba rice] }
   - { name: sticky rice, parent: rice, distinct: true, synonyms: [glutinous rice, sweet rice] }
-  - { name: wild rice, parent: rice, distinct: true, pack: 250 g, carb: 69, synonyms: [black rice, red rice] }
+  - { name: wild rice, parent: rice, distinct: true, pack: 250 g, carb: 69 }
+  - { name: black rice, parent: wild rice }
+  - { name: red rice, parent: wild rice }
   - { name: microwave rice, icon: 🍚, days: { opened: 2 }, pack: 250 g, density: 0.7, carb: 30,
       synonyms: [cooked rice, ready rice, steamed rice, rice pouch] }
   - { name: pilau rice, parent: microwave rice }
@@ -38,7 +40,7 @@ foods:
   - { name: teff, parent: sorghum }
   - { name: polenta, icon: 🌽, density: 0.65, carb: 74 }
   - { name: grits, parent: polenta, synonyms: [corn grits, hominy grits] }
-  - { name: semolina, contains: [wheat], density: 0.7, carb: 69, synonyms: [farina, rava, sooji] }
+  - { name: semolina, contains: [wheat], density: 0.7, carb: 69, synonyms: [farina, rava, sooji, semolina flour] }
   - { name: garri, density: 0.6, carb: 82, synonyms: [gari, cassava meal] }
   - { name: poha, density: 0.35, carb: 76, synonyms: [flattened rice] }
   - { name: tapioca, density: 0.65, carb: 88, synonyms: [tapioca pearls] }
@@ -59,9 +61,10 @@ foods:
   - { name: toor dal, parent: lentils, distinct: true, carb: 48, synonyms: [tuvar dal] }
   - { name: moong dal, parent: lentils, distinct: true, carb: 47 }
   - { name: split peas, icon: 🫘, carb: 40, synonyms: [yellow split peas, green split peas, dried peas] }
-  - { name: chana dal, parent: split peas, carb: 47 }
+  - { name: chana dal, parent: split peas, carb: 47, synonyms: [bengal gram] }
   - { name: mung beans, icon: 🫘, carb: 46 }
   - { name: dried chickpeas, icon: 🫘, carb: 50 }
-  - { name: dried beans, contains: [gluten], icon: 🫘, carb: 45, synonyms: [dry beans, soup mix] }
+  - { name: dried beans, contains: [gluten], icon: 🫘, carb: 45, synonyms: [dry beans] }
+  - { name: soup mix, parent: dried beans }
   - { name: dried black-eyed peas, icon: 🫘, carb: 49, synonyms: [dried black-eyed beans] }
   - { name: dried broad beans, icon: 🫘, carb: 33, synonyms: [dried fava beans, split fava beans] }

@@ -30,3 +30,4 @@ foods:
   - { name: pandan leaves, pack: 50 g, piece: 5, carb: 0 }
   - { name: banana leaves, pack: 200 g, piece: 50, carb: 0 }
   - { name: fresh herbs, synonyms: [herbs] }
+  - { name: epazote }

@@ -15,12 +15,15 @@ foods:
   - { name: coffee pods, parent: coffee, distinct: true, days: { opened: 0 }, pack: 10 pcs, piece: 6,
       synonyms: [coffee capsules, k-cups] }
   - { name: tea, icon: 🫖, pack: 80 pcs, piece: 3, synonyms: [tea bags, black tea, english breakfast tea, loose leaf tea] }
-  - { name: green tea, parent: tea, distinct: true, icon: 🍵, pack: 20 pcs, piece: 2, synonyms: [jasmine tea] }
-  - { name: herbal tea, parent: tea, distinct: true, pack: 20 pcs, piece: 2, synonyms: [mint tea, camomile tea, ginger tea, infusion] }
+  - { name: green tea, parent: tea, distinct: true, icon: 🍵, pack: 20 pcs, piece: 2 }
+  - { name: jasmine tea, parent: green tea }
+  - { name: herbal tea, parent: tea, distinct: true, pack: 20 pcs, piece: 2, synonyms: [camomile tea, infusion] }
   - { name: peppermint tea, parent: herbal tea }
+  - { name: mint tea, parent: herbal tea }
   - { name: chamomile tea, parent: herbal tea }
   - { name: fruit tea, parent: herbal tea }
   - { name: rooibos tea, parent: herbal tea, synonyms: [rooibos] }
+  - { name: ginger tea, parent: herbal tea }
   - { name: chai, parent: tea, distinct: true, pack: 20 pcs, synonyms: [chai tea] }
   - { name: earl grey tea, parent: tea, synonyms: [earl grey] }
   - { name: matcha, icon: 🍵, pack: 40 g, density: 0.4, carb: 5, synonyms: [matcha powder] }

@@ -24,7 +24,8 @@ foods:
   - { name: frozen spinach, parent: spinach, distinct: true, aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, opened: 0 }, pack: 900 g, density: 0.8 }
   - { name: rocket, days: { freezer: 30 }, pack: 70 g, carb: 2, synonyms: [arugula, wild rocket, roquette] }
   - { name: watercress, days: { freezer: 30 }, pack: 85 g, carb: 0.8 }
-  - { name: cress, icon: 🌱, days: { freezer: 30 }, pack: 20 g, synonyms: [salad cress, microgreens] }
+  - { name: cress, icon: 🌱, days: { freezer: 30 }, pack: 20 g, synonyms: [salad cress] }
+  - { name: microgreens, parent: cress }
   - { name: pea shoots, icon: 🌱, days: { freezer: 30 }, pack: 50 g }
   - { name: kale, synonyms: [curly kale] }
   - { name: cavolo nero, parent: kale, synonyms: [lacinato kale, tuscan kale, black kale] }
@@ -33,12 +34,13 @@ foods:
   - { name: collard greens, parent: spring greens, synonyms: [collards] }
   - { name: turnip greens, parent: spring greens }
   - { name: beet greens, parent: turnip greens }
-  - { name: mustard greens, contains: [mustard] }
+  - { name: mustard greens, contains: [mustard], synonyms: [gai choy] }
   - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2, synonyms: [bok choy, pak choy, bok choi, baby bok choy] }
   - { name: choi sum, parent: pak choi, piece: 40, synonyms: [choy sum, yu choy] }
   - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy] }
   - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }
-  - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [endive, belgian endive, witloof] }
+  - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [belgian endive, witloof] }
+  - { name: endive, parent: chicory }
   - { name: radicchio, pack: 1 pcs, piece: 250, carb: 3.5 }
   - { name: escarole, pack: 1 pcs, piece: 350, carb: 0.5, synonyms: [curly endive] }
   - { name: frisee, parent: escarole }

@@ -24,12 +24,13 @@ foods:
       synonyms: [pine kernels] }
   - { name: peanuts, parent: nuts, distinct: true, freeFrom: [tree_nut], carb: 8,
       synonyms: [groundnuts, roasted peanuts, salted peanuts, monkey nuts] }
-  - { name: ground almonds, contains: [tree_nut], icon: 🌰, density: 0.42, carb: 9, synonyms: [almond flour, almond meal] }
+  - { name: ground almonds, contains: [tree_nut], icon: 🌰, density: 0.42, carb: 9, synonyms: [almond meal] }
+  - { name: almond flour, parent: ground almonds }
   - { name: trail mix, contains: [tree_nut, peanut, milk, soy, sulphites], aisle: Snacks, carb: 40, synonyms: [fruit and nut mix] }
   - { name: mixed seeds, contains: [sesame], icon: 🌻, carb: 8, synonyms: [seeds, seed mix] }
   - { name: sesame seeds, contains: [sesame], icon: 🌻, days: { fridge: 730, cupboard: 730 }, pack: 100 g, carb: 12,
-      synonyms: [sesame, toasted sesame seeds, black sesame seeds] }
-  - { name: sunflower seeds, icon: 🌻, days: { fridge: 360, cupboard: 360 }, carb: 11 }
+      synonyms: [sesame, toasted sesame seeds, black sesame seeds, white sesame seeds] }
+  - { name: sunflower seeds, icon: 🌻, days: { fridge: 360, cupboard: 360 }, carb: 11, synonyms: [sunflower kernels] }
   - { name: pumpkin seeds, icon: 🌻, carb: 5, synonyms: [pepitas] }
   - { name: chia seeds, icon: 🌻, days: { fridge: 540, cupboard: 540 }, density: 0.68, carb: 8, synonyms: [chia] }
   - { name: flaxseed, icon: 🌻, days: { fridge: 365, cupboard: 365 }, carb: 2, synonyms: [linseed, ground flaxseed, flax] }

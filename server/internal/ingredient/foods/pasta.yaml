@@ -26,15 +26,18 @@ foods:
   - { name: pappardelle, parent: pasta, contains: [egg] }
   - { name: gluten-free pasta, parent: pasta, freeFrom: [wheat, gluten],
       synonyms: [gluten-free spaghetti, gluten-free penne, lentil pasta, chickpea pasta] }
-  - { name: orzo, parent: pasta, distinct: true, density: 0.85, synonyms: [risoni] }
+  - { name: orzo, parent: pasta, distinct: true, density: 0.85, synonyms: [risoni, orzo pasta] }
   - { name: vermicelli, parent: pasta, distinct: true, synonyms: [soup pasta] }
   - { name: fresh pasta, parent: pasta, contains: [egg], aisle: Chilled, location: fridge, days: { fridge: 7, freezer: 60, cupboard: 1, opened: 2 }, carb: 50,
       synonyms: [egg pasta] }
   - { name: lasagne sheets, contains: [wheat, egg], piece: 20, synonyms: [lasagna noodles, lasagna sheets, lasagne pasta] }
-  - { name: cannelloni, contains: [wheat], pack: 250 g, piece: 10, synonyms: [manicotti] }
+  - { name: cannelloni, contains: [wheat], pack: 250 g, piece: 10 }
+  - { name: manicotti, parent: cannelloni }
   - { name: tortellini, contains: [wheat, egg, milk, pork, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 300 g, carb: 42,
-      synonyms: [tortelloni, filled pasta] }
-  - { name: ravioli, contains: [wheat, egg, milk, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 250 g, carb: 35 }
+      synonyms: [filled pasta, cheese tortellini] }
+  - { name: tortelloni, parent: tortellini }
+  - { name: ravioli, contains: [wheat, egg, milk, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 250 g, carb: 35,
+      synonyms: [cheese ravioli] }
   - { name: gnocchi, contains: [wheat], aisle: Chilled, location: fridge, days: { fridge: 30, freezer: 60, cupboard: 1, opened: 2 }, carb: 33,
       synonyms: [potato gnocchi] }
   - { name: spaetzle, contains: [wheat, egg], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 400 g, carb: 35,

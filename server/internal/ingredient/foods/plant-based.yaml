@@ -35,10 +35,10 @@ foods:
   - { name: hazelnut milk, contains: [tree_nut], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 3 }
   - { name: coconut milk drink, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 1 l, density: 1.03, carb: 2.5,
       synonyms: [coconut drink, coconut beverage] }
-  - { name: oat cream, contains: [gluten], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 6,
-      synonyms: [vegan cream, plant cream] }
-  - { name: soy cream, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 2,
-      synonyms: [soya cream] }
+  - { name: vegan cream, contains: [gluten, soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 30, opened: 7 }, pack: 250 ml, density: 1.03, carb: 5,
+      synonyms: [plant cream] }
+  - { name: oat cream, parent: vegan cream, freeFrom: [soy], carb: 6 }
+  - { name: soy cream, parent: vegan cream, freeFrom: [gluten], carb: 2, synonyms: [soya cream] }
   - { name: soy yogurt, contains: [soy], aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 500 g, density: 1.03, carb: 2,
       synonyms: [soya yogurt, vegan yogurt, dairy-free yogurt, plant-based yogurt, soya yoghurt, soy yoghurt] }
   - { name: coconut yogurt, aisle: Dairy & eggs, icon: 🥛, days: { fridge: 21, opened: 5 }, pack: 350 g, density: 1.03, carb: 6 }
@@ -46,3 +46,6 @@ foods:
       synonyms: [dairy-free cheese, plant-based cheese, vegan cheddar] }
   - { name: vegan butter, contains: [soy], aisle: Dairy & eggs, icon: 🧈, days: { fridge: 90, opened: 30 }, pack: 250 g, density: 0.95,
       synonyms: [dairy-free spread, plant butter, vegan spread, vegan margarine] }
+  - { name: natto, contains: [soy, wheat, mustard], pack: 135 g, carb: 7 }
+  - { name: tofu skin, contains: [soy], aisle: 'Pasta, rice & grains', location: cupboard, days: { fridge: 180, cupboard: 180 }, pack: 200 g, carb: 12,
+      synonyms: [yuba, bean curd sticks] }

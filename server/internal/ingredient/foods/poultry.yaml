@@ -16,13 +16,14 @@ foods:
   - { name: chicken drumsticks, parent: chicken, pack: 1 kg, piece: 110, synonyms: [drumsticks] }
   - { name: chicken wings, parent: chicken, distinct: true, pack: 1 kg, piece: 80, synonyms: [wings, chicken nibbles] }
   - { name: whole chicken, parent: chicken, distinct: true, days: { freezer: 360 }, pack: 1.5 kg, piece: 1500,
-      synonyms: [roasting chicken, fryer chicken] }
+      synonyms: [roasting chicken, capon, fryer chicken] }
   - { name: chicken mince, contains: [poultry], days: { freezer: 90 }, pack: 500 g, synonyms: [ground chicken, minced chicken] }
   - { name: chicken sausages, contains: [poultry, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 50, carb: 4 }
   - { name: turkey sausages, parent: chicken sausages }
   - { name: turkey, contains: [poultry], icon: 🦃, pack: 500 g, synonyms: [diced turkey] }
   - { name: turkey breast, parent: turkey, piece: 125, synonyms: [turkey steaks, turkey breast steaks, turkey escalopes] }
-  - { name: turkey thigh, parent: turkey, piece: 500, synonyms: [turkey leg, turkey drumstick] }
+  - { name: turkey thigh, parent: turkey, piece: 500, synonyms: [turkey drumstick] }
+  - { name: turkey leg, parent: turkey thigh }
   - { name: whole turkey, parent: turkey, distinct: true, days: { freezer: 360 }, pack: 4 kg, piece: 4000, synonyms: [turkey crown] }
   - { name: turkey mince, contains: [poultry], icon: 🦃, days: { freezer: 90 }, pack: 500 g, synonyms: [ground turkey, minced turkey] }
   - { name: turkey burgers, contains: [poultry, wheat], icon: 🍔, days: { freezer: 90 }, pack: 4 pcs, piece: 113, carb: 3,
@@ -35,4 +36,6 @@ foods:
   - { name: pheasant, contains: [poultry], days: { freezer: 180 }, pack: 1 pcs, piece: 800 }
   - { name: guinea fowl, parent: pheasant }
   - { name: partridge, parent: pheasant }
-  - { name: poussin, contains: [poultry], pack: 1 pcs, piece: 450, synonyms: [cornish hen] }
+  - { name: giblets, contains: [poultry], days: { freezer: 90 }, pack: 450 g, synonyms: [chicken gizzards, chicken hearts, chicken feet] }
+  - { name: poussin, contains: [poultry], pack: 1 pcs, piece: 450 }
+  - { name: cornish hen, parent: poussin }

@@ -8,7 +8,8 @@ defaults:
   carb: 14
 foods:
   - { name: ready meal, contains: [wheat, milk, egg, soy, celery, meat],
-      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, meal kit, dinner kit, frozen entree] }
+      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, dinner kit, frozen entree] }
+  - { name: meal kit, parent: ready meal }
   - { name: pizza, contains: [wheat, milk, pork], icon: 🍕, days: { freezer: 360 }, pack: 1 pcs, piece: 380, carb: 28 }
   - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat], synonyms: [margherita, four cheese pizza, veggie pizza] }
   - { name: margherita pizza, parent: cheese pizza }
@@ -38,7 +39,8 @@ foods:
   - { name: chilli con carne, contains: [beef, wheat], icon: 🍲, synonyms: [chili con carne, chili with beans, beef chili] }
   - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [casserole, hotpot, goulash] }
   - { name: beef stew, parent: stew }
-  - { name: sweet and sour chicken, contains: [poultry, wheat, soy, egg], synonyms: [orange chicken] }
+  - { name: sweet and sour chicken, contains: [poultry, wheat, soy, egg] }
+  - { name: orange chicken, parent: sweet and sour chicken }
   - { name: chow mein, contains: [wheat, soy, egg, sesame, poultry, shellfish, peanut, fish], icon: 🍜,
       synonyms: [lo mein, singapore noodles] }
   - { name: pad thai, parent: chow mein }
@@ -57,9 +59,10 @@ foods:
       synonyms: [instant potatoes, potato flakes, instant mash] }
   - { name: potato gratin, contains: [milk], icon: 🥔, synonyms: [dauphinoise potatoes, scalloped potatoes] }
   - { name: cauliflower cheese, contains: [milk, wheat, mustard], icon: 🥦, carb: 6 }
-  - { name: spanish omelette, contains: [egg, milk], icon: 🍳, days: { fridge: 7 }, carb: 10, synonyms: [egg bites] }
+  - { name: spanish omelette, contains: [egg, milk], icon: 🍳, days: { fridge: 7 }, carb: 10 }
   - { name: frittata, parent: spanish omelette }
   - { name: omelette, parent: spanish omelette }
+  - { name: egg bites, parent: spanish omelette }
   - { name: quiche, contains: [wheat, milk, egg, pork], icon: 🥧, days: { freezer: 60 }, carb: 19, synonyms: [quiche lorraine] }
   - { name: meat pie, contains: [wheat, milk, egg, beef, celery], icon: 🥧, carb: 22,
       synonyms: [pie, beef pie, steak and ale pie, steak and kidney pie] }
@@ -91,3 +94,12 @@ foods:
   - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12,
       synonyms: [korean fish cakes, eomuk] }
   - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8 }
+  - { name: calzone, contains: [wheat, milk, pork], icon: 🍕, pack: 1 pcs, piece: 250, carb: 28, synonyms: [stromboli] }
+  - { name: tacos, contains: [wheat, milk, beef, poultry, pork], icon: 🌮, carb: 20, synonyms: [fajitas] }
+  - { name: noodle soup, contains: [wheat, soy, fish, shellfish, egg, beef, poultry], icon: 🍜, carb: 9,
+      synonyms: [pho, laksa, ramen bowl] }
+  - { name: congee, contains: [poultry, soy, sesame], icon: 🥣, carb: 10, synonyms: [rice porridge] }
+  - { name: dosa batter, icon: 🥞, days: { fridge: 7 }, pack: 900 g, carb: 25, synonyms: [idli batter, dosa, idli] }
+  - { name: chicken satay, contains: [poultry, peanut, soy, wheat], icon: 🍢, pack: 200 g, carb: 7, synonyms: [satay] }
+  - { name: rice balls, contains: [fish, soy, wheat, sesame], icon: 🍙, days: { fridge: 1 }, pack: 2 pcs, piece: 100, carb: 35,
+      synonyms: [onigiri] }

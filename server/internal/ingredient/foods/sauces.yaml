@@ -11,13 +11,14 @@ foods:
       synonyms: [soya sauce, shoyu] }
   - { name: light soy sauce, parent: soy sauce }
   - { name: dark soy sauce, parent: soy sauce, carb: 15 }
-  - { name: tamari, parent: soy sauce, freeFrom: [wheat, gluten], synonyms: [gluten-free soy sauce] }
+  - { name: tamari, parent: soy sauce, freeFrom: [wheat, gluten], synonyms: [gluten-free soy sauce, tamari soy sauce] }
   - { name: kecap manis, contains: [soy, wheat], pack: 250 ml, density: 1.35, carb: 60, synonyms: [sweet soy sauce] }
   - { name: coconut aminos, pack: 250 ml, carb: 25 }
   - { name: fish sauce, contains: [fish], days: { cupboard: 730, opened: 365 }, pack: 200 ml, density: 1.2, carb: 4,
       synonyms: [nam pla, nuoc mam, thai fish sauce, asian fish sauce] }
   - { name: oyster sauce, contains: [shellfish, soy, wheat], days: { cupboard: 540 }, density: 1.2, carb: 22 }
-  - { name: vegetarian oyster sauce, contains: [soy, wheat], density: 1.2, carb: 22, synonyms: [mushroom stir-fry sauce, mushroom sauce] }
+  - { name: vegetarian oyster sauce, contains: [soy, wheat], density: 1.2, carb: 22, synonyms: [mushroom stir-fry sauce] }
+  - { name: mushroom sauce, parent: vegetarian oyster sauce }
   - { name: hoisin sauce, contains: [soy, wheat, sesame], days: { cupboard: 540 }, density: 1.2, carb: 41, synonyms: [hoisin] }
   - { name: char siu sauce, contains: [soy, wheat, honey], density: 1.25, carb: 55 }
   - { name: plum sauce, density: 1.2, carb: 43, synonyms: [duck sauce] }
@@ -31,7 +32,8 @@ foods:
   - { name: stir-fry sauce, contains: [soy, wheat, sesame, shellfish, fish], days: { opened: 3 }, pack: 120 g, carb: 25,
       synonyms: [chow mein sauce, pad thai sauce] }
   - { name: sweet and sour sauce, contains: [celery], days: { opened: 3 }, pack: 450 g, carb: 22 }
-  - { name: satay sauce, contains: [peanut, soy, wheat], days: { opened: 7 }, carb: 20, synonyms: [peanut sauce] }
+  - { name: satay sauce, contains: [peanut, soy, wheat], days: { opened: 7 }, carb: 20 }
+  - { name: peanut sauce, parent: satay sauce }
   - { name: miso, contains: [soy, gluten], density: 1.15, carb: 21, synonyms: [miso paste, white miso, red miso, white miso paste] }
   - { name: doenjang, contains: [soy, wheat], density: 1.15, carb: 16, synonyms: [korean soybean paste, soybean paste] }
   - { name: gochujang, contains: [soy, wheat], icon: 🌶️, density: 1.25, carb: 45,
@@ -53,10 +55,11 @@ foods:
   - { name: peri peri sauce, parent: hot sauce, pack: 250 ml, carb: 4, synonyms: [piri piri sauce] }
   - { name: buffalo sauce, parent: hot sauce }
   - { name: sweet chilli sauce, icon: 🌶️, pack: 300 ml, density: 1.25, carb: 48, synonyms: [sweet chili sauce, thai sweet chilli sauce] }
-  - { name: chilli paste, icon: 🌶️, pack: 200 g, carb: 7,
-      synonyms: [chili paste, sambal oelek, chilli garlic sauce, chili garlic sauce, garlic chili sauce] }
-  - { name: sambal, parent: chilli paste }
-  - { name: thai chilli paste, contains: [shellfish, fish, soy], icon: 🌶️, carb: 40, synonyms: [nam prik pao, chilli jam] }
+  - { name: chilli paste, icon: 🌶️, pack: 200 g, carb: 7, synonyms: [chili paste, sambal oelek, chili garlic sauce, garlic chili sauce] }
+  - { name: chilli garlic sauce, parent: chilli paste }
+  - { name: sambal, contains: [shellfish, fish], icon: 🌶️, pack: 200 g, carb: 12, synonyms: [sambal belacan] }
+  - { name: thai chilli paste, contains: [shellfish, fish, soy], icon: 🌶️, carb: 40, synonyms: [nam prik pao] }
+  - { name: chilli jam, parent: thai chilli paste }
   - { name: chipotle paste, icon: 🌶️, days: { opened: 28 }, pack: 95 g, carb: 14 }
   - { name: harissa, icon: 🌶️, days: { opened: 42 }, pack: 130 g, carb: 8, synonyms: [harissa paste, rose harissa] }
   - { name: aji amarillo paste, icon: 🌶️, days: { opened: 28 }, pack: 210 g, carb: 7, synonyms: [aji amarillo] }
@@ -90,10 +93,11 @@ foods:
       synonyms: [bbq sauce] }
   - { name: worcestershire sauce, contains: [fish, gluten], days: { opened: 365 }, pack: 150 ml, carb: 20, synonyms: [worcester sauce] }
   - { name: mayonnaise, contains: [egg, mustard], days: { fridge: 180, cupboard: 180, opened: 60 }, pack: 400 g, density: 0.93, carb: 1.5,
-      synonyms: [mayo, japanese mayonnaise] }
+      synonyms: [mayo, japanese mayonnaise, mayonaise] }
   - { name: vegan mayonnaise, parent: mayonnaise, freeFrom: [egg], synonyms: [vegan mayo] }
   - { name: aioli, contains: [egg, mustard], days: { fridge: 180, cupboard: 180, opened: 30 }, density: 0.93, carb: 4,
-      synonyms: [garlic mayonnaise, garlic sauce] }
+      synonyms: [garlic mayonnaise] }
+  - { name: garlic sauce, parent: aioli }
   - { name: salad cream, contains: [egg, mustard], days: { opened: 60 }, pack: 425 g, density: 1, carb: 18 }
   - { name: tartare sauce, contains: [egg, mustard], days: { opened: 30 }, pack: 180 g, density: 1, carb: 10,
       synonyms: [tartar sauce, remoulade] }

@@ -29,12 +29,17 @@ foods:
   - { name: flounder, parent: sole }
   - { name: catfish, parent: white fish, days: { freezer: 90 } }
   - { name: monkfish, parent: white fish }
+  - { name: perch, parent: white fish, synonyms: [nile perch, walleye, zander] }
+  - { name: pike, parent: white fish }
+  - { name: croaker, parent: white fish }
+  - { name: pomfret, parent: white fish }
+  - { name: gurnard, parent: white fish, synonyms: [tarakihi, john dory] }
   - { name: whiting, parent: white fish, piece: 100 }
   - { name: flathead, parent: whiting }
   - { name: salmon, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
       synonyms: [salmon fillets, atlantic salmon, sockeye salmon, salmon portions, salmon steaks] }
-  - { name: trout, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
-      synonyms: [rainbow trout, sea trout, steelhead] }
+  - { name: trout, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120, synonyms: [rainbow trout, sea trout] }
+  - { name: steelhead, parent: trout }
   - { name: arctic char, parent: trout }
   - { name: mackerel, parent: fish, distinct: true, days: { freezer: 90 }, piece: 100 }
   - { name: tuna steak, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
@@ -47,6 +52,10 @@ foods:
   - { name: whitebait, parent: fresh sardines }
   - { name: eel, parent: fish, distinct: true, days: { freezer: 90 } }
   - { name: carp, parent: fish, distinct: true, piece: 200 }
+  - { name: mullet, parent: fish, distinct: true, piece: 150, synonyms: [red mullet] }
+  - { name: milkfish, parent: fish, distinct: true, piece: 400, synonyms: [bangus] }
+  - { name: smelt, parent: fish, distinct: true, piece: 20, synonyms: [capelin] }
+  - { name: kingfish, parent: fish, distinct: true, piece: 170, synonyms: [yellowtail] }
   - { name: fish pie mix, contains: [fish], pack: 340 g }
   - { name: smoked salmon, contains: [fish], days: { fridge: 14, opened: 3 }, pack: 100 g, piece: 25, synonyms: [lox, gravlax] }
   - { name: smoked trout, contains: [fish], days: { fridge: 14, opened: 3 }, pack: 125 g, piece: 60 }
@@ -64,8 +73,10 @@ foods:
   - { name: cooked prawns, parent: prawns, days: { fridge: 3 }, piece: 5, synonyms: [cooked shrimp, cold water prawns] }
   - { name: crayfish, contains: [shellfish], icon: 🦞, pack: 150 g, synonyms: [crawfish] }
   - { name: langoustines, parent: crayfish }
-  - { name: lobster, contains: [shellfish], icon: 🦞, pack: 1 pcs, piece: 500, synonyms: [lobster tails] }
-  - { name: crab, contains: [shellfish], icon: 🦀, days: { freezer: 90 }, pack: 100 g, synonyms: [crab meat, crab legs, dressed crab] }
+  - { name: lobster, contains: [shellfish], icon: 🦞, pack: 1 pcs, piece: 500 }
+  - { name: lobster tails, parent: lobster }
+  - { name: crab, contains: [shellfish], icon: 🦀, days: { freezer: 90 }, pack: 100 g,
+      synonyms: [crab meat, crab legs, dressed crab, lump crab meat] }
   - { name: seafood sticks, contains: [fish, shellfish, egg, wheat, soy], icon: 🦀, days: { fridge: 14, opened: 3 }, pack: 250 g, piece: 16, carb: 14,
       synonyms: [crab sticks, surimi, imitation crab] }
   - { name: mussels, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 1 kg, piece: 20, carb: 3 }
@@ -77,6 +88,7 @@ foods:
   - { name: calamari, parent: squid }
   - { name: cuttlefish, parent: squid }
   - { name: octopus, contains: [shellfish], icon: 🐙, pack: 500 g, carb: 2 }
+  - { name: shellfish, contains: [shellfish], icon: 🦐, pack: 500 g, carb: 2 }
   - { name: seafood mix, contains: [shellfish, fish], icon: 🦐, pack: 350 g, carb: 2, synonyms: [mixed seafood, seafood, marinara mix] }
   - { name: dried shrimp, contains: [shellfish], aisle: Herbs & spices, icon: 🦐, location: cupboard, days: { fridge: 180, freezer: 365, cupboard: 180 }, pack: 100 g, density: 0.45,
       synonyms: [dried prawns, ground crayfish, dried crayfish] }

@@ -8,11 +8,14 @@ defaults:
   carb: 52
 foods:
   - { name: crisps, contains: [milk, wheat], icon: 🥔, synonyms: [potato chips, potato crisps, kettle chips] }
-  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips, veggie straws, lentil chips, kale chips] }
+  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips, veggie straws] }
+  - { name: lentil chips, parent: vegetable crisps }
+  - { name: kale chips, parent: vegetable crisps }
   - { name: plantain chips, icon: 🍌 }
   - { name: tortilla chips, icon: 🌽, pack: 200 g, carb: 60, synonyms: [corn chips, nachos, nacho chips, tortilla strips] }
   - { name: cheese puffs, contains: [milk], icon: 🌽, synonyms: [corn puffs, corn snacks, cheese curls] }
-  - { name: pitta chips, contains: [wheat], synonyms: [pita chips, bagel chips] }
+  - { name: pitta chips, contains: [wheat], synonyms: [pita chips] }
+  - { name: bagel chips, parent: pitta chips }
   - { name: popcorn, contains: [milk], pack: 100 g, synonyms: [microwave popcorn, kettle corn] }
   - { name: popcorn kernels, icon: 🌽, days: { fridge: 730, freezer: 730, cupboard: 730, opened: 365 }, pack: 500 g, density: 0.85, carb: 60,
       synonyms: [popping corn] }

@@ -15,15 +15,16 @@ foods:
   - { name: black pepper, pack: 50 g, carb: 39, staple: true,
       synonyms: [ground black pepper, ground pepper, cracked black pepper, cracked pepper, black peppercorns, peppercorns,
         salt and pepper, salt and ground black pepper] }
-  - { name: white pepper, carb: 42, synonyms: [ground white pepper] }
+  - { name: white pepper, carb: 42, synonyms: [ground white pepper, white peppercorns] }
   - { name: sichuan pepper, density: 0.35, synonyms: [sichuan peppercorns, szechuan pepper, szechwan peppercorns, szechuan peppercorns] }
   - { name: green peppercorns }
   - { name: pink peppercorns, parent: green peppercorns }
-  - { name: garlic salt, density: 1.1, carb: 15, synonyms: [onion salt] }
+  - { name: garlic salt, density: 1.1, carb: 15 }
+  - { name: onion salt, parent: garlic salt }
   - { name: celery salt, contains: [celery], density: 1.1, carb: 5 }
   - { name: seasoning, contains: [celery, mustard], pack: 100 g, density: 0.8,
       synonyms: [seasoning salt, seasoned salt, all purpose seasoning, chicken seasoning, steak seasoning, spices, spice mix,
-        seasoning mix, spice rub, adobo seasoning, sazon] }
+        seasoning mix, spice rub, adobo seasoning, sazon, poultry seasoning, greek seasoning] }
   - { name: msg, pack: 100 g, density: 0.9, carb: 0, synonyms: [monosodium glutamate] }
   - { name: cumin, carb: 34, synonyms: [ground cumin, cumin powder, jeera] }
   - { name: cumin seeds, parent: cumin }
@@ -45,7 +46,8 @@ foods:
   - { name: aniseed, carb: 35, synonyms: [anise seeds] }
   - { name: fennel seeds, carb: 12, synonyms: [ground fennel] }
   - { name: caraway seeds, carb: 12, synonyms: [caraway] }
-  - { name: mustard seeds, contains: [mustard], density: 0.7, carb: 16, synonyms: [black mustard seeds, yellow mustard seeds] }
+  - { name: mustard seeds, contains: [mustard], density: 0.7, carb: 16,
+      synonyms: [black mustard seeds, yellow mustard seeds, brown mustard seeds] }
   - { name: mustard powder, contains: [mustard], carb: 16, synonyms: [dry mustard, ground mustard, english mustard powder] }
   - { name: fenugreek, density: 0.75, carb: 34, synonyms: [fenugreek seeds, ground fenugreek] }
   - { name: nigella seeds, density: 0.6, synonyms: [kalonji, black onion seeds] }
@@ -55,7 +57,7 @@ foods:
   - { name: saffron, pack: 1 g, density: 0.14, carb: 61, synonyms: [saffron threads, saffron strands] }
   - { name: sumac }
   - { name: amchur, carb: 65, synonyms: [mango powder, amchoor] }
-  - { name: asafoetida, contains: [wheat], carb: 60, synonyms: [hing] }
+  - { name: asafoetida, contains: [wheat], carb: 60, synonyms: [hing, asafetida] }
   - { name: annatto, synonyms: [achiote, annatto seeds] }
   - { name: dried limes, piece: 5, synonyms: [black limes, loomi] }
   - { name: grains of paradise, synonyms: [alligator pepper, grains of selim] }
@@ -66,13 +68,14 @@ foods:
       synonyms: [fried onions, fried shallots, crispy shallots] }
   - { name: paprika, icon: 🌶️, carb: 20, synonyms: [sweet paprika, hungarian paprika, hot paprika] }
   - { name: smoked paprika, parent: paprika, distinct: true, synonyms: [pimenton] }
-  - { name: chilli powder, icon: 🌶️, carb: 20, synonyms: [chili powder, red chili powder, red chilli powder, ground chilli] }
+  - { name: chilli powder, icon: 🌶️, carb: 20,
+      synonyms: [chili powder, red chili powder, red chilli powder, ground chilli, chile powder, hot chili powder] }
   - { name: cayenne pepper, parent: chilli powder, carb: 29, synonyms: [cayenne, ground red pepper, ground cayenne pepper] }
   - { name: kashmiri chilli powder, parent: chilli powder }
   - { name: chipotle powder, parent: chilli powder, synonyms: [ancho chilli powder, ancho powder] }
   - { name: chilli flakes, icon: 🌶️, density: 0.4, carb: 29,
       synonyms: [chili flakes, red pepper flakes, crushed red pepper, crushed red pepper flakes, crushed chillies,
-        hot red pepper flakes, dried chilli flakes] }
+        hot red pepper flakes, dried chilli flakes, pepper flakes, chili pepper flakes] }
   - { name: aleppo pepper, parent: chilli flakes, synonyms: [pul biber] }
   - { name: gochugaru, icon: 🌶️, pack: 200 g, density: 0.45, carb: 20, synonyms: [korean chilli flakes, korean chilli powder] }
   - { name: dried chillies, icon: 🌶️, piece: 1, carb: 40,
@@ -127,7 +130,7 @@ foods:
   - { name: bouquet garni, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 12 g, piece: 2, density: 0.2, carb: 22 }
   - { name: nori, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 25 g, piece: 2.5, density: 0.2, carb: 5,
       synonyms: [nori sheets, seaweed, seaweed sheets, gim] }
-  - { name: kombu, icon: 🌿, days: { fridge: 365, cupboard: 365 }, piece: 5, density: 0.2, synonyms: [kelp, dried kelp] }
+  - { name: kombu, icon: 🌿, days: { fridge: 365, cupboard: 365 }, piece: 5, density: 0.2, synonyms: [kelp, dried kelp, konbu] }
   - { name: wakame, icon: 🌿, days: { fridge: 365, cupboard: 365 }, density: 0.2, carb: 8, synonyms: [dried seaweed, miyeok] }
   - { name: dried hibiscus, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.2, carb: 22,
       synonyms: [hibiscus flowers] }

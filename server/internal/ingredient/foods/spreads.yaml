@@ -27,7 +27,8 @@ foods:
   - { name: guava paste, parent: fig jam }
   - { name: marmalade, icon: 🍊, days: { opened: 180 }, carb: 64, synonyms: [orange marmalade] }
   - { name: lemon curd, contains: [egg, milk], icon: 🍋, days: { opened: 42 }, carb: 60 }
-  - { name: peanut butter, contains: [peanut], icon: 🥜, days: { cupboard: 180 }, density: 1.08, carb: 14 }
+  - { name: peanut butter, contains: [peanut], icon: 🥜, days: { cupboard: 180 }, density: 1.08, carb: 14,
+      synonyms: [creamy peanut butter] }
   - { name: almond butter, contains: [tree_nut], icon: 🌰, pack: 170 g, density: 1.05, carb: 9 }
   - { name: nut butter, parent: almond butter }
   - { name: cashew butter, contains: [tree_nut], icon: 🌰, days: { cupboard: 90 }, pack: 170 g, density: 1.05, carb: 26 }

@@ -11,8 +11,8 @@ foods:
   - { name: stock, contains: [celery, poultry, beef], piece: 500,
       synonyms: [broth, bouillon, stock cubes, stock pots, bouillon cubes, stock powder, soup cubes] }
   - { name: chicken stock, parent: stock, freeFrom: [beef],
-      synonyms: [chicken broth, chicken bouillon, chicken stock cubes, bone broth, chicken soup cubes, chicken cubes,
-        chicken stock pots] }
+      synonyms: [chicken broth, chicken bouillon, chicken stock cubes, chicken soup cubes, chicken cubes, chicken stock pots] }
+  - { name: bone broth, parent: chicken stock }
   - { name: beef stock, parent: stock, freeFrom: [poultry],
       synonyms: [beef broth, beef bouillon, beef stock cubes, beef cubes, beef stock pots] }
   - { name: vegetable stock, parent: stock, freeFrom: [poultry, beef, meat],

@@ -9,7 +9,7 @@ defaults:
 foods:
   - { name: canned tomatoes, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 400, carb: 3.5,
       synonyms: [chopped tomatoes, tinned tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, whole peeled tomatoes,
-        stewed tomatoes, peeled plum tomatoes, canned plum tomatoes, san marzano tomatoes, polpa] }
+        stewed tomatoes, peeled plum tomatoes, canned plum tomatoes, san marzano tomatoes, polpa, tin tomatoes, can tomatoes] }
   - { name: passata, icon: 🍅, days: { fridge: 540, cupboard: 540, opened: 5 }, pack: 500 g, density: 1.03, carb: 4.5,
       synonyms: [tomato passata, sieved tomatoes, strained tomatoes] }
   - { name: tomato sauce, icon: 🍅, days: { fridge: 540, cupboard: 540, opened: 5 }, pack: 425 g, density: 1.03, carb: 5,
@@ -91,7 +91,8 @@ foods:
       synonyms: [caper berries] }
   - { name: pickles, contains: [mustard], icon: 🥒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 680 g, piece: 35, density: 0.65, carb: 4,
       synonyms: [dill pickles, pickled cucumbers, pickle spears, bread and butter pickles, pickle chips] }
-  - { name: gherkins, parent: pickles, synonyms: [cornichons, pickled gherkins] }
+  - { name: gherkins, parent: pickles, synonyms: [pickled gherkins] }
+  - { name: cornichons, parent: gherkins }
   - { name: pickled onions, contains: [gluten, sulphites], icon: 🧅, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 440 g, piece: 12, density: 0.65, carb: 6,
       synonyms: [silverskin onions] }
   - { name: pickled beetroot, contains: [gluten], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 340 g, density: 0.65, carb: 9,
@@ -105,7 +106,8 @@ foods:
   - { name: pickled radish, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 7,
       synonyms: [takuan, danmuji] }
   - { name: pickled vegetables, contains: [celery], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 350 g, density: 0.65, carb: 5,
-      synonyms: [giardiniera, pickled cabbage, pickled turnips] }
+      synonyms: [giardiniera, pickled turnips] }
+  - { name: pickled cabbage, parent: pickled vegetables }
   - { name: roasted red peppers, icon: 🫑, days: { fridge: 365, cupboard: 365, opened: 7 }, pack: 450 g, piece: 80, density: 0.65, carb: 4,
       synonyms: [roasted peppers, piquillo peppers] }
   - { name: pimentos, parent: roasted red peppers }

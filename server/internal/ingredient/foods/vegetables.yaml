@@ -28,16 +28,18 @@ foods:
   - { name: horseradish root, icon: 🌱, days: { fridge: 21 }, pack: 150 g, carb: 8 }
   - { name: potatoes, icon: 🥔, location: cupboard, days: { fridge: 14, cupboard: 30 }, pack: 2 kg, piece: 200, carb: 15,
       synonyms: [white potatoes, russet potatoes, russets, baking potatoes, jacket potatoes, floury potatoes, maris piper potatoes,
-        maris piper, king edward potatoes, yukon gold potatoes, gold potatoes, yellow potatoes, idaho potatoes, rooster potatoes, spuds] }
+        maris piper, king edward potatoes, yukon gold potatoes, gold potatoes, yellow potatoes, idaho potatoes, rooster potatoes, spuds,
+        boiling potatoes] }
   - { name: red potatoes, parent: potatoes, synonyms: [desiree potatoes] }
   - { name: new potatoes, parent: potatoes, days: { cupboard: 14 }, pack: 750 g, piece: 40,
-      synonyms: [baby potatoes, salad potatoes, waxy potatoes, charlotte potatoes, fingerling potatoes, jersey royals, chat potatoes,
-        miniature potatoes] }
+      synonyms: [salad potatoes, waxy potatoes, charlotte potatoes, jersey royals, chat potatoes, miniature potatoes] }
+  - { name: baby potatoes, parent: new potatoes }
+  - { name: fingerling potatoes, parent: new potatoes }
   - { name: sweet potatoes, icon: 🍠, location: cupboard, days: { fridge: 14, cupboard: 21 }, pack: 1 kg, piece: 250, carb: 17,
       synonyms: [kumara] }
   - { name: yam, icon: 🍠, location: cupboard, days: { cupboard: 14 }, pack: 1 kg, piece: 900, carb: 24 }
   - { name: cassava, icon: 🍠, location: cupboard, days: { fridge: 3, freezer: 30, cupboard: 7 }, pack: 1 kg, piece: 500, carb: 36,
-      synonyms: [yuca, manioc] }
+      synonyms: [yuca, manioc, yucca] }
   - { name: taro, icon: 🍠, location: cupboard, days: { fridge: 3, cupboard: 7 }, pack: 500 g, piece: 200, carb: 22,
       synonyms: [eddoes, cocoyam, dasheen] }
   - { name: carrots, icon: 🥕, days: { fridge: 21, cupboard: 4 }, pack: 1 kg, piece: 80, carb: 7,
@@ -84,8 +86,7 @@ foods:
   - { name: serrano chillies, parent: chillies, piece: 8, synonyms: [serrano peppers, serrano chile, serrano chili] }
   - { name: bird's eye chillies, parent: chillies, pack: 25 g, piece: 2, synonyms: [thai chillies, thai chile, thai chili, bird chile] }
   - { name: scotch bonnet, parent: chillies, pack: 40 g, piece: 10, synonyms: [scotch bonnet chillies, scotch bonnet peppers] }
-  - { name: habanero chillies, parent: scotch bonnet, synonyms: [habanero peppers, habanero chile] }
-  - { name: habanero, parent: habanero chillies }
+  - { name: habanero chillies, parent: scotch bonnet, synonyms: [habanero, habanero peppers, habanero chile] }
   - { name: poblano peppers, parent: chillies, distinct: true, pack: 2 pcs, piece: 110, carb: 4,
       synonyms: [poblano, poblano chile, pasilla peppers] }
   - { name: cucumber, icon: 🥒, days: { fridge: 6, freezer: 30 }, pack: 1 pcs, piece: 350, carb: 3,
@@ -100,10 +101,9 @@ foods:
   - { name: squash, icon: 🎃, location: cupboard, days: { fridge: 45, cupboard: 30 }, pack: 1 pcs, piece: 1000, carb: 9,
       synonyms: [winter squash] }
   - { name: butternut squash, parent: squash, synonyms: [butternut, butternut pumpkin] }
-  - { name: pumpkin, parent: squash, piece: 1500, carb: 6 }
+  - { name: pumpkin, parent: squash, piece: 1500, carb: 6, synonyms: [calabaza] }
   - { name: acorn squash, parent: squash, piece: 700 }
-  - { name: kabocha squash, parent: squash, synonyms: [japanese pumpkin] }
-  - { name: kabocha, parent: kabocha squash }
+  - { name: kabocha squash, parent: squash, synonyms: [kabocha, japanese pumpkin] }
   - { name: spaghetti squash, parent: squash, distinct: true, carb: 5.5 }
   - { name: chayote, icon: 🍐, days: { fridge: 14 }, pack: 1 pcs, piece: 220, carb: 3, synonyms: [choko, christophene] }
   - { name: bitter melon, icon: 🥒, days: { fridge: 5 }, piece: 150, carb: 1, synonyms: [karela, bitter gourd] }
@@ -122,7 +122,7 @@ foods:
   - { name: savoy cabbage, parent: cabbage, days: { fridge: 7 }, piece: 700 }
   - { name: red cabbage, parent: cabbage, distinct: true, carb: 5, synonyms: [purple cabbage] }
   - { name: chinese cabbage, parent: cabbage, distinct: true, days: { fridge: 7 }, piece: 800, carb: 2,
-      synonyms: [napa cabbage, chinese leaf, wombok] }
+      synonyms: [napa cabbage, chinese leaf, wombok, napa] }
   - { name: brussels sprouts, days: { fridge: 5 }, pack: 500 g, piece: 18, carb: 5, synonyms: [sprouts] }
   - { name: asparagus, icon: 🌱, days: { fridge: 4, freezer: 150 }, piece: 18, carb: 2, synonyms: [asparagus spears, asparagus tips] }
   - { name: artichokes, icon: 🌱, pack: 1 pcs, piece: 300, carb: 5, synonyms: [globe artichokes] }
@@ -148,7 +148,7 @@ foods:
   - { name: shiitake mushrooms, parent: mushrooms, pack: 125 g, carb: 4, synonyms: [shiitake] }
   - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4 }
   - { name: king oyster mushrooms, parent: oyster mushrooms }
-  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms] }
+  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms, maitake] }
   - { name: chanterelles, parent: wild mushrooms }
   - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki] }
   - { name: shimeji mushrooms, parent: enoki mushrooms }
@@ -175,3 +175,11 @@ foods:
   - { name: luffa, icon: 🥒, days: { fridge: 5 }, pack: 1 pcs, piece: 300, carb: 3, synonyms: [ridge gourd, sponge gourd] }
   - { name: burdock root, icon: 🥕, days: { fridge: 14 }, carb: 14, synonyms: [gobo] }
   - { name: fiddleheads, icon: 🌱, days: { fridge: 3 }, carb: 3 }
+  - { name: ivy gourd, icon: 🥒, days: { fridge: 5 }, piece: 15, carb: 2, synonyms: [tindora] }
+  - { name: cluster beans, icon: 🌱, days: { fridge: 4 }, carb: 5, synonyms: [guar beans] }
+  - { name: moringa pods, icon: 🌱, piece: 40, carb: 5, synonyms: [moringa] }
+  - { name: chinese yam, icon: 🍠, days: { fridge: 14 }, pack: 500 g, carb: 13, synonyms: [nagaimo] }
+  - { name: malanga, icon: 🍠, location: cupboard, days: { fridge: 5, cupboard: 7 }, pack: 500 g, piece: 250, carb: 22,
+      synonyms: [yautia] }
+  - { name: vegetable platter, contains: [milk], icon: 🥕, days: { fridge: 4 }, pack: 500 g, carb: 5,
+      synonyms: [veggie tray, vegetable tray, crudites] }

@@ -1,27 +1,27 @@
 # When a line names several foods, the food of the highest rank is the product and the rest are flavours:
 # "lemon yogurt", "soup chicken". Each entry is a category or a food, which covers its varieties.
 ranks:
-  1: [Fresh herbs, Spices and seasonings]
+  1: [Fresh herbs, Spices and seasonings, chilli, garlic, lemon, lime, orange]
   2: [Fruit, Leafy greens, Nuts and dried fruit, Vegetables, coconut milk, dulce de leche, golden syrup, honey,
     maple syrup, sugar, sweetcorn, vanilla extract]
   3: [Baking, Cheese, Chocolate and sweets, Dairy, Eggs, Grains and pulses, Jams and spreads, Oils and vinegars,
-    Sauces and condiments, Tins and jars, nut, salad]
-  4: [Alcohol, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, chewing gum,
-    cottage cheese, cream cheese, flour, jam, milk, mint sweet, oat, rice, seasoning, sweet]
+    Sauces and condiments, Tins and jars, salad, water]
+  4: [Alcohol, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, breaded chicken,
+    chewing gum, chocolate, cocoa powder, cottage cheese, cream cheese, flour, jam, mint sweet, oat, rice, sweet]
   5: [Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste, curry sauce,
-    instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, tortellini]
+    instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, seasoning, tortellini]
   6: [Biscuits and crackers, Breakfast cereal, Cakes and pastries, Desserts, Ready meals, Snacks, cake mix,
     coffee creamer, energy drink, flavoured water, fruit squash, fruit yogurt, iced tea, icing, milkshake,
     protein powder, protein shake, sandwich, soup, sparkling water, sports drink, tea, yogurt, yogurt drink]
   7: [baby food, cereal bar, crisp, ice cream, protein bar]
 
 # Foods in most baskets. They win when an abbreviation fits several foods.
-commonFoods: [almond, almond milk, apple, asparagus, avocado, bacon, bagel, baked bean, banana, bean, beef, beef mince,
-  beef steak, beer, bell pepper, biscuit, black bean, blueberry, bread, bread roll, broccoli, butter, cabbage, cake,
-  canned tomato, carrot, cauliflower, celery, cereal, cheddar, cheese, cherry tomato, chicken, chicken breast,
-  chicken thigh, chocolate, coffee, cola, coriander, courgette, cracker, cream, cream cheese, crisp, croissant,
-  cucumber, egg, flour, garlic, ginger, grape, greek yogurt, green bean, green bell pepper, ham, honey, hummus,
-  ice cream, jam, juice, ketchup, lemon, lettuce, lime, mandarin, mango, mayonnaise, milk, mozzarella, muffin,
+commonFoods: [almond, almond milk, apple, apple juice, asparagus, avocado, bacon, bagel, baked bean, banana, bean,
+  beef, beef mince, beef steak, beer, bell pepper, biscuit, black bean, blueberry, bread, bread roll, broccoli, butter,
+  cabbage, cake, canned tomato, carrot, cauliflower, celery, cereal, cheddar, cheese, cherry tomato, chicken,
+  chicken breast, chicken thigh, chocolate, coffee, cola, coriander, courgette, cracker, cream, cream cheese, crisp,
+  croissant, cucumber, egg, flour, garlic, ginger, grape, greek yogurt, green bean, green bell pepper, ham, honey,
+  hummus, ice cream, jam, juice, ketchup, lemon, lettuce, lime, mandarin, mango, mayonnaise, milk, mozzarella, muffin,
   mushroom, noodle, oat, olive oil, onion, orange, orange juice, parmesan, parsley, pasta, pasta sauce, pea, peach,
   peanut, peanut butter, pear, pineapple, pizza, pork, potato, prawn, raspberry, red bell pepper, red onion, rice,
   salad, salad dressing, salmon, salsa, sandwich, sauce, sausage, semi-skimmed milk, soft drink, soup, sour cream,
@@ -29,11 +29,12 @@ commonFoods: [almond, almond milk, apple, asparagus, avocado, bacon, bagel, bake
   tortilla chip, tuna, turkey, water, watermelon, whole milk, wine, yogurt]
 
 # Catalogue names that often mean something else, and so count only when the line names no other food.
-ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, caramel, casserole, chipotle, cocktail, cos, danish,
-  dessert, devon, dilute, elbows, entree, fish, flan, fruit, gim, greens, herbs, hing, ice, infusion, latte, leftovers,
-  loaf, madeira, margherita, marrow, masa, mash, mince, mocha, nectar, pop, port, pudding, ranch, relish, roe, rolls,
-  rose, scotch, seafood, seeds, sesame, snack, spices, spread, sprouts, steak, stir fry, sub, syrup, toast, toastie,
-  vanilla, veg, vegetables, veggies, wedges]
+ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, bruschetta, caramel, casserole, chipotle, cocktail, cos,
+  danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, fritters, fruit, gim, greens, herbs,
+  hing, ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, loaf, madeira, margherita, marrow, masa, mash,
+  mince, mocha, nectar, pho, pop, port, pudding, ranch, relish, roe, rose, satay, scotch, seafood, seeds, sesame,
+  shawarma, snack, spices, spread, sprouts, steak, stir fry, sub, syrup, tacos, toast, toastie, vanilla, veg,
+  vegetables, veggies, wedges]
 
 # Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
 distinctPlurals: [creams, crisps, greens, mints, singles, sweets, thins, whites]

@@ -1,0 +1,63 @@
+package namematch
+
+import (
+	"slices"
+	"strings"
+)
+
+const (
+	invertedOrderCost = 1.5
+	loneWordCost      = 8.5
+	// phrasePrefixCost is about the cost of two common words, so that a prefix never hides their own meaning.
+	phrasePrefixCost = 11.0
+	// minHintLength excludes short fragments, which are as likely to be abbreviations of something else.
+	minHintLength = 6
+)
+
+// addReorderedPhrases adds the forms that tills print: without "and", and with the noun first ("onions red").
+func (b *lexiconBuilder) addReorderedPhrases() {
+	for _, listed := range slices.Clone(b.phrases) {
+		shortened := *listed
+		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" })
+		if len(shortened.words) < 2 {
+			continue
+		}
+		b.insertPhrase(shortened)
+		if listed.role == roleFood && !listed.isAlias {
+			inverted, lastIndex := shortened, len(shortened.words)-1
+			inverted.words = slices.Concat(shortened.words[lastIndex:], shortened.words[:lastIndex])
+			inverted.cost += invertedOrderCost
+			inverted.isInverted = true
+			b.insertPhrase(inverted)
+		}
+	}
+}
+
+// addFragments adds the parts of phrases that have no meaning yet: each word, and each phrase less its last word.
+// A fragment hints at a food when all of its phrases name that food, as "alfredo" and "cream of tomato" do.
+func (b *lexiconBuilder) addFragments() {
+	phrasesByFragment := map[string][]*phrase{}
+	for _, listed := range b.phrases {
+		fragments := slices.Clone(listed.words)
+		if len(listed.words) > 2 && !listed.isInverted {
+			fragments = append(fragments, strings.Join(listed.words[:len(listed.words)-1], " "))
+		}
+		for _, fragment := range fragments {
+			phrasesByFragment[fragment] = append(phrasesByFragment[fragment], listed)
+		}
+	}
+	for fragment, phrases := range phrasesByFragment {
+		entry := phrase{words: strings.Fields(fragment), text: fragment, role: roleModifier, cost: loneWordCost}
+		if len(entry.words) > 1 {
+			entry.cost = phrasePrefixCost
+		}
+		food := phrases[0].food
+		namesOtherFood := func(other *phrase) bool { return other.food == nil || other.isAlias || !other.food.IsKindOf(food) }
+		if len(fragment) >= minHintLength && !slices.ContainsFunc(phrases, namesOtherFood) {
+			entry.role, entry.food, entry.isAlias = roleFoodHint, food, true
+		}
+		if entry.food != nil || len(entry.words) == 1 {
+			b.insertPhrase(entry)
+		}
+	}
+}
