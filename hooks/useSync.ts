@@ -4,6 +4,7 @@ import { useHouseholdServices } from '../contexts/SessionContext';
 import { ApiError } from '../services/api';
 import { useIsOnline } from '../services/device';
 import type { SyncSnapshot } from '../services/sync';
+import { useQueuedReceipts } from './useReceiptUploads';
 
 const OFFLINE_ERROR = new ApiError('network', 'The device is offline');
 
@@ -40,11 +41,16 @@ export function useInitialSync(): { isLoaded: boolean; error: unknown } {
 
 /** The number of edits and scans that the server does not have yet. */
 export function useUnsentCount(): number {
-  const { uploads } = useHouseholdServices().uploadQueue;
   const editCount = useSyncSnapshot(snapshot => snapshot.unsentCount);
-  const scanCount = useSyncExternalStore(
-    uploads.subscribe,
-    () => uploads.get().filter(({ stage }) => stage === 'waiting').length,
-  );
-  return editCount + scanCount;
+  const scans = useQueuedReceipts().filter(({ stage }) => stage === 'waiting');
+  return editCount + scans.length;
+}
+
+/** Returns the edits that were lost since the last `dismiss`. */
+export function useSyncFailures() {
+  const { failures } = useHouseholdServices().engine;
+  return {
+    failures: useSyncExternalStore(failures.subscribe, failures.get),
+    dismiss: () => failures.set([]),
+  };
 }

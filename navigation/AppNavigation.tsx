@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { useDevice } from '../services/device';
 import { useTheme } from '../theme/ThemeScope';
+import { HouseholdNotices } from './HouseholdNotices';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation() {
@@ -20,6 +21,7 @@ export function AppNavigation() {
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootNavigator />
+      <HouseholdNotices />
     </NavigationContainer>
   );
 }

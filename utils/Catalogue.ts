@@ -7,7 +7,7 @@ import {
 } from './foodName';
 
 export interface FoodSuggestion {
-  /** The name or synonym that matched, capitalised. */
+  /** The display name or the synonym that matched. */
   name: string;
   ingredient: Ingredient;
 }
@@ -34,6 +34,11 @@ export class Catalogue {
 
   get(canonicalName: string): Ingredient | undefined {
     return this.ingredientsByCanonicalName.get(canonicalName);
+  }
+
+  /** "Eggs" for "egg". */
+  getDisplayName(canonicalName: string): string {
+    return this.get(canonicalName)?.displayName ?? capitalize(canonicalName);
   }
 
   /** Finds a food by name or synonym, ignoring case, accents, spacing and plurals. */
@@ -91,7 +96,7 @@ export class Catalogue {
   private getIndex() {
     if (!this.index) {
       const names = this.list.ingredients.flatMap(ingredient =>
-        [ingredient.canonicalName, ...ingredient.synonyms].map(name => ({
+        [ingredient.displayName, ...ingredient.synonyms].map(name => ({
           name: capitalize(name),
           ingredient,
           key: computeNameKey(name),
@@ -99,6 +104,9 @@ export class Catalogue {
         })),
       );
       const byKey = new Map(names.map(entry => [entry.key, entry.ingredient]));
+      for (const ingredient of this.list.ingredients) {
+        byKey.set(computeNameKey(ingredient.canonicalName), ingredient);
+      }
       this.index = { names, byKey };
     }
     return this.index;

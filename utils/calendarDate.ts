@@ -49,8 +49,7 @@ export function formatShortDate(
   date: CalendarDate,
   today: CalendarDate,
 ): string {
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isThisYear ? 'D MMM' : 'D MMM YYYY');
+  return formatDate(date, isSameYear(date, today) ? 'D MMM' : 'D MMM YYYY');
 }
 
 /** "Today", "Tomorrow", "Yesterday", "In 3 days", "5 days ago", "In 4 months". */
@@ -68,4 +67,19 @@ export function formatRelativeDate(
       ? `${Math.abs(dayCount)} days`
       : moment.duration(dayCount, 'days').humanize();
   return dayCount > 0 ? `In ${distance}` : `${distance} ago`;
+}
+
+/** "Thu 14 January", with the year when it is not that of `today`. */
+export function formatLongDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return formatDate(
+    date,
+    isSameYear(date, today) ? 'ddd D MMMM' : 'D MMM YYYY',
+  );
+}
+
+function isSameYear(left: CalendarDate, right: CalendarDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
 }

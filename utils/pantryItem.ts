@@ -55,3 +55,20 @@ export function computeItemChanges(
     unitPrice: computeUnitPrice(price, purchasedQuantity),
   };
 }
+
+/** Returns the details that differ from `original`. An amount and its unit stay together. */
+export function pickEditedDetails(
+  original: FoodDetails,
+  details: FoodDetails,
+): Partial<FoodDetails> {
+  const { quantity, unit } = details;
+  const isAmountEdited =
+    quantity !== original.quantity || unit !== original.unit;
+  const editedEntries = Object.entries(details).filter(
+    ([name, value]) => value !== original[name as keyof FoodDetails],
+  );
+  return {
+    ...Object.fromEntries(editedEntries),
+    ...(isAmountEdited && { quantity, unit }),
+  };
+}

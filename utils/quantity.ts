@@ -50,3 +50,13 @@ export function formatQuantity(amount: number, unit: Unit): string {
   const text = formatDecimal(baseAmount, baseAmount < 10 ? 2 : 1);
   return `${text} ${baseUnit === 'pcs' && text === '1' ? 'pc' : baseUnit}`;
 }
+
+/** Adds "about" to a quantity that comes from the catalogue's usual pack. */
+export function describeQuantity(food: {
+  quantity: number;
+  unit: Unit;
+  isQuantityEstimated: boolean;
+}): string {
+  const text = formatQuantity(food.quantity, food.unit);
+  return food.isQuantityEstimated ? `about ${text}` : text;
+}

@@ -4,6 +4,7 @@ import type {
   IngredientList,
   ShelfLife,
 } from '../../services/api';
+import { capitalize } from '../../utils/foodName';
 import type { MemoryDatabase } from './MemoryDatabase';
 import type { Router } from './Router';
 
@@ -32,6 +33,7 @@ function buildIngredient(
 ): Ingredient {
   return {
     canonicalName,
+    displayName: capitalize(canonicalName),
     icon,
     synonyms: [],
     parent: null,

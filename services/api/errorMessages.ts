@@ -6,11 +6,11 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   network: 'We can’t reach Larderly. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
   invalid_request: 'Some of those details aren’t valid. Please check them.',
-  invalid_email: 'That doesn’t look like an e-mail address.',
+  invalid_email: 'That doesn’t look like an email address.',
   password_too_long: 'That password is too long. Use 72 characters or fewer.',
   invalid_reset_code: 'That code is wrong or has expired. Ask for a new one.',
   unsupported_image: 'We can’t open that photo. Use a JPEG or a PNG.',
-  invalid_credentials: 'That e-mail and password don’t match.',
+  invalid_credentials: 'That email and password don’t match.',
   invalid_token: 'Please sign in again.',
   wrong_password: 'That password isn’t right.',
   not_a_member: 'You’re no longer in this household.',
@@ -18,7 +18,7 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   not_found: 'We couldn’t find that. It may have been removed.',
   invalid_invite_code:
     'That code doesn’t match a household. Check it with the person who invited you.',
-  email_taken: 'That e-mail already has an account. Try signing in.',
+  email_taken: 'That email already has an account. Try signing in.',
   already_in_household: 'You’re already in a household. Leave it first.',
   owner_cannot_leave: 'Make another member the owner first.',
   version_conflict:

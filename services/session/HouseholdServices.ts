@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient, Household } from '../api';
+import { CookProgressStore } from '../cooking/CookProgressStore';
 import type { Device } from '../device';
 import {
   type Condition,
@@ -30,6 +31,7 @@ export class HouseholdServices {
   readonly engine: SyncEngine;
   readonly editor: RecordEditor;
   readonly uploadQueue: ReceiptUploadQueue;
+  readonly cookProgress: CookProgressStore;
   readonly syncScheduler: TaskScheduler;
   readonly uploadScheduler: TaskScheduler;
   readonly queryClient: QueryClient;
@@ -43,7 +45,11 @@ export class HouseholdServices {
     const storages = createStorages(options);
     const queryClient = await createQueryClient(storages.queries);
     const services = new HouseholdServices(options, storages, queryClient);
-    await Promise.all([services.engine.load(), services.uploadQueue.load()]);
+    await Promise.all([
+      services.engine.load(),
+      services.uploadQueue.load(),
+      services.cookProgress.load(),
+    ]);
     return services;
   }
 
@@ -59,6 +65,7 @@ export class HouseholdServices {
     };
     this.storages = storages;
     this.queryClient = queryClient;
+    this.cookProgress = new CookProgressStore(storages.cooks);
     this.engine = new SyncEngine({
       api,
       replicaStorage: storages.replica,
@@ -135,6 +142,7 @@ function createStorages({
     replica: createStorage('replica'),
     outbox: createStorage('outbox'),
     uploads: createStorage('uploads'),
+    cooks: createStorage('cooks'),
     queries: createStorage('queries'),
   };
 }

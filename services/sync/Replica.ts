@@ -68,6 +68,10 @@ export class Replica {
 
   /** Returns the names of the collections that changed. */
   applyPage(page: SyncPage): CollectionName[] {
+    // The cursor goes back only after a database restore, and the server then sends every record.
+    if (page.cursor < (this.cursor ?? 0)) {
+      this.removeWhere(() => true);
+    }
     this.cursor = page.cursor;
     return COLLECTION_NAMES.filter(name => {
       const collection = getCollection(this.records, name);
@@ -84,15 +88,9 @@ export class Replica {
 
   /** Drops tombstones and finished records, except those in `retainedIds`. */
   prune(retainedIds: Set<string>): void {
-    for (const name of COLLECTION_NAMES) {
-      const collection = getCollection(this.records, name);
-      for (const [id, record] of collection) {
-        if (isFinished(record) && !retainedIds.has(id)) {
-          collection.delete(id);
-          this.dirtyShards.set(getShardKey(name, id), name);
-        }
-      }
-    }
+    this.removeWhere(
+      record => isFinished(record) && !retainedIds.has(record.id),
+    );
   }
 
   /** Writes the changed shards, then the cursor, so that the stored cursor never passes a record that is not stored. */
@@ -107,6 +105,18 @@ export class Replica {
     if (this.cursor !== this.storedCursor) {
       await this.storage.setItem(CURSOR_KEY, serialize(this.cursor));
       this.storedCursor = this.cursor;
+    }
+  }
+
+  private removeWhere(matches: (record: SyncedRecord) => boolean): void {
+    for (const name of COLLECTION_NAMES) {
+      const collection = getCollection(this.records, name);
+      for (const [id, record] of collection) {
+        if (matches(record)) {
+          collection.delete(id);
+          this.dirtyShards.set(getShardKey(name, id), name);
+        }
+      }
     }
   }
 }

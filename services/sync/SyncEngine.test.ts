@@ -369,6 +369,19 @@ describe('polling', () => {
     expect(server.listRequests('get', '/sync')).toHaveLength(pollCount + 1);
   });
 
+  it('replaces the replica when the server was restored from a backup', async () => {
+    const { server, app, syncScheduler } = await setUp();
+    server.on('get', '/sync', async (_request, next) => ({
+      ...(await next()),
+      cursor: 1,
+      shoppingItems: [{ ...milk, revision: 1 }],
+    }));
+
+    await syncScheduler.requestRun();
+
+    expect(app.listRecords('shoppingItems')).toMatchObject([{ name: 'Milk' }]);
+  });
+
   it('applies all pages of a pull in one step', async () => {
     const { server, syncScheduler, shownQuantities } = await setUp();
     server.database.putRecords('pantryItems', [{ ...eggs, quantity: 5 }]);

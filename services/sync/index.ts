@@ -1,4 +1,4 @@
-export { listRecordIds } from './mutations';
+export type { Mutation } from './mutations';
 export * from './ReceiptUploadQueue';
 export * from './RecordEditor';
 export {

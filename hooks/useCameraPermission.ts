@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useDevice } from '../services/device';
+
+const QUERY_KEY = ['cameraPermission'];
+
+/** `status` is read again when the app returns to the foreground, as it does from the system settings. */
+export function useCameraPermission() {
+  const { camera } = useDevice();
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => camera.getPermission(),
+    staleTime: 0,
+  });
+  const request = useCallback(async () => {
+    queryClient.setQueryData(QUERY_KEY, await camera.requestPermission());
+  }, [camera, queryClient]);
+  return { status, request };
+}

@@ -1,0 +1,39 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { useNavigation } from '@react-navigation/native';
+import { AlertCard } from '../../components/AlertCard';
+import { useHousehold } from '../../hooks/useHousehold';
+import { useToday } from '../../hooks/useToday';
+import type { StackScreenProps } from '../../navigation/types';
+import type { ReceiptSummary } from '../../services/api';
+import { describePurchase } from './describeReceipt';
+
+interface PossibleDuplicateAlertProps {
+  earlierReceipt: ReceiptSummary;
+  onOverride(): void;
+}
+
+export function PossibleDuplicateAlert({
+  earlierReceipt,
+  onOverride,
+}: PossibleDuplicateAlertProps) {
+  const navigation =
+    useNavigation<StackScreenProps<'ReceiptReview'>['navigation']>();
+  const { currency } = useHousehold();
+  const purchase = describePurchase(earlierReceipt, useToday(), currency);
+  return (
+    <AlertCard
+      tone="warning"
+      icon={Copy}
+      title="Have you added this one before?"
+      message={`It looks like this receipt: ${earlierReceipt.storeName ?? 'Unknown shop'} · ${purchase}`}
+      actions={[
+        {
+          label: 'See that one',
+          onPress: () =>
+            navigation.push('ReceiptReview', { receiptId: earlierReceipt.id }),
+        },
+        { label: 'This is a different shop', onPress: onOverride },
+      ]}
+    />
+  );
+}
