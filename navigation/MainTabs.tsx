@@ -3,7 +3,12 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/MainTabBar';
+import { usePlannedMealPrefetch } from '../hooks/useMealPlan';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { PantryScreen } from '../screens/pantry/PantryScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { PendingScreen } from './PendingScreen';
+import { LocalNotifications } from './LocalNotifications';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -13,13 +18,20 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  usePlannedMealPrefetch();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={PendingScreen} />
-      <Tab.Screen name="Pantry" component={PendingScreen} />
-      <Tab.Screen name="Scan" component={PendingScreen} />
-      <Tab.Screen name="Assistant" component={PendingScreen} />
-      <Tab.Screen name="Lists" component={PendingScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={PendingScreen} />
+        <Tab.Screen name="Pantry" component={PantryScreen} />
+        <Tab.Screen name="Scan" component={ScanScreen} />
+        <Tab.Screen name="Assistant" component={PendingScreen} />
+        <Tab.Screen name="Lists" component={ListsScreen} />
+      </Tab.Navigator>
+      <LocalNotifications />
+    </>
   );
 }

@@ -1,13 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../contexts/SessionContext';
+import { useNotificationCleanup } from '../hooks/useLocalNotifications';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { CookingModeScreen } from '../screens/cooking/CookingModeScreen';
+import { DeductReviewScreen } from '../screens/cooking/DeductReviewScreen';
 import { CreateHouseholdScreen } from '../screens/onboarding/CreateHouseholdScreen';
 import { JoinHouseholdScreen } from '../screens/onboarding/JoinHouseholdScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ItemEditorScreen } from '../screens/pantry/ItemEditorScreen';
+import { ReceiptHistoryScreen } from '../screens/receipts/ReceiptHistoryScreen';
+import { ReceiptReviewScreen } from '../screens/receipts/ReceiptReviewScreen';
+import { SavingsScreen } from '../screens/savings/SavingsScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { DietaryProfileScreen } from '../screens/settings/DietaryProfileScreen';
@@ -21,6 +28,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator() {
   const { user, household } = useSession();
   const animation = useReducedMotion() ? 'fade' : 'default';
+  useNotificationCleanup();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       {!user && (
@@ -44,6 +52,15 @@ export function RootNavigator() {
       {household && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+          <Stack.Screen name="ReceiptReview" component={ReceiptReviewScreen} />
+          <Stack.Screen
+            name="ReceiptHistory"
+            component={ReceiptHistoryScreen}
+          />
+          <Stack.Screen name="CookingMode" component={CookingModeScreen} />
+          <Stack.Screen name="DeductReview" component={DeductReviewScreen} />
+          <Stack.Screen name="Savings" component={SavingsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen
             name="DietaryProfile"

@@ -1,5 +1,6 @@
 import { ApiError } from '../../services/api';
 import { registerAccountRoutes } from './accounts';
+import { registerCookingRoutes } from './cooking';
 import { registerHouseholdRoutes } from './households';
 import { registerIngredientRoutes } from './ingredients';
 import { MemoryDatabase } from './MemoryDatabase';
@@ -8,18 +9,22 @@ import { registerReceiptRoutes } from './receipts';
 import { registerRecipeRoutes } from './recipes';
 import { registerRecordRoutes } from './records';
 import { Router } from './Router';
+import { registerSmartPlanRoutes } from './smartPlan';
 
+export { buildProposedDeduction, buildSavings } from './cooking';
 export * from './fixtures';
 export * from './recipeFixtures';
 
 const RESOURCES = [
   registerAccountRoutes,
+  registerCookingRoutes,
   registerHouseholdRoutes,
   registerIngredientRoutes,
   registerPantryEventRoutes,
   registerReceiptRoutes,
   registerRecipeRoutes,
   registerRecordRoutes,
+  registerSmartPlanRoutes,
 ];
 
 /** The API in memory, for Jest. It stores records and returns fixtures for computed routes. */

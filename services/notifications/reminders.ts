@@ -1,0 +1,58 @@
+import moment from 'moment';
+import { addDays } from '../../utils/calendarDate';
+import { listExpiringItems } from '../../utils/expiry';
+import type { CalendarDate, PantryItem } from '../api';
+import type { LocalNotification } from '../device';
+
+/** iOS keeps at most 64 pending notifications, and the timers share that limit. */
+const REMINDER_DAY_COUNT = 30;
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+/** "Spinach, Milk, Feta, Ham and 2 more". */
+function formatNames(items: PantryItem[]): string {
+  const names = [...new Set(items.map(({ name }) => name))];
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return omittedCount > 0
+    ? `${listedNames} and ${omittedCount} more`
+    : listedNames;
+}
+
+function describeItems(items: PantryItem[], date: CalendarDate): string {
+  const dueItems = items.filter(({ expiryDate }) => expiryDate === date);
+  const soonItems = items.filter(({ expiryDate }) => expiryDate > date);
+  return [
+    dueItems.length > 0 && `Today: ${formatNames(dueItems)}.`,
+    soonItems.length > 0 && `Soon: ${formatNames(soonItems)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns a reminder at `hour`, device time, for each day from `today` on which food is expiring. */
+export function buildReminders(
+  items: PantryItem[],
+  today: CalendarDate,
+  hour: number,
+): LocalNotification[] {
+  const dates = Array.from({ length: REMINDER_DAY_COUNT }, (_, dayCount) =>
+    addDays(today, dayCount),
+  );
+  return dates.flatMap(date => {
+    const expiringItems = listExpiringItems(items, date);
+    const itemCount = expiringItems.length;
+    if (itemCount === 0) {
+      return [];
+    }
+    const timestamp = moment(date).hour(hour).valueOf();
+    return {
+      id: `reminder:${timestamp}`,
+      kind: 'reminder',
+      title: `${itemCount} ${itemCount === 1 ? 'item' : 'items'} to use up`,
+      body: describeItems(expiringItems, date),
+      timestamp,
+      data: { kind: 'reminder' },
+    };
+  });
+}
