@@ -16,25 +16,23 @@ import type {
   RecipeSummary,
   Suggestions,
 } from '../services/api';
-import type { QueryParameters } from '../services/api/routes';
 import { createDerivedQueryKey } from '../services/session/queryClient';
 import { listRecipeConflicts } from '../utils/recipeConflicts';
+import type { RecipeFilters } from '../utils/recipeFilters';
 import { useFoodConflicts } from './useFoodConflicts';
 import { useHousehold } from './useHousehold';
 
+const RECIPE_QUERY_KEY = createDerivedQueryKey('recipe');
 const SEARCH_QUERY_KEY = createDerivedQueryKey('recipeSearch');
 const PREFETCH_STALE_TIME_MS = 60 * 60 * 1000;
 
-export type RecipeFilters = Omit<
-  NonNullable<QueryParameters<'get', '/recipes'>>,
-  'page'
->;
-
 function buildRecipeQuery(api: ApiClient, recipeId: string) {
   return queryOptions({
-    queryKey: createDerivedQueryKey('recipe', recipeId),
+    queryKey: [...RECIPE_QUERY_KEY, recipeId],
     queryFn: ({ signal }) =>
       api.get('/recipes/{recipeId}', { path: { recipeId }, signal }),
+    // useStoredRecipes reads the cache, and the library bounds its size.
+    gcTime: Infinity,
     meta: { isPersisted: true },
   });
 }
@@ -87,6 +85,15 @@ export function useRecipesById(recipeIds: string[]): Map<string, Recipe> {
     () => new Map(recipes.map(recipe => [recipe.id, recipe])),
     [recipes],
   );
+}
+
+/** Returns the recipes that this device has fetched, as of the current render, ordered by title. */
+export function useStoredRecipes(): Recipe[] {
+  const updateConflicts = useCurrentConflicts();
+  return useQueryClient()
+    .getQueriesData<Recipe>({ queryKey: RECIPE_QUERY_KEY })
+    .flatMap(([, recipe]) => (recipe ? updateConflicts(recipe) : []))
+    .sort((left, right) => left.title.localeCompare(right.title));
 }
 
 /** Stores the recipes on the device, so that they open offline. Memoize `recipeIds`. */

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/MainTabBar';
 import { usePlannedMealPrefetch } from '../hooks/useMealPlan';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -25,7 +26,7 @@ export function MainTabs() {
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false }}
       >
-        <Tab.Screen name="Home" component={PendingScreen} />
+        <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Pantry" component={PantryScreen} />
         <Tab.Screen name="Scan" component={ScanScreen} />
         <Tab.Screen name="Assistant" component={PendingScreen} />

@@ -12,6 +12,8 @@ import { CreateHouseholdScreen } from '../screens/onboarding/CreateHouseholdScre
 import { JoinHouseholdScreen } from '../screens/onboarding/JoinHouseholdScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { ItemEditorScreen } from '../screens/pantry/ItemEditorScreen';
+import { RecipeDetailScreen } from '../screens/recipes/RecipeDetailScreen';
+import { RecipeSearchScreen } from '../screens/recipes/RecipeSearchScreen';
 import { ReceiptHistoryScreen } from '../screens/receipts/ReceiptHistoryScreen';
 import { ReceiptReviewScreen } from '../screens/receipts/ReceiptReviewScreen';
 import { SavingsScreen } from '../screens/savings/SavingsScreen';
@@ -61,6 +63,8 @@ export function RootNavigator() {
           <Stack.Screen name="CookingMode" component={CookingModeScreen} />
           <Stack.Screen name="DeductReview" component={DeductReviewScreen} />
           <Stack.Screen name="Savings" component={SavingsScreen} />
+          <Stack.Screen name="RecipeSearch" component={RecipeSearchScreen} />
+          <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen
             name="DietaryProfile"

@@ -27,6 +27,7 @@ const CONTENT_BY_VARIANT = {
   carousel: CarouselContent,
   grid: GridContent,
   horizontal: HorizontalContent,
+  preview: PreviewContent,
 };
 
 export function RecipeTile({
@@ -100,6 +101,17 @@ function HorizontalContent({ recipe, reason }: TileContentProps) {
     <>
       <DishImage imageUrl={recipe.imageUrl} className="w-[32%]" />
       <TileText recipe={recipe} reason={reason} className="flex-1 p-3" />
+    </>
+  );
+}
+
+function PreviewContent({ recipe }: TileContentProps) {
+  return (
+    <>
+      <DishImage imageUrl={recipe.imageUrl} className="aspect-[3/2] w-full" />
+      <Typography variant="label" numberOfLines={2} className="m-2.5">
+        {recipe.title}
+      </Typography>
     </>
   );
 }

@@ -2,9 +2,9 @@ import type { PantryItem, Recipe, RecipeIngredient } from '../../services/api';
 import { isFinished } from '../../services/sync';
 import { addDecimals } from '../../utils/decimal';
 import { listExpiringItems } from '../../utils/expiry';
-import { matchesSearch } from '../../utils/foodName';
 import { convertQuantity } from '../../utils/quantity';
 import { listRecipeConflicts } from '../../utils/recipeConflicts';
+import { matchesFilters, usesFood } from '../../utils/recipeFilters';
 import { TODAY } from './fixtures';
 import { type MemoryDatabase, requireFound } from './MemoryDatabase';
 import type { Router } from './Router';
@@ -50,27 +50,14 @@ export function assessRecipe(recipe: Recipe, database: MemoryDatabase): Recipe {
   };
 }
 
-function usesFood(recipe: Recipe, canonicalName: string): boolean {
-  return recipe.ingredients.some(
-    ingredient => ingredient.canonicalName === canonicalName,
-  );
-}
-
 export function registerRecipeRoutes(router: Router, database: MemoryDatabase) {
   const listRecipes = () =>
     database.recipes.map(recipe => assessRecipe(recipe, database));
 
   router.on('get', '/recipes', ({ query }) => {
-    const { cuisine, maxReadyTime, diet, ingredient, page = 1 } = query;
-    const recipes = listRecipes().filter(
-      recipe =>
-        matchesSearch(recipe.title, query.query ?? '') &&
-        (!cuisine || recipe.cuisine === cuisine) &&
-        (!maxReadyTime || recipe.readyMinutes <= maxReadyTime) &&
-        (!diet || recipe.diets.includes(diet)) &&
-        (!ingredient || usesFood(recipe, ingredient)) &&
-        (!query.pantryOnly || recipe.missingCount === 0) &&
-        (!query.favouritesOnly || recipe.isFavourite),
+    const { page = 1 } = query;
+    const recipes = listRecipes().filter(recipe =>
+      matchesFilters(recipe, query),
     );
     return {
       recipes: recipes.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { RecipeTile } from '../../components/recipes/RecipeTile';
+import { usePrefetchRecipes } from '../../hooks/useRecipes';
+import type { RecipeSummary } from '../../services/api';
+import { Carousel } from './Carousel';
+
+const WIDTH_CLASS_NAMES = {
+  carousel: 'w-[264px]',
+  grid: 'w-[184px]',
+  preview: 'w-[152px]',
+};
+
+interface RecipeCarouselProps {
+  recipes: RecipeSummary[];
+  variant: keyof typeof WIDTH_CLASS_NAMES;
+  getReason?(recipe: RecipeSummary): string;
+}
+
+/** Also stores its recipes on the device, so that each tile opens offline. */
+export function RecipeCarousel({
+  recipes,
+  variant,
+  getReason,
+}: RecipeCarouselProps) {
+  const navigation = useNavigation();
+  usePrefetchRecipes(useMemo(() => recipes.map(({ id }) => id), [recipes]));
+  return (
+    <Carousel>
+      {recipes.map(recipe => (
+        <RecipeTile
+          key={recipe.id}
+          variant={variant}
+          recipe={recipe}
+          reason={getReason?.(recipe)}
+          className={WIDTH_CLASS_NAMES[variant]}
+          onPress={() =>
+            navigation.navigate('RecipeDetail', { recipeId: recipe.id })
+          }
+        />
+      ))}
+    </Carousel>
+  );
+}

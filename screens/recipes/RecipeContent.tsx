@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ActionFooter } from '../../components/ActionFooter';
+import { ScreenContainer } from '../../components/ScreenContainer';
+import { useRecord, useRecordEditor } from '../../hooks/useRecords';
+import type { Recipe } from '../../services/api';
+import { StartCookingButton } from '../cooking/StartCookingButton';
+import { PlanForDayButton } from '../lists/PlanForDayButton';
+import { AddMissingButton } from '../lists/AddMissingButton';
+import { ConflictBanner } from './ConflictBanner';
+import { IngredientSection } from './IngredientSection';
+import { MethodSection } from './MethodSection';
+import { RecipeHeading } from './RecipeHeading';
+import { RecipeScrollView } from './RecipeScrollView';
+
+/** At font scale 1. A shorter window, or larger text, pins only the primary action. */
+const MIN_FULL_FOOTER_HEIGHT = 640;
+
+interface RecipeContentProps {
+  recipe: Recipe;
+  initialServings: number;
+  mealPlanEntryId?: string;
+}
+
+export function RecipeContent({
+  recipe,
+  initialServings,
+  mealPlanEntryId,
+}: RecipeContentProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const editor = useRecordEditor();
+  const storedEntry = useRecord('mealPlanEntries', mealPlanEntryId);
+  const entry = storedEntry?.deletedAt === null ? storedEntry : undefined;
+  const [chosenServings, setChosenServings] = useState(initialServings);
+  const servings = entry?.servings ?? chosenServings;
+
+  function changeServings(newServings: number) {
+    if (entry) {
+      editor.update('mealPlanEntries', entry.id, { servings: newServings });
+    } else {
+      setChosenServings(newServings);
+    }
+  }
+
+  const hasFullFooter = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
+  const mealProps = { recipe, servings, mealPlanEntryId: entry?.id };
+  const secondaryActions = (
+    <View className="flex-row flex-wrap gap-2">
+      <AddMissingButton {...mealProps} className="grow" />
+      <PlanForDayButton recipe={recipe} servings={servings} className="grow" />
+    </View>
+  );
+
+  return (
+    <ScreenContainer
+      isFullBleed
+      isScrollable={false}
+      footer={
+        <ActionFooter>
+          {hasFullFooter && secondaryActions}
+          <StartCookingButton {...mealProps} />
+        </ActionFooter>
+      }
+    >
+      <RecipeScrollView recipe={recipe}>
+        <RecipeHeading
+          recipe={recipe}
+          entry={entry}
+          servings={servings}
+          onChangeServings={changeServings}
+        />
+        <ConflictBanner conflicts={recipe.conflicts} />
+        <IngredientSection recipe={recipe} servings={servings} />
+        {!hasFullFooter && secondaryActions}
+        <MethodSection steps={recipe.steps} />
+      </RecipeScrollView>
+    </ScreenContainer>
+  );
+}

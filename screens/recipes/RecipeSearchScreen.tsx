@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { BackBar } from '../../components/BackBar';
+import { ScreenContainer } from '../../components/ScreenContainer';
+import { SearchField } from '../../components/SearchField';
+import { Typography } from '../../components/Typography';
+import type { StackScreenProps } from '../../navigation/types';
+import { formatPlanDate } from '../../utils/mealPlan';
+import type { RecipeFilters } from '../../utils/recipeFilters';
+import { SearchFilters } from './SearchFilters';
+import { SearchResults } from './SearchResults';
+import { useRecipeSelection } from './useRecipeSelection';
+
+/** The server's limit. */
+const MAX_QUERY_LENGTH = 100;
+const DEBOUNCE_DELAY_MS = 200;
+
+export function RecipeSearchScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'RecipeSearch'>) {
+  const [text, setText] = useState(params?.query ?? '');
+  const [query] = useDebounce(text.trim(), DEBOUNCE_DELAY_MS);
+  const [filters, setFilters] = useState<RecipeFilters>({
+    ingredient: params?.ingredient,
+  });
+  const planFor = params?.planFor;
+  const { selectRecipe, conflictSheet } = useRecipeSelection(planFor);
+
+  function changeFilters(changes: RecipeFilters) {
+    setFilters(previousFilters => ({ ...previousFilters, ...changes }));
+  }
+
+  return (
+    <ScreenContainer
+      isScrollable={false}
+      header={
+        <>
+          <BackBar onBack={navigation.goBack}>
+            <SearchField
+              label="Search recipes"
+              placeholder="Dish, food or cuisine"
+              maxLength={MAX_QUERY_LENGTH}
+              className="-ml-2 flex-1"
+              value={text}
+              onChangeText={setText}
+            />
+          </BackBar>
+          {planFor && (
+            <Typography variant="overline" color="accent" className="px-5 pb-1">
+              Choose {planFor.slot} for {formatPlanDate(planFor.date)}
+            </Typography>
+          )}
+          <SearchFilters filters={filters} onChange={changeFilters} />
+        </>
+      }
+    >
+      <SearchResults
+        filters={{ ...filters, query: query || undefined }}
+        onChangeFilters={changeFilters}
+        onSelect={selectRecipe}
+        onReset={() => {
+          setText('');
+          setFilters({});
+        }}
+      />
+      {conflictSheet}
+    </ScreenContainer>
+  );
+}
