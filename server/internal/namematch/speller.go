@@ -31,6 +31,8 @@ const (
 	// maxJoinedWordCost applies to a word that is only part of a token.
 	maxJoinedWordCost = 4.0
 
+	// Shorter tokens fit too many words once their first letter, or any letter, may be wrong.
+	minConfusedLength   = 3
 	minMisspelledLength = 5
 )
 
@@ -128,11 +130,11 @@ func (s *speller) listReadings(text line) [][]wordReading {
 	for tokenStart := 0; tokenStart < len(text.letters); {
 		tokenEnd := text.findTokenEnd(tokenStart)
 		token := text.letters[tokenStart:tokenEnd]
-		isKnownToken := s.isSpelling[token]
+		isKnownToken := s.isSpelling[token] || s.wordsByAbbreviation[token] != nil
 		for start := tokenStart; start < tokenEnd && (start == tokenStart || !isKnownToken); start++ {
 			readings[start] = s.alignWords(text, start, tokenEnd)
 		}
-		if isKnownToken || s.wordsByAbbreviation[token] != nil {
+		if isKnownToken {
 			s.penalizeReinterpretations(token, tokenEnd, readings[tokenStart])
 		} else {
 			readings[tokenStart] = append(readings[tokenStart], s.listMisspelledWords(token, tokenEnd)...)
@@ -158,8 +160,10 @@ func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
 	search := alignment{text: text, start: start}
 	initial := text.letters[start]
 	search.alignSpellings(s.spellingsByInitial[initial], 0)
-	for _, confused := range []byte(confusableLetters[initial]) {
-		search.alignSpellings(s.spellingsByInitial[confused], computeConfusionCost(initial, confused))
+	if tokenEnd-start >= minConfusedLength {
+		for _, confused := range []byte(confusableLetters[initial]) {
+			search.alignSpellings(s.spellingsByInitial[confused], computeConfusionCost(initial, confused))
+		}
 	}
 	for end := start + 1; end <= tokenEnd; end++ {
 		for _, word := range s.wordsByAbbreviation[text.letters[start:end]] {

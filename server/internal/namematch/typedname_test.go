@@ -18,7 +18,7 @@ func TestMatchTypedNameIgnoresDescriptors(t *testing.T) {
 }
 
 func TestMatchTypedNameNeverChangesAllergens(t *testing.T) {
-	for _, name := range []string{"walnut bread", "egg free pasta", "vegan pizza", "pistachio butter", "pnut butter", "organic", ""} {
+	for _, name := range []string{"walnut bread", "egg free pasta", "vegan pizza", "pistachio butter", "pnut butter", "french toast", "organic", ""} {
 		if food, ok := getMatcher().MatchTypedName(name); ok {
 			t.Errorf("%q = %q; expected no food", name, food.Name)
 		}
