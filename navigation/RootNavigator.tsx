@@ -8,6 +8,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { CookingModeScreen } from '../screens/cooking/CookingModeScreen';
 import { DeductReviewScreen } from '../screens/cooking/DeductReviewScreen';
+import { AddMealScreen } from '../screens/lists/plan/AddMealScreen';
 import { CreateHouseholdScreen } from '../screens/onboarding/CreateHouseholdScreen';
 import { JoinHouseholdScreen } from '../screens/onboarding/JoinHouseholdScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -65,6 +66,7 @@ export function RootNavigator() {
           <Stack.Screen name="Savings" component={SavingsScreen} />
           <Stack.Screen name="RecipeSearch" component={RecipeSearchScreen} />
           <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+          <Stack.Screen name="AddMeal" component={AddMealScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen
             name="DietaryProfile"

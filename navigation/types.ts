@@ -13,7 +13,7 @@ export type TabParamList = {
   Pantry: { filter?: 'all' | 'expiring' } | undefined;
   Scan: undefined;
   Assistant: undefined;
-  Lists: { section?: 'plan' | 'shopping' } | undefined;
+  Lists: { section?: 'plan' | 'shopping'; date?: string } | undefined;
 };
 
 export type RootStackParamList = {
@@ -42,6 +42,7 @@ export type RootStackParamList = {
     servings?: number;
     mealPlanEntryId?: string;
   };
+  AddMeal: { date: string };
   CookingMode: { cookSessionId: string };
   DeductReview: { cookSessionId: string };
   Savings: undefined;

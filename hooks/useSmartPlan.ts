@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useApi } from '../contexts/SessionContext';
+import type { CalendarDate, RecipeSummary, SmartPlan } from '../services/api';
+import { createDerivedQueryKey } from '../services/session/queryClient';
+import { hasMealAt } from '../utils/mealPlan';
+import { useMealPlanEntries } from './useMealPlan';
+import { useToday } from './useToday';
+
+export interface SmartPlanOffer {
+  plan: SmartPlan;
+  /** Each recipe of the plan, on an open date. */
+  dinners: { recipe: RecipeSummary; date: CalendarDate }[];
+  firstDate: CalendarDate;
+}
+
+/** Returns null when there is no plan, or when too few of a cached plan's dates are still open. */
+export function useSmartPlan(): SmartPlanOffer | null {
+  const api = useApi();
+  const entries = useMealPlanEntries();
+  const today = useToday();
+  const { data: plan } = useQuery({
+    queryKey: createDerivedQueryKey('smartPlan'),
+    queryFn: ({ signal }) => api.get('/smart-plan', { signal }),
+    meta: { isPersisted: true },
+  });
+  if (!plan || plan.recipes.length === 0) {
+    return null;
+  }
+  const openDates = plan.openDates.filter(
+    date => date >= today && !hasMealAt(entries, { date, slot: 'dinner' }),
+  );
+  const dinners = plan.recipes.flatMap((recipe, index) => {
+    const date = openDates[index];
+    const isPlanned = entries.some(
+      entry =>
+        entry.recipeId === recipe.id && plan.openDates.includes(entry.date),
+    );
+    return date && !isPlanned ? [{ recipe, date }] : [];
+  });
+  const [firstDate] = openDates;
+  return firstDate && dinners.length === plan.recipes.length
+    ? { plan, dinners, firstDate }
+    : null;
+}

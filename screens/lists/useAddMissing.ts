@@ -1,0 +1,38 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import pluralize from 'pluralize';
+import { useShowToast } from '../../components/ToastProvider';
+import { useShoppingNeeds } from '../../hooks/useShoppingList';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import type { FoodNeed } from '../../utils/shoppingNeeds';
+
+const MAX_NAMED_FOOD_COUNT = 3;
+
+function summarizeNames(names: string[]): string {
+  const text = names.slice(0, MAX_NAMED_FOOD_COUNT).join(', ');
+  const otherCount = names.length - MAX_NAMED_FOOD_COUNT;
+  return otherCount > 0 ? `${text} and ${otherCount} more` : text;
+}
+
+/** Returns a function that lists what `needs` leave uncovered, and reports the result in a toast. */
+export function useAddMissing() {
+  const { addNeeds } = useShoppingNeeds();
+  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
+
+  return (needs: FoodNeed[]) => {
+    const { names, undo } = addNeeds(needs);
+    if (names.length === 0) {
+      showToast({
+        icon: CircleCheck,
+        title: 'Nothing to add',
+        message: 'It’s all in your pantry or on your list.',
+      });
+      return;
+    }
+    showUndoToast(
+      `${pluralize('item', names.length, true)} added to your list`,
+      undo,
+      summarizeNames(names),
+    );
+  };
+}

@@ -1,0 +1,17 @@
+/** Groups `values` by key, in the order of first occurrence. */
+export function groupBy<Value, Key>(
+  values: readonly Value[],
+  getKey: (value: Value) => Key,
+): Map<Key, [Value, ...Value[]]> {
+  const groups = new Map<Key, [Value, ...Value[]]>();
+  for (const value of values) {
+    const key = getKey(value);
+    const group = groups.get(key);
+    if (group) {
+      group.push(value);
+    } else {
+      groups.set(key, [value]);
+    }
+  }
+  return groups;
+}
