@@ -7,13 +7,6 @@ const (
 	textThreshold           = 0.3
 	minComponentPixelCount  = 9
 	minComponentProbability = 0.5
-	minComponentThickness   = 2
-	// unclipRatio undoes the shrinking of text regions that the detector was trained to predict.
-	unclipRatio = 1.6
-	// sideMarginScale widens the left and right margins, to take in a faint minus sign or a leading 1.
-	sideMarginScale = 1.6
-	// A component this many times thicker than the median may be several rows that touch.
-	minStackThickness = 1.6
 	// maxValleyShare is how much of the width of two rows the pixels that join them may cover.
 	maxValleyShare = 0.6
 )
@@ -49,52 +42,6 @@ func findComponents(probabilities []float32, width, height int) [][]point {
 		}
 	}
 	return components
-}
-
-// fitRegions encloses each row of text in a region. pixelSize is the height of one pixel of the
-// probability map, in the units of the points.
-func fitRegions(components [][]point, pixelSize float64) []region {
-	var angles, thicknesses []float64
-	for _, component := range components {
-		if angle, isElongated := findPrincipalAngle(component); isElongated {
-			angles = append(angles, angle)
-			thicknesses = append(thicknesses, measureThickness(component, angle, pixelSize))
-		}
-	}
-	medianAngle, medianThickness := computeMedian(angles), computeMedian(thicknesses)
-	// A component that is too short to have an angle of its own takes the median angle.
-	chooseAngle := func(component []point) float64 {
-		if angle, isElongated := findPrincipalAngle(component); isElongated {
-			return angle
-		}
-		return medianAngle
-	}
-	var regions []region
-	for _, component := range components {
-		rows := [][]point{component}
-		if angle := chooseAngle(component); enclosePoints(component, angle).height > minStackThickness*medianThickness {
-			rows = splitRows(component, angle, pixelSize, medianThickness)
-		}
-		for _, row := range rows {
-			core := enclosePoints(row, chooseAngle(row))
-			if min(core.width, core.height) >= minComponentThickness*pixelSize {
-				regions = append(regions, unclipRegion(core.addMargin(pixelSize/2)))
-			}
-		}
-	}
-	return regions
-}
-
-// unclipRegion grows the core of a row, which is what the detector predicts, to the extent of its text.
-func unclipRegion(core region) region {
-	margin := unclipRatio * core.width * core.height / (2 * (core.width + core.height))
-	core.width += 2 * sideMarginScale * margin
-	core.height += 2 * margin
-	return core
-}
-
-func measureThickness(component []point, angle, pixelSize float64) float64 {
-	return enclosePoints(component, angle).height + pixelSize
 }
 
 // splitRows cuts a component wherever it narrows between two wider bands, and discards the narrow part.

@@ -20,6 +20,34 @@ func (p point) rotate(angle float64) point {
 type region struct {
 	center               point
 	width, height, angle float64
+	// bend holds the downward displacement of equal segments from left to right. It is empty when straight.
+	bend []float64
+}
+
+// interpolateBend returns the displacement at position, which runs from 0 at the left to 1 at the right.
+func (r region) interpolateBend(position float64) float64 {
+	if len(r.bend) < 2 {
+		return 0
+	}
+	position = position*float64(len(r.bend)) - 0.5
+	segment := min(max(int(position), 0), len(r.bend)-2)
+	return r.bend[segment] + (r.bend[segment+1]-r.bend[segment])*(position-float64(segment))
+}
+
+// locateEnd returns the middle of the left edge for side -1, and of the right edge for side 1.
+func (r region) locateEnd(side float64) point {
+	return r.locatePoint(point{side * r.width / 2, r.interpolateBend((side + 1) / 2)})
+}
+
+// measureOffsets is the inverse of locatePoint, for each of points.
+func (r region) measureOffsets(points []point) []point {
+	sine, cosine := math.Sincos(r.angle)
+	offsets := make([]point, len(points))
+	for index, p := range points {
+		x, y := p.x-r.center.x, p.y-r.center.y
+		offsets[index] = point{x*cosine + y*sine, y*cosine - x*sine}
+	}
+	return offsets
 }
 
 func (r region) isWide() bool {

@@ -68,6 +68,9 @@ func (e *Engine) readPage(ctx context.Context, upright page) ([]TextBox, error) 
 	if err != nil {
 		return nil, err
 	}
+	if err := e.rereadNumbers(ctx, upright, regions, transcripts); err != nil {
+		return nil, err
+	}
 	var boxes []TextBox
 	for index, t := range transcripts {
 		if r, confidence := regions[index], t.computeConfidence(); confidence >= minBoxConfidence {

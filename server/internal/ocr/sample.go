@@ -21,17 +21,21 @@ func sampleRegion(source *image.NRGBA, area region, width, height int, norm norm
 	planeSize := width * height
 	values := make([]float32, channelCount*planeSize)
 	maxX, maxY := source.Rect.Dx()-1, source.Rect.Dy()-1
-	pixelWidth, pixelHeight := area.width/float64(width), area.height/float64(height)
-	step := point{pixelWidth, 0}.rotate(area.angle)
+	pixelHeight := area.height / float64(height)
+	step := point{0, pixelHeight}.rotate(area.angle)
+	columnTops := make([]point, width)
+	for column := range columnTops {
+		position := (float64(column) + 0.5) / float64(width)
+		columnTops[column] = area.locatePoint(point{(position - 0.5) * area.width, area.interpolateBend(position) + (pixelHeight-area.height)/2})
+	}
 	var scale, bias [channelCount]float32
 	for plane := range channelCount {
 		scale[plane], bias[plane] = 1/(255*norm.deviation[plane]), -norm.mean[plane]/norm.deviation[plane]
 	}
 	for row := range height {
-		start := area.locatePoint(point{(pixelWidth - area.width) / 2, (float64(row)+0.5)*pixelHeight - area.height/2})
-		for column := range width {
-			x := clampCoordinate(start.x+float64(column)*step.x-0.5, maxX)
-			y := clampCoordinate(start.y+float64(column)*step.y-0.5, maxY)
+		for column, start := range columnTops {
+			x := clampCoordinate(start.x+float64(row)*step.x-0.5, maxX)
+			y := clampCoordinate(start.y+float64(row)*step.y-0.5, maxY)
 			left, top := int(x), int(y)
 			right, bottom := min(left+1, maxX), min(top+1, maxY)
 			fractionX, fractionY := float32(x-float64(left)), float32(y-float64(top))

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strings"
 
 	"larderly/server/internal/ocr"
 )
@@ -47,9 +48,14 @@ type link struct {
 // groupIntoRows returns the boxes of each printed row, from top to bottom and from left to right.
 func groupIntoRows(textBoxes []ocr.TextBox) [][]box {
 	boxes := deskewBoxes(textBoxes)
-	groups := groupBoxes(boxes, findLinks(boxes))
+	return sortGroups(groupBoxes(boxes, findLinks(boxes)))
+}
+
+// sortGroups removes the empty groups and puts the others, and their boxes, in reading order.
+func sortGroups(groups [][]box) [][]box {
+	groups = slices.DeleteFunc(groups, func(group []box) bool { return len(group) == 0 })
 	for _, group := range groups {
-		slices.SortFunc(group, func(a, b box) int { return cmp.Compare(a.x, b.x) })
+		slices.SortStableFunc(group, func(a, b box) int { return cmp.Compare(a.x, b.x) })
 	}
 	slices.SortStableFunc(groups, func(a, b []box) int { return cmp.Compare(computeMeanY(a), computeMeanY(b)) })
 	return groups
@@ -57,6 +63,9 @@ func groupIntoRows(textBoxes []ocr.TextBox) [][]box {
 
 // deskewBoxes removes the page's overall tilt and scales the median box height to 1.
 func deskewBoxes(textBoxes []ocr.TextBox) []box {
+	textBoxes = slices.DeleteFunc(slices.Clone(textBoxes), func(textBox ocr.TextBox) bool {
+		return strings.TrimSpace(textBox.Text) == "" || textBox.Width <= 0 || textBox.Height <= 0
+	})
 	var heights, angles []float64
 	for _, textBox := range textBoxes {
 		heights = append(heights, textBox.Height)
@@ -89,8 +98,7 @@ func findLinks(boxes []box) []link {
 			if dx <= 0 || math.Abs(dy) > 1+maxLocalAngle*dx || left.overlapsHorizontally(right) {
 				continue
 			}
-			slope := estimateSlope(boxes, left.x+dx/2, left.y+dy/2)
-			residual := math.Abs(dy-slope*dx) / min((left.height+right.height)/2, 1.3)
+			residual := math.Abs(measureResidual(boxes, left, right)) / min((left.height+right.height)/2, 1.3)
 			if residual <= maxRowResidual {
 				links = append(links, link{leftIndex, rightIndex, residual + gapCost*max(0, right.left()-left.right())})
 			}
@@ -98,6 +106,11 @@ func findLinks(boxes []box) []link {
 	}
 	slices.SortStableFunc(links, func(a, b link) int { return cmp.Compare(a.cost, b.cost) })
 	return links
+}
+
+// measureResidual returns how far right lies below the line that leaves left along the local slope.
+func measureResidual(boxes []box, left, right box) float64 {
+	return right.y - left.y - (right.x-left.x)*estimateSlope(boxes, (left.x+right.x)/2, (left.y+right.y)/2)
 }
 
 // estimateSlope returns the slope of the print at a point, which follows the curl of the paper.
@@ -133,19 +146,21 @@ func groupBoxes(boxes []box, links []link) [][]box {
 			}
 		}
 	}
-	return slices.DeleteFunc(groups, func(group []box) bool { return len(group) == 0 })
+	return groups
 }
 
 func haveOverlap(first, second []box) bool {
 	return slices.ContainsFunc(first, func(b box) bool { return slices.ContainsFunc(second, b.overlapsHorizontally) })
 }
 
+// computeMeanY weights each box by its width, so that a displaced amount or flag has little effect.
 func computeMeanY(group []box) float64 {
-	sum := 0.0
+	sum, widthSum := 0.0, 0.0
 	for _, b := range group {
-		sum += b.y
+		sum += b.y * b.width
+		widthSum += b.width
 	}
-	return sum / float64(len(group))
+	return sum / widthSum
 }
 
 // computeMedian returns 0 for no values.

@@ -22,6 +22,7 @@ var (
 	monthDayDate   = regexp.MustCompile(`(?i)\b(` + monthNames + `)[a-z]{0,6}[ /.-]{0,2}(\d\d?)(?:st|nd|rd|th)?[ /,'-]{1,3}(20\d\d|\d\d)(?:$|[^\d:]|\d\d?:\d\d)`)
 	timeOfDay      = regexp.MustCompile(`(?i)([01]?\d|2[0-3]) ?: ?([0-5]\d)(?::[0-5]\d)? ?(p)?`)
 	misreadMonth   = strings.NewReplacer("N0V", "NOV", "0CT", "OCT", "0ct", "Oct", "Ju1", "Jul")
+	misreadSlash   = regexp.MustCompile(`\b(?:(\d\d)[17](\d\d)/|(\d\d)/(\d\d)[17])((?:20)?\d\d)\b`)
 	letterInDate   = regexp.MustCompile(`[\dOo]{1,2}[/-][\dOo]{1,2}[/-][\dOo]{2,4}`)
 	otherDateLabel = regexp.MustCompile(`(?i)exp|valid|until|before|return|refund|week of|\bends?\b|\bby\b *:? *\d|thru|through|birth|\bdob\b|since|as of|closes|draw`)
 	// expiryLabel matches a product's use-by date.
@@ -103,6 +104,7 @@ func containsDateOrTime(text string) bool {
 // of currencyCode prefers.
 func listDateReadings(text, currencyCode string) []time.Time {
 	text = letterInDate.ReplaceAllStringFunc(misreadMonth.Replace(text), zeroLookalikes.Replace)
+	text = misreadSlash.ReplaceAllString(text, "$1$3/$2$4/$5")
 	var candidates [][3]int
 	if match := numericDate.FindStringSubmatch(text); match != nil && match[2] == match[4] {
 		first, second, third := parseInteger(match[1]), parseInteger(match[3]), parseInteger(match[5])

@@ -17,7 +17,7 @@ var (
 	// leadingMarks matches symbols, a sale mark, the weighed-item mark, a short code and one-letter flag cells.
 	leadingMarks = regexp.MustCompile(`^(?:\(SALE\)|[^\p{L}\d(]+|[A-Z]?WT\s|(?:[A-Z]|SC)\s\s|\d{4}\s|[A-Z]-\b|K\+|PC\s)+`)
 	// trailingMarks matches symbols, a short code and flag cells.
-	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|PC|[A-Z]?F|[HG]?MRJ|RQ|\d{4}))+$`)
+	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|[A-Z]?F|\d{4})|\s+(?:[HG]?P?MRJ|[HG]?P?RQ|[NT]F)|\s\sPC)+$`)
 	// zeroInWord and letterInSize match the confusion of O and 0 in a word and in a pack size.
 	zeroInWord   = regexp.MustCompile(`\b[A-Za-z]*0[A-Za-z]{2,}\b|\b[A-Za-z]{3,}0\b`)
 	letterInSize = regexp.MustCompile(`(?i)\d[\dO]*O[\dO]*(?:ML|GRAMS?|GM?|KG)\b`)

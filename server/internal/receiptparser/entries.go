@@ -63,17 +63,22 @@ var (
 func (f moneyFormat) parseEntries(rows []row) []entry {
 	var entries []entry
 	for _, r := range rows {
-		r.text = f.repairNumbers(r.text)
 		if match := taxAndBalance.FindStringSubmatch(r.text); match != nil {
 			entries = append(entries, f.parseEntry(row{text: match[1], reach: 1, y: r.y}))
 			r.text = match[2]
 		}
-		entries = append(entries, f.parseEntry(r))
+		parsed := f.parseEntry(r)
+		// "Was 3.00 now 2.00" under a name with no price is that product's only price.
+		if parsed.kind == kindNetPrice && len(entries) > 0 && entries[len(entries)-1].kind == kindText {
+			parsed.kind = kindDetail
+		}
+		entries = append(entries, parsed)
 	}
 	return entries
 }
 
 func (f moneyFormat) parseEntry(r row) entry {
+	r.text = f.repairNumbers(r.text)
 	body, printed, hasAmount := f.splitAmount(r.text)
 	parsed := entry{row: r, kind: classifyLabel(body), body: body, amount: printed.value}
 	if expiryLabel.MatchString(r.text) && !hasAmount {
@@ -92,7 +97,8 @@ func (f moneyFormat) parseEntry(r row) entry {
 	}
 
 	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
-	if hasAmount && parsed.amount >= 0 && (isUnitPrice || r.reach < minAmountReach) {
+	isOwnCell := hasDescription(body) && strings.HasPrefix(r.text, body+cellSeparator)
+	if hasAmount && parsed.amount >= 0 && (isUnitPrice || (r.reach < minAmountReach && !isOwnCell)) {
 		parsed.body, parsed.amount, hasAmount = r.text, 0, false
 	}
 	description, found := f.splitMeasure(parsed.body)

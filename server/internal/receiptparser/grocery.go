@@ -1,6 +1,12 @@
 package receiptparser
 
-import "slices"
+import (
+	"regexp"
+	"slices"
+)
+
+// grocerWords matches a header that says that the shop sells food.
+var grocerWords = regexp.MustCompile(`(?i)super ?m[ae]r[kc]|hyper ?mar|grocer|mini ?mar|cash ?(?:&|and|n) ?carry|\bfoods?\b|\bmarket\b|butcher`)
 
 // hasReceiptLayout tells a receipt from a flyer, a menu or a label. A receipt has totals, or is a section
 // of one in which most amounts end a row.
@@ -20,10 +26,14 @@ func hasReceiptLayout(parts sections, isReconciled bool) bool {
 	return itemCount >= minSectionItemCount && 2*itemCount >= otherCount
 }
 
-// hasGroceries reports whether enough lines name foods. Among many unknown names, a few resemble a food
+// hasGroceries reports whether the shop is a grocer or enough lines name foods.
+// Among many unknown names, a few resemble a food
 // by chance. Lines that are known not to be food are left out, because a grocer sells those too.
-func hasGroceries(lines []Line) bool {
+func hasGroceries(header []entry, lines []Line) bool {
 	const minFoodShare = 0.2
+	if slices.ContainsFunc(header, func(e entry) bool { return grocerWords.MatchString(e.text) }) {
+		return len(lines) > 0
+	}
 	foodScore, candidateCount := 0.0, 0
 	for _, line := range lines {
 		if line.Match.IsFood || line.Match.NeedsReview {

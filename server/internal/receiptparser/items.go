@@ -59,6 +59,17 @@ func newItem(e entry, index int) *item {
 	return created
 }
 
+// addPacks adds the count and the amount of e to the item.
+func (i *item) addPacks(e entry) {
+	count := 1
+	if i.measure != nil {
+		count = max(i.measure.count, 1)
+	}
+	i.last++
+	i.price += e.amount
+	i.measure = &measure{count: count + e.measure.count}
+}
+
 // joinDetachedAmounts gives each amount that has no description to the unpriced text above or below it.
 func joinDetachedAmounts(entries []entry, owners []*item) {
 	isFreeText := func(index int) bool {
@@ -86,6 +97,11 @@ func joinDetachedAmounts(entries []entry, owners []*item) {
 			textIndex = below
 		}
 		if !isFreeText(textIndex) {
+			// Packs beyond the limit of an offer are priced on a second count row.
+			if index > 0 && owners[index-1] != nil && isDetached(entries[index-1]) && e.measure != nil && e.measure.count > 0 {
+				owners[index] = owners[index-1]
+				owners[index].addPacks(e)
+			}
 			continue
 		}
 		joined := newItem(entries[textIndex], textIndex)
@@ -111,7 +127,7 @@ func joinDetachedAmounts(entries []entry, owners []*item) {
 // codes and measures, and over a short row under a long one, which is a wrapped word or another script.
 func findTextAbove(entries []entry, index int) int {
 	index--
-	for index >= 0 && entries[index].kind == kindDetail && entries[index].amount == 0 {
+	for index >= 0 && isAnnotation(entries[index]) {
 		index--
 	}
 	if index > 0 && entries[index].kind == kindText && entries[index-1].kind == kindText {
@@ -122,6 +138,12 @@ func findTextAbove(entries []entry, index int) int {
 		}
 	}
 	return index
+}
+
+// isAnnotation reports whether e can stand between a description and its amount.
+func isAnnotation(e entry) bool {
+	isUnpriced := e.amount == 0 && (e.kind == kindDetail || e.kind == kindDiscount)
+	return isUnpriced || e.kind == kindRegularPrice || e.kind == kindSavingNotice || e.kind == kindExpiry
 }
 
 // joinWrappedText appends each unpriced row to the description that it continues.

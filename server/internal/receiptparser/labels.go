@@ -12,10 +12,10 @@ type labelRule struct {
 	pattern *regexp.Regexp
 }
 
-// matchWhole matches a label that is one of keywords, with any of qualifiers and at most a stray letter
-// or two around it. "Total due" is then a total, and "Total yogurt" is not.
+// matchWhole matches a label that is one of keywords, with any of qualifiers around it.
+// "Total due" is then a total, and "Total yogurt" is not.
 func matchWhole(keywords, qualifiers string) *regexp.Regexp {
-	return regexp.MustCompile(`^[a-z]??x*(?:` + qualifiers + `)*(?:` + keywords + `)(?:` + qualifiers + `|` + keywords + `)*[a-z]?$`)
+	return regexp.MustCompile(`^(?:` + qualifiers + `)*(?:` + keywords + `)(?:` + qualifiers + `|` + keywords + `)*x*$`)
 }
 
 const (
@@ -30,15 +30,15 @@ const (
 
 // labelRules is in order of precedence.
 var labelRules = []labelRule{
-	{kindVoid, regexp.MustCompile(`^(?:item|line|entry)?void(?:ed)?|itemiscancel|cancel+editem|itemcancel|^cancel+ed$|errorcorrect|^storno`)},
-	{kindNetPrice, matchWhole(`priceyoupay|youpay|youpaid|yourprice|netprice|nowonly|now`, `sale|member`)},
+	{kindVoid, regexp.MustCompile(`^(?:item|line|entry)?void|itemiscancel|cancel+editem|itemcancel|^cancel+ed$|errorcorrect|^storno`)},
+	{kindNetPrice, matchWhole(`priceyoupay|youpay|youpaid|yourprice|netprice|now`, `sale|member|was|only`)},
 	{kindRegularPrice, matchWhole(`regular|reg|was|original|orig|normal|usual|rrp|retail`, `price|prc|ea|each|lb|kg`)},
 	{kindNote, regexp.MustCompile(`total(?:savings?|saved|discounts?|coupons?|spent|points|number|qty|quantity)|savings?(?:total|today|summary)|` +
-		`missedout|couldhave|wouldhave|(?:card|points?|remaining|previous|new|opening|closing|account|beginning|ending?|begin)bal|` +
+		`missedout|couldhave|wouldhave|(?:card|points?|remaining|previous|new|opening|closing|account|beginning|ending|begin)bal(?:ance|$)|` +
 		`points?(?:earned|today|this|redeemed)|(?:bonus|base|fuel|reward|loyalty|clubcard|nectar)(?:points|pts)|^points|` +
 		`itemssold|numberofitems|^itemcount|cashier|supervisor|operator|agecheck|ageverif|dateofbirth|challenge$|` +
 		`(?:rewards?|loyalty|plus|club)(?:card|customer|member)(?:number|no)?x*$|^member(?:ship)?(?:number|no)?x*$|` +
-		`^(?:tel|phone|fax|time|date|open|opening(?:hours|times))$|^(?:mon|sat|sun)(?:day|urday)?(?:to)?(?:fri|sat|sun|$)|^www|taxinvoice`)},
+		`^(?:tel|phone|fax|time|date|open|opening(?:hours|times))$|^(?:mon|sat|sun)(?:day|urday)?(?:to)?(?:fri|sat|sun|$)|^www|taxinvoice|bottomofbasket|bobcount`)},
 	{kindNote, matchWhole(`description|desc|qty|price|item|items|amount`, `unit|u|code|no|total|disc|tax|each|you|pay|`+currencyWords)},
 	{kindTax, matchWhole(taxWords+`|taxable`, `total|sales?|state|city|county|local|food|amount|amt|included|includes|incl|in|of|on|rate|low|high|paid|[a-h]`)},
 	{kindSubtotal, matchWhole(`subtotal|subtot|subttl|soustotal|zwischensumme|subtotaal|subtotale|netsales?|merchandise|`+
@@ -48,10 +48,10 @@ var labelRules = []labelRule{
 	{kindRounding, regexp.MustCompile(`^(?:cash|penny)?round(?:ing|edadj|off|adj|$)|^arrondi|^afronding`)},
 	{kindChange, matchWhole(`change|rueckgeld|ruckgeld|rendu|cambio|resto|wisselgeld|kembali`, `cash|due|your|amount|amt|given|`+currencyWords)},
 	{kindPayment, regexp.MustCompile(`^(?:visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|` +
-		`cashback|girocard|kartenzahlung|cartebancaire)|tend(?:ered)?$`)},
-	{kindPayment, matchWhole(`cash|card|debit|credit|tender|payment|paid|eft|ebt|mcard|master|discover|cheque|check|foodstamps?|`+
+		`cashback|girocard|kartenzahlung|cartebancaire)|^[a-z]{4,6}tend$`)},
+	{kindPayment, matchWhole(`cash|card|debit|credit|tender(?:ed)?|payment|paid|eft|ebt|mcard|master|discover|cheque|check|foodstamps?|`+
 		`karte|cb|especes|efectivo|tarjeta|contanti|pinnen|tunai|nets`, paymentWords)},
-	{kindSavingNotice, regexp.MustCompile(`you(?:have|just)?save|saved$`)},
+	{kindSavingNotice, regexp.MustCompile(`you(?:have|just)?save|^saved|saved$|reducedby`)},
 	{kindDiscount, regexp.MustCompile(`savings?|discount|coupon|ecpn|^(?:mfr|mfg|store|sc)?cpn|promotion|markdown|pricecut|pricereduction|` +
 		`rabatt|preisvorteil|korting|remise|descuento|sconto|diskon`)},
 	{kindDiscount, matchWhole(`offer|promo|multibuy|multisave|mealdeal|disc|save|reduced|reduction|tpd|voucher|cc`, `special|item|price|any|for|buy|less|member|staff|x`)},
@@ -91,16 +91,22 @@ func correctWord(word string) string {
 	return word
 }
 
+// strayLetter matches a flag, or a currency sign that was read as a letter.
+var strayLetter = regexp.MustCompile(`\b[A-Za-z]\b`)
+
 // classifyLabel returns the kind that the words of body announce, or kindText.
 func classifyLabel(body string) entryKind {
-	kind := matchLabelRules(createLabel(body))
-	// Print from the back of the paper can add cells after a label.
-	if firstCell, _, hasMoreCells := strings.Cut(body, cellSeparator); kind == kindText && hasMoreCells {
-		if firstKind := matchLabelRules(createLabel(firstCell)); firstKind.isSummary() {
-			return firstKind
+	for _, text := range []string{body, strayLetter.ReplaceAllString(body, " ")} {
+		if kind := matchLabelRules(createLabel(text)); kind != kindText {
+			return kind
 		}
 	}
-	return kind
+	// Print from the back of the paper can add cells after a label.
+	firstCell, _, _ := strings.Cut(body, cellSeparator)
+	if kind := matchLabelRules(createLabel(firstCell)); kind.isSummary() {
+		return kind
+	}
+	return kindText
 }
 
 func matchLabelRules(label string) entryKind {

@@ -9,6 +9,9 @@ import (
 	"github.com/shopspring/decimal"
 )
 
+// packUnit matches the units that tills print between a count and its unit price.
+const packUnit = `(?:ea\.?|each|pcs?|stk?|units?|un|pkt|pck|pack|btl|tin|can|box|ctn|bag)`
+
 // maxCount is the largest number of packs that one line is taken to hold.
 const maxCount = 99
 
@@ -29,18 +32,24 @@ var (
 	// weightPattern allows a gross weight in brackets, and the usual misreadings of "kg" and "lb".
 	weightPattern = regexp.MustCompile(`(?i)(\d*[.,]\d{1,3}?|\d+?) *(?:\([\d., ]+\) *)?(k[g9qa]|[l1i|] ?bs?|oz|g\b)|(\d*[.,]\d{2,3}) +([1l]6)\b`)
 	// countPattern matches "2 @", "2 x", "3EA @" and "Qty 2".
-	countPattern = regexp.MustCompile(`(?i)(?:^|[\s(])(?:[qo0]ty:? *(\d{1,2})\b|(\d{1,2})(?:[.,]0+)? *(?:ea|pcs?|stk?|units?)? *[@x×*])`)
+	countPattern = regexp.MustCompile(`(?i)(?:^|[\s(])(?:[qo0]ty:? *(\d{1,2})\b|(\d{1,2})(?:[.,]0+)? *` + packUnit + `? *(?:[@x×*]|at\b))`)
 	// bareWeightPattern matches a fractional quantity with no unit, before a unit price.
 	bareWeightPattern = regexp.MustCompile(`^\D*(\d*[.,]\d{2,3}) *[@xX×* ] *\D{0,3}\d*[.,]?\d`)
 	// bundlePattern matches the "2/" or "2 for" before the price of several packs.
 	bundlePattern = regexp.MustCompile(`(?i)(\d) *(?:/|for) *\D?$`)
 	// inlineCountPattern matches the count column, if any, at the end of a description.
-	inlineCountPattern = regexp.MustCompile(`(?i)(?:\s+(?:qty:? *)?\d{1,2}(?:[.,]0+)? *(?:ea|pcs?)? *[@x×*]? *(?:\d *(?:/|for))?|\s*@)?\s*` + currencySign + `?$`)
+	inlineCountPattern = regexp.MustCompile(`(?i)(?:\s+(?:qty:? *)?\d{1,2}(?:[.,]\d{1,3})? *` + packUnit + `? *[@x×*]? *(?:\d *(?:/|for))?|\s*@)?\s*` + currencySign + `?$`)
 	// unitPriceSuffix matches what may follow a unit price: "each", "/ea" or a count, as in "1,29 x 2".
 	unitPriceSuffix = regexp.MustCompile(`(?i)^(?: */? *(?:each|ea\.?)| *(?:€|eur)? *[x*] *\d{1,2}| +\d{1,2})? *=?$`)
-	leadingDigits   = regexp.MustCompile(`^\D*(\d+)`)
+	// countRowPattern matches a row that starts with a count and a unit price, whatever follows them.
+	countRowPattern = regexp.MustCompile(`(?i)^\W*\d{1,2}(?:[.,]\d{1,3})? *(?:` + packUnit + ` *[@x×*]?|[@×*]|x ) *(?:\d+ *(?:/|for) *)?` + currencySign + `? *\d*[.,]\d\d(?:$|[^\dlLgGkK])`)
+	// countColumnPattern matches a count with no unit price at the end of a description.
+	countColumnPattern = regexp.MustCompile(`(?i)(?:\s+qty:? *|  x ?)(\d{1,2})$`)
+	rateMarker         = regexp.MustCompile(`(?i)@|/|^ *(?:net *)?[x×*] `)
+	tareLabel          = regexp.MustCompile(`(?i)tare`)
+	leadingDigits      = regexp.MustCompile(`^\D*(\d+)`)
 
-	measureWords = createSet(`kg kgs lb lbs oz net each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units eur rm rp`)
+	measureWords = createSet(`kg kgs lb lbs oz net each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units eur rm rp lmt limit or min`)
 )
 
 // hasDescription reports whether text has words other than flags and those of a measure.
@@ -61,8 +70,14 @@ func (f moneyFormat) splitMeasure(body string) (description string, found *measu
 	if description, found = f.splitWeight(body); found != nil {
 		return description, found
 	}
-	if !hasDescription(body) {
-		return body, f.parseCount(removeCodes(body))
+	if withoutCodes := removeCodes(body); !hasDescription(body) || countRowPattern.MatchString(withoutCodes) {
+		if found = f.parseCount(withoutCodes); found != nil {
+			return "", found
+		}
+		return body, nil
+	}
+	if match := countColumnPattern.FindStringSubmatch(body); match != nil {
+		return strings.TrimSuffix(body, match[0]), &measure{count: parseInteger(match[1])}
 	}
 	numbers := f.number.FindAllStringIndex(body, -1)
 	if len(numbers) == 0 {
@@ -86,10 +101,12 @@ func (f moneyFormat) splitWeight(body string) (description string, found *measur
 		}
 		number, unit := body[match[numberGroup]:match[numberGroup+1]], body[match[numberGroup+2]:match[numberGroup+3]]
 		before, after := body[:match[0]], body[match[1]:]
-		isFractional := strings.ContainsAny(number, ".,")
+		isFractional := parseDecimal(number).Exponent() <= -2
 		unitPrice := f.number.FindString(after)
-		isRate := unitPrice != "" && (isFractional || strings.ContainsAny(after, "@/"))
-		if hasDescription(after) && !strings.Contains(after, "@") || !isRate && (hasDescription(before) || !isFractional) {
+		// With a description before it and no "@" or "/", a weight is a pack size before a price column.
+		isRate := unitPrice != "" && (rateMarker.MatchString(after) || (isFractional && !hasDescription(before)))
+		isAlone := isFractional && !hasDescription(before) && !tareLabel.MatchString(before)
+		if (hasDescription(after) && !strings.Contains(after, "@")) || (!isRate && !isAlone) {
 			continue
 		}
 		found = &measure{weight: parseDecimal(number), weightUnit: normalizeWeightUnit(unit)}

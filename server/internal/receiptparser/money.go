@@ -37,7 +37,7 @@ func newMoneyFormat(decimalPlaces int32, number string) moneyFormat {
 		decimalPlaces: decimalPlaces,
 		number:        regexp.MustCompile(number),
 		trailingAmount: regexp.MustCompile(`^(|.*?[^\d.,]|.*?[^\d][.,]+)??((?:(?:^|  )- {1,2}|[-(])?(?:` + currencySign + ` {0,2})?-?)(` +
-			number + `)(0?(?: {0,2}-|\)| ?CR\b)?)(` + amountFlags + `)$`),
+			number + `)(0?(?: {0,2}-0?|\)| ?CR\b)?)(` + amountFlags + `)$`),
 	}
 }
 
@@ -53,7 +53,7 @@ var (
 	// lettersInNumber matches an amount in which a zero may have been read as a letter.
 	lettersInNumber = regexp.MustCompile(`(?:^|[^A-Za-z]|\b[EfFC])[\dOo]{1,3}[.,][\dOo]{2}`)
 	// missingSeparator matches a last cell that is an amount whose decimal point is too faint to read.
-	missingSeparator = regexp.MustCompile(`(  [-$£]{0,2}\d{1,3})[ '·-](\d\d-?(?: {0,2}[A-Z*]{1,2})?)$`)
+	missingSeparator = regexp.MustCompile(`(  [-$£]{0,2}\d{1,3})(?: {1,2}|['·:;-])(\d\d-?(?: {0,2}[A-Z*]{1,2})?)$`)
 	zeroLookalikes   = strings.NewReplacer("O", "0", "o", "0")
 )
 

@@ -93,7 +93,7 @@ func (p *Parser) Parse(pages [][]ocr.TextBox, options Options) Receipt {
 func (p *Parser) parseRows(rows []row, format moneyFormat, options Options) Receipt {
 	parts := splitSections(format.parseEntries(rows), p.isCertainFood)
 	items := removeVoidedItems(parts.purchases, assembleItems(parts.purchases))
-	printed := readTotals(parts.summary)
+	printed := readTotals(parts)
 	purchases := reconcileBasket(items, collectDiscounts(parts, items), printed, p.createProductTest(parts.purchases))
 	total := printed.chooseTotal(purchases.computeSum())
 	netPrices, basketDiscount := applyDiscounts(purchases.items, purchases.discounts)
@@ -129,7 +129,7 @@ func (p *Parser) parseRows(rows []row, format moneyFormat, options Options) Rece
 		receipt.Lines = append(receipt.Lines, line)
 		receipt.Signature.Lines = append(receipt.Signature.Lines, SignatureLine{keepAlphanumerics(line.Description), int64(purchased.price)})
 	}
-	if !hasReceiptLayout(parts, purchases.isReconciled) || !hasGroceries(receipt.Lines) {
+	if !hasReceiptLayout(parts, purchases.isReconciled) || !hasGroceries(parts.header, receipt.Lines) {
 		return Receipt{}
 	}
 	return receipt

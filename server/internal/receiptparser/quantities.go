@@ -57,7 +57,7 @@ const produceAisle = "Fruit & veg"
 
 // computeQuantity returns the metric amount of count packs, or the printed weight. food may be nil.
 func computeQuantity(purchased *item, count int, food *ingredient.Food, currencyCode string) (total quantity.Quantity, isEstimated bool) {
-	if m := purchased.measure; m != nil && m.isWeight() {
+	if m := purchased.measure; m != nil && m.isWeight() && (m.weightUnit != "" || m.explainsAmount(purchased.price)) {
 		unit := m.weightUnit
 		if unit == "" && currencyCode == "USD" {
 			unit = "lb"

@@ -1,6 +1,7 @@
 package receiptparser
 
 import (
+	"cmp"
 	"math/bits"
 	"slices"
 	"strconv"
@@ -51,6 +52,23 @@ func reconcileBasket(items []*item, discounts []discount, printed totals, isProd
 		if current.price == 0 && current.measure != nil {
 			current.price, current.isPriceUncertain = current.measure.computeAmount(), true
 		}
+	}
+	return chooseNearestReading(readings, expectedSums)
+}
+
+// chooseNearestReading returns the usual reading, unless another comes far nearer to a printed sum.
+func chooseNearestReading(readings []basket, expectedSums []money) basket {
+	const minImprovement = 4
+	if len(expectedSums) == 0 {
+		return readings[0]
+	}
+	measureError := func(reading basket) money {
+		sum := reading.computeSum()
+		return (slices.MinFunc(expectedSums, func(a, b money) int { return cmp.Compare((a - sum).abs(), (b - sum).abs()) }) - sum).abs()
+	}
+	nearest := slices.MinFunc(readings, func(a, b basket) int { return cmp.Compare(measureError(a), measureError(b)) })
+	if minImprovement*measureError(nearest) < measureError(readings[0]) {
+		return nearest
 	}
 	return readings[0]
 }

@@ -28,14 +28,15 @@ type margins struct {
 func (f moneyFormat) buildRows(textBoxes []ocr.TextBox) []row {
 	groups := groupIntoRows(textBoxes)
 	pageMargins, hasAmounts := f.findMargins(groups)
-	var rows []row
-	for _, group := range groups {
-		if hasAmounts {
-			group = slices.DeleteFunc(group, pageMargins.excludesBox)
+	if hasAmounts {
+		for index, group := range groups {
+			groups[index] = slices.DeleteFunc(group, pageMargins.excludesBox)
 		}
-		if len(group) > 0 {
-			rows = append(rows, pageMargins.createRow(group))
-		}
+		groups = f.alignAmounts(groups, pageMargins)
+	}
+	rows := make([]row, len(groups))
+	for index, group := range groups {
+		rows[index] = pageMargins.createRow(group)
 	}
 	return rows
 }
@@ -48,7 +49,7 @@ func (f moneyFormat) findMargins(groups [][]box) (found margins, hasAmounts bool
 		right := 0.0
 		for _, b := range group {
 			body, _, hasAmount := f.splitAmount(f.repairNumbers(b.text))
-			hasWords = hasWords || hasDescription(body)
+			hasWords = hasWords || countLetters(body) >= 2 || findCode(body) != ""
 			if hasAmount && hasWords {
 				right = b.right()
 			}
@@ -63,14 +64,18 @@ func (f moneyFormat) findMargins(groups [][]box) (found margins, hasAmounts bool
 // excludesBox reports whether b lies well outside the margins.
 func (m margins) excludesBox(b box) bool {
 	width := m.right - m.left
-	return b.right() < m.left-width/2 || b.left() > m.right+width/4
+	return b.right() < m.left-width/2 || b.left() > m.right+width/3
+}
+
+func (m margins) measureReach(b box) float64 {
+	return (b.right() - m.left) / max(m.right-m.left, 1)
 }
 
 func (m margins) createRow(group []box) row {
 	created := row{
 		indent: group[0].left() - m.left,
 		y:      computeMeanY(group),
-		reach:  (group[len(group)-1].right() - m.left) / max(m.right-m.left, 1),
+		reach:  m.measureReach(group[len(group)-1]),
 	}
 	texts := make([]string, len(group))
 	for index, b := range group {

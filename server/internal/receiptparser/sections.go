@@ -13,26 +13,41 @@ type sections struct {
 // foodPredicate reports whether a description certainly names a food.
 type foodPredicate func(description string) bool
 
-// splitSections finds the purchases. They can continue after an interim total, but not after a payment.
+// splitSections finds the purchases. A receipt can have other blocks of amounts before and after them,
+// such as a card slip or a tax table, so the block with the most foods is taken.
 func splitSections(entries []entry, isFood foodPredicate) sections {
-	firstPriced := slices.IndexFunc(entries, isPurchase)
-	if firstPriced < 0 {
-		return sections{header: entries}
+	best, bestFoodCount := sections{header: entries}, -1
+	for offset := 0; slices.ContainsFunc(entries[offset:], isPurchase); {
+		firstPriced := offset + slices.IndexFunc(entries[offset:], isPurchase)
+		start, end := findFirstPurchaseRow(entries, firstPriced), findPurchasesEnd(entries, firstPriced, isFood)
+		if foodCount := countFoods(entries[start:end], isFood); foodCount > bestFoodCount {
+			best, bestFoodCount = sections{header: entries[:start], purchases: entries[start:end], summary: entries[end:]}, foodCount
+		}
+		offset = end
 	}
+	return best
+}
+
+// findPurchasesEnd returns the index after the last purchase of the block that starts at firstPriced.
+// Where purchases continue after a summary row, that row is reclassified.
+func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) int {
 	markUnlabelledTotal(entries[firstPriced:], isFood)
 	end := findSummary(entries, firstPriced)
-	for {
-		resumed := findResumedPurchase(entries, end, isFood)
+	for hasResumed := false; ; hasResumed = true {
+		resumed := findResumedPurchase(entries, end, hasResumed, isFood)
 		if resumed < 0 {
-			break
+			return end
 		}
 		for index := end; index < resumed; index++ {
-			entries[index].kind = kindNote
+			// A payment before any total is a product with a payment's name, such as "Card".
+			if e := &entries[index]; e.kind == kindPayment && e.amount > 0 && e.amount < sumPurchases(entries[firstPriced:resumed]) {
+				e.kind = kindItem
+			} else if e.kind.isSummary() || e.kind == kindDiscount {
+				e.kind = kindNote
+			}
 		}
 		end = findSummary(entries, resumed)
 	}
-	start := findFirstPurchaseRow(entries, firstPriced)
-	return sections{header: entries[:start], purchases: entries[start:end], summary: entries[end:]}
 }
 
 func isPurchase(e entry) bool {
@@ -58,32 +73,38 @@ func findSummary(entries []entry, start int) int {
 	for index := start; index < len(entries); index++ {
 		e := entries[index]
 		isTotal := e.kind == kindTotal || e.kind == kindSubtotal
-		if isTotal || (e.kind.isSummary() && e.amount != 0) {
+		// A total with no amount near it is a column heading or a stray word.
+		hasAmountBelow := index+1 < len(entries) && entries[index+1].kind != kindItem && entries[index+1].amount != 0
+		if e.kind.isSummary() && (e.amount != 0 || (isTotal && hasAmountBelow)) {
 			return index
 		}
 	}
 	return len(entries)
 }
 
-// findResumedPurchase returns the index of the first purchase after the interim total at start, or -1.
-// A run of items resumes the purchases when one is a food or when they raise one total to the next.
-func findResumedPurchase(entries []entry, start int, isFood foodPredicate) int {
+// findResumedPurchase returns the index of the first purchase after the summary rows at start, or -1.
+// A run of items resumes the purchases when it raises one total to the next, names a food, or follows
+// another interim total. Nothing resumes them once a total has been paid.
+func findResumedPurchase(entries []entry, start int, hasResumed bool, isFood foodPredicate) int {
+	hasTotal := false
 	for index := start; index < len(entries); index++ {
 		e := entries[index]
-		if e.kind == kindPayment || e.kind == kindChange {
+		hasTotal = hasTotal || e.kind == kindTotal || e.kind == kindSubtotal
+		if e.kind == kindChange || (e.kind == kindPayment && hasTotal) {
 			break
 		}
-		if e.kind != kindItem {
+		if !isPurchase(e) {
 			continue
 		}
 		end := findSummary(entries, index)
-		run := entries[index:end]
+		first := max(start+1, findFirstPurchaseRow(entries, index))
 		repeatsTotal := slices.ContainsFunc(entries[start:index], func(total entry) bool { return total.amount == e.amount })
 		raisesTotal := end < len(entries) && slices.ContainsFunc(entries[start:index], func(total entry) bool {
-			return total.kind == entries[end].kind && total.amount+sumPurchases(run) == entries[end].amount
+			return total.kind == entries[end].kind && total.amount > 0 && total.amount+sumPurchases(entries[first:end]) == entries[end].amount
 		})
-		if raisesTotal || (!repeatsTotal && containsFood(run, isFood)) {
-			return index
+		isTax := taxRate.MatchString(e.body) && !isFood(e.description)
+		if !isTax && (raisesTotal || (!repeatsTotal && (hasResumed || countFoods(entries[first:end], isFood) > 0))) {
+			return first
 		}
 		index = end - 1
 	}
@@ -102,7 +123,7 @@ func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 		}
 		isSum := purchaseCount >= minPurchaseCount && e.measure == nil && e.amount == sumPurchases(entries[:index])
 		isCountedInTotal := end < len(entries) && entries[end].amount == sumPurchases(entries[:end])
-		if isSum && !isCountedInTotal && !containsFood(entries[index:end], isFood) {
+		if isSum && !isCountedInTotal && countFoods(entries[index:end], isFood) == 0 {
 			entries[index].kind = kindTotal
 			return
 		}
@@ -110,8 +131,16 @@ func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 	}
 }
 
-func containsFood(entries []entry, isFood foodPredicate) bool {
-	return slices.ContainsFunc(entries, func(e entry) bool { return e.kind == kindItem && isFood(e.description) })
+// countFoods counts the rows that name a food and are priced, on the row itself or on the next.
+func countFoods(entries []entry, isFood foodPredicate) int {
+	count := 0
+	for index, e := range entries {
+		isPricedBelow := e.kind == kindText && index+1 < len(entries) && entries[index+1].kind == kindDetail && entries[index+1].amount > 0
+		if (e.kind == kindItem || isPricedBelow) && isFood(e.description) {
+			count++
+		}
+	}
+	return count
 }
 
 // sumPurchases adds the prices and the negative amounts of entries.

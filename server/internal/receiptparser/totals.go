@@ -1,45 +1,73 @@
 package receiptparser
 
-import "slices"
+import (
+	"cmp"
+	"slices"
+)
 
 // totals holds the amounts of the summary. An amount that is not printed is 0.
 type totals struct {
 	subtotal, tax, rounding money
-	// labelled lists the amounts labelled as a total, and paid those tendered less any change.
-	labelled, paid []money
+	// savings is the first discount printed between the subtotal and the total.
+	savings money
+	// labelled lists the amounts labelled as a total, paid those tendered less any change, and unlabelled
+	// those whose label is unknown or illegible.
+	labelled, paid, unlabelled []money
 }
 
-func readTotals(summary []entry) totals {
+// readTotals reads the summary. Some tills print the total only above the items, on a card slip.
+func readTotals(parts sections) totals {
+	found := readSummary(parts.summary)
+	if len(found.labelled) == 0 && len(found.paid) == 0 {
+		found.labelled = readSummary(parts.header).labelled
+	}
+	return found
+}
+
+func readSummary(summary []entry) totals {
 	var found totals
 	var taxes []money
-	var change money
+	// adjustment is the sum of the taxes, discounts and rounding since the last total.
+	var adjustment, change money
+	isTaxed := false
 	for index, e := range summary {
 		amount := e.amount
 		// Large print can put a label and its amount on separate rows.
-		if next := index + 1; amount == 0 && e.kind != kindTax && next < len(summary) && summary[next].kind == kindDetail {
+		if next := index + 1; amount == 0 && e.kind != kindTax && e.kind.isSummary() && next < len(summary) && summary[next].kind == kindDetail {
 			amount = summary[next].amount
 		}
-		isTax := e.kind == kindTax || (e.kind == kindItem && taxRate.MatchString(e.body))
 		switch {
 		case amount == 0:
 		case e.kind == kindSubtotal && found.subtotal == 0:
 			found.subtotal = amount
 		case e.kind == kindTotal || e.kind == kindSubtotal:
-			found.labelled = append(found.labelled, amount.abs())
-		case isTax && len(found.labelled) == 0:
-			taxes = append(taxes, amount)
+			// A total that is adjusted to give another is a subtotal.
+			if len(found.labelled) == 1 && len(found.paid) == 0 && adjustment != 0 && found.labelled[0]+adjustment == amount {
+				found.subtotal, found.labelled, isTaxed = cmp.Or(found.subtotal, found.labelled[0]), nil, false
+			}
+			found.labelled, adjustment = append(found.labelled, amount.abs()), 0
+		case e.kind == kindTax || (e.kind == kindItem && taxRate.MatchString(e.body)):
+			taxes, adjustment = append(taxes, amount), adjustment+amount
+		case e.kind == kindDiscount:
+			found.savings, adjustment = cmp.Or(found.savings, amount.abs()), adjustment-amount.abs()
 		case e.kind == kindRounding:
-			found.rounding = amount
+			found.rounding, adjustment = amount, adjustment+amount
 		case e.kind == kindPayment:
 			found.paid = append(found.paid, amount.abs())
 		case e.kind == kindChange:
 			change = amount.abs()
+		case isPurchase(e):
+			found.unlabelled = append(found.unlabelled, amount)
+		}
+		// The taxes after the total are a breakdown of what it includes.
+		if !isTaxed {
+			found.tax = sumTaxes(taxes)
+			isTaxed = e.kind == kindTotal
 		}
 	}
 	for index := range found.paid {
 		found.paid[index] -= change
 	}
-	found.tax = sumTaxes(taxes)
 	return found
 }
 
@@ -57,7 +85,7 @@ func sumTaxes(taxes []money) money {
 // listExpectedSums returns the values that the lines can add up to, the most reliable first. Tax is
 // added to the prices in some countries and included in them in others.
 func (t totals) listExpectedSums() []money {
-	sums := []money{t.subtotal}
+	sums := []money{t.subtotal, t.subtotal - t.savings}
 	for _, total := range slices.Concat(t.labelled[:min(len(t.labelled), 2)], t.paid[:min(len(t.paid), 1)]) {
 		sums = append(sums, total-t.tax, total, total-t.tax-t.rounding)
 	}
@@ -76,18 +104,20 @@ func (t totals) chooseTotal(lineSum money) money {
 	for _, paid := range t.paid {
 		votes[paid] += 2
 	}
+	for _, amount := range t.unlabelled {
+		votes[amount]++
+	}
 	if t.subtotal > 0 {
 		votes[t.subtotal+t.tax+t.rounding]++
 	}
 	var best money
 	bestScore := 0
-	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{t.subtotal + t.tax + t.rounding, t.subtotal}) {
+	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{t.subtotal + t.tax + t.rounding}, t.unlabelled) {
 		score := votes[candidate]
-		if candidate == lineSum+t.tax+t.rounding || (candidate == lineSum+t.rounding && t.subtotal != lineSum) {
+		if candidate == lineSum+t.tax+t.rounding || (candidate == lineSum+t.rounding && t.subtotal == 0) {
 			score += 3
 		}
-		isPrinted := t.subtotal > 0 || slices.Contains(t.labelled, candidate) || slices.Contains(t.paid, candidate)
-		if candidate > 0 && isPrinted && score > bestScore {
+		if candidate > 0 && votes[candidate] > 0 && score > bestScore {
 			best, bestScore = candidate, score
 		}
 	}

@@ -1,0 +1,58 @@
+package ocr
+
+import (
+	"context"
+	"regexp"
+)
+
+// minDigitProbability is the probability below which a digit is read again.
+const minDigitProbability = 0.9
+
+var (
+	// numberFragment matches a region that holds only a number, with at most a sign and a flag.
+	numberFragment = regexp.MustCompile(`^\D{0,2}\d{0,3}\D{0,2}\d{2,3}\D{0,3}$`)
+	wholeAmount    = regexp.MustCompile(`\d ?[.,] ?\d\d`)
+)
+
+// rereadNumbers reads each incomplete or doubtful number a second time, and keeps the better transcript.
+// The detector fits a short region less well than a row of words, so the second crop has the usual text
+// height and reaches further left.
+func (e *Engine) rereadNumbers(ctx context.Context, upright page, regions []region, transcripts []transcript) error {
+	textHeight, _ := measureText(regions)
+	var indexes []int
+	var crops []region
+	for index, t := range transcripts {
+		r := regions[index]
+		if textHeight == 0 || r.height > 1.5*textHeight || !numberFragment.MatchString(t.formatText()) || scoreNumber(t) >= 1+minDigitProbability {
+			continue
+		}
+		indexes = append(indexes, index)
+		crops = append(crops, region{center: r.locatePoint(point{-textHeight / 3, 0}), width: r.width + textHeight, height: rereadHeightScale * textHeight, angle: r.angle})
+	}
+	alternatives, err := e.recognizer.readRegions(ctx, upright.pixels, crops, 0)
+	if err != nil {
+		return err
+	}
+	for position, index := range indexes {
+		if alternative := alternatives[position]; scoreNumber(alternative) > max(scoreNumber(transcripts[index]), 1) {
+			transcripts[index] = alternative
+		}
+	}
+	return nil
+}
+
+const rereadHeightScale = 0.9
+
+// scoreNumber returns the probability of the least certain digit, plus 1 when the text is a whole amount.
+func scoreNumber(t transcript) float64 {
+	score := 1.0
+	for _, c := range t {
+		if c.text >= "0" && c.text <= "9" {
+			score = min(score, c.probability)
+		}
+	}
+	if wholeAmount.MatchString(t.formatText()) {
+		score++
+	}
+	return score
+}
