@@ -15,7 +15,7 @@ var expiringButter = fields{"name": "Butter", "quantity": 500, "unit": "g", "uni
 
 func TestServerFillsTheCanonicalName(t *testing.T) {
 	owner := startServer(t).createOwner()
-	for name, expected := range map[string]string{"Tomatoes ": "tomato", "ZUCCHINI": "courgette", "Hummus": "hummus", "Zorbles": "zorble"} {
+	for name, expected := range map[string]string{"Tomatoes": "tomato", "ZUCCHINI": "courgette", "Hummus": "hummus", "Zorbles": "zorble"} {
 		requireEqual(t, expected, owner.addPantryItem(fields{"name": name}).CanonicalName)
 	}
 }

@@ -18,7 +18,7 @@ import (
 
 const (
 	// jobTimeout is also the time after which the job of a crashed process is retried.
-	jobTimeout = time.Minute
+	jobTimeout = 45 * time.Second
 	// River's default cooldown of 100 ms would delay an upload that closely follows another.
 	jobFetchCooldown = 5 * time.Millisecond
 	// A job is kept only briefly after it ends, because its arguments may hold an e-mail address.

@@ -19,7 +19,7 @@ const (
 
 	sessionLifetime = 180 * 24 * time.Hour
 	tokenIssuer     = "larderly"
-	tokenAudience   = "larderly-api"
+	tokenAudience   = "larderly"
 )
 
 // Caller is the authenticated user of a request.

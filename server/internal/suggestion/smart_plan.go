@@ -88,23 +88,36 @@ func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedM
 	return search
 }
 
-// extendBasket scores foods, then adds the food that completes the most further dinners, until the basket is full.
+// extendBasket scores foods, then adds the foods that complete the most further dinners, until the basket is full.
 func (s *planSearch) extendBasket(foods []*ingredient.Food) {
 	var key basket
 	copy(key[:], slices.SortedFunc(slices.Values(foods), func(a, b *ingredient.Food) int { return cmp.Compare(a.Name, b.Name) }))
-	if s.isVisited[key] {
+	if s.isVisited[key] || !s.isBetter(s.openDayCount, len(foods)) {
 		return
 	}
 	s.isVisited[key] = true
 
 	unlocked, completingFoods := s.findUnlockedDinners(foods)
-	s.keepIfBetter(foods, unlocked)
+	if s.isBetter(len(unlocked), len(foods)) {
+		if dinners := selectSupplyableDinners(unlocked, s.reserved, s.openDayCount); s.isBetter(len(dinners), len(foods)) {
+			s.bestFoods, s.bestDinners = foods, dinners
+		}
+	}
 	if len(foods) == maxPurchases {
 		return
 	}
-	for _, food := range selectMostFrequentFoods(completingFoods) {
-		s.extendBasket(append(slices.Clone(foods), food))
+	for _, next := range selectMostFrequentFoods(completingFoods) {
+		isLastPurchase := len(foods)+1 == maxPurchases
+		if !isLastPurchase || s.isBetter(len(unlocked)+next.count, maxPurchases) {
+			s.extendBasket(append(slices.Clone(foods), next.food))
+		}
 	}
+}
+
+// isBetter compares with the best plan so far: more dinners win, and then fewer purchases.
+func (s *planSearch) isBetter(dinnerCount, purchaseCount int) bool {
+	dinnerCount = min(dinnerCount, s.openDayCount)
+	return dinnerCount > len(s.bestDinners) || dinnerCount == len(s.bestDinners) && purchaseCount < len(s.bestFoods)
 }
 
 // findUnlockedDinners returns the dinners that foods complete, and the last missing food of each dinner that lacks one.
@@ -135,29 +148,22 @@ func (s *planSearch) findUnlockedDinners(foods []*ingredient.Food) (unlocked []*
 // branchCount is above 1 because the stock may not supply all the dinners of the most frequent food.
 const branchCount = 3
 
-func selectMostFrequentFoods(foods []*ingredient.Food) []*ingredient.Food {
-	counts := make(map[*ingredient.Food]int)
-	var distinctFoods []*ingredient.Food
-	for _, food := range foods {
-		if counts[food]++; counts[food] == 1 {
-			distinctFoods = append(distinctFoods, food)
-		}
-	}
-	slices.SortStableFunc(distinctFoods, func(a, b *ingredient.Food) int { return cmp.Compare(counts[b], counts[a]) })
-	return distinctFoods[:min(len(distinctFoods), branchCount)]
+type foodCount struct {
+	food  *ingredient.Food
+	count int
 }
 
-// keepIfBetter prefers more dinners, and then fewer purchases.
-func (s *planSearch) keepIfBetter(foods []*ingredient.Food, unlocked []*dinnerCandidate) {
-	isBetter := func(dinnerCount int) bool {
-		return dinnerCount > len(s.bestDinners) || dinnerCount == len(s.bestDinners) && len(foods) < len(s.bestFoods)
+func selectMostFrequentFoods(foods []*ingredient.Food) []foodCount {
+	var counts []foodCount
+	for _, food := range foods {
+		index := slices.IndexFunc(counts, func(counted foodCount) bool { return counted.food == food })
+		if index < 0 {
+			index, counts = len(counts), append(counts, foodCount{food: food})
+		}
+		counts[index].count++
 	}
-	if !isBetter(min(len(unlocked), s.openDayCount)) {
-		return
-	}
-	if dinners := selectSupplyableDinners(unlocked, s.reserved, s.openDayCount); isBetter(len(dinners)) {
-		s.bestFoods, s.bestDinners = foods, dinners
-	}
+	slices.SortStableFunc(counts, func(a, b foodCount) int { return cmp.Compare(b.count, a.count) })
+	return counts[:min(len(counts), branchCount)]
 }
 
 func (s *planSearch) buildPlan() SmartPlan {

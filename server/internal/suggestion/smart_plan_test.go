@@ -102,7 +102,7 @@ func findOptimalDinnerCount(stock *Stock, openDayCount int) (bestCount int) {
 
 func TestSmartPlanIsCloseToTheBruteForceOptimum(t *testing.T) {
 	const pantryCount, openDayCount = 20, 7
-	stocks := rapid.Custom(func(t *rapid.T) *Stock { return drawLibraryStock(t, 8, 20) })
+	stocks := rapid.Custom(func(t *rapid.T) *Stock { return drawLibraryStock(t, 10, 25) })
 	foundCount, optimalCount := 0, 0
 	for seed := range pantryCount {
 		stock := stocks.Example(seed)
