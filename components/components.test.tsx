@@ -128,6 +128,7 @@ describe('SwipeActionRow', () => {
         { state: State.END, translationX: -80, velocityX: -800 },
       ]),
     );
+    await act(() => jest.advanceTimersByTimeAsync(DURATIONS_MS.enter));
   }
 
   it('reveals its actions on a swipe', async () => {

@@ -52,6 +52,7 @@ export default async function setUpServers() {
   process.env.PORT = String(await getPort());
   const server = startGoProcess(['run', './dev'], {
     DATABASE_URL: getDatabaseUrl(databaseName),
+    DEV_DATA_DIRECTORY: path.join(directory, 'data'),
   });
 
   async function cleanUp() {

@@ -11,12 +11,14 @@ import { DietField } from '../../components/dietary/DietField';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { SubmitButton } from '../../components/SubmitButton';
 import { TitleBar } from '../../components/TitleBar';
+import { useShowToast } from '../../components/ToastProvider';
 import { Typography } from '../../components/Typography';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useHousehold, useIsOwner } from '../../hooks/useHousehold';
 import { useHouseholdSettings } from '../../hooks/useHouseholdSettings';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import type { StackScreenProps } from '../../navigation/types';
+import { describeError, hasErrorCode } from '../../services/api';
 
 const SECTIONS = {
   allergens: {
@@ -47,14 +49,23 @@ export function DietaryProfileScreen({
   const isOwner = useIsOwner();
   const owner = members.find(({ role }) => role === 'owner');
   const { updateHousehold } = useHouseholdSettings();
+  const showToast = useShowToast();
   const form = useRequestForm({
     initialValues: { allergens, customFlags, diets, flagInput: '' },
     schema: DIETARY_SCHEMA,
     // A draft of an older profile must not overwrite an allergy added on another device.
     enableReinitialize: true,
     onSubmit: async values => {
-      await updateHousehold(buildDietaryProfile(values));
-      navigation.goBack();
+      try {
+        await updateHousehold(buildDietaryProfile(values));
+        navigation.goBack();
+      } catch (error) {
+        if (!hasErrorCode(error, 'version_conflict')) {
+          throw error;
+        }
+        // The newer profile resets the form, and with it any inline error.
+        showToast({ title: 'Not saved', message: describeError(error) });
+      }
     },
   });
 

@@ -1,9 +1,8 @@
 import type { CaptureRegion, Rect, Size } from './photos';
 
 export const JPEG_QUALITY = 0.7;
-const MAX_WIDTH = 1600;
-/** The server refuses a photo with more pixels. */
-const MAX_PIXEL_COUNT = 16_000_000;
+/** The width is the real limit, so that a long receipt stays legible; the height keeps a photo within the server's 16 megapixels. */
+export const MAX_UPLOAD_SIZE: Size = { width: 1600, height: 10_000 };
 
 /** Maps the capture frame to pixels of the upright photo, which the preview shows centred and scaled to cover. */
 export function computeCropRect(
@@ -26,15 +25,5 @@ export function computeCropRect(
     y,
     width: toPixel(frame.x + frame.width, 'width') - x,
     height: toPixel(frame.y + frame.height, 'height') - y,
-  };
-}
-
-/** Limits the width rather than the longer side, so that a long receipt stays legible. */
-export function computeUploadSize({ width, height }: Size): Size {
-  const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
-  const uploadWidth = Math.min(MAX_WIDTH, Math.floor(width * scale));
-  return {
-    width: uploadWidth,
-    height: Math.floor((height * uploadWidth) / width),
   };
 }

@@ -5,7 +5,7 @@ export type NotificationData = Record<string, string>;
 export interface LocalNotification {
   /** Scheduling an id again replaces the earlier notification. */
   id: string;
-  /** A timer uses an exact alarm and interrupts; a reminder may be deferred by the system. Both play a sound. */
+  /** A timer uses an exact alarm; a reminder may be deferred by the system. Both play a sound. */
   kind: 'timer' | 'reminder';
   title: string;
   body: string;

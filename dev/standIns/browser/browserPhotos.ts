@@ -1,7 +1,7 @@
 import type { ImageProcessor, PhotoLibrary } from '../../../services/device';
 import {
-  computeUploadSize,
   JPEG_QUALITY,
+  MAX_UPLOAD_SIZE,
 } from '../../../services/device/imageGeometry';
 
 export const fileChooserLibrary: PhotoLibrary = {
@@ -28,7 +28,13 @@ export const canvasImageProcessor: ImageProcessor = {
     const image = await createImageBitmap(
       await (await fetch(sourceUri)).blob(),
     );
-    const { width, height } = computeUploadSize(image);
+    const scale = Math.min(
+      1,
+      MAX_UPLOAD_SIZE.width / image.width,
+      MAX_UPLOAD_SIZE.height / image.height,
+    );
+    const width = Math.round(image.width * scale);
+    const height = Math.round(image.height * scale);
     const canvas = new OffscreenCanvas(width, height);
     canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
     return URL.createObjectURL(
