@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import { denyPermission, fillField, pressButton } from '../support/controls';
+import {
+  finishSteps,
+  openRecipe,
+  startCooking,
+  type Stock,
+  stockPantry,
+} from '../support/cooking';
+import { createHousehold, signIn } from '../support/household';
+import { expect, test } from '../support/screenshotTest';
+
+const SHAKSHUKA_STOCK: Stock[] = [
+  { name: 'Eggs', quantity: 6, unit: 'pcs', price: 2.4, daysLeft: 2 },
+  { name: 'Chopped tomatoes', quantity: 400, unit: 'g', price: 0.6 },
+  {
+    name: 'Organic sweet red bell peppers',
+    quantity: 3,
+    unit: 'pcs',
+    price: 1.8,
+    daysLeft: 1,
+  },
+  { name: 'Onions', quantity: 1, unit: 'kg', price: 1.1 },
+  { name: 'Paprika', quantity: 1, unit: 'pcs' },
+  { name: 'Feta', quantity: 200, unit: 'g', price: 2.2, daysLeft: 2 },
+];
+
+async function signInWithStock(page: Page, stock = SHAKSHUKA_STOCK) {
+  const owner = await createHousehold();
+  await stockPantry(owner, stock);
+  await signIn(page, owner);
+  return owner;
+}
+
+test('cooking mode', async ({ page, capture }) => {
+  await page.clock.install();
+  await signInWithStock(page);
+  await startCooking(page, 'Shakshuka');
+  await capture('cooking-step');
+
+  await pressButton(page, 'Start timer');
+  await page.clock.fastForward('02:18');
+  await capture('cooking-timer');
+  await pressButton(page, 'Pause timer');
+  await capture('cooking-timer-paused');
+  await pressButton(page, 'Resume timer');
+
+  await pressButton(page, 'Next step');
+  await pressButton(page, 'Start timer');
+  await page.clock.fastForward('01:01');
+  await pressButton(page, 'Notification: Time’s up');
+  await capture('cooking-timer-elapsed');
+
+  await pressButton(page, 'Next step');
+  await pressButton(page, 'Next step');
+  await capture('cooking-last-step');
+  await pressButton(page, 'Done');
+  await capture('cooking-finish-confirmation');
+  await pressButton(page, 'Keep cooking');
+
+  await pressButton(page, 'All ingredients');
+  await capture('cooking-ingredients');
+  await pressButton(page, 'Back to cooking');
+
+  await pressButton(page, 'Close');
+  await capture('cooking-leave');
+  await pressButton(page, /^Finish later/);
+  await capture('cooking-resume');
+  await pressButton(page, 'Stop cooking Shakshuka');
+  await capture('cooking-stop-confirmation');
+});
+
+test('timer permissions', async ({ page, capture, context }) => {
+  await denyPermission(page, 'notifications');
+  await signInWithStock(page, []);
+  await startCooking(page, 'Leek and potato soup');
+  await pressButton(page, 'Start timer');
+  await capture('cooking-timer-denied');
+
+  await pressButton(page, 'Next step');
+  await pressButton(page, 'Next step');
+  await context.setOffline(true);
+  await capture('cooking-offline');
+
+  await finishSteps(page);
+  await pressButton(page, 'Finish anyway');
+  await capture('deduct-review-empty');
+});
+
+test('deduct review', async ({ page, capture }) => {
+  await signInWithStock(page);
+  await startCooking(page, 'Shakshuka');
+  await finishSteps(page);
+  await expect(page.getByText('Take from pantry')).toBeVisible();
+  await capture('deduct-review');
+
+  await pressButton(page, 'I used something else too');
+  await capture('deduct-review-add');
+  await page.getByRole('radio', { name: /^Feta/ }).click();
+  await fillField(page, 'Feta used, in g', '1/2');
+  await page.getByRole('switch', { name: 'Save leftovers' }).click();
+  await page.getByText(/^In the fridge until/).scrollIntoViewIfNeeded();
+  await capture('deduct-review-invalid');
+
+  await fillField(page, 'Feta used, in g', '100');
+  await pressButton(page, 'Confirm');
+  await capture('deduct-review-confirmed');
+});
+
+test('deduct review with no proposal', async ({ page, capture, context }) => {
+  const owner = await signInWithStock(page);
+  await openRecipe(page, 'Shakshuka');
+  await page.route('**/deductions?*', () => {});
+  await pressButton(page, 'Start cooking');
+  await finishSteps(page);
+  await capture('deduct-review-loading');
+
+  await context.setOffline(true);
+  await expect(page.getByText('Matched by name only')).toBeVisible();
+  await capture('deduct-review-offline');
+
+  await context.setOffline(false);
+  const { cookSessions } = await owner.api.get('/sync');
+  for (const { id } of cookSessions) {
+    await owner.api.post('/cook-sessions/{id}/confirm', {
+      path: { id },
+      body: {},
+    });
+  }
+  await expect(page.getByText('This cook has ended')).toBeVisible();
+  await capture('cooking-ended');
+});

@@ -1,0 +1,51 @@
+import { DemoRecords } from '../../dev/demo/records';
+import { pressButton } from '../support/controls';
+import { getSavingsCard, stockPantry } from '../support/cooking';
+import { createHousehold, signIn } from '../support/household';
+import { expect, test } from '../support/screenshotTest';
+
+test('savings', async ({ page, capture }) => {
+  const owner = await createHousehold();
+  const records = new DemoRecords(owner.api, owner.household.id);
+  await records.addPantry();
+  await records.addSavingsHistory();
+  await signIn(page, owner);
+  await getSavingsCard(page).click();
+  await capture('savings');
+
+  await page.getByRole('radio').first().click();
+  await page.getByText(/^Food counts as rescued/).scrollIntoViewIfNeeded();
+  await capture('savings-discarded');
+});
+
+test('savings with no history', async ({ page, capture }) => {
+  const owner = await createHousehold({ currency: 'JPY' });
+  await stockPantry(owner, [{ name: 'Tofu', quantity: 300, unit: 'g' }]);
+  await signIn(page, owner);
+  await expect(getSavingsCard(page)).toBeVisible();
+  await capture('savings-card-no-prices');
+  await getSavingsCard(page).click();
+  await capture('savings-no-prices');
+
+  await pressButton(page, 'Back');
+  await stockPantry(owner, [
+    { name: 'Eggs', quantity: 6, unit: 'pcs', price: 280 },
+  ]);
+  await expect(getSavingsCard(page)).toContainText('~¥0');
+  await getSavingsCard(page).click();
+  await capture('savings-empty');
+});
+
+test('savings that fail to load', async ({ page, capture }) => {
+  const owner = await createHousehold();
+  await stockPantry(owner, [{ name: 'Tofu', quantity: 300, unit: 'g' }]);
+  await page.route('**/api/savings', route => route.abort());
+  await signIn(page, owner);
+  await expect(getSavingsCard(page)).toBeVisible();
+  await capture('savings-card-error');
+  await getSavingsCard(page).click();
+  await expect(
+    page.getByRole('button', { name: 'Try again', exact: true }),
+  ).toBeVisible();
+  await capture('savings-error');
+});
