@@ -3,6 +3,7 @@ package receiptparser
 import (
 	"cmp"
 	"math"
+	"regexp"
 	"slices"
 )
 
@@ -24,6 +25,8 @@ const (
 	// minColumnReach is how far across the receipt a box must extend to be in the amount column.
 	minColumnReach = 0.85
 )
+
+var amountSuffix = regexp.MustCompile(`^(?:-|-? ?[A-Z]{1,2})$`)
 
 // pairing is the cheapest way to pair one amount with one row, given all amounts above it.
 type pairing struct {
@@ -75,8 +78,8 @@ func (p *pairing) computeCostBefore(amountIndex int) float64 {
 	return p.cost + unpairedAmountCost*float64(amountIndex-p.amountIndex-1)
 }
 
-// detachAmounts takes from each group the box that holds only an amount, with a minus sign that follows
-// it. The other boxes to its right, which are flags or marks on the paper, are discarded.
+// detachAmounts takes from each group the box that holds only an amount, with a sign or a flag that
+// follows it. The other boxes to its right are marks on the paper, and are discarded.
 func (f moneyFormat) detachAmounts(groups [][]box, pageMargins margins) (remaining, amounts [][]box) {
 	for _, group := range groups {
 		for index, b := range slices.Backward(group) {
@@ -85,7 +88,7 @@ func (f moneyFormat) detachAmounts(groups [][]box, pageMargins margins) (remaini
 				continue
 			}
 			amount := []box{b}
-			if index+1 < len(group) && group[index+1].text[0] == '-' {
+			if index+1 < len(group) && amountSuffix.MatchString(group[index+1].text) {
 				amount = append(amount, group[index+1])
 			}
 			group, amounts = slices.Clip(group[:index]), append(amounts, amount)

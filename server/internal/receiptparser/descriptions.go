@@ -40,8 +40,11 @@ func findProduceCode(text string) string {
 	return ""
 }
 
-// cleanDescription removes codes and flags from the text before a row's amount.
+// cleanDescription removes codes, flags and a use-by date from the text before a row's amount.
 func cleanDescription(text string) string {
+	if label := expiryLabel.FindStringIndex(text); label != nil {
+		text = text[:label[0]]
+	}
 	text = leadingMarks.ReplaceAllString(removeCodes(text), "")
 	text = trailingMarks.ReplaceAllString(text, "")
 	text = letterInSize.ReplaceAllStringFunc(text, zeroLookalikes.Replace)

@@ -47,6 +47,7 @@ type entry struct {
 	body, description string
 	// amount is 0 when the row has none.
 	amount  money
+	flags   string
 	measure *measure
 }
 
@@ -80,7 +81,7 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 func (f moneyFormat) parseEntry(r row) entry {
 	r.text = f.repairNumbers(r.text)
 	body, printed, hasAmount := f.splitAmount(r.text)
-	parsed := entry{row: r, kind: classifyLabel(body), body: body, amount: printed.value}
+	parsed := entry{row: r, kind: classifyLabel(body), body: body, amount: printed.value, flags: printed.flags}
 	if expiryLabel.MatchString(r.text) && !hasAmount {
 		parsed.kind = kindExpiry
 	}
@@ -97,11 +98,13 @@ func (f moneyFormat) parseEntry(r row) entry {
 	}
 
 	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
-	isOwnCell := hasDescription(body) && strings.HasPrefix(r.text, body+cellSeparator)
-	if hasAmount && parsed.amount >= 0 && (isUnitPrice || (r.reach < minAmountReach && !isOwnCell)) {
+	description, found := f.splitMeasure(body)
+	isSetApart := strings.HasPrefix(r.text, body+cellSeparator) || (found != nil && found.explainsAmount(parsed.amount))
+	isRowAmount := r.reach >= minAmountReach || (hasDescription(description) && isSetApart)
+	if hasAmount && parsed.amount >= 0 && (isUnitPrice || !isRowAmount) {
 		parsed.body, parsed.amount, hasAmount = r.text, 0, false
+		description, found = f.splitMeasure(r.text)
 	}
-	description, found := f.splitMeasure(parsed.body)
 	parsed.description, parsed.measure = cleanDescription(description), found
 	switch {
 	case parsed.amount < 0:

@@ -8,22 +8,25 @@ import (
 // grocerWords matches a header that says that the shop sells food.
 var grocerWords = regexp.MustCompile(`(?i)super ?m[ae]r[kc]|hyper ?mar|grocer|mini ?mar|cash ?(?:&|and|n) ?carry|\bfoods?\b|\bmarket\b|butcher`)
 
-// hasReceiptLayout tells a receipt from a flyer, a menu or a label. A receipt has totals, or is a section
-// of one in which most amounts end a row.
-func hasReceiptLayout(parts sections, isReconciled bool) bool {
-	const minSectionItemCount = 3
-	if isReconciled || slices.ContainsFunc(parts.summary, func(e entry) bool { return e.kind.isSummary() && e.amount != 0 }) {
+// hasReceiptLayout tells a receipt from a flyer or a label. A receipt has totals, or is a section of one
+// in which most amounts end a row and little else is printed between them.
+func (f moneyFormat) hasReceiptLayout(parts sections) bool {
+	if slices.ContainsFunc(parts.summary, func(e entry) bool { return e.kind.isSummary() && e.amount != 0 }) {
 		return true
 	}
-	itemCount, otherCount := 0, 0
+	amountCount, strayAmountCount, textCount := 0, 0, 0
 	for _, e := range parts.purchases {
-		if isPurchase(e) {
-			itemCount++
-		} else if e.kind == kindText {
-			otherCount++
+		switch {
+		case e.amount != 0:
+			amountCount++
+		case e.kind == kindText && amountCount > 0:
+			textCount++
+		}
+		if e.kind == kindText && f.number.MatchString(e.body) {
+			strayAmountCount++
 		}
 	}
-	return itemCount >= minSectionItemCount && 2*itemCount >= otherCount
+	return amountCount >= 2 && amountCount > 2*strayAmountCount && 3*amountCount >= 2*textCount
 }
 
 // hasGroceries reports whether the shop is a grocer or enough lines name foods.

@@ -19,6 +19,7 @@ type item struct {
 	rawText, description string
 	// price is the printed amount before discounts, or 0 when it is not legible.
 	price   money
+	flags   string
 	measure *measure
 	// regularPrice is the price before a saving that price already includes, or 0.
 	regularPrice money
@@ -51,7 +52,7 @@ func assembleItems(entries []entry) []*item {
 }
 
 func newItem(e entry, index int) *item {
-	created := &item{first: index, last: index, rawText: e.text, description: e.description, price: e.amount, measure: e.measure}
+	created := &item{first: index, last: index, rawText: e.text, description: e.description, price: e.amount, flags: e.flags, measure: e.measure}
 	// Two amounts that do not multiply out are the columns "price" and "you pay".
 	if m := e.measure; m != nil && !m.isWeight() && m.count == 0 && len(m.unitPrices) > 0 && !m.explainsAmount(e.amount) {
 		created.regularPrice = money(m.unitPrices[0])
@@ -105,7 +106,8 @@ func joinDetachedAmounts(entries []entry, owners []*item) {
 			continue
 		}
 		joined := newItem(entries[textIndex], textIndex)
-		joined.first, joined.last, joined.price = min(index, textIndex), max(index, textIndex), e.amount
+		joined.first, joined.last = min(index, textIndex), max(index, textIndex)
+		joined.price, joined.flags = e.amount, e.flags
 		joined.rawText += cellSeparator + e.text
 		if e.measure != nil {
 			joined.measure = e.measure

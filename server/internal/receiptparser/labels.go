@@ -56,8 +56,8 @@ var labelRules = []labelRule{
 		`rabatt|preisvorteil|korting|remise|descuento|sconto|diskon`)},
 	{kindDiscount, matchWhole(`offer|promo|multibuy|multisave|mealdeal|disc|save|reduced|reduction|tpd|voucher|cc`, `special|item|price|any|for|buy|less|member|staff|x`)},
 	{kindHeader, matchWhole(`grocery|groceries|produce|dairy|meat|meats|seafood|deli|bakery|bakeshop|frozen|refrig|refrigerated|chilled|`+
-		`ambient|beverages|liquor|household|pantry|bulk|natural|general|gen|miscellaneous|misc|hba|hbc|nonfood|fruitveg|fruitandveg|healthbeauty|bakedgoods|fridge|freezer|cupboard`,
-		`foods?|dept|department|merchandise|fresh|commercial|instore|service|and|items|your`)},
+		`ambient|beverages|liquor|household|pantry|bulk|natural|general|gen|miscellaneous|misc|hba|hbc|nonfood|home|apparel|clothing|kitchen|cleaning|pets?|pharmacy|drugstore|toys|stationery|personalcare|healthandbeauty|snacks|fruitveg|fruitandveg|healthbeauty|bakedgoods|fridge|freezer|cupboard`,
+		`foods?|dept|department|merchandise|fresh|commercial|instore|service|and|items|your|supplies|care|essentials`)},
 }
 
 // feeLabel matches a charge that is part of the total but is not a product.

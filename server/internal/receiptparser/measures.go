@@ -85,7 +85,7 @@ func (f moneyFormat) splitMeasure(body string) (description string, found *measu
 	}
 	start, end := numbers[len(numbers)-1][0], numbers[len(numbers)-1][1]
 	countStart := inlineCountPattern.FindStringIndex(body[:start])[0]
-	isSeparate := countStart < start && (f.decimalPlaces > 0 || countPattern.MatchString(body[countStart:]))
+	isSeparate := countStart < start && (f.decimalPlaces > 0 || countPattern.MatchString(body[countStart:]) || strings.HasPrefix(body[countStart:], cellSeparator))
 	if !isSeparate || !unitPriceSuffix.MatchString(body[end:]) {
 		return body, nil
 	}
@@ -135,6 +135,10 @@ func normalizeWeightUnit(unit string) string {
 // parseCount reads text, which has no description, as a count or a weight with no unit. It returns nil
 // when text holds neither a count nor a unit price.
 func (f moneyFormat) parseCount(text string) *measure {
+	// What follows "=" is the product, not the unit price.
+	if before, _, _ := strings.Cut(text, "="); f.number.MatchString(before) {
+		text = before
+	}
 	var found measure
 	if match := countPattern.FindStringSubmatch(text); match != nil {
 		found.count = parseInteger(match[1] + match[2])
@@ -201,6 +205,16 @@ func (m *measure) computeAmount() money {
 		return money(math.Round(m.weight.InexactFloat64() * m.unitPrices[0]))
 	}
 	return money(math.Round(float64(m.count) * m.unitPrices[0]))
+}
+
+// correctWeight returns the weight, with a decimal point restored when only that makes it give amount.
+func (m *measure) correctWeight(amount money) decimal.Decimal {
+	for _, shift := range []int32{0, -2, -3} {
+		if shifted := (measure{weight: m.weight.Shift(shift), unitPrices: m.unitPrices}); shifted.explainsAmount(amount) {
+			return shifted.weight
+		}
+	}
+	return m.weight
 }
 
 // explainsAmount reports whether the measure multiplies out to amount.

@@ -47,7 +47,7 @@ var (
 	threeDecimalFormat = newMoneyFormat(3, `\d{0,4}[.,]\d{3}`)
 
 	// unitSuffix matches flags that show the number before them to be a size or a rate.
-	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l$)`)
+	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l$|(?-i: ?m?g)$)`)
 	// spacedNumber matches a decimal separator that the recogniser has surrounded with spaces.
 	spacedNumber = regexp.MustCompile(`(\d) {0,2}([.,]) {0,2}(\d{2,3}(?:$|[^\d.,]))`)
 	// lettersInNumber matches an amount in which a zero may have been read as a letter.
@@ -84,6 +84,8 @@ func chooseMoneyFormat(currencyCode string, texts []string) moneyFormat {
 // printedAmount is the amount at the end of a row.
 type printedAmount struct {
 	value money
+	// flags are the letters after the amount, which usually give its tax class.
+	flags string
 	// hasExtraZero is true when a zero follows the decimals, as it does when the flag O or D is misread.
 	hasExtraZero bool
 }
@@ -110,7 +112,7 @@ func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount
 		return text, printedAmount{}, false
 	}
 	body, prefix, number, suffix := match[1], match[2], match[3], match[4]
-	amount = printedAmount{value: f.parseNumber(number), hasExtraZero: strings.HasPrefix(suffix, "0")}
+	amount = printedAmount{value: f.parseNumber(number), flags: strings.Join(listWords(match[5]), ""), hasExtraZero: strings.HasPrefix(suffix, "0")}
 	isParenthesised := strings.Contains(prefix, "(") && strings.Contains(suffix, ")")
 	if isParenthesised || strings.Contains(prefix, "-") || strings.ContainsAny(suffix, "-C") {
 		amount.value = -amount.value

@@ -65,7 +65,7 @@ func computeQuantity(purchased *item, count int, food *ingredient.Food, currency
 			unit = "kg"
 		}
 		unitSize, _ := findPackSize("1 "+unit, nil, currencyCode)
-		return roundQuantity(scaleQuantity(unitSize, m.weight)), false
+		return roundQuantity(scaleQuantity(unitSize, m.correctWeight(purchased.price))), false
 	}
 	pack, isEstimated := choosePack(purchased.description, count, food, currencyCode)
 	return roundQuantity(scaleQuantity(pack, decimal.NewFromInt(int64(count)))), isEstimated

@@ -29,12 +29,9 @@ func (b basket) computeSum() money {
 }
 
 // reconcileBasket chooses the reading of items and discounts that adds up to the printed totals. It
-// decides which discounts are subtracted, corrects at most one price, and drops the unpriced text that
-// is no product. isProduct reports whether an unpriced item could be one.
-func reconcileBasket(items []*item, discounts []discount, printed totals, isProduct func(*item) bool) basket {
-	items = slices.DeleteFunc(items, func(current *item) bool {
-		return current.price == 0 && current.measure == nil && !isProduct(current)
-	})
+// decides which discounts are subtracted, corrects at most one price, and drops the unpriced items when
+// the sum is complete without them.
+func reconcileBasket(items []*item, discounts []discount, printed totals) basket {
 	readings := listDiscountReadings(items, discounts)
 	expectedSums := printed.listExpectedSums()
 	for _, repair := range []repairFunc{acceptExactSum, useMeasuredPrices, fillMissingPrice, correctOnePrice} {

@@ -4,6 +4,7 @@ import "slices"
 
 // sections divides the entries of a receipt by their role.
 type sections struct {
+	// header runs to the first priced row, so its last rows can also be among the purchases.
 	header    []entry
 	purchases []entry
 	// summary runs from the first total after the last purchase to the end of the receipt.
@@ -21,7 +22,7 @@ func splitSections(entries []entry, isFood foodPredicate) sections {
 		firstPriced := offset + slices.IndexFunc(entries[offset:], isPurchase)
 		start, end := findFirstPurchaseRow(entries, firstPriced), findPurchasesEnd(entries, firstPriced, isFood)
 		if foodCount := countFoods(entries[start:end], isFood); foodCount > bestFoodCount {
-			best, bestFoodCount = sections{header: entries[:start], purchases: entries[start:end], summary: entries[end:]}, foodCount
+			best, bestFoodCount = sections{header: entries[:firstPriced], purchases: entries[start:end], summary: entries[end:]}, foodCount
 		}
 		offset = end
 	}
@@ -56,14 +57,17 @@ func isPurchase(e entry) bool {
 
 // findFirstPurchaseRow steps back from the first priced row over the rows that can belong to its product.
 func findFirstPurchaseRow(entries []entry, firstPriced int) int {
-	const maxRowCount = 3
+	const maxRowCount = 4
 	start := firstPriced
 	for start > 0 && firstPriced-start < maxRowCount {
 		previous := entries[start-1]
-		if (previous.kind != kindText && previous.kind != kindDetail) || containsDateOrTime(previous.text) {
+		if (previous.kind != kindText && previous.kind != kindHeader && !isAnnotation(previous)) || containsDateOrTime(previous.text) {
 			break
 		}
 		start--
+		if previous.kind == kindHeader {
+			break
+		}
 	}
 	return start
 }
