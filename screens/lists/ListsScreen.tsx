@@ -35,7 +35,7 @@ export function ListsScreen({ navigation, route }: TabScreenProps<'Lists'>) {
   const synchronize = useSynchronize();
   const entries = useMealPlanEntries();
   const today = useToday();
-  const [section, setSection] = useState<'plan' | 'shopping'>('plan');
+  const [section, setSection] = useState(route.params?.section ?? 'plan');
   // Any date of the week that is shown. Until the user picks one, the plan follows today.
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const weekStart = getWeekStart(chosenDate ?? today);

@@ -5,8 +5,8 @@ import {
   scrollTo,
   type SharedValue,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 
@@ -29,7 +29,10 @@ export interface DragScroll {
 export function useDragScroll(isDragging: boolean, bottomPadding: number) {
   const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.value = contentOffset.y;
+  });
   const viewportHeight = useSharedValue(0);
   const pointer = useSharedValue<DragPointer>({
     absoluteY: 0,
@@ -56,6 +59,7 @@ export function useDragScroll(isDragging: boolean, bottomPadding: number) {
     dragScroll: { scrollOffset, pointer } satisfies DragScroll,
     scrollViewProps: {
       ref: scrollViewRef,
+      onScroll,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
         viewportHeight.value = nativeEvent.layout.height;
       },

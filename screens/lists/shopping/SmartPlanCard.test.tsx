@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+import { MemoryServer, RECIPES, renderScreen } from '../../../dev/testing';
+import { pressControl } from '../../../dev/testing/controls';
+import { ListsScreen } from '../ListsScreen';
+
+async function renderCard(
+  openDates = ['2027-01-13', '2027-01-15', '2027-01-16'],
+) {
+  const server = new MemoryServer();
+  server.on('get', '/smart-plan', () => ({
+    ingredients: [
+      { canonicalName: 'rice', name: 'Rice', quantity: 300, unit: 'g' },
+    ],
+    recipes: RECIPES.filter(({ id }) => id.endsWith('rice')),
+    openDates,
+  }));
+  return renderScreen('Lists', ListsScreen, {
+    server,
+    params: { section: 'shopping' },
+  });
+}
+
+async function planDinners() {
+  await pressControl(/^See the dinners/);
+  await pressControl('Plan 2 dinners');
+}
+
+test('states the purchases and the dinners', async () => {
+  await renderCard();
+
+  expect(
+    screen.getByLabelText('Smart plan: Buy 1 item → 2 dinners this week'),
+  ).toBeOnTheScreen();
+});
+
+test('says "next week" when the open dates are in it', async () => {
+  await renderCard(['2027-01-18', '2027-01-19']);
+
+  expect(screen.getByText('2 dinners next week')).toBeOnTheScreen();
+});
+
+test('is hidden when too few of a cached plan’s dates remain', async () => {
+  await renderCard(['2027-01-11', '2027-01-12']);
+
+  expect(screen.queryByText('Smart plan')).toBeNull();
+});
+
+test('lists its purchases once', async () => {
+  const { server } = await renderCard();
+
+  await pressControl('Add 1 item to list');
+  expect(screen.queryByText('Add 1 item to list')).toBeNull();
+  await planDinners();
+
+  expect(server.database.listRecords('shoppingItems')).toMatchObject([
+    { name: 'Rice', quantity: 300, source: 'smart_plan' },
+  ]);
+});
+
+test('plans the dinners on the first open dates', async () => {
+  const { server } = await renderCard();
+
+  await planDinners();
+
+  expect(server.database.listRecords('mealPlanEntries')).toMatchObject([
+    { recipeId: 'egg-fried-rice', date: '2027-01-13', slot: 'dinner' },
+    { recipeId: 'spinach-rice', date: '2027-01-15', slot: 'dinner' },
+  ]);
+});
+
+test('is not offered again after its dinners are planned offline', async () => {
+  const { device } = await renderCard();
+  act(() => device.connectivity.setIsOnline(false));
+
+  await planDinners();
+  await pressControl('Shopping', 'radio');
+
+  expect(screen.queryByText('Smart plan')).toBeNull();
+});
