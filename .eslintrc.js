@@ -35,6 +35,17 @@ const NATIVE_ADAPTERS = {
   message: 'Only index.js imports the native adapters; call useDevice().',
 };
 
+// Node and Chromium have these, so no test would fail.
+const MISSING_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'formatToParts',
+  'supportedValuesOf',
+  'toSorted',
+].map(property => ({ property, message: 'Hermes does not implement it.' }));
+
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
 module.exports = {
@@ -62,6 +73,7 @@ module.exports = {
             patterns: [DEV_MODULES, NATIVE_ADAPTERS],
           },
         ],
+        'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
         'no-restricted-syntax': [
           'error',
           {

@@ -11,6 +11,7 @@ import Animated, {
   useDerivedValue,
   withSpring,
 } from 'react-native-reanimated';
+import { useCameraPermission } from '../hooks/useCameraPermission';
 import type { TabParamList } from '../navigation/types';
 import { useDevice } from '../services/device';
 import { getTabBarOffset, TAB_BAR_HEIGHT } from '../theme/layout';
@@ -36,11 +37,14 @@ const SCAN_BUTTON_TRAVEL = 18;
 
 export function MainTabBar(props: BottomTabBarProps) {
   const { scheme } = useTheme();
+  const cameraPermission = useCameraPermission();
   const isKeyboardVisible = useKeyboardHeight() > 0;
   if (isKeyboardVisible) {
     return null;
   }
-  const isOverCamera = props.state.routeNames[props.state.index] === 'Scan';
+  const isOverCamera =
+    props.state.routeNames[props.state.index] === 'Scan' &&
+    cameraPermission.status !== 'denied';
   return (
     <ThemeScope
       scheme={isOverCamera ? 'dark' : scheme}

@@ -16,7 +16,7 @@ async function seedAndPrintAddresses() {
   Preview      http://127.0.0.1:${getPreviewPort()}
   Server       ${getServerUrl()}
   Metro        http://127.0.0.1:${METRO_PORT}
-  Test logins  dev/demo/logins.ts
+  Test logins  dev/README.md
 `);
 }
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#f0905f</color>
+</resources>
