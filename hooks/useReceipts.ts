@@ -15,6 +15,7 @@ import { useDevice } from '../services/device';
 import { useSynchronize } from './useSync';
 
 const PARSE_POLL_INTERVAL_MS = 1_000;
+const PHOTO_GC_TIME_MS = 60_000;
 const HISTORY_KEY = ['receiptHistory'];
 
 function getReceiptKey(id: string) {
@@ -84,6 +85,7 @@ export function useReceiptPhoto(source: PhotoSource) {
       return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}`;
     },
     staleTime: Infinity,
+    gcTime: PHOTO_GC_TIME_MS,
   });
 }
 

@@ -13,6 +13,8 @@ declare module '@tanstack/react-query' {
 }
 
 const DEFAULT_STALE_TIME_MS = 30_000;
+/** Long, so that restored queries with no observer stay available to offline screens. */
+const DEFAULT_GC_TIME_MS = 7 * 24 * 60 * 60 * 1000;
 const PERSISTED_MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 
 /** Change it when a persisted response changes shape. */
@@ -53,6 +55,7 @@ export async function createQueryClient(
         networkMode: 'always',
         refetchOnReconnect: true,
         staleTime: DEFAULT_STALE_TIME_MS,
+        gcTime: DEFAULT_GC_TIME_MS,
         retry: (failureCount, error) =>
           failureCount === 0 &&
           isTransientError(error) &&

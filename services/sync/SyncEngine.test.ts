@@ -187,6 +187,15 @@ describe('quantity changes', () => {
     expect(editor.find('pantryItems', eggs.id)?.quantity).toBe(3);
   });
 
+  it('shows a cook confirmation once although the session has a later revision than the item', async () => {
+    const { editor, shownQuantities } = await setUp();
+
+    editor.confirmCookSession(cookSession.id, deductions);
+    await flushTasks();
+
+    expect(new Set(shownQuantities)).toEqual(new Set([2]));
+  });
+
   it('shows a cook confirmation once when it is tapped twice and its response is lost', async () => {
     const { server, editor, shownQuantities } = await setUp();
     server.on('post', '/cook-sessions/{id}/confirm', dropResponse);

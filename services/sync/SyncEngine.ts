@@ -161,12 +161,15 @@ export class SyncEngine {
     return pages;
   }
 
-  /** Finds the entries whose response was lost, so that their quantity change is not shown twice. */
+  /**
+   * Gives each entry the revision of its first event, so that its quantity change is not shown
+   * twice. Its response may have been lost, or may hold a later revision than the item's.
+   */
   private async markEntriesApplied(pages: SyncPage[]): Promise<void> {
     const events = pages.flatMap(page => page.pantryEvents);
-    for (const entry of this.outbox.listUnsent()) {
+    for (const entry of this.outbox.listEntries()) {
       const event = events.find(candidate => isCausedBy(candidate, entry));
-      if (event) {
+      if (event && event.revision !== entry.appliedRevision) {
         await this.outbox.markApplied(entry.id, event.revision);
       }
     }
