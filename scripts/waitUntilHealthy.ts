@@ -4,10 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const TIMEOUT_MS = 10 * 60_000;
 const POLL_INTERVAL_MS = 500;
 
-export async function waitUntilHealthy(serverUrl: string): Promise<void> {
+export async function waitUntilHealthy(
+  serverUrl: string,
+  healthPath = '/healthz',
+): Promise<void> {
   const deadline = Date.now() + TIMEOUT_MS;
   while (Date.now() < deadline) {
-    const response = await fetch(`${serverUrl}/healthz`).catch(() => null);
+    const response = await fetch(serverUrl + healthPath).catch(() => null);
     if (response?.ok) {
       return;
     }

@@ -1,35 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
-import { Client, escapeIdentifier } from 'pg';
 import { build, preview } from 'vite';
 import { getServerUrl } from '../../scripts/addresses.mts';
+import {
+  createDatabaseName,
+  dropDatabase,
+  getDatabaseUrl,
+} from '../../scripts/database';
 import { startGoProcess } from '../../scripts/goProcess';
 import { waitUntilHealthy } from '../../scripts/waitUntilHealthy';
 
-const DEFAULT_DATABASE_URL =
-  'postgres://postgres@127.0.0.1:5432/larderly?sslmode=disable';
 const VITE_CONFIG_PATH = path.resolve(
   __dirname,
   '../../dev/preview/vite.config.mts',
 );
-
-function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function dropDatabase(databaseName: string) {
-  const client = new Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`,
-  );
-  await client.end();
-}
 
 async function startPreview(outDir: string) {
   const config = {
@@ -46,7 +32,7 @@ export default async function setUpServers() {
   if (process.env.E2E_PREVIEW_URL) {
     return;
   }
-  const databaseName = `larderly_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseName = createDatabaseName('e2e');
   const directory = await mkdtemp(path.join(tmpdir(), 'larderly-e2e-'));
   // The preview's proxy reads PORT too.
   process.env.PORT = String(await getPort());

@@ -12,6 +12,7 @@ export const TEST_PASSWORD = 'correct horse battery';
 
 export interface TestAccount {
   user: User;
+  token: string;
   /** The app's own API client, signed in as `user`. */
   api: ApiClient;
 }
@@ -24,8 +25,10 @@ export function createUniqueEmail(name: string): string {
   return `${name.toLowerCase().replace(/\W+/g, '.')}.${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export async function createAccount(displayName: string): Promise<TestAccount> {
-  const baseUrl = new URL('/api', process.env.E2E_PREVIEW_URL).href;
+export async function createAccount(
+  displayName: string,
+  baseUrl = new URL('/api', process.env.E2E_PREVIEW_URL).href,
+): Promise<TestAccount> {
   const { token, user } = await createApiClient({ baseUrl }).post(
     '/auth/signup',
     {
@@ -36,15 +39,16 @@ export async function createAccount(displayName: string): Promise<TestAccount> {
       },
     },
   );
-  return { user, api: createApiClient({ baseUrl, token }) };
+  return { user, token, api: createApiClient({ baseUrl, token }) };
 }
 
 /** Creates an account that owns a new household in London, and returns the owner. */
 export async function createHousehold(
   settings: Partial<HouseholdCreation> = {},
   ownerName = 'Priya Shah',
+  baseUrl?: string,
 ): Promise<TestMember> {
-  const account = await createAccount(ownerName);
+  const account = await createAccount(ownerName, baseUrl);
   const household = await account.api.post('/households', {
     body: {
       name: 'Maple Road',

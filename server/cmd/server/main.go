@@ -2,6 +2,7 @@
 package main
 
 import (
+	"flag"
 	"log/slog"
 	"os"
 
@@ -17,8 +18,14 @@ type settings struct {
 }
 
 func main() {
+	isCheckOnly := flag.Bool("check-ocr", false, "load the OCR library, verify the models' hashes, and exit")
+	flag.Parse()
+	command := run
+	if *isCheckOnly {
+		command = checkOCR
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
-	if err := run(logger); err != nil {
+	if err := command(logger); err != nil {
 		logger.Error("server failed", "error", err)
 		os.Exit(1)
 	}
@@ -34,4 +41,17 @@ func run(logger *slog.Logger) error {
 		return err
 	}
 	return app.Run(config.App, sender, logger)
+}
+
+func checkOCR(logger *slog.Logger) error {
+	config, err := env.ParseAs[app.OCRConfig]()
+	if err != nil {
+		return err
+	}
+	engine, err := config.NewEngine()
+	if err != nil {
+		return err
+	}
+	logger.Info("OCR library and models verified")
+	return engine.Close()
 }

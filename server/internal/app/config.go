@@ -4,7 +4,9 @@ import (
 	"errors"
 	"fmt"
 
+	"larderly/server/internal/assistant"
 	"larderly/server/internal/auth"
+	"larderly/server/internal/ocr"
 	"larderly/server/internal/ratelimit"
 	"larderly/server/internal/storage"
 )
@@ -21,18 +23,18 @@ const (
 
 // Config holds the settings that are read from the environment. docs/deployment.md describes each.
 type Config struct {
-	Host                   string           `env:"HOST" envDefault:"127.0.0.1"`
-	Port                   int              `env:"PORT" envDefault:"8080"`
-	Role                   ProcessRole      `env:"PROCESS_ROLE" envDefault:"all"`
-	ClientAddressHeader    string           `env:"CLIENT_ADDRESS_HEADER"`
-	DatabaseURL            string           `env:"DATABASE_URL,notEmpty"`
-	MaxDatabaseConnections int32            `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
-	SigningKey             string           `env:"TOKEN_SIGNING_KEY,notEmpty"`
-	BcryptCost             int              `env:"BCRYPT_COST" envDefault:"11"`
-	OCRRuntimeLibrary      string           `env:"OCR_RUNTIME_LIBRARY"`
-	OCRModelDirectory      string           `env:"OCR_MODEL_DIRECTORY"`
-	Storage                storage.Config   `envPrefix:"S3_"`
-	RateLimits             ratelimit.Limits `envPrefix:"RATE_LIMIT_"`
+	Host                   string      `env:"HOST" envDefault:"127.0.0.1"`
+	Port                   int         `env:"PORT" envDefault:"8080"`
+	Role                   ProcessRole `env:"PROCESS_ROLE" envDefault:"all"`
+	ClientAddressHeader    string      `env:"CLIENT_ADDRESS_HEADER"`
+	DatabaseURL            string      `env:"DATABASE_URL,notEmpty"`
+	MaxDatabaseConnections int32       `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	SigningKey             string      `env:"TOKEN_SIGNING_KEY,notEmpty"`
+	BcryptCost             int         `env:"BCRYPT_COST" envDefault:"11"`
+	OCR                    OCRConfig
+	Storage                storage.Config        `envPrefix:"S3_"`
+	AssistantModel         assistant.ModelConfig `envPrefix:"ASSISTANT_MODEL_"`
+	RateLimits             ratelimit.Limits      `envPrefix:"RATE_LIMIT_"`
 }
 
 func (c Config) validate() error {
@@ -42,12 +44,19 @@ func (c Config) validate() error {
 	if len(c.SigningKey) < auth.MinSigningKeyBytes {
 		return fmt.Errorf("TOKEN_SIGNING_KEY must be at least %d bytes, got %d", auth.MinSigningKeyBytes, len(c.SigningKey))
 	}
-	return nil
+	return c.AssistantModel.Validate()
 }
 
-func (c Config) validateOCR() error {
-	if c.OCRRuntimeLibrary == "" || c.OCRModelDirectory == "" {
-		return errors.New("OCR_RUNTIME_LIBRARY and OCR_MODEL_DIRECTORY are required unless PROCESS_ROLE is api")
+// OCRConfig locates the OCR files, which only a process that runs workers needs.
+type OCRConfig struct {
+	RuntimeLibrary string `env:"OCR_RUNTIME_LIBRARY"`
+	ModelDirectory string `env:"OCR_MODEL_DIRECTORY"`
+}
+
+// NewEngine loads the OCR engine.
+func (c OCRConfig) NewEngine() (*ocr.Engine, error) {
+	if c.RuntimeLibrary == "" || c.ModelDirectory == "" {
+		return nil, errors.New("OCR_RUNTIME_LIBRARY and OCR_MODEL_DIRECTORY are required unless PROCESS_ROLE is api")
 	}
-	return nil
+	return ocr.NewEngine(ocr.Config{RuntimeLibraryPath: c.RuntimeLibrary, ModelDirectory: c.ModelDirectory})
 }

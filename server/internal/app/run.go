@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"larderly/server/internal/mail"
-	"larderly/server/internal/ocr"
 )
 
 const shutdownTimeout = 25 * time.Second
@@ -21,10 +20,7 @@ func Run(config Config, sender mail.Sender, logger *slog.Logger) error {
 
 	adapters := Adapters{Mail: sender, Clock: time.Now, Logger: logger}
 	if config.Role != RoleAPI {
-		if err := config.validateOCR(); err != nil {
-			return err
-		}
-		engine, err := ocr.NewEngine(ocr.Config{RuntimeLibraryPath: config.OCRRuntimeLibrary, ModelDirectory: config.OCRModelDirectory})
+		engine, err := config.OCR.NewEngine()
 		if err != nil {
 			return fmt.Errorf("start OCR engine: %w", err)
 		}
