@@ -18,9 +18,13 @@ var (
 	leadingMarks = regexp.MustCompile(`^(?:\(SALE\)|[^\p{L}\d(]+|[A-Z]?WT\s|(?:[A-Z]|SC)\s\s|\d{4}\s|[A-Z]-\b|K\+|PC\s)+`)
 	// trailingMarks matches symbols, a short code and flag cells.
 	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|[A-Z]?F|\d{4})|\s+(?:[HG]?P?MRJ|[HG]?P?RQ|[NT]F)|\s\sPC)+$`)
-	// zeroInWord and letterInSize match the confusion of O and 0 in a word and in a pack size.
-	zeroInWord   = regexp.MustCompile(`\b[A-Za-z]*0[A-Za-z]{2,}\b|\b[A-Za-z]{3,}0\b`)
+	// digitsInWord matches a word in which a 0 or a 1 stands for a letter.
+	digitsInWord = regexp.MustCompile(`\b(?:[A-Za-z]+[01]{1,2}(?:[A-Za-z]{2,}|[a-fh-kmn-z])(?:[01][A-Za-z]+)?|0[A-Ya-y][A-Za-z]+|[A-Za-z]{3,}0)\b`)
+	// letterInSize matches a pack size in which an O stands for a zero.
 	letterInSize = regexp.MustCompile(`(?i)\d[\dO]*O[\dO]*(?:ML|GRAMS?|GM?|KG)\b`)
+
+	upperCaseLookalikes = strings.NewReplacer("0", "O", "1", "I")
+	lowerCaseLookalikes = strings.NewReplacer("0", "o", "1", "l")
 )
 
 func removeCodes(text string) string {
@@ -48,11 +52,11 @@ func cleanDescription(text string) string {
 	text = leadingMarks.ReplaceAllString(removeCodes(text), "")
 	text = trailingMarks.ReplaceAllString(text, "")
 	text = letterInSize.ReplaceAllStringFunc(text, zeroLookalikes.Replace)
-	text = zeroInWord.ReplaceAllStringFunc(text, func(word string) string {
-		if word == strings.ToUpper(word) || word[0] == '0' {
-			return strings.ReplaceAll(word, "0", "O")
+	text = digitsInWord.ReplaceAllStringFunc(text, func(word string) string {
+		if word == strings.ToUpper(word) {
+			return upperCaseLookalikes.Replace(word)
 		}
-		return strings.ReplaceAll(word, "0", "o")
+		return lowerCaseLookalikes.Replace(word)
 	})
 	return collapseSpaces(text)
 }

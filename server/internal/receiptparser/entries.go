@@ -56,6 +56,7 @@ var (
 	unitPriceMarker = regexp.MustCompile(`(?i)(?:[@/]|(?:\d|kg|[l1]b|ea) *(?:[x×*]|for|at))$`)
 	// taxAndBalance matches the row "TAX .50 BAL 20.50".
 	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
+	pointsSuffix  = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
 	taxRate = regexp.MustCompile(`\d *%`)
 )
@@ -85,11 +86,14 @@ func (f moneyFormat) parseEntry(r row) entry {
 	if expiryLabel.MatchString(r.text) && !hasAmount {
 		parsed.kind = kindExpiry
 	}
+	if pointsSuffix.MatchString(r.text) {
+		parsed.kind = kindNote
+	}
 	if parsed.kind == kindHeader && hasAmount {
 		// A till that has no name for a product prints its department.
 		parsed.kind = kindText
 	}
-	if parsed.kind == kindNote && !hasDescription(body) && strings.ContainsAny(body, "0123456789") {
+	if parsed.kind == kindNote && hasAmount && !hasDescription(body) && strings.ContainsAny(body, "0123456789") {
 		parsed.kind = kindText
 	}
 	if parsed.kind != kindText {

@@ -102,6 +102,9 @@ func joinDetachedAmounts(entries []entry, owners []*item) {
 			if index > 0 && owners[index-1] != nil && isDetached(entries[index-1]) && e.measure != nil && e.measure.count > 0 {
 				owners[index] = owners[index-1]
 				owners[index].addPacks(e)
+			} else if e.measure == nil && countLetters(e.description) >= 2 {
+				// A name as short as "OJ" looks like a flag until nothing else claims its amount.
+				owners[index] = newItem(e, index)
 			}
 			continue
 		}

@@ -159,6 +159,11 @@ func TestParseReadsDescriptions(t *testing.T) {
 			expected: []string{"BUTTER 4.00", "MILK 3.00", "BREAD 2.00"},
 		},
 		{
+			name: "digit in a word, and a name of two letters", currency: "CAD",
+			rows:     []string{"Mi1k 2% 1X4L|6.00", "OJ|3.00", "Bonus Bananas|20 PTS"},
+			expected: []string{"Milk 2% 1X4L 6.00", "OJ 3.00"},
+		},
+		{
 			name: "identical rows are repeat purchases", currency: "GBP",
 			rows:     []string{"MILK|1.20", "MILK|1.20", "TOTAL|2.40"},
 			expected: []string{"MILK 1.20", "MILK 1.20"},

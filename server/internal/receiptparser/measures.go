@@ -55,7 +55,7 @@ var (
 // hasDescription reports whether text has words other than flags and those of a measure.
 func hasDescription(text string) bool {
 	letterCount := 0
-	for _, word := range listWords(text) {
+	for _, word := range listWords(digitsInWord.ReplaceAllStringFunc(text, lowerCaseLookalikes.Replace)) {
 		// A three-letter word after a weight unit is a misread "NET".
 		isMisreadNet := len(word) == 3 && strings.HasPrefix(word, "ne")
 		if len(word) > 1 && !measureWords[word] && !isMisreadNet {
@@ -145,7 +145,7 @@ func (f moneyFormat) parseCount(text string) *measure {
 	}
 	numbers := f.number.FindAllStringIndex(text, -1)
 	if len(numbers) == 0 {
-		if found.count == 0 {
+		if found.count == 0 || sizePattern.MatchString(text) {
 			return nil
 		}
 		return &found

@@ -35,7 +35,7 @@ func findStoreName(header []entry) string {
 // findTransactionNumber returns the first transaction or receipt number, or "".
 func findTransactionNumber(rows []row) string {
 	for _, r := range rows {
-		if match := transactionNumber.FindStringSubmatch(r.text); match != nil {
+		if match := transactionNumber.FindStringSubmatch(r.text); match != nil && !strings.Contains(strings.ToLower(r.text), "points") {
 			return match[1]
 		}
 	}
