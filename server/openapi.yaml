@@ -2123,6 +2123,28 @@ components:
           type: array
           maxItems: 15
           items: { $ref: '#/components/schemas/RecipeTag' }
+        anyOfCuisines:
+          type: array
+          description: Set in place of cuisine by a region or a choice of cuisines.
+          maxItems: 22
+          items: { $ref: '#/components/schemas/Cuisine' }
+        allergies:
+          type: array
+          description: The excludeIngredients that also apply after a change of topic.
+          maxItems: 50
+          items: { $ref: '#/components/schemas/FoodName' }
+        excludeKinds:
+          type: array
+          description: Dishes and cuisines to leave out.
+          maxItems: 50
+          items: { $ref: '#/components/schemas/FoodName' }
+        usesExpiringFood: { type: boolean, x-go-type-skip-optional-pointer: true }
+        pantryOnly: { type: boolean, x-go-type-skip-optional-pointer: true }
+        shownRecipeIds:
+          type: array
+          description: The recipes that a request for something else skips.
+          maxItems: 50
+          items: { type: string, maxLength: 120 }
     AssistantRequest:
       type: object
       required: [text]

@@ -2,12 +2,14 @@ package app
 
 import (
 	"fmt"
+	"log/slog"
 	"sync"
 
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"larderly/server/internal/account"
+	"larderly/server/internal/assistant"
 	"larderly/server/internal/auth"
 	"larderly/server/internal/cookbook"
 	"larderly/server/internal/cooking"
@@ -19,6 +21,7 @@ import (
 	"larderly/server/internal/ingredient"
 	"larderly/server/internal/mealplan"
 	"larderly/server/internal/pantry"
+	"larderly/server/internal/queryparser"
 	"larderly/server/internal/ratelimit"
 	"larderly/server/internal/receipt"
 	"larderly/server/internal/recipe"
@@ -34,6 +37,7 @@ type bundledContent struct {
 	library *recipe.Library
 	engine  *suggestion.Engine
 	index   *recipesearch.Index
+	parser  *queryparser.Parser
 }
 
 var loadBundledContent = sync.OnceValues(func() (bundledContent, error) {
@@ -45,11 +49,16 @@ var loadBundledContent = sync.OnceValues(func() (bundledContent, error) {
 	if err != nil {
 		return bundledContent{}, fmt.Errorf("load recipe library: %w", err)
 	}
+	parser, err := queryparser.New(catalogue, library)
+	if err != nil {
+		return bundledContent{}, fmt.Errorf("load assistant vocabulary: %w", err)
+	}
 	return bundledContent{
 		foods:   foodlookup.New(catalogue),
 		library: library,
 		engine:  suggestion.NewEngine(catalogue, library.Recipes()),
 		index:   recipesearch.NewIndex(library.Recipes()),
+		parser:  parser,
 	}, nil
 })
 
@@ -80,6 +89,9 @@ func newServices(db *database.DB, config Config, adapters Adapters) (*httpapi.Se
 	server.Cookbook = &cookbook.Service{
 		DB: db, Clock: clock, Foods: foods, Library: content.library, Engine: content.engine, Index: content.index,
 	}
+	server.Assistant = &assistant.Service{
+		DB: db, Clock: clock, Cookbook: server.Cookbook, Parser: newQueryParser(content.parser, config.AssistantModel, adapters.Logger),
+	}
 	server.MealPlan = &mealplan.Service{DB: db, Clock: clock, Cookbook: server.Cookbook}
 	server.Cooking = &cooking.Service{DB: db, Clock: clock, Cookbook: server.Cookbook}
 	server.Receipts = &receipt.Service{
@@ -89,4 +101,12 @@ func newServices(db *database.DB, config Config, adapters Adapters) (*httpapi.Se
 		DB: db, Jobs: jobs, Clock: clock, Auth: server.Auth, Households: server.Households, Receipts: server.Receipts,
 	}
 	return server, nil
+}
+
+func newQueryParser(parser *queryparser.Parser, model assistant.ModelConfig, logger *slog.Logger) assistant.QueryParser {
+	defaultParser := assistant.RuleParser{Parser: parser}
+	if model.URL == "" {
+		return defaultParser
+	}
+	return assistant.ModelParser{Config: model, Fallback: defaultParser, Logger: logger}
 }

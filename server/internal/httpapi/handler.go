@@ -10,6 +10,7 @@ import (
 
 	"larderly/server/internal/account"
 	"larderly/server/internal/api"
+	"larderly/server/internal/assistant"
 	"larderly/server/internal/auth"
 	"larderly/server/internal/cookbook"
 	"larderly/server/internal/cooking"
@@ -27,8 +28,6 @@ import (
 // Server implements api.StrictServerInterface. A method that returns an error has its response
 // ignored, and the error is written by writeError.
 type Server struct {
-	api.StrictServerInterface
-
 	DB         *database.DB
 	Logger     *slog.Logger
 	Limiter    *ratelimit.Limiter
@@ -38,6 +37,7 @@ type Server struct {
 	ClientAddressHeader string
 
 	Accounts   *account.Service
+	Assistant  *assistant.Service
 	Auth       *auth.Service
 	Cookbook   *cookbook.Service
 	Cooking    *cooking.Service
