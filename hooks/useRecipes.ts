@@ -31,8 +31,6 @@ function buildRecipeQuery(api: ApiClient, recipeId: string) {
     queryKey: [...RECIPE_QUERY_KEY, recipeId],
     queryFn: ({ signal }) =>
       api.get('/recipes/{recipeId}', { path: { recipeId }, signal }),
-    // useStoredRecipes reads the cache, and the library bounds its size.
-    gcTime: Infinity,
     meta: { isPersisted: true },
   });
 }

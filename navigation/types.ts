@@ -4,7 +4,6 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MealPlanEntry } from '../services/api';
 
 // Parameters are ids and small options, never records: a screen reads its record from the cache.
 
@@ -33,8 +32,6 @@ export type RootStackParamList = {
         query?: string;
         /** Lists the recipes that use the food with this canonical name. */
         ingredient?: string;
-        /** Makes a tap on a result plan it for this meal. */
-        planFor?: Pick<MealPlanEntry, 'date' | 'slot'>;
       }
     | undefined;
   RecipeDetail: {

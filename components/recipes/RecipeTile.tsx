@@ -10,6 +10,8 @@ import { Typography } from '../Typography';
 import { CoverageBadge, getCoverageStatus } from './CoverageBadge';
 import { DishImage } from './DishImage';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface TileContentProps {
   recipe: RecipeSummary;
   /** Why the recipe is offered, such as "Uses spinach, due tomorrow". */
@@ -121,13 +123,16 @@ function TileText({
   reason,
   className,
 }: TileContentProps & { className: string }) {
+  const readyTime = formatMinutes(recipe.readyMinutes).replace(
+    / /g,
+    NO_BREAK_SPACE,
+  );
   return (
     <View className={clsx('justify-between gap-1.5', className)}>
       <View>
         <TileTitle title={recipe.title} />
         <Typography variant="caption" color="textSecondary">
-          {CUISINE_LABELS[recipe.cuisine]} ·{' '}
-          {formatMinutes(recipe.readyMinutes)}
+          {CUISINE_LABELS[recipe.cuisine]} · {readyTime}
         </Typography>
         {reason && <Typography variant="caption">{reason}</Typography>}
       </View>

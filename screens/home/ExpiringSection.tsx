@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo } from 'react';
+import { type ComponentType, useMemo } from 'react';
 import { View } from 'react-native';
-import { ExpiryBadge } from '../../components/ExpiryBadge';
-import { FoodIcon } from '../../components/FoodIcon';
 import { ListRow } from '../../components/ListRow';
-import { PressableScale } from '../../components/PressableScale';
+import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SurfaceCard } from '../../components/SurfaceCard';
-import { Typography } from '../../components/Typography';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { TabScreenProps } from '../../navigation/types';
 import type { CalendarDate, PantryItem } from '../../services/api';
-import { formatRelativeDate } from '../../utils/calendarDate';
 import { listExpiringItems } from '../../utils/expiry';
-import { formatQuantity } from '../../utils/quantity';
 import { Carousel } from './Carousel';
+import { type ExpiringItemProps, ExpiryRow, ExpiryTile } from './ExpiringItem';
 
+/** Fewer tiles would leave most of the width empty. */
+const MIN_TILE_COUNT = 3;
 /** "See all" leads to the rest. */
 const MAX_TILE_COUNT = 12;
 
@@ -32,6 +30,22 @@ export function ExpiringSection({ items, today }: ExpiringSectionProps) {
     () => listExpiringItems(items, today),
     [items, today],
   );
+
+  function renderItems(Item: ComponentType<ExpiringItemProps>) {
+    return expiringItems.slice(0, MAX_TILE_COUNT).map(item => (
+      <Item
+        key={item.id}
+        item={item}
+        emoji={catalogue.get(item.canonicalName)?.icon}
+        today={today}
+        onPress={() =>
+          navigation.navigate('RecipeSearch', {
+            ingredient: item.canonicalName,
+          })
+        }
+      />
+    ));
+  }
 
   if (expiringItems.length === 0) {
     return (
@@ -52,59 +66,11 @@ export function ExpiringSection({ items, today }: ExpiringSectionProps) {
           onPress: () => navigation.navigate('Pantry', { filter: 'expiring' }),
         }}
       />
-      <Carousel>
-        {expiringItems.slice(0, MAX_TILE_COUNT).map(item => (
-          <ExpiryTile
-            key={item.id}
-            item={item}
-            emoji={catalogue.get(item.canonicalName)?.icon}
-            today={today}
-            onPress={() =>
-              navigation.navigate('RecipeSearch', {
-                ingredient: item.canonicalName,
-              })
-            }
-          />
-        ))}
-      </Carousel>
+      {expiringItems.length < MIN_TILE_COUNT ? (
+        <RowGroup>{renderItems(ExpiryRow)}</RowGroup>
+      ) : (
+        <Carousel>{renderItems(ExpiryTile)}</Carousel>
+      )}
     </View>
-  );
-}
-
-interface ExpiryTileProps {
-  item: PantryItem;
-  emoji?: string;
-  today: CalendarDate;
-  onPress(): void;
-}
-
-function ExpiryTile({ item, emoji, today, onPress }: ExpiryTileProps) {
-  const dueDate = formatRelativeDate(item.expiryDate, today);
-  return (
-    <PressableScale
-      role="button"
-      aria-label={`${item.name}, due ${dueDate.toLowerCase()}`}
-      accessibilityHint="Lists the recipes that use it"
-      onPress={() => onPress()}
-    >
-      <SurfaceCard className="min-w-[98px] max-w-[152px] grow items-center gap-1 p-2.5">
-        <FoodIcon emoji={emoji} size={40} />
-        <View className="max-w-full grow">
-          <Typography variant="label" numberOfLines={2} className="text-center">
-            {item.name}
-          </Typography>
-          <Typography
-            variant="caption"
-            color="textSecondary"
-            className="text-center"
-          >
-            {item.expiryDate === today
-              ? formatQuantity(item.quantity, item.unit)
-              : dueDate}
-          </Typography>
-        </View>
-        <ExpiryBadge expiryDate={item.expiryDate} today={today} />
-      </SurfaceCard>
-    </PressableScale>
   );
 }

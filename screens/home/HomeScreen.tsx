@@ -17,13 +17,14 @@ import type { TabScreenProps } from '../../navigation/types';
 import { useTheme } from '../../theme/ThemeScope';
 import { ResumeCookingCard } from '../cooking/ResumeCookingCard';
 import { SavingsCard } from '../savings/SavingsCard';
+import { ClosestMatchesSection } from './ClosestMatchesSection';
+import { CookTonightSection } from './CookTonightSection';
 import { EmptyPantryCard } from './EmptyPantryCard';
 import { ExpiringSection } from './ExpiringSection';
 import { HomeSkeleton } from './HomeSkeleton';
 import { PlannedSection } from './PlannedSection';
 import { SampleSection } from './SampleSection';
 import { StaplesOffer } from './StaplesOffer';
-import { SuggestionSections } from './SuggestionSections';
 import { useGreeting } from './useGreeting';
 import { useHasPantryHistory } from './useHasPantryHistory';
 import { useRefresh } from './useRefresh';
@@ -102,8 +103,9 @@ function HomeContent() {
         <>
           <ExpiringSection items={items} today={today} />
           <PlannedSection today={today} />
-          <SuggestionSections today={today} />
+          <CookTonightSection today={today} />
           {items.some(item => item.sourceLineId !== null) && <StaplesOffer />}
+          <ClosestMatchesSection />
         </>
       )}
     </View>

@@ -25,20 +25,18 @@ export function RecipeCarousel({
 }: RecipeCarouselProps) {
   const navigation = useNavigation();
   usePrefetchRecipes(useMemo(() => recipes.map(({ id }) => id), [recipes]));
-  return (
-    <Carousel>
-      {recipes.map(recipe => (
-        <RecipeTile
-          key={recipe.id}
-          variant={variant}
-          recipe={recipe}
-          reason={getReason?.(recipe)}
-          className={WIDTH_CLASS_NAMES[variant]}
-          onPress={() =>
-            navigation.navigate('RecipeDetail', { recipeId: recipe.id })
-          }
-        />
-      ))}
-    </Carousel>
-  );
+  const isFullWidth = variant === 'carousel' && recipes.length === 1;
+  const tiles = recipes.map(recipe => (
+    <RecipeTile
+      key={recipe.id}
+      variant={variant}
+      recipe={recipe}
+      reason={getReason?.(recipe)}
+      className={isFullWidth ? 'w-full' : WIDTH_CLASS_NAMES[variant]}
+      onPress={() =>
+        navigation.navigate('RecipeDetail', { recipeId: recipe.id })
+      }
+    />
+  ));
+  return isFullWidth ? tiles : <Carousel>{tiles}</Carousel>;
 }

@@ -31,7 +31,7 @@ export function NoResultsPlaceholder({
       title="No recipes found"
       message={
         activeFilterCount > 0
-          ? 'Try another dish or ingredient, or remove a filter.'
+          ? 'Try other words, or remove a filter.'
           : 'Reconnect to search the whole library.'
       }
       primaryAction={activeFilterCount > 0 ? resetAction : undefined}

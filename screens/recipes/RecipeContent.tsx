@@ -7,7 +7,6 @@ import type { Recipe } from '../../services/api';
 import { StartCookingButton } from '../cooking/StartCookingButton';
 import { PlanForDayButton } from '../lists/PlanForDayButton';
 import { AddMissingButton } from '../lists/AddMissingButton';
-import { ConflictBanner } from './ConflictBanner';
 import { IngredientSection } from './IngredientSection';
 import { MethodSection } from './MethodSection';
 import { RecipeHeading } from './RecipeHeading';
@@ -69,7 +68,6 @@ export function RecipeContent({
           servings={servings}
           onChangeServings={changeServings}
         />
-        <ConflictBanner conflicts={recipe.conflicts} />
         <IngredientSection recipe={recipe} servings={servings} />
         {!hasFullFooter && secondaryActions}
         <MethodSection steps={recipe.steps} />

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { RecipeTile } from '../../components/recipes/RecipeTile';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
@@ -26,7 +27,6 @@ interface RecipeGridProps {
   header: ReactNode;
   emptyState: ReactNode;
   footer: ReactNode;
-  onSelect(recipe: RecipeSummary): void;
   onEndReached(): void;
 }
 
@@ -36,9 +36,9 @@ export function RecipeGrid({
   header,
   emptyState,
   footer,
-  onSelect,
   onEndReached,
 }: RecipeGridProps) {
+  const navigation = useNavigation();
   const isSingleColumn = useIsSingleColumn();
   const paddingBottom = useBottomPadding();
   const listRef = useRef<FlashListRef<RecipeSummary>>(null);
@@ -54,11 +54,14 @@ export function RecipeGrid({
           variant={isSingleColumn ? 'horizontal' : 'grid'}
           recipe={item}
           className="grow"
-          onPress={() => onSelect(item)}
+          onPress={() => {
+            Keyboard.dismiss();
+            navigation.navigate('RecipeDetail', { recipeId: item.id });
+          }}
         />
       </View>
     ),
-    [isSingleColumn, onSelect],
+    [isSingleColumn, navigation],
   );
 
   return (

@@ -9,6 +9,7 @@ import type { MealPlanEntry, Recipe, RecipeTag } from '../../services/api';
 import { ALLERGEN_OPTIONS, DIET_OPTIONS } from '../../utils/dietaryOptions';
 import { formatPlanDate } from '../../utils/mealPlan';
 import { CUISINE_LABELS, formatMinutes } from '../../utils/recipeLabels';
+import { ConflictBanner } from './ConflictBanner';
 
 /** The tags that neither the title, the time nor the diet badges already state. */
 const TAG_LABELS: Partial<Record<RecipeTag, string>> = {
@@ -48,8 +49,9 @@ export function RecipeHeading({
         <Typography role="heading" variant="title">
           {recipe.title}
         </Typography>
-        <Typography color="textSecondary">{recipe.description}</Typography>
       </View>
+      <ConflictBanner conflicts={recipe.conflicts} />
+      <Typography color="textSecondary">{recipe.description}</Typography>
       <DietaryBadges recipe={recipe} />
       {entry && (
         <StatusBadge

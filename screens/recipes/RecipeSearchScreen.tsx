@@ -3,13 +3,10 @@ import { useDebounce } from 'use-debounce';
 import { BackBar } from '../../components/BackBar';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { SearchField } from '../../components/SearchField';
-import { Typography } from '../../components/Typography';
 import type { StackScreenProps } from '../../navigation/types';
-import { formatPlanDate } from '../../utils/mealPlan';
 import type { RecipeFilters } from '../../utils/recipeFilters';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
-import { useRecipeSelection } from './useRecipeSelection';
 
 /** The server's limit. */
 const MAX_QUERY_LENGTH = 100;
@@ -24,8 +21,6 @@ export function RecipeSearchScreen({
   const [filters, setFilters] = useState<RecipeFilters>({
     ingredient: params?.ingredient,
   });
-  const planFor = params?.planFor;
-  const { selectRecipe, conflictSheet } = useRecipeSelection(planFor);
 
   function changeFilters(changes: RecipeFilters) {
     setFilters(previousFilters => ({ ...previousFilters, ...changes }));
@@ -46,11 +41,6 @@ export function RecipeSearchScreen({
               onChangeText={setText}
             />
           </BackBar>
-          {planFor && (
-            <Typography variant="overline" color="accent" className="px-5 pb-1">
-              Choose {planFor.slot} for {formatPlanDate(planFor.date)}
-            </Typography>
-          )}
           <SearchFilters filters={filters} onChange={changeFilters} />
         </>
       }
@@ -58,13 +48,11 @@ export function RecipeSearchScreen({
       <SearchResults
         filters={{ ...filters, query: query || undefined }}
         onChangeFilters={changeFilters}
-        onSelect={selectRecipe}
         onReset={() => {
           setText('');
           setFilters({});
         }}
       />
-      {conflictSheet}
     </ScreenContainer>
   );
 }

@@ -6,7 +6,7 @@ import { LoadErrorPlaceholder } from '../../components/LoadErrorPlaceholder';
 import { ToggleSwitch } from '../../components/ToggleSwitch';
 import { Typography } from '../../components/Typography';
 import { useRecipeSearch, useStoredRecipes } from '../../hooks/useRecipes';
-import { describeError, type RecipeSummary } from '../../services/api';
+import { describeError } from '../../services/api';
 import { useIsOnline } from '../../services/device';
 import { useTheme } from '../../theme/ThemeScope';
 import { matchesFilters, type RecipeFilters } from '../../utils/recipeFilters';
@@ -17,7 +17,6 @@ interface SearchResultsProps {
   filters: RecipeFilters;
   onChangeFilters(changes: RecipeFilters): void;
   onReset(): void;
-  onSelect(recipe: RecipeSummary): void;
 }
 
 /** Offline, it searches the recipes that are stored on the device. */
@@ -25,7 +24,6 @@ export function SearchResults({
   filters,
   onChangeFilters,
   onReset,
-  onSelect,
 }: SearchResultsProps) {
   const isOnline = useIsOnline();
   const search = useRecipeSearch(filters);
@@ -77,7 +75,6 @@ export function SearchResults({
         header={!isOnline && <OfflineNotice />}
         emptyState={renderEmptyState()}
         footer={isOnline && <NextPageStatus search={search} />}
-        onSelect={onSelect}
         onEndReached={loadNextPage}
       />
     </>
@@ -90,7 +87,7 @@ function OfflineNotice() {
       tone="info"
       icon={CloudOff}
       title="You’re offline"
-      message="Only the recipes saved on this phone are shown."
+      message="These recipes are saved on your phone."
       className="mb-3"
     />
   );

@@ -2,7 +2,6 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import { AlertCard } from '../../components/AlertCard';
-import { SectionTitle } from '../../components/SectionTitle';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useSuggestions } from '../../hooks/useRecipes';
 import { type CalendarDate, describeError } from '../../services/api';
@@ -10,30 +9,17 @@ import { BrowseTitle } from './BrowseTitle';
 import { describeReason } from './describeReason';
 import { CarouselSkeleton } from './HomeSkeleton';
 import { RecipeCarousel } from './RecipeCarousel';
-import { SampleSection } from './SampleSection';
 
-export function SuggestionSections({ today }: { today: CalendarDate }) {
-  const { data } = useSuggestions();
+export function CookTonightSection({ today }: { today: CalendarDate }) {
   return (
-    <>
-      <View>
-        <BrowseTitle title="Cook tonight" />
-        <CookTonight today={today} />
-      </View>
-      {data && data.closestMatches.length > 0 && (
-        <View>
-          <SectionTitle title="Closest matches" />
-          <RecipeCarousel variant="grid" recipes={data.closestMatches} />
-        </View>
-      )}
-      {data?.cookTonight.length === 0 && data.closestMatches.length === 0 && (
-        <SampleSection />
-      )}
-    </>
+    <View>
+      <BrowseTitle title="Cook tonight" />
+      <Dinners today={today} />
+    </View>
   );
 }
 
-function CookTonight({ today }: { today: CalendarDate }) {
+function Dinners({ today }: { today: CalendarDate }) {
   const { data, error, refetch, isFetching } = useSuggestions();
   const catalogue = useCatalogue();
 
