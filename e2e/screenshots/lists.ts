@@ -151,7 +151,7 @@ test('shopping list', async ({ page, capture, context }) => {
 
   await pressButton(page, /^Add \d items? to list/);
   await capture('smart-plan-added');
-  await pressButton(page, /^See the dinners/);
+  await pressButton(page, 'Plan these dinners');
   await capture('smart-plan-dinners');
   await dismissSheet(page);
 

@@ -4,14 +4,7 @@ import { useShowToast } from '../../components/ToastProvider';
 import { useShoppingNeeds } from '../../hooks/useShoppingList';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { FoodNeed } from '../../utils/shoppingNeeds';
-
-const MAX_NAMED_FOOD_COUNT = 3;
-
-function summarizeNames(names: string[]): string {
-  const text = names.slice(0, MAX_NAMED_FOOD_COUNT).join(', ');
-  const otherCount = names.length - MAX_NAMED_FOOD_COUNT;
-  return otherCount > 0 ? `${text} and ${otherCount} more` : text;
-}
+import { joinNames } from './joinNames';
 
 /** Returns a function that lists what `needs` leave uncovered, and reports the result in a toast. */
 export function useAddMissing() {
@@ -32,7 +25,7 @@ export function useAddMissing() {
     showUndoToast(
       `${pluralize('item', names.length, true)} added to your list`,
       undo,
-      summarizeNames(names),
+      joinNames(names),
     );
   };
 }

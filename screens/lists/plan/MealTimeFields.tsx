@@ -40,7 +40,7 @@ export function MealTimeFields({ value, onChange }: MealTimeFieldsProps) {
       <View
         role="radiogroup"
         aria-label="Day"
-        className="-mx-3.5 flex-row justify-evenly"
+        className="w-full min-w-[308px] flex-row justify-between self-center"
       >
         {listWeekDates(value.date).map(date => {
           const isSelected = date === value.date;

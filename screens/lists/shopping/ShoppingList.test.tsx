@@ -11,6 +11,7 @@ import type { ShoppingItem } from '../../../services/api';
 import { ListsScreen } from '../ListsScreen';
 
 const POLL_INTERVAL_MS = 3_000;
+const HANG_DURATION_MS = 30_000;
 
 function createServer(...fieldsList: Partial<ShoppingItem>[]) {
   const server = new MemoryServer();
@@ -36,7 +37,7 @@ async function addItem(text: string) {
 function listRowNames() {
   return screen
     .queryAllByRole('checkbox')
-    .map(box => box.props['aria-label'] ?? box.props.accessibilityLabel);
+    .map(box => box.props.accessibilityLabel);
 }
 
 function listStoredItems(server: MemoryServer) {
@@ -252,14 +253,23 @@ test('the cached list takes an item at once while the pull hangs', async () => {
   const { device } = await renderList({ server });
   screen.unmount();
   const earlierPullCount = server.listRequests('get', '/sync').length;
-  server.on('get', '/sync', () => new Promise(() => {}));
+  const stopHanging = server.on('get', '/sync', async (_request, next) => {
+    await new Promise<void>(resolve => setTimeout(resolve, HANG_DURATION_MS));
+    stopHanging();
+    return next();
+  });
   await renderList({ server, device });
 
   await addItem('eggs');
   expect(screen.getByText('0 of 13 ticked')).toBeOnTheScreen();
 
-  await advanceTime(30_000);
+  await advanceTime(HANG_DURATION_MS - POLL_INTERVAL_MS);
   expect(server.listRequests('get', '/sync')).toHaveLength(
     earlierPullCount + 1,
   );
+
+  await advanceTime(2 * POLL_INTERVAL_MS);
+  expect(
+    server.listRequests('put', '/records/shopping_item/{id}'),
+  ).toHaveLength(1);
 });

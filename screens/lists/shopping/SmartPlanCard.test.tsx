@@ -21,7 +21,7 @@ async function renderCard(
 }
 
 async function planDinners() {
-  await pressControl(/^See the dinners/);
+  await pressControl(/^See the dinners|^Plan these dinners/);
   await pressControl('Plan 2 dinners');
 }
 

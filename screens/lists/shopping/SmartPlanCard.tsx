@@ -26,6 +26,8 @@ import {
 import { useAddMissing } from '../useAddMissing';
 import { SmartPlanSheet } from './SmartPlanSheet';
 
+const MAX_TILE_COUNT = 5;
+
 interface SmartPlanCardProps {
   offer: SmartPlanOffer;
   onPlanned(firstDate: CalendarDate): void;
@@ -39,42 +41,37 @@ export function SmartPlanCard({ offer, onPlanned }: SmartPlanCardProps) {
   const needs = listSmartPlanNeeds(offer.plan);
   const unlistedCount = needs.filter(need => !isCovered(need)).length;
   const isNextWeek = getWeekStart(offer.firstDate) > today;
+  const dinnerText = `${offer.dinners.length} dinners ${isNextWeek ? 'next' : 'this'} week`;
+  const openSheet = () => setIsSheetOpen(true);
 
   return (
     <View className="gap-3 rounded-large bg-highlight p-4">
-      <Headline
-        purchaseText={`Buy ${pluralize('item', needs.length, true)}`}
-        dinnerText={`${offer.dinners.length} dinners ${isNextWeek ? 'next' : 'this'} week`}
-      />
-      <DinnerStrip
-        recipes={offer.plan.recipes}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <View className="flex-row flex-wrap gap-1.5">
-        {needs.map(need => (
-          <PurchaseChip
-            key={need.canonicalName}
-            need={need}
-            isListed={isCovered(need)}
-          />
-        ))}
-      </View>
       {unlistedCount > 0 ? (
-        <LabelButton
-          variant="onHighlight"
-          isCompact
-          icon={Plus}
-          label={`Add ${pluralize('item', unlistedCount, true)} to list`}
-          onPress={() => addMissing(needs)}
-        />
+        <>
+          <Headline
+            purchaseText={`Buy ${pluralize('item', needs.length, true)}`}
+            dinnerText={dinnerText}
+          />
+          <DinnerStrip recipes={offer.plan.recipes} onPress={openSheet} />
+          <View className="flex-row flex-wrap gap-1.5">
+            {needs.map(need => (
+              <PurchaseChip
+                key={need.canonicalName}
+                need={need}
+                isListed={isCovered(need)}
+              />
+            ))}
+          </View>
+          <LabelButton
+            variant="onHighlight"
+            isCompact
+            icon={Plus}
+            label={`Add ${pluralize('item', unlistedCount, true)} to list`}
+            onPress={() => addMissing(needs)}
+          />
+        </>
       ) : (
-        <LabelButton
-          variant="onHighlight"
-          isCompact
-          icon={CalendarPlus}
-          label="Plan these dinners"
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <ListedSummary dinnerText={dinnerText} onPlan={openSheet} />
       )}
       {isSheetOpen && (
         <SmartPlanSheet
@@ -83,6 +80,36 @@ export function SmartPlanCard({ offer, onPlanned }: SmartPlanCardProps) {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
+    </View>
+  );
+}
+
+interface ListedSummaryProps {
+  dinnerText: string;
+  onPlan(): void;
+}
+
+/** The compact form of the card, which leaves the screen to the list in the shop. */
+function ListedSummary({ dinnerText, onPlan }: ListedSummaryProps) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <View className="shrink grow-[9] gap-0.5">
+        <Typography variant="cardTitle" color="onHighlight">
+          {dinnerText}
+        </Typography>
+        <Typography variant="caption" color="onHighlightSecondary">
+          The shopping is on your list
+        </Typography>
+      </View>
+      <LabelButton
+        variant="onHighlight"
+        isCompact
+        icon={CalendarPlus}
+        label="Plan"
+        aria-label="Plan these dinners"
+        className="grow"
+        onPress={onPlan}
+      />
     </View>
   );
 }
@@ -125,6 +152,8 @@ interface DinnerStripProps {
 
 function DinnerStrip({ recipes, onPress }: DinnerStripProps) {
   const titles = recipes.map(({ title }) => title).join(', ');
+  const imageCount =
+    recipes.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : recipes.length;
   return (
     <PressableScale
       role="button"
@@ -133,13 +162,20 @@ function DinnerStrip({ recipes, onPress }: DinnerStripProps) {
       className="gap-2"
     >
       <View className="flex-row gap-1.5">
-        {recipes.map(({ id, imageUrl }) => (
+        {recipes.slice(0, imageCount).map(({ id, imageUrl }) => (
           <DishImage
             key={id}
             imageUrl={imageUrl}
             className="h-[58px] flex-1 rounded-medium"
           />
         ))}
+        {imageCount < recipes.length && (
+          <View className="flex-1 items-center justify-center rounded-medium bg-on-highlight/15">
+            <Typography variant="cardTitle" color="onHighlight">
+              +{recipes.length - imageCount}
+            </Typography>
+          </View>
+        )}
       </View>
       <View className="flex-row items-center gap-1">
         <Typography
@@ -165,11 +201,11 @@ function PurchaseChip({
 }) {
   const emoji = useCatalogue().get(need.canonicalName)?.icon;
   return (
-    <View className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full bg-on-highlight/15 py-1 pl-2.5 pr-3">
+    <View className="min-h-9 max-w-full flex-row items-center gap-1 rounded-full bg-on-highlight/15 py-1 pl-2 pr-2.5">
       {isListed ? (
-        <LineIcon icon={Check} color="onHighlight" />
+        <LineIcon icon={Check} color="onHighlight" size={18} />
       ) : (
-        <FoodIcon emoji={emoji} size={20} />
+        <FoodIcon emoji={emoji} size={18} />
       )}
       <Typography variant="label" color="onHighlight" className="shrink">
         {need.name}

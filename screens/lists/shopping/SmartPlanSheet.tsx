@@ -14,6 +14,7 @@ import type { CalendarDate } from '../../../services/api';
 import { combineUndos } from '../../../utils/combineUndos';
 import { formatPlanDate } from '../../../utils/mealPlan';
 import { listSmartPlanNeeds } from '../../../utils/shoppingNeeds';
+import { joinNames } from '../joinNames';
 import { RecipeRow } from '../RecipeRow';
 
 interface SmartPlanSheetProps {
@@ -33,7 +34,7 @@ export function SmartPlanSheet({
   const { addNeeds } = useShoppingNeeds();
   const showUndoToast = useUndoToast();
   const needs = listSmartPlanNeeds(plan);
-  const foodNames = needs.map(({ name }) => name.toLowerCase()).join(', ');
+  const foodNames = joinNames(needs.map(({ name }) => name.toLowerCase()));
 
   function planDinners() {
     onClose();
