@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { MemoryDevice } from '../standIns/memory/createMemoryDevice';
 import { advanceTime } from './render';
 
 /** Presses a control and waits for its effects. Of several matches it takes the last, which is the one in an open sheet. */
@@ -14,4 +15,10 @@ export async function fillFields(textsByLabel: Record<string, string>) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await advanceTime();
   }
+}
+
+/** Reports a connectivity change and waits for its effects. Going online also pulls. */
+export async function setIsOnline(device: MemoryDevice, isOnline: boolean) {
+  await act(async () => device.connectivity.setIsOnline(isOnline));
+  await advanceTime();
 }

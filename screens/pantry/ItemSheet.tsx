@@ -180,7 +180,9 @@ function ItemActions({
           icon={ChefHat}
           tone="accent"
           onPress={closeAnd(() =>
-            navigation.navigate('RecipeSearch', { ingredient: item.canonicalName }),
+            navigation.navigate('RecipeSearch', {
+              ingredient: item.canonicalName,
+            }),
           )}
         />
       </View>

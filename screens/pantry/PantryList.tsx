@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import pluralize from 'pluralize';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { LOCATION_OPTIONS } from '../../components/locationOptions';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useBottomPadding } from '../../components/useBottomPadding';
@@ -17,10 +17,12 @@ import { useItemRemoval } from './useItemRemoval';
 
 interface PantryListProps {
   items: PantryItem[];
+  /** Identifies the filter and the search. The list returns to its top when it changes. */
+  selectionKey: string;
   onSelect(itemId: string): void;
 }
 
-export function PantryList({ items, onSelect }: PantryListProps) {
+export function PantryList({ items, selectionKey, onSelect }: PantryListProps) {
   const today = useToday();
   const { currency } = useHousehold();
   const catalogue = useCatalogue();
@@ -33,6 +35,11 @@ export function PantryList({ items, onSelect }: PantryListProps) {
   );
   const entries = useMemo(() => buildListEntries(items), [items]);
   const expiredItems = items.filter(item => item.expiryDate < today);
+
+  const listRef = useRef<FlashListRef<PantryListEntry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selectionKey]);
 
   function renderEntry({ item: entry }: { item: PantryListEntry }) {
     if (entry.type === 'item') {
@@ -60,6 +67,7 @@ export function PantryList({ items, onSelect }: PantryListProps) {
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}

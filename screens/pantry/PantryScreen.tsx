@@ -55,7 +55,10 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
           <IconButton
             icon={isSearching ? X : Search}
             label={isSearching ? 'Close search' : 'Search the pantry'}
-            onPress={() => setSearchText(isSearching ? null : '')}
+            onPress={() => {
+              setFilter('all');
+              setSearchText(isSearching ? null : '');
+            }}
           />
         )}
         <IconButton
@@ -102,9 +105,8 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
   }
   return (
     <ScreenContainer header={header} isScrollable={false}>
-      {/* The key returns the list to its top when the filter or the search changes. */}
       <PantryList
-        key={`${filter}/${query}`}
+        selectionKey={`${filter}/${query}`}
         items={visibleItems}
         onSelect={setSelectedItemId}
       />

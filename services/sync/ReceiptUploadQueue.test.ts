@@ -79,3 +79,15 @@ it('deletes the photos of a removed upload', async () => {
 
   expect(device.fileStore.urisByPhotoId.size).toBe(0);
 });
+
+it('gives up on a scan whose photo is no longer on disk', async () => {
+  const { device, queue } = await setUp();
+  device.connectivity.setIsOnline(false);
+  await queue.enqueue(PHOTO_URIS, TODAY);
+  device.fileStore.urisByPhotoId.clear();
+
+  device.connectivity.setIsOnline(true);
+  await flushTasks();
+
+  expect(queue.uploads.get()).toMatchObject([{ stage: 'rejected' }]);
+});

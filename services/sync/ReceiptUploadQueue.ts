@@ -3,6 +3,7 @@ import { array, object, string } from 'yup';
 import { Observable } from '../../utils/Observable';
 import {
   type ApiClient,
+  ApiError,
   type ApiErrorCode,
   type CalendarDate,
   isRejection,
@@ -140,7 +141,15 @@ export class ReceiptUploadQueue {
     form.append('id', upload.receiptId);
     form.append('capturedOn', upload.capturedOn);
     for (const photoId of upload.photoIds) {
-      await this.options.fileStore.appendPhoto(form, 'image', photoId);
+      await this.options.fileStore
+        .appendPhoto(form, 'image', photoId)
+        .catch(() => {
+          // No retry can bring back a file that the system deleted.
+          throw new ApiError(
+            'unsupported_image',
+            `Photo ${photoId} is not stored`,
+          );
+        });
     }
     return form;
   }
