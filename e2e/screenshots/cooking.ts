@@ -14,7 +14,7 @@ const SHAKSHUKA_STOCK: Stock[] = [
   { name: 'Eggs', quantity: 6, unit: 'pcs', price: 2.4, daysLeft: 2 },
   { name: 'Chopped tomatoes', quantity: 400, unit: 'g', price: 0.6 },
   {
-    name: 'Organic sweet red bell peppers',
+    name: 'Organic red peppers',
     quantity: 3,
     unit: 'pcs',
     price: 1.8,
@@ -99,7 +99,7 @@ test('deduct review', async ({ page, capture }) => {
   await page.getByRole('radio', { name: /^Feta/ }).click();
   await fillField(page, 'Feta used, in g', '1/2');
   await page.getByRole('switch', { name: 'Save leftovers' }).click();
-  await page.getByText(/^In the fridge until/).scrollIntoViewIfNeeded();
+  await page.getByText('1 portion').scrollIntoViewIfNeeded();
   await capture('deduct-review-invalid');
 
   await fillField(page, 'Feta used, in g', '100');
@@ -127,6 +127,8 @@ test('deduct review with no proposal', async ({ page, capture, context }) => {
       body: {},
     });
   }
-  await expect(page.getByText('This cook has ended')).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'This cook has ended' }),
+  ).toBeVisible();
   await capture('cooking-ended');
 });

@@ -59,7 +59,7 @@ export function CookLoader({
     }
     return error ? (
       <LoadErrorPlaceholder
-        title="We couldn’t load this recipe"
+        title="Couldn’t load this recipe"
         error={error}
         onRetry={refetch}
       />

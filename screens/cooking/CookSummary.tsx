@@ -13,7 +13,7 @@ interface CookSummaryProps {
 
 export function CookSummary({ recipe, rescuedAmount }: CookSummaryProps) {
   return (
-    <View className="gap-3.5">
+    <View className="gap-3.5 pb-1">
       <View className="flex-row items-center gap-4">
         <DishImage
           imageUrl={recipe.imageUrl}

@@ -1,17 +1,12 @@
 import { useEffect, useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { DishImage } from '../../components/recipes/DishImage';
+import { Typography } from '../../components/Typography';
+import { useWindowSize } from '../../components/useWindowSize';
 import { useCookProgress } from '../../hooks/useCookSessions';
 import type { CookProps } from './CookLoader';
 import { StepInstructions } from './StepInstructions';
 import { StepTimer } from './StepTimer';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** The scrolling body of Cooking Mode. The image takes the height that the step leaves free. */
 export function CookingStep({
@@ -19,10 +14,11 @@ export function CookingStep({
   recipe,
   stepIndex,
 }: CookProps & { stepIndex: number }) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useWindowSize();
   const scrollView = useRef<ScrollView>(null);
   const [{ timers }] = useCookProgress(session.id);
   const step = recipe.steps[stepIndex];
+  const nextStep = recipe.steps[stepIndex + 1];
   const hasCountdown = timers.some(timer => timer.stepIndex === stepIndex);
 
   useEffect(() => {
@@ -36,6 +32,7 @@ export function CookingStep({
     <ScrollView
       ref={scrollView}
       contentContainerStyle={styles.content}
+      // Brings a countdown that has just started, and its warning, into view.
       onContentSizeChange={() => {
         if (hasCountdown) {
           scrollView.current?.scrollToEnd();
@@ -43,7 +40,7 @@ export function CookingStep({
       }}
     >
       <View className="grow gap-4 px-5 pb-2 pt-2">
-        {!isShortWindow && (
+        {!isShort && (
           <DishImage
             imageUrl={recipe.imageUrl}
             className="max-h-64 min-h-20 grow rounded-large"
@@ -61,6 +58,16 @@ export function CookingStep({
             stepIndex={stepIndex}
             durationSeconds={step.timerSeconds}
           />
+        )}
+        {step.timerSeconds === null && nextStep && (
+          <View accessible className="gap-1 rounded-large bg-surface-muted p-4">
+            <Typography variant="overline" color="textSecondary">
+              Up next
+            </Typography>
+            <Typography color="textSecondary" numberOfLines={2}>
+              {nextStep.text}
+            </Typography>
+          </View>
         )}
       </View>
     </ScrollView>

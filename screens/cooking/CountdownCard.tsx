@@ -7,10 +7,11 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineIcon } from '../../components/LineIcon';
 import { PressableScale } from '../../components/PressableScale';
 import { Typography } from '../../components/Typography';
+import { useWindowSize } from '../../components/useWindowSize';
 import {
   type CookTimer,
   extendTimer,
@@ -21,7 +22,6 @@ import {
 import { CountdownRing } from './CountdownRing';
 import { useRemainingSeconds } from './useRemainingSeconds';
 
-const NARROW_WINDOW_WIDTH = 360;
 const SECONDS_PER_HOUR = 3600;
 
 /** Returns the changed timer, or null to remove it. */
@@ -50,7 +50,7 @@ export function CountdownCard({
   canRing,
   onChange,
 }: CountdownCardProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowSize();
   const remainingSeconds = useRemainingSeconds(timer);
   const durationSeconds = timer.durationMs / 1000;
   const state = remainingSeconds === 0 ? 'elapsed' : timer.state;
@@ -84,7 +84,8 @@ export function CountdownCard({
           >
             {/* The ring has a fixed size, and these digits are already large. */}
             <Typography
-              variant={isCompact ? 'title' : 'timer'}
+              variant="timer"
+              style={isCompact && styles.compactDigits}
               color="onHighlight"
               allowFontScaling={false}
             >
@@ -186,3 +187,7 @@ function Footnote({ icon, text, isAction = false }: FootnoteProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  compactDigits: { fontSize: 32, lineHeight: 36 },
+});

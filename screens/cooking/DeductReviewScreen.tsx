@@ -113,7 +113,6 @@ function DeductReview({ session, recipe }: CookProps) {
           title="Matched by name only"
           message="We couldn’t reach Larderly, so add anything that’s missing."
           actions={[{ label: 'Try again', onPress: refetch }]}
-          className="mt-1.5"
         />
       )}
       {isLoading ? (

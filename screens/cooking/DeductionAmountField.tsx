@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef } from 'react';
+import { Pressable, StyleSheet, type TextInput, View } from 'react-native';
 import { PlainTextInput } from '../../components/PlainTextInput';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Typography } from '../../components/Typography';
@@ -11,8 +12,9 @@ import { TEXT_STYLES } from '../../theme/typography';
 import { formatDecimal } from '../../utils/decimal';
 
 const MAX_TEXT_LENGTH = 9;
-const MIN_CHARACTER_COUNT = 3;
-const CHARACTER_WIDTH = 9;
+const PLACEHOLDER = '0';
+
+const { fontFamily, fontSize } = TEXT_STYLES.label;
 
 interface DeductionAmountFieldProps {
   line: DeductionLine;
@@ -26,9 +28,8 @@ export function DeductionAmountField({
   background,
   onChangeText,
 }: DeductionAmountFieldProps) {
-  const { fontScale } = useWindowDimensions();
+  const input = useRef<TextInput>(null);
   const { item, unit, text, amount, availableAmount } = line;
-  const characterCount = Math.max(text.length, MIN_CHARACTER_COUNT);
   return (
     <QuantityStepper
       label={item.name}
@@ -38,38 +39,41 @@ export function DeductionAmountField({
       onDecrease={() => onChangeText(formatDecimal(decreaseAmount(line)))}
       onIncrease={() => onChangeText(formatDecimal(increaseAmount(line)))}
     >
-      <View className="-mx-1.5 flex-row items-center gap-1">
-        <PlainTextInput
-          aria-label={`${item.name} used, in ${unit}`}
-          keyboardType="decimal-pad"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxLength={MAX_TEXT_LENGTH}
-          placeholder="0"
-          value={text}
-          onChangeText={onChangeText}
-          hitSlop={{ right: 16 }}
-          style={[
-            styles.input,
-            { width: characterCount * CHARACTER_WIDTH * fontScale },
-          ]}
-        />
-        <View pointerEvents="none">
-          <Typography variant="label">{unit}</Typography>
+      <Pressable
+        accessible={false}
+        onPress={() => input.current?.focus()}
+        className="-mx-1.5 min-h-11 min-w-12 flex-row justify-center"
+      >
+        <View className="justify-center px-0.5">
+          {/* The hidden copy gives the input the width of its text, at any font scale. */}
+          <Typography aria-hidden variant="label" className="opacity-0">
+            {text || PLACEHOLDER}
+          </Typography>
+          <PlainTextInput
+            ref={input}
+            aria-label={`${item.name} used, in ${unit}`}
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxLength={MAX_TEXT_LENGTH}
+            placeholder={PLACEHOLDER}
+            value={text}
+            onChangeText={onChangeText}
+            style={[
+              StyleSheet.absoluteFill,
+              styles.input,
+              { fontFamily, fontSize },
+            ]}
+          />
         </View>
-      </View>
+        <Typography variant="label" className="self-center pl-0.5">
+          {unit === 'pcs' && amount === 1 ? 'pc' : unit}
+        </Typography>
+      </Pressable>
     </QuantityStepper>
   );
 }
 
-const { fontFamily, fontSize } = TEXT_STYLES.label;
-
 const styles = StyleSheet.create({
-  input: {
-    fontFamily,
-    fontSize,
-    minHeight: 44,
-    padding: 0,
-    textAlign: 'right',
-  },
+  input: { padding: 0, textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FieldError } from '../../components/FieldError';
 import { FoodTile } from '../../components/FoodTile';
 import { Typography } from '../../components/Typography';
+import { useWindowSize } from '../../components/useWindowSize';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { DeductionLine } from '../../services/cooking/deductionLines';
 import { addDecimals } from '../../utils/decimal';
@@ -32,6 +33,7 @@ export function DeductionLineRow({
   onChangeText,
 }: DeductionLineRowProps) {
   const catalogue = useCatalogue();
+  const { isNarrow } = useWindowSize();
   const { name, canonicalName } = line.item;
   return (
     <View
@@ -41,11 +43,18 @@ export function DeductionLineRow({
       )}
     >
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="grow basis-40 flex-row items-center gap-3">
-          <FoodTile
-            emoji={catalogue.get(canonicalName)?.icon}
-            background={hint ? 'surface' : 'surfaceMuted'}
-          />
+        <View
+          className={clsx(
+            'grow flex-row items-center gap-3',
+            isNarrow ? 'basis-24' : 'basis-40',
+          )}
+        >
+          {!isNarrow && (
+            <FoodTile
+              emoji={catalogue.get(canonicalName)?.icon}
+              background={hint ? 'surface' : 'surfaceMuted'}
+            />
+          )}
           <View accessible className="flex-1">
             <Typography variant="bodyStrong" numberOfLines={2}>
               {name}
@@ -64,7 +73,7 @@ export function DeductionLineRow({
       {line.amount === null && (
         <FieldError message="Enter a number, like 2 or 1.5." />
       )}
-      {hint && (
+      {hint && line.amount !== null && (
         <Typography variant="caption" color="warning">
           {hint}
         </Typography>

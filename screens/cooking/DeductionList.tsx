@@ -60,7 +60,7 @@ export function DeductionList({
   return (
     <View className="gap-2">
       {lines.length === 0 && (
-        <RowGroup className="mt-2">
+        <RowGroup>
           <ListRow
             leading={<FoodTile />}
             title="Nothing to take from the pantry"

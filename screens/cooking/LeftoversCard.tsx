@@ -50,7 +50,11 @@ export function LeftoversCard({
       />
       {portionCount > 0 && (
         <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2 pt-1">
-          <Typography variant="caption" color="textSecondary">
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            className="grow basis-20"
+          >
             In the fridge until {formatDate(expiryDate, 'dddd')}
           </Typography>
           <QuantityStepper

@@ -9,6 +9,8 @@ import { formatIngredientLabel } from './ingredientLabels';
 /** Captures "10 minutes" or "35 to 40 minutes", so that a split puts durations at the odd indexes. */
 const DURATION_PATTERN = /(\d[\d.]*(?: to \d[\d.]*)? (?:second|minute|hour)s?)/;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface StepInstructionsProps {
   recipe: Recipe;
   step: RecipeStep;
@@ -37,7 +39,7 @@ export function StepInstructions({
             part
           ) : (
             <Typography key={index} variant="step" color="accent">
-              {part}
+              {part.replace(/ (?=\w+$)/, NO_BREAK_SPACE)}
             </Typography>
           ),
         )}

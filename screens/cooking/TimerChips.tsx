@@ -46,7 +46,7 @@ function TimerChip({ timer, onPress }: TimerChipProps) {
   const isPaused = timer.state === 'paused';
   const step = `Step ${timer.stepIndex + 1}`;
   const status = hasElapsed ? 'Time’s up' : formatCountdown(remainingSeconds);
-  const color = hasElapsed ? 'onAccent' : 'onHighlight';
+  const color = hasElapsed ? 'textInverse' : 'onHighlight';
   const countdownIcon = isPaused ? Pause : Timer;
   return (
     <PressableScale
@@ -54,8 +54,8 @@ function TimerChip({ timer, onPress }: TimerChipProps) {
       aria-label={`${step} timer, ${status}${isPaused ? ', paused' : ''}`}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 flex-row items-center gap-2 rounded-full px-3.5',
-        hasElapsed ? 'bg-accent' : 'bg-highlight',
+        'min-h-11 flex-row items-center gap-1.5 rounded-full px-3',
+        hasElapsed ? 'bg-surface-inverse' : 'bg-highlight',
       )}
     >
       <LineIcon

@@ -24,7 +24,7 @@ export function DiscardedFoods({ savings }: { savings: Savings }) {
           <ListRow
             icon={Sprout}
             title="Nothing thrown away"
-            subtitle="Food you discard from the pantry shows up here."
+            subtitle="Food you discard shows up here."
             className="py-3.5"
           />
         )}

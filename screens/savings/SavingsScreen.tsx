@@ -1,4 +1,4 @@
-import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Coins from 'lucide-react-native/icons/coins';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { View } from 'react-native';
 import { LoadErrorPlaceholder } from '../../components/LoadErrorPlaceholder';
@@ -27,7 +27,7 @@ export function SavingsScreen({ navigation }: StackScreenProps<'Savings'>) {
       return (
         <>
           <StatusPlaceholder
-            icon={PiggyBank}
+            icon={Coins}
             tone="success"
             emojis={['🥬', '🍋', '🍅']}
             title="Add prices to see savings"
@@ -50,7 +50,7 @@ export function SavingsScreen({ navigation }: StackScreenProps<'Savings'>) {
     }
     return error ? (
       <LoadErrorPlaceholder
-        title="We couldn’t load your savings"
+        title="Couldn’t load your savings"
         error={error}
         onRetry={refetch}
       />
@@ -84,8 +84,8 @@ function SavingsReport({ savings }: { savings: Savings }) {
       </View>
       <DiscardedFoods savings={savings} />
       <Typography variant="caption" color="textSecondary" className="px-1">
-        Food counts as rescued when you cook or use it within 3 days of its
-        date, at the price you paid.
+        Food counts as rescued, at the price you paid, when you cook or use it
+        on its date or in the 3 days before.
       </Typography>
     </View>
   );

@@ -1,13 +1,13 @@
 import pluralize from 'pluralize';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FoodIcon } from '../../components/FoodIcon';
 import { Typography } from '../../components/Typography';
+import { useWindowSize } from '../../components/useWindowSize';
 import type { Savings } from '../../services/api';
 import { formatApproximateMoney } from '../../utils/money';
 import { useCountUp } from './useCountUp';
 
 const TITLE = 'Food rescued this month';
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Returns the card's text. With no `savings`, the request has failed and nothing is cached. */
 function getSummaryText(savings: Savings | undefined) {
@@ -17,7 +17,7 @@ function getSummaryText(savings: Savings | undefined) {
   if (!savings.hasPrices) {
     return {
       headline: 'Add prices to see savings',
-      details: ['Scanning a receipt adds them for you'],
+      details: ['Receipts add them for you'],
     };
   }
   const { rescued, discarded, currency, rescuedItemCount } = savings;
@@ -40,7 +40,7 @@ export function describeSavings(savings: Savings | undefined): string {
 /** This month's figures on a highlight card. */
 export function SavingsSummary({ savings }: { savings: Savings | undefined }) {
   const { headline, details } = getSummaryText(savings);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { isNarrow } = useWindowSize();
   return (
     <View className="min-h-[108px] flex-row items-center overflow-hidden rounded-large bg-highlight">
       <View className="flex-1 gap-0.5 py-4 pl-[18px]">
@@ -89,7 +89,7 @@ function ProduceIllustration({ width }: { width: number }) {
   );
   return (
     <View style={{ width, height: width * 0.7 }}>
-      <View className="absolute -left-[8%] -top-[38%] h-[196%] w-[137%] rounded-full bg-on-highlight/10" />
+      <View className="absolute -left-[8%] -top-[64%] h-[228%] w-[160%] rounded-full bg-on-highlight/10" />
       <View className="absolute left-[8%] top-0">{renderFood('🥬', 0.52)}</View>
       <View className="absolute right-[8%] top-0">
         {renderFood('🥕', 0.46)}
