@@ -10,7 +10,12 @@ export function useCameraPermission() {
   const queryClient = useQueryClient();
   const { data: status } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => camera.getPermission(),
+    queryFn: async () => {
+      const current = await camera.getPermission();
+      // After one refusal Android can report `undetermined`, which would prompt again at once.
+      const wasDenied = queryClient.getQueryData(QUERY_KEY) === 'denied';
+      return wasDenied && current === 'undetermined' ? 'denied' : current;
+    },
     staleTime: 0,
   });
   const request = useCallback(async () => {

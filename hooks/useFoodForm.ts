@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { object } from 'yup';
 import type { CalendarDate, Location, ShelfLife } from '../services/api';
 import { formatDecimal, parseDecimal } from '../utils/decimal';
@@ -44,6 +44,9 @@ export function useFoodForm({
   const catalogue = useCatalogue();
   const { currency } = useHousehold();
 
+  // Formik's `touched` cannot hold this, because a submit touches every field.
+  const isFixed = useRef({ ...fixedFields }).current;
+
   function estimateFor(name: string, location: Location) {
     const shelfLife = catalogue.getShelfLife(catalogue.findSimilar(name));
     return estimateExpiry(shelfLife, location);
@@ -65,7 +68,6 @@ export function useFoodForm({
 
   const form = useFormik<FoodValues>({
     initialValues,
-    initialTouched: fixedFields,
     validationSchema: FOOD_SCHEMA,
     onSubmit: async values =>
       onSubmit({
@@ -104,18 +106,18 @@ export function useFoodForm({
             unit: ingredient.packUnit,
           }
         : initialValues;
-      const { quantity, unit } = form.touched.quantity ? form.values : defaults;
-      const { location } = form.touched.location ? form.values : defaults;
+      const { quantity, unit } = isFixed.quantity ? form.values : defaults;
+      const { location } = isFixed.location ? form.values : defaults;
       changeAndEstimate({ name, quantity, unit, location });
     },
 
     changeAmount(changes: Partial<Pick<FoodValues, 'quantity' | 'unit'>>) {
-      form.setFieldTouched('quantity', true, false);
+      isFixed.quantity = true;
       form.setValues({ ...form.values, ...changes });
     },
 
     changeLocation(location: Location) {
-      form.setFieldTouched('location', true, false);
+      isFixed.location = true;
       changeAndEstimate({ location });
     },
 

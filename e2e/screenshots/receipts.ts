@@ -70,7 +70,7 @@ test('receipt review', async ({ page, capture }) => {
       ...line,
       ...(index === 3 && {
         needsReview: true,
-        alternatives: ['potato', 'swede'],
+        alternatives: ['chicken thigh', 'turkey breast'],
       }),
       ...(index === 5 && { isFood: false, name: 'Washing-up liquid' }),
     })),
@@ -119,7 +119,7 @@ test('duplicates and history', async ({ page, capture }) => {
   await capture('receipt-confirmed');
   await pressButton(page, 'Undo this receipt');
   await capture('receipt-undo');
-  await pressButton(page, 'Keep them');
+  await pressButton(page, 'Keep its items');
   await pressButton(page, 'Back');
 
   await patchReceipt(page, () => ({ duplicateStatus: 'possible' }));

@@ -51,6 +51,15 @@ describe('a new item', () => {
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
   });
 
+  it('still fills in from the name after a refused submit', async () => {
+    await renderScreen('ItemEditor', ItemEditorScreen);
+    await pressControl('Add to pantry');
+
+    await fillFields({ Name: 'Banana' });
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('5');
+  });
+
   // Regression case 8: a price typed with a decimal comma vanished and blocked saving.
   it('accepts a decimal comma', async () => {
     const { server } = await renderScreen('ItemEditor', ItemEditorScreen);

@@ -77,7 +77,7 @@ export function ConfirmedReceipt({ receipt }: { receipt: Receipt }) {
         title="Undo this receipt?"
         message="Its items leave your pantry, except any that you’ve used or changed. You can confirm it again later."
         confirmLabel="Remove its items"
-        cancelLabel="Keep them"
+        cancelLabel="Keep its items"
         isBusy={undo.isPending}
         error={undo.error ? describeError(undo.error) : undefined}
         onConfirm={undoReceipt}

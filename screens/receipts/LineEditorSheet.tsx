@@ -109,7 +109,7 @@ function PrintedText({ line, form }: { line: ReceiptLine; form: FoodForm }) {
   return (
     <View className="-mt-2 gap-1">
       <Typography variant="caption" color="textSecondary">
-        Printed as “{line.rawText}”{hasAlternatives && '. It could also be:'}
+        Printed as “{line.rawText}”{hasAlternatives && '\nIt could also be:'}
       </Typography>
       <View className="flex-row flex-wrap gap-x-2">
         {line.alternatives.map(canonicalName => {

@@ -1,5 +1,5 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
 import { AlertCard } from '../../components/AlertCard';
 import { useHousehold } from '../../hooks/useHousehold';
 import { useToday } from '../../hooks/useToday';
@@ -20,12 +20,14 @@ export function PossibleDuplicateAlert({
     useNavigation<StackScreenProps<'ReceiptReview'>['navigation']>();
   const { currency } = useHousehold();
   const purchase = describePurchase(earlierReceipt, useToday(), currency);
+  const { storeName } = earlierReceipt;
+  const receiptName = storeName ? `receipt from ${storeName}` : 'receipt';
   return (
     <AlertCard
       tone="warning"
       icon={Copy}
       title="Have you added this one before?"
-      message={`It looks like this receipt: ${earlierReceipt.storeName ?? 'Unknown shop'} · ${purchase}`}
+      message={`It looks like an earlier ${receiptName}:\n${purchase}`}
       actions={[
         {
           label: 'See that one',

@@ -60,9 +60,7 @@ export function ReadyReceiptBanner() {
       tone={isParsed ? 'success' : 'danger'}
       icon={ReceiptText}
       title={
-        isParsed
-          ? 'Your receipt is ready to review'
-          : 'We couldn’t read your receipt'
+        isParsed ? 'Receipt ready to review' : 'We couldn’t read your receipt'
       }
       action={{
         label: isParsed ? 'Review' : 'See why',

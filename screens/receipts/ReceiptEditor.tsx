@@ -90,11 +90,13 @@ export function ReceiptEditor({ receipt }: { receipt: Receipt }) {
 
   const listFooter = (
     <>
-      {foodLineCount === 0 && (
+      {(foodLineCount === 0 || receipt.status === 'failed') && (
         <LabelButton
           variant="outlined"
           icon={Plus}
-          label="Add the first line"
+          label={
+            foodLineCount === 0 ? 'Add the first line' : 'Add another line'
+          }
           onPress={addLine}
         />
       )}

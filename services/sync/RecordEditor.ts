@@ -129,7 +129,11 @@ export class RecordEditor {
     changes: object,
     flags?: Pick<RecordMutation, 'isRestore' | 'isQuantityTyped'>,
   ): void {
-    const shown = this.getRecord(name, id);
+    const shown = this.find(name, id);
+    // An Undo can outlive its record, when the server rejects the record's creation.
+    if (!shown) {
+      return;
+    }
     // The later updatedAt wins on the server, and this device's clock may be behind the last writer's.
     const updatedAt = moment
       .max(

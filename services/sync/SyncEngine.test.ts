@@ -266,6 +266,18 @@ describe('failures', () => {
     },
   );
 
+  it('ignores the Undo of a record whose creation was rejected', async () => {
+    const { server, editor, engine } = await setUp();
+    const item = buildPantryItem();
+    server.fail('put', '/records/pantry_item/{id}', 'limit_exceeded');
+    editor.create('pantryItems', item);
+    await flushTasks();
+
+    editor.delete('pantryItems', item.id);
+
+    expect(engine.snapshot.get().unsentCount).toBe(0);
+  });
+
   it('reports an edit that could not be stored, and still sends it', async () => {
     const { server, device, editor, engine } = await setUp();
     jest
