@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { FoodIcon } from '../../components/FoodIcon';
+import { FoodRow } from '../../components/FoodRow';
 import { FoodTile } from '../../components/FoodTile';
-import { ListRow } from '../../components/ListRow';
 import { PressableScale } from '../../components/PressableScale';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { Typography } from '../../components/Typography';
+import { useFoodConflicts } from '../../hooks/useFoodConflicts';
 import type { CalendarDate, PantryItem } from '../../services/api';
 import { formatRelativeDate } from '../../utils/calendarDate';
 import { describeQuantity } from '../../utils/quantity';
@@ -33,15 +34,16 @@ function describeItem(item: PantryItem, today: CalendarDate): string {
 }
 
 export function ExpiryRow({ item, emoji, today, onPress }: ExpiringItemProps) {
+  const getFoodConflicts = useFoodConflicts();
   return (
-    <ListRow
+    <FoodRow
       {...getAccessibilityProps(item, today)}
       leading={<FoodTile emoji={emoji} />}
-      title={item.name}
-      subtitle={describeItem(item, today)}
+      name={item.name}
+      details={describeItem(item, today)}
       trailing={<ExpiryBadge expiryDate={item.expiryDate} today={today} />}
-      hasChevron
-      onPress={onPress}
+      conflicts={getFoodConflicts(item)}
+      onPress={() => onPress()}
     />
   );
 }

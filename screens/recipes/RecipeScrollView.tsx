@@ -43,7 +43,7 @@ export function RecipeScrollView({ recipe, children }: RecipeScrollViewProps) {
         style={{ height: barBottom, paddingTop: insets.top }}
       >
         {isImageVisible && (
-          <VerticalFade color="scrim" topOpacity={0.55} bottomOpacity={0} />
+          <VerticalFade color="scrim" topOpacity={0.75} bottomOpacity={0} />
         )}
         <IconButton
           icon={ChevronLeft}
