@@ -43,7 +43,6 @@ const MISSING_IN_HERMES = [
   'RelativeTimeFormat',
   'formatToParts',
   'supportedValuesOf',
-  'toSorted',
 ].map(property => ({ property, message: 'Hermes does not implement it.' }));
 
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];

@@ -37,17 +37,23 @@ describe('validateCustomFlags', () => {
 });
 
 describe('describeFlagMatches', () => {
-  it('lists three foods and counts the rest', () => {
-    const canonicalNames = ['barley', 'bread', 'pasta', 'rye', 'spelt'];
+  it('lists the three closest foods and counts the rest', () => {
+    const canonicalNames = [
+      'beef stew',
+      'celeriac',
+      'celery salt',
+      'stock',
+      'vegetable soup',
+    ];
 
-    expect(describeFlagMatches({ canonicalNames, recipeCount: 1 })).toBe(
-      'Matches barley, bread, pasta and 2 more. In 1 recipe.',
-    );
+    expect(
+      describeFlagMatches('celery', { canonicalNames, recipeCount: 1 }),
+    ).toBe('Matches celery salt, stock, celeriac and 2 more. In 1 recipe.');
   });
 
   it('says when a flag matches nothing', () => {
-    expect(describeFlagMatches({ canonicalNames: [], recipeCount: 0 })).toBe(
-      'Matches no food we know. Check the spelling.',
-    );
+    expect(
+      describeFlagMatches('xyz', { canonicalNames: [], recipeCount: 0 }),
+    ).toBe('Matches no food we know. Check the spelling.');
   });
 });

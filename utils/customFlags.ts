@@ -24,14 +24,21 @@ export function validateCustomFlags(flags: string[]): string | undefined {
   return undefined;
 }
 
-export function describeFlagMatches({
-  canonicalNames,
-  recipeCount,
-}: CustomFlagMatches): string {
+/** Lists names that contain `flag` first, then the shortest, which are the most familiar. */
+export function describeFlagMatches(
+  flag: string,
+  { canonicalNames, recipeCount }: CustomFlagMatches,
+): string {
   if (canonicalNames.length === 0) {
     return 'Matches no food we know. Check the spelling.';
   }
-  const listedNames = canonicalNames.slice(0, MAX_LISTED_MATCH_COUNT);
+  const listedNames = [...canonicalNames]
+    .sort(
+      (left, right) =>
+        Number(right.includes(flag)) - Number(left.includes(flag)) ||
+        left.length - right.length,
+    )
+    .slice(0, MAX_LISTED_MATCH_COUNT);
   const unlistedCount = canonicalNames.length - listedNames.length;
   const suffix = unlistedCount > 0 ? ` and ${unlistedCount} more` : '';
   const recipes =

@@ -28,7 +28,7 @@ export const DIET_OPTIONS: Record<Diet, DietaryOption> = {
   halal: {
     label: 'Halal',
     emoji: '🌙',
-    description: 'No pork, alcohol or gelatin. Buy certified meat',
+    description: 'No pork, alcohol or gelatin; meat must be certified',
   },
   low_carb: {
     label: 'Low-carb',

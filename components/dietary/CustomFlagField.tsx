@@ -16,6 +16,7 @@ import { LabelButton } from '../LabelButton';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { StatusBadge } from '../StatusBadge';
+import { Typography } from '../Typography';
 import type { DietaryFieldProps } from './dietaryForm';
 
 const SUGGESTED_FLAGS = ['celery', 'mustard', 'gluten', 'lupin', 'sulphites'];
@@ -70,6 +71,11 @@ export function CustomFlagField({ form, isReadOnly }: DietaryFieldProps) {
           }
         />
       )}
+      {isReadOnly && customFlags.length === 0 && (
+        <Typography color="textSecondary">
+          Nothing has been added yet.
+        </Typography>
+      )}
       {customFlags.length > 0 && (
         <RowGroup>
           {customFlags.map(flag => (
@@ -108,7 +114,7 @@ function FlagRow({ flag, onRemove }: { flag: string; onRemove?(): void }) {
   return (
     <ListRow
       title={capitalize(flag)}
-      subtitle={matches ? describeFlagMatches(matches) : pendingText}
+      subtitle={matches ? describeFlagMatches(flag, matches) : pendingText}
       trailing={
         <>
           {matches?.canonicalNames.length === 0 && (

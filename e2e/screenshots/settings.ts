@@ -40,7 +40,9 @@ test('settings sheets', async ({ page, capture, context }) => {
   for (const [name, buttonName] of sheets) {
     await pressButton(page, buttonName);
     await capture(`settings-${name}-sheet`);
-    await page.keyboard.press('Escape');
+    await page
+      .getByRole('button', { name: 'Dismiss' })
+      .click({ position: { x: 8, y: 8 } });
   }
   await capture('settings-account');
 

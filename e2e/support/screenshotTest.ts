@@ -21,6 +21,9 @@ function applyFontScale(fontScale: number) {
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The preview has no frames, so axe needs no second page to merge their results.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // The rule concerns scrolling with a browser's keyboard, which a phone does not do.
     .disableRules('scrollable-region-focusable')
     .analyze();

@@ -117,7 +117,7 @@ function NameStep({ form }: StepProps) {
     <>
       <PageHeading
         title="Name your household"
-        message="Everyone you invite will see it. You can change it later."
+        message="Everyone you invite will see this name, and you can change it later."
       />
       <FormField
         {...bindField(form, 'name')}

@@ -62,7 +62,7 @@ export function PreferencesSection() {
           <ListRow
             icon={BellOff}
             title="Turn on notifications"
-            subtitle="Reminders and timers are silent on this phone."
+            subtitle="For reminders and cooking timers"
             hasChevron
             onPress={notificationPermission.enable}
           />

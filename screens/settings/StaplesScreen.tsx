@@ -66,13 +66,14 @@ export function StaplesScreen({ navigation }: StackScreenProps<'Staples'>) {
     return (
       <View className="flex-row flex-wrap gap-x-2">
         {names.map(name => {
+          const ingredient = catalogue.get(name);
           const isSelected = staples.includes(name);
           return (
             <FilterChip
               key={name}
               role="checkbox"
-              label={capitalize(name)}
-              emoji={catalogue.get(name)?.icon}
+              label={ingredient?.displayName ?? capitalize(name)}
+              emoji={ingredient?.icon}
               trailingIcon={isSelected ? Check : Plus}
               isSelected={isSelected}
               isDisabled={isFull && !isSelected}

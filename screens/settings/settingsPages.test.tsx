@@ -72,7 +72,7 @@ describe('Always in my cupboard', () => {
     const { server } = await renderScreen('Staples', StaplesScreen);
     await pressControl('Garlic', 'checkbox');
     await fillFields({ 'Search foods': 'eggs' });
-    await pressControl('Egg', 'checkbox');
+    await pressControl(/^Eggs?$/, 'checkbox');
 
     await pressControl('Save changes');
 
