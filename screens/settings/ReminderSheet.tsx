@@ -32,7 +32,7 @@ export function ReminderSheet({
         className="-mx-1 flex-row flex-wrap"
       >
         {HOURS.map(hour => (
-          <View key={hour} className="min-w-[25%] px-1">
+          <View key={hour} className="w-1/3 px-1">
             <FilterChip
               role="radio"
               label={formatHour(hour)}
