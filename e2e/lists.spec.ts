@@ -76,7 +76,7 @@ test('acceptance check 11: a meal planned for Thursday stays on Thursday in anot
   await expect
     .poll(() => listPlannedDates(owner))
     .toEqual([MONDAY, '2027-04-01']);
-  const storageState = await context.storageState({ indexedDB: true });
+  const storageState = await context.storageState();
 
   for (const timezoneId of ['America/Los_Angeles', 'Pacific/Kiritimati']) {
     const movedPage = await browser.newPage({ storageState, timezoneId });

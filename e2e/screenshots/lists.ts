@@ -87,6 +87,7 @@ test('plan', async ({ page, capture }) => {
   await signIn(page, owner);
   await openTab(page, 'Lists');
   await expect(page.getByText('Allergen conflict').last()).toBeVisible();
+  await expect(getPlanDay(page, 'Monday').locator('img')).toBeAttached();
   await capture('plan');
 
   await liftMeal(getPlanDay(page, 'Thursday'));

@@ -22,7 +22,7 @@ interface MealCardProps {
 
 export function MealCard({ meal, isDragged, onEdit }: MealCardProps) {
   const navigation = useNavigation();
-  const { shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   const { entry, recipe, isCooked } = meal;
   const title = getMealTitle(meal);
   const details = describeMeal(meal);
@@ -39,7 +39,11 @@ export function MealCard({ meal, isDragged, onEdit }: MealCardProps) {
   return (
     <SurfaceCard
       className="flex-row items-center overflow-hidden"
-      style={isDragged && { boxShadow: shadows.high }}
+      style={
+        isDragged && {
+          boxShadow: `0 0 0 1px ${colors.border}, ${shadows.high}`,
+        }
+      }
     >
       <Pressable
         role="button"
@@ -54,7 +58,7 @@ export function MealCard({ meal, isDragged, onEdit }: MealCardProps) {
         <View className="w-[28%] max-w-[72px]">
           <DishImage imageUrl={recipe?.imageUrl} className="flex-1" />
         </View>
-        <View className="flex-1 justify-center py-2 pl-3">
+        <View className="-mr-2.5 flex-1 justify-center py-2 pl-3">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {title}
           </Typography>

@@ -4,6 +4,8 @@ import { MEAL_SLOT_LABELS } from '../../../utils/mealPlan';
 import { getShortfall } from '../../../utils/recipeIngredient';
 import { formatMinutes } from '../../../utils/recipeLabels';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface PlannedMeal {
   entry: MealPlanEntry;
   /** Undefined until the device has downloaded it. */
@@ -35,10 +37,14 @@ function getMealStatus({ entry, recipe, isCooked }: PlannedMeal) {
     : formatMinutes(recipe.readyMinutes);
 }
 
-/** "Dinner for 4 · Missing 2". */
+/** "Dinner · Missing 2", or "Dinner for 6 · Missing 2" when the servings are not the recipe's. */
 export function describeMeal(meal: PlannedMeal): string {
   const { slot, servings } = meal.entry;
-  return [`${MEAL_SLOT_LABELS[slot]} for ${servings}`, getMealStatus(meal)]
-    .filter(Boolean)
-    .join(' · ');
+  const slotText =
+    servings === meal.recipe?.servings
+      ? MEAL_SLOT_LABELS[slot]
+      : `${MEAL_SLOT_LABELS[slot]} for ${servings}`;
+  // A line breaks before the status, never inside it.
+  const statusText = getMealStatus(meal)?.replace(/ /g, NO_BREAK_SPACE);
+  return statusText ? `${slotText} · ${statusText}` : slotText;
 }

@@ -78,7 +78,11 @@ export function ShoppingList({ onDinnersPlanned }: ShoppingListProps) {
         <SectionTitle
           variant="cardTitle"
           title={checkedRows.length === rows.length ? 'All done' : 'To buy'}
-          detail={`${checkedRows.length} of ${rows.length} ticked`}
+          detail={
+            checkedRows.length > 0
+              ? `${checkedRows.length} of ${rows.length}`
+              : pluralize('item', rows.length, true)
+          }
           action={
             checkedRows.length > 0
               ? { label: 'Clear ticked', onPress: clearCheckedRows }

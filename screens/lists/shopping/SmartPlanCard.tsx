@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import pluralize from 'pluralize';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FoodIcon } from '../../../components/FoodIcon';
 import { LabelButton } from '../../../components/LabelButton';
 import { LineIcon } from '../../../components/LineIcon';
@@ -27,6 +27,7 @@ import { useAddMissing } from '../useAddMissing';
 import { SmartPlanSheet } from './SmartPlanSheet';
 
 const MAX_TILE_COUNT = 5;
+const NARROW_WINDOW_WIDTH = 360;
 
 interface SmartPlanCardProps {
   offer: SmartPlanOffer;
@@ -120,6 +121,8 @@ interface HeadlineProps {
 }
 
 function Headline({ purchaseText, dinnerText }: HeadlineProps) {
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const variant = isNarrowWindow ? 'heading' : 'title';
   return (
     <View
       accessible
@@ -133,12 +136,12 @@ function Headline({ purchaseText, dinnerText }: HeadlineProps) {
         </Typography>
       </View>
       <View className="flex-row items-center gap-2">
-        <Typography variant="title" color="onHighlight" className="shrink">
+        <Typography variant={variant} color="onHighlight" className="shrink">
           {purchaseText}
         </Typography>
         <LineIcon icon={ArrowRight} color="onHighlightSecondary" size={24} />
       </View>
-      <Typography variant="title" color="onHighlight">
+      <Typography variant={variant} color="onHighlight">
         {dinnerText}
       </Typography>
     </View>
