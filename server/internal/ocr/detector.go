@@ -6,6 +6,7 @@ import (
 )
 
 const (
+	detectorOutputName = "sigmoid_0.tmp_0"
 	// detectorStride is the number that the detector's input dimensions must be multiples of.
 	detectorStride = 32
 )
@@ -21,7 +22,7 @@ type detector struct {
 }
 
 func newDetector(onnxData []byte, threadCount int) (*detector, error) {
-	detectorModel, err := newModel(onnxData, "sigmoid_0.tmp_0", threadCount)
+	detectorModel, err := newFusedModel(onnxData, detectorOutputName, threadCount)
 	if err != nil {
 		return nil, err
 	}

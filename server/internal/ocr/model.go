@@ -43,11 +43,16 @@ type model struct {
 	session *ort.DynamicAdvancedSession
 }
 
-func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, err error) {
-	onnxData, err = rewriteNodes(onnxData, fuseBlocks)
+// newFusedModel loads one of the two PP-OCRv4 models with its backbone rewritten by fuseBlocks.
+func newFusedModel(onnxData []byte, outputName string, threadCount int) (*model, error) {
+	fused, err := rewriteNodes(onnxData, fuseBlocks)
 	if err != nil {
 		return nil, fmt.Errorf("rewrite model graph: %w", err)
 	}
+	return newModel(fused, outputName, threadCount)
+}
+
+func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, err error) {
 	options, err := ort.NewSessionOptions()
 	if err != nil {
 		return nil, err

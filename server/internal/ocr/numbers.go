@@ -5,8 +5,12 @@ import (
 	"regexp"
 )
 
-// minDigitProbability is the probability below which a digit is read again.
-const minDigitProbability = 0.9
+const (
+	// minDigitProbability is the probability below which a digit is read again.
+	minDigitProbability = 0.9
+	// rereadHeightScale keeps the rows above and below out of the second crop.
+	rereadHeightScale = 0.9
+)
 
 var (
 	// numberFragment matches a region that holds only a number, with at most a sign and a flag.
@@ -27,7 +31,10 @@ func (e *Engine) rereadNumbers(ctx context.Context, upright page, regions []regi
 			continue
 		}
 		indexes = append(indexes, index)
-		crops = append(crops, region{center: r.locatePoint(point{-textHeight / 3, 0}), width: r.width + textHeight, height: rereadHeightScale * textHeight, angle: r.angle})
+		crops = append(crops, region{
+			center: r.locatePoint(point{-textHeight / 3, 0}), angle: r.angle,
+			width: r.width + textHeight, height: rereadHeightScale * textHeight,
+		})
 	}
 	alternatives, err := e.recognizer.readRegions(ctx, upright.pixels, crops, 0)
 	if err != nil {
@@ -40,8 +47,6 @@ func (e *Engine) rereadNumbers(ctx context.Context, upright page, regions []regi
 	}
 	return nil
 }
-
-const rereadHeightScale = 0.9
 
 // scoreNumber returns the probability of the least certain digit, plus 1 when the text is a whole amount.
 func scoreNumber(t transcript) float64 {

@@ -81,7 +81,10 @@ func (e *Engine) probeText(ctx context.Context, candidate page, angle float64) (
 	var samples []region
 	for index := step / 2; index < len(wideRegions); index += step {
 		r := wideRegions[index]
-		samples = append(samples, region{center: r.locatePoint(point{0, r.interpolateBend(0.5)}), width: min(r.width, probeAspectRatio*r.height), height: r.height, angle: r.angle + angle})
+		samples = append(samples, region{
+			center: r.locatePoint(point{0, r.interpolateBend(0.5)}), angle: r.angle + angle,
+			width: min(r.width, probeAspectRatio*r.height), height: r.height,
+		})
 	}
 	transcripts, err := e.recognizer.readRegions(ctx, candidate.pixels, samples, 0)
 	if err != nil {

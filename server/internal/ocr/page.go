@@ -16,7 +16,9 @@ const (
 	detailTextHeight    = 32
 	detailWidthScale    = 0.75
 	maxDetailPixelCount = 2_000_000
-	minBoxConfidence    = 0.5
+	// maxPageAspectRatio bounds the detector's input, whose short side cannot be less than its stride.
+	maxPageAspectRatio = 100
+	minBoxConfidence   = 0.5
 )
 
 // page is an image with the text regions of a low-resolution detection.
@@ -39,6 +41,9 @@ func (p page) turnClockwise() page {
 
 func (e *Engine) surveyPage(pixels *image.NRGBA) (page, error) {
 	width, height := float64(pixels.Rect.Dx()), float64(pixels.Rect.Dy())
+	if max(width, height) > maxPageAspectRatio*min(width, height) {
+		return page{pixels: pixels}, nil
+	}
 	scale := math.Sqrt(surveyPixelCount / (width * height))
 	regions, err := e.detector.detectRegions(pixels, region{center: point{width / 2, height / 2}, width: width, height: height}, point{scale, scale})
 	return page{pixels: pixels, regions: regions}, err

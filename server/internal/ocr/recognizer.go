@@ -8,7 +8,8 @@ import (
 )
 
 const (
-	cropHeight = 48
+	recognizerOutputName = "softmax_11.tmp_0"
+	cropHeight           = 48
 	// recognizerStride is the number of input columns for each step of the recogniser's output.
 	recognizerStride = 8
 	minCropWidth     = 16
@@ -17,6 +18,8 @@ const (
 	// but to no less than minWidthScale of its natural width.
 	cropPitch     = 16
 	minWidthScale = 0.65
+	// maxContrastGain keeps the noise of blank paper from becoming text.
+	maxContrastGain = 4
 )
 
 var recognizerNormalization = normalization{
@@ -33,7 +36,7 @@ type recognizer struct {
 
 func newRecognizer(onnxData []byte, dictionary string, workerCount int) (*recognizer, error) {
 	// One crop is too small to share among threads, so the workers each take whole crops.
-	recognizerModel, err := newModel(onnxData, "softmax_11.tmp_0", 1)
+	recognizerModel, err := newFusedModel(onnxData, recognizerOutputName, 1)
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +55,9 @@ func (r *recognizer) readRegions(ctx context.Context, source *image.NRGBA, regio
 				return err
 			}
 			width := chooseCropWidth(area, characterPitch)
-			return r.model.run(sampleRegion(source, area, width, cropHeight, recognizerNormalization), func(probabilities []float32) {
+			crop := sampleRegion(source, area, width, cropHeight, recognizerNormalization)
+			stretchContrast(crop.values)
+			return r.model.run(crop, func(probabilities []float32) {
 				transcripts[index] = r.alphabet.decodeSteps(probabilities)
 			})
 		})
@@ -66,4 +71,21 @@ func chooseCropWidth(area region, characterPitch float64) int {
 		width = min(width, max(cropPitch*area.width/characterPitch, minWidthScale*width))
 	}
 	return min(max(roundToMultiple(width, recognizerStride), minCropWidth), maxCropWidth)
+}
+
+// stretchContrast spreads the values of a dark or faded crop over the model's input range, -1 to 1.
+func stretchContrast(values []float32) {
+	darkest, lightest := float32(1), float32(-1)
+	for _, value := range values {
+		if value < darkest {
+			darkest = value
+		}
+		if value > lightest {
+			lightest = value
+		}
+	}
+	gain := min(2/(lightest-darkest), maxContrastGain)
+	for index, value := range values {
+		values[index] = 1 - (lightest-value)*gain
+	}
 }

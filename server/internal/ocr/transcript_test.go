@@ -1,0 +1,37 @@
+package ocr
+
+import (
+	"slices"
+	"testing"
+)
+
+func TestDecodeSteps(t *testing.T) {
+	testAlphabet := newAlphabet("a\nb\n米")
+	// Each step is one character, or "-" for the blank, or "~" for a blank with a slight chance of a space.
+	for steps, expected := range map[string]string{
+		"aab":         "ab",
+		"a-a":         "aa",
+		"a-b- -a-b":   "ab ab",
+		"a-b-~-a-b":   "ab ab",
+		"a-b~a-b":     "abab",
+		" -a-b- ":     "ab",
+		"a-米-b":       "ab",
+		"-----------": "",
+	} {
+		t.Run(steps, func(t *testing.T) {
+			var probabilities []float32
+			for _, step := range steps {
+				classes := make([]float32, len(testAlphabet.characters))
+				classes[max(slices.Index(testAlphabet.characters, string(step)), blankClass)] = 0.9
+				if step == '~' {
+					classes[len(classes)-1] = 0.1
+				}
+				probabilities = append(probabilities, classes...)
+			}
+
+			if actual := testAlphabet.decodeSteps(probabilities).formatText(); actual != expected {
+				t.Errorf("text = %q, expected %q", actual, expected)
+			}
+		})
+	}
+}
