@@ -61,10 +61,11 @@ func extractCount(purchased *item, column numberColumn) int {
 	number, hasMultiplicationSign := parseInteger(match[1]), match[2] != ""
 	size := sizePattern.FindStringIndex(purchased.description)
 	startsWithSize := size != nil && size[0] == 0
+	isCount := number == count || (column == columnCounts && number < 10) || (!startsWithSize && (hasMultiplicationSign || number == 1))
 	switch {
 	case column == columnLineNumbers:
 		purchased.description = match[3]
-	case number == count || column == columnCounts && number < 10 || !startsWithSize && (hasMultiplicationSign || number == 1):
+	case isCount:
 		purchased.description = match[3]
 		if count == 0 {
 			count = number

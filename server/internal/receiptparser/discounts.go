@@ -29,6 +29,8 @@ type discount struct {
 	target *item
 }
 
+var codeDigits = regexp.MustCompile(`\d{4,}`)
+
 // basketLabel matches a discount that is shared by several different products.
 var basketLabel = regexp.MustCompile(`mealdeal|basket|order|spend|staff|colleague|employee|senior|voucher|transaction|entire`)
 
@@ -42,7 +44,7 @@ func removeVoidedItems(entries []entry, items []*item) []*item {
 		}
 		for _, original := range slices.Backward(items) {
 			isSameProduct := computeSimilarity(original.description, e.description) >= minSimilarity
-			if original.last < index && original.price == e.amount.abs() && (isSameProduct || isAnnounced && e.kind != kindItem) {
+			if original.last < index && original.price == e.amount.abs() && (isSameProduct || (isAnnounced && e.kind != kindItem)) {
 				items = slices.DeleteFunc(items, func(candidate *item) bool { return candidate == original || candidate.first == index })
 				entries[index].kind = kindNote
 				break
@@ -52,11 +54,16 @@ func removeVoidedItems(entries []entry, items []*item) []*item {
 	return items
 }
 
-// collectDiscounts returns the discounts among the purchases and those before the final total.
+// collectDiscounts returns the discounts among the purchases and those before the payment.
 func collectDiscounts(parts sections, items []*item) []discount {
 	priced := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool { return candidate.price == 0 })
+	return slices.Concat(collectItemDiscounts(parts.purchases, priced), collectSummaryDiscounts(parts.summary, priced))
+}
+
+func collectItemDiscounts(purchases []entry, priced []*item) []discount {
+	areListedAtEnd := areDiscountsListedAtEnd(purchases, priced)
 	var discounts []discount
-	for index, e := range parts.purchases {
+	for index, e := range purchases {
 		above, _ := findNeighbours(priced, index)
 		if e.kind == kindNetPrice && above != nil && e.amount > 0 && e.amount < above.price {
 			// The restated price replaces the item's discount rows, one of which may be misread.
@@ -69,17 +76,41 @@ func collectDiscounts(parts sections, items []*item) []discount {
 		if above != nil && above.regularPrice-e.amount.abs() == above.price {
 			continue
 		}
-		found := discount{amount: e.amount.abs(), class: classifyDiscount(e, parts.purchases), target: findNamedItem(e, priced, above)}
-		if found.target == nil && !basketLabel.MatchString(createLabel(e.body)) {
+		found := discount{amount: e.amount.abs(), class: classifyDiscount(e, purchases), target: findNamedItem(e, priced, above)}
+		if found.target == nil && !areListedAtEnd && !basketLabel.MatchString(createLabel(e.body)) {
 			found.target = above
 		}
 		discounts = append(discounts, found)
 	}
-	for _, e := range parts.summary {
-		if e.kind == kindPayment || e.kind == kindChange {
+	return discounts
+}
+
+// areDiscountsListedAtEnd reports whether the till prints its discounts together after the last item,
+// where their position says nothing about the item that they belong to.
+func areDiscountsListedAtEnd(purchases []entry, priced []*item) bool {
+	const minItemCount, minRowCount = 3, 2
+	if len(priced) < minItemCount {
+		return false
+	}
+	rowCount := 0
+	for index, e := range purchases {
+		if e.kind == kindDiscount && index < priced[len(priced)-1].first {
+			return false
+		}
+		if e.kind == kindDiscount {
+			rowCount++
+		}
+	}
+	return rowCount >= minRowCount
+}
+
+func collectSummaryDiscounts(summary []entry, priced []*item) []discount {
+	var discounts []discount
+	for _, e := range summary {
+		if isTender(e) {
 			break
 		}
-		isRepeated := slices.ContainsFunc(discounts, func(d discount) bool { return d.class == classSummary && d.target == nil && d.amount == e.amount.abs() })
+		isRepeated := slices.ContainsFunc(discounts, func(d discount) bool { return d.target == nil && d.amount == e.amount.abs() })
 		if e.kind == kindDiscount && e.amount != 0 && !isRepeated {
 			discounts = append(discounts, discount{amount: e.amount.abs(), class: classSummary, target: findNamedItem(e, priced, nil)})
 		}
@@ -128,8 +159,6 @@ func findNamedItem(e entry, items []*item, above *item) *item {
 	}
 	return best
 }
-
-var codeDigits = regexp.MustCompile(`\d{4,}`)
 
 func countSharedWords(words []string, description string) int {
 	letters := keepAlphanumerics(description)

@@ -45,6 +45,11 @@ func TestParseSubtractsDiscounts(t *testing.T) {
 			expected: []string{"MILK 1.20", "BREAD 1.00"},
 		},
 		{
+			name: "listed together after the last item", currency: "GBP",
+			rows:     []string{"PIZZA|3.00", "HAM|2.00", "MILK|1.20", "PIZZA OFFER|-0.50", "ANY 2 FOR 4|-0.60", "TOTAL|5.10"},
+			expected: []string{"PIZZA 2.50", "HAM 2.00", "MILK 1.20"},
+		},
+		{
 			name: "named multi-buy after the subtotal", currency: "GBP",
 			rows: []string{
 				"PIZZA|3.00", "PIZZA|3.00", "MILK|1.20",

@@ -56,7 +56,9 @@ var (
 	unitPriceMarker = regexp.MustCompile(`(?i)(?:[@/]|(?:\d|kg|[l1]b|ea) *(?:[x×*]|for|at))$`)
 	// taxAndBalance matches the row "TAX .50 BAL 20.50".
 	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
-	pointsSuffix  = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
+	// couponCodes matches a coupon's number and that of its item, as in "340761 /662821".
+	couponCodes  = regexp.MustCompile(`^\D{0,3}\d{5,} */ *\d{4,}$`)
+	pointsSuffix = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
 	taxRate = regexp.MustCompile(`\d *%`)
 )
@@ -82,20 +84,7 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 func (f moneyFormat) parseEntry(r row) entry {
 	r.text = f.repairNumbers(r.text)
 	body, printed, hasAmount := f.splitAmount(r.text)
-	parsed := entry{row: r, kind: classifyLabel(body), body: body, amount: printed.value, flags: printed.flags}
-	if expiryLabel.MatchString(r.text) && !hasAmount {
-		parsed.kind = kindExpiry
-	}
-	if pointsSuffix.MatchString(r.text) {
-		parsed.kind = kindNote
-	}
-	if parsed.kind == kindHeader && hasAmount {
-		// A till that has no name for a product prints its department.
-		parsed.kind = kindText
-	}
-	if parsed.kind == kindNote && hasAmount && !hasDescription(body) && strings.ContainsAny(body, "0123456789") {
-		parsed.kind = kindText
-	}
+	parsed := entry{row: r, kind: classifyRow(r.text, body, hasAmount), body: body, amount: printed.value, flags: printed.flags}
 	if parsed.kind != kindText {
 		parsed.description = cleanDescription(body)
 		return parsed
@@ -121,6 +110,27 @@ func (f moneyFormat) parseEntry(r row) entry {
 		parsed.kind = kindItem
 	}
 	return parsed
+}
+
+// classifyRow returns the kind that a row's label or shape announces, or kindText when it may be a product.
+func classifyRow(text, body string, hasAmount bool) entryKind {
+	kind := classifyLabel(body)
+	switch {
+	case !hasAmount && expiryLabel.MatchString(text):
+		return kindExpiry
+	case pointsSuffix.MatchString(text):
+		return kindNote
+	case hasAmount && couponCodes.MatchString(body):
+		return kindDiscount
+	case hasAmount && kind == kindHeader:
+		// A till that has no name for a product prints its department.
+		return kindText
+	case kind == kindNote && countPattern.MatchString(body) && !hasDescription(body):
+		// "Qty 2" is a count, although "Qty" alone is a column heading.
+		return kindText
+	default:
+		return kind
+	}
 }
 
 // isWrappedSize reports whether a row with no words is the end of a description, such as "500g".

@@ -33,7 +33,7 @@ func (f moneyFormat) hasReceiptLayout(parts sections) bool {
 // Among many unknown names, a few resemble a food
 // by chance. Lines that are known not to be food are left out, because a grocer sells those too.
 func hasGroceries(header []entry, lines []Line) bool {
-	const minFoodShare = 0.2
+	const minFoodShare, sufficientFoodScore, uncertainFoodScore = 0.2, 4, 0.4
 	if slices.ContainsFunc(header, func(e entry) bool { return grocerWords.MatchString(e.text) }) {
 		return len(lines) > 0
 	}
@@ -43,10 +43,10 @@ func hasGroceries(header []entry, lines []Line) bool {
 			candidateCount++
 		}
 		if line.Match.Food != nil && line.Match.NeedsReview {
-			foodScore += 0.4
+			foodScore += uncertainFoodScore
 		} else if line.Match.Food != nil {
 			foodScore++
 		}
 	}
-	return foodScore > 0 && foodScore >= minFoodShare*float64(candidateCount)
+	return foodScore > 0 && foodScore >= min(minFoodShare*float64(candidateCount), sufficientFoodScore)
 }

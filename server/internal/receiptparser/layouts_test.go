@@ -184,6 +184,11 @@ func TestParseReadsDescriptions(t *testing.T) {
 			expected: []string{"MILK 1.20", "BREAD 0.95"},
 		},
 		{
+			name: "price that equals the sum above it", currency: "USD",
+			rows:     []string{"MILK|1.00", "BREAD|1.00", "SHAMPOO|2.00", "BATTERIES|3.00", "TAX|0.40", "TOTAL|7.40"},
+			expected: []string{"MILK 1.00", "BREAD 1.00", "SHAMPOO 2.00", "BATTERIES 3.00"},
+		},
+		{
 			name: "card slip above the items", currency: "GBP",
 			rows: []string{
 				"Goods:|2.15", "Total:|GBP2.15", "VISA DEBIT|2.15",

@@ -47,7 +47,7 @@ var (
 	threeDecimalFormat = newMoneyFormat(3, `\d{0,4}[.,]\d{3}`)
 
 	// unitSuffix matches flags that show the number before them to be a size or a rate.
-	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l$|(?-i: ?m?g)$)`)
+	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|litres?|liters?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l\b|(?-i: ?m?g)$)`)
 	// spacedNumber matches a decimal separator that the recogniser has surrounded with spaces.
 	spacedNumber = regexp.MustCompile(`(\d) {0,2}([.,]) {0,2}(\d{2,3}(?:$|[^\d.,]))`)
 	// lettersInNumber matches an amount in which a zero may have been read as a letter.

@@ -89,6 +89,10 @@ func FuzzParse(f *testing.F) {
 	f.Add("GROCER\n1 MILK 2L|1.20\n2 @ 0.60\nSaving|-0.20\nTOTAL|1.00\n03/04/27 10:15", "GBP")
 	f.Add("GROCER\nPEARS\n1.20 (1.21) lb @ 0.99 /lb|1.19\nVOID\nPEARS|1.19-\fEGGS 1 DOZ|3.00\nTAX .50 BAL|3.50", "USD")
 	f.Add("GROCER\nTOFU  2  98|￥196\nUSE BY 3 Apr 2027\nSUBTOTAL|196\nCASH|1,000\nCHANGE|804", "JPY")
+	// Loading the catalogue must not count towards the time limit of the first input.
+	if _, err := loadParser(); err != nil {
+		f.Fatal(err)
+	}
 	f.Fuzz(func(t *testing.T, text, currency string) {
 		var pages [][]ocr.TextBox
 		for page := range strings.SplitSeq(text, "\f") {

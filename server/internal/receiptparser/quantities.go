@@ -44,12 +44,15 @@ var sizePattern = func() *regexp.Regexp {
 var (
 	pieceCountPattern = regexp.MustCompile(`(?i)(?:^|[^\d.,])(\d{1,3})(?: ?-?(?:pk|pack|pck|ct|count|pcs?|pieces?)|'?s)\b|(?:^|\s)x ?(\d{1,2})\b|\bpack of (\d{1,2})\b|\b(\d{1,2})x\s`)
 	dozenPattern      = regexp.MustCompile(`(?i)(?:(half|1/2|\d(?:\.5)?) ?|\b)(?:dozen|doz|dz)\b`)
+	barePieceCount    = regexp.MustCompile(`(?:^|\s)([2-9]|[12]\d|30)(?:\s|$)`)
 	loosePattern      = regexp.MustCompile(`(?i)\b(?:loose|lse|each|ea|single)\b`)
 	packedPattern     = regexp.MustCompile(`(?i)\b(?:bag|bagged|pack|pk|punnet|net|bunch|p/?p)\b`)
 
 	one = decimal.NewFromInt(1)
-	// maxPackSize, in grams or millilitres, excludes the sizes of the cases that shops receive.
-	maxPackSize = decimal.NewFromInt(12_000)
+	// The limits are in grams or millilitres. A larger size is that of the case that the shop received.
+	minPackSize  = decimal.NewFromInt(5)
+	maxLooseSize = decimal.NewFromInt(2_000)
+	maxPackSize  = decimal.NewFromInt(12_000)
 )
 
 // produceAisle is the catalogue's aisle for the foods that are sold by the piece.
@@ -77,7 +80,7 @@ func choosePack(description string, count int, food *ingredient.Food, currencyCo
 	onePiece := quantity.Quantity{Amount: one, Unit: quantity.Pieces}
 	isLoose := loosePattern.MatchString(description)
 	size, hasSize := findPackSize(description, food, currencyCode)
-	hasSize = hasSize && !(isLoose && size.Amount.GreaterThan(decimal.NewFromInt(2000)))
+	hasSize = hasSize && (!isLoose || size.Amount.LessThanOrEqual(maxLooseSize))
 	pieceCount := findPieceCount(description, food, hasSize)
 	isCounted := food != nil && food.Pack.Unit == quantity.Pieces
 	switch {
@@ -116,7 +119,7 @@ func findPackSize(description string, food *ingredient.Food, currencyCode string
 			}
 			size = quantity.Quantity{Amount: amount.Mul(parseDecimal(unitSize)), Unit: unit.base}
 		}
-		if size.Amount.GreaterThanOrEqual(decimal.NewFromInt(5)) && size.Amount.LessThanOrEqual(maxPackSize) {
+		if size.Amount.GreaterThanOrEqual(minPackSize) && size.Amount.LessThanOrEqual(maxPackSize) {
 			return size, true
 		}
 	}
@@ -148,8 +151,6 @@ func findPieceCount(description string, food *ingredient.Food, hasSize bool) dec
 	}
 	return decimal.Zero
 }
-
-var barePieceCount = regexp.MustCompile(`(?:^|\s)([2-9]|[12]\d|30)(?:\s|$)`)
 
 func scaleQuantity(q quantity.Quantity, factor decimal.Decimal) quantity.Quantity {
 	return quantity.Quantity{Amount: q.Amount.Mul(factor), Unit: q.Unit}

@@ -26,6 +26,10 @@ func (r receiptReader) readRows(rows []row) Receipt {
 	items := removeVoidedItems(parts.purchases, assembleItems(parts.purchases))
 	discounts := collectDiscounts(parts, items)
 	items = slices.DeleteFunc(items, func(candidate *item) bool { return !r.isProduct(candidate, parts.purchases) })
+	for _, candidate := range items {
+		match := r.matchItem(candidate)
+		candidate.isUnknown = match.Food == nil && match.IsFood
+	}
 	printed := readTotals(parts)
 	purchases := reconcileBasket(items, discounts, printed)
 	total := printed.chooseTotal(purchases.computeSum())

@@ -34,7 +34,7 @@ func (b basket) computeSum() money {
 func reconcileBasket(items []*item, discounts []discount, printed totals) basket {
 	readings := listDiscountReadings(items, discounts)
 	expectedSums := printed.listExpectedSums()
-	for _, repair := range []repairFunc{acceptExactSum, useMeasuredPrices, fillMissingPrice, correctOnePrice} {
+	for _, repair := range []repairFunc{acceptExactSum, useMeasuredPrices, fillMissingPrice, correctOnePrice, removeStrayAmount} {
 		for _, reading := range readings {
 			for _, expectedSum := range expectedSums {
 				if repair(reading.items, expectedSum-reading.computeSum()) {
@@ -167,6 +167,17 @@ func correctOnePrice(items []*item, shortfall money) bool {
 	}
 	candidates[0].price += shortfall
 	candidates[0].isPriceUncertain = true
+	return true
+}
+
+// removeStrayAmount removes the only unknown item whose price is the whole excess. It is a notice, such as
+// a former price, under a label that no rule knows.
+func removeStrayAmount(items []*item, shortfall money) bool {
+	candidates := slices.DeleteFunc(slices.Clone(items), func(current *item) bool { return current.price != -shortfall })
+	if len(candidates) != 1 || !candidates[0].isUnknown || candidates[0].measure != nil || findCode(candidates[0].rawText) != "" {
+		return false
+	}
+	candidates[0].price = 0
 	return true
 }
 

@@ -15,14 +15,15 @@ type sections struct {
 type foodPredicate func(description string) bool
 
 // splitSections finds the purchases. A receipt can have other blocks of amounts before and after them,
-// such as a card slip or a tax table, so the block with the most foods is taken.
+// such as a card slip or a tax table, so the block with the most foods and items is taken.
 func splitSections(entries []entry, isFood foodPredicate) sections {
-	best, bestFoodCount := sections{header: entries}, -1
+	const foodWeight = 5
+	best, bestScore := sections{header: entries}, 0
 	for offset := 0; slices.ContainsFunc(entries[offset:], isPurchase); {
 		firstPriced := offset + slices.IndexFunc(entries[offset:], isPurchase)
 		start, end := findFirstPurchaseRow(entries, firstPriced), findPurchasesEnd(entries, firstPriced, isFood)
-		if foodCount := countFoods(entries[start:end], isFood); foodCount > bestFoodCount {
-			best, bestFoodCount = sections{header: entries[:firstPriced], purchases: entries[start:end], summary: entries[end:]}, foodCount
+		if score := foodWeight*countFoods(entries[start:end], isFood) + countPurchases(entries[start:end]); score > bestScore {
+			best, bestScore = sections{header: entries[:firstPriced], purchases: entries[start:end], summary: entries[end:]}, score
 		}
 		offset = end
 	}
@@ -41,7 +42,7 @@ func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) in
 		}
 		for index := end; index < resumed; index++ {
 			// A payment before any total is a product with a payment's name, such as "Card".
-			if e := &entries[index]; e.kind == kindPayment && e.amount > 0 && e.amount < sumPurchases(entries[firstPriced:resumed]) {
+			if e := &entries[index]; isTender(*e) && e.amount > 0 && e.amount < sumPurchases(entries[firstPriced:resumed]) {
 				e.kind = kindItem
 			} else if e.kind.isSummary() || e.kind == kindDiscount {
 				e.kind = kindNote
@@ -52,7 +53,11 @@ func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) in
 }
 
 func isPurchase(e entry) bool {
-	return e.kind == kindItem || (e.kind == kindDetail && e.amount > 0)
+	return e.kind == kindItem || isDetachedAmount(e)
+}
+
+func isTender(e entry) bool {
+	return e.kind == kindPayment || e.kind == kindChange
 }
 
 // findFirstPurchaseRow steps back from the first priced row over the rows that can belong to its product.
@@ -94,7 +99,7 @@ func findResumedPurchase(entries []entry, start int, hasResumed bool, isFood foo
 	for index := start; index < len(entries); index++ {
 		e := entries[index]
 		hasTotal = hasTotal || e.kind == kindTotal || e.kind == kindSubtotal
-		if e.kind == kindChange || (e.kind == kindPayment && hasTotal) {
+		if hasTotal && isTender(e) {
 			break
 		}
 		if !isPurchase(e) {
@@ -116,30 +121,40 @@ func findResumedPurchase(entries []entry, start int, hasResumed bool, isFood foo
 }
 
 // markUnlabelledTotal recognises a total whose label is illegible or in an unknown language: it equals
-// the sum of the rows above it, and no food follows it.
+// the sum of the rows above it, and neither a food nor a much larger total follows it.
 func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
-	const minPurchaseCount = 2
+	const minPurchaseCount, maxLaterAmountCount = 2, 6
 	end := findSummary(entries, 0)
-	purchaseCount := 0
 	for index, e := range entries[:end] {
-		if !isPurchase(e) {
+		if !isPurchase(e) || e.measure != nil || e.amount != sumPurchases(entries[:index]) {
 			continue
 		}
-		isSum := purchaseCount >= minPurchaseCount && e.measure == nil && e.amount == sumPurchases(entries[:index])
-		isCountedInTotal := end < len(entries) && entries[end].amount == sumPurchases(entries[:end])
-		if isSum && !isCountedInTotal && countFoods(entries[index:end], isFood) == 0 {
+		hasLargerTotal := slices.ContainsFunc(entries[end:], func(later entry) bool {
+			return (later.kind == kindTotal || later.kind == kindSubtotal) && 2*later.amount >= 3*e.amount
+		})
+		if !hasLargerTotal && countPurchases(entries[:index]) >= minPurchaseCount &&
+			countPurchases(entries[index+1:end]) <= maxLaterAmountCount && countFoods(entries[index:end], isFood) == 0 {
 			entries[index].kind = kindTotal
 			return
 		}
-		purchaseCount++
 	}
+}
+
+func countPurchases(entries []entry) int {
+	count := 0
+	for _, e := range entries {
+		if isPurchase(e) {
+			count++
+		}
+	}
+	return count
 }
 
 // countFoods counts the rows that name a food and are priced, on the row itself or on the next.
 func countFoods(entries []entry, isFood foodPredicate) int {
 	count := 0
 	for index, e := range entries {
-		isPricedBelow := e.kind == kindText && index+1 < len(entries) && entries[index+1].kind == kindDetail && entries[index+1].amount > 0
+		isPricedBelow := e.kind == kindText && index+1 < len(entries) && isDetachedAmount(entries[index+1])
 		if (e.kind == kindItem || isPricedBelow) && isFood(e.description) {
 			count++
 		}

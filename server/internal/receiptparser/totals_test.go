@@ -59,6 +59,11 @@ func TestParseCorrectsOnePriceFromTheTotal(t *testing.T) {
 			expected: []string{"PEARS 1.00", "BREAD 1.45"},
 		},
 		{
+			name: "notice with an unknown label", currency: "GBP",
+			rows:     []string{"MILK|1.20", "QZX VRTK|1.75", "BREAD|1.45", "TOTAL|2.65"},
+			expected: []string{"MILK 1.20", "BREAD 1.45"},
+		},
+		{
 			name: "no change when two prices could be the misread one", currency: "GBP",
 			rows:     []string{"MILK|1.26", "BREAD|1.46", "TOTAL|2.74"},
 			expected: []string{"MILK 1.26", "BREAD 1.46"},

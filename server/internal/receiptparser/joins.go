@@ -1,0 +1,167 @@
+package receiptparser
+
+import (
+	"math"
+	"strings"
+)
+
+const (
+	// A till that wraps descriptions, rather than truncating them, wraps at a length in this range or above.
+	minWrapLength, maxWrapLength = 22, 28
+	// maxFragmentLetterCount is the length up to which a row can be the remains of another script.
+	maxFragmentLetterCount = 6
+	// sameRowDistance is the vertical distance, in box heights, within which two rows are one printed line.
+	sameRowDistance = 0.75
+)
+
+// assembly joins the rows of the products that are printed on more than one.
+type assembly struct {
+	entries []entry
+	// owners holds the item that each entry belongs to, or nil.
+	owners []*item
+}
+
+// getOwner returns nil for an index that is out of range.
+func (a assembly) getOwner(index int) *item {
+	if index < 0 || index >= len(a.owners) {
+		return nil
+	}
+	return a.owners[index]
+}
+
+func (a assembly) isFreeText(index int) bool {
+	return index >= 0 && index < len(a.entries) && a.entries[index].kind == kindText && a.owners[index] == nil
+}
+
+func isDetachedAmount(e entry) bool {
+	return e.kind == kindDetail && e.amount > 0
+}
+
+// isAnnotation reports whether e can stand between a description and its amount.
+func isAnnotation(e entry) bool {
+	isUnpriced := e.amount == 0 && (e.kind == kindDetail || e.kind == kindDiscount)
+	return isUnpriced || e.kind == kindRegularPrice || e.kind == kindSavingNotice || e.kind == kindExpiry
+}
+
+// joinDetachedAmounts gives each amount that has no description to the unpriced text above or below it.
+func (a assembly) joinDetachedAmounts() {
+	areNamesBelow := a.areNamesBelowAmounts()
+	for index, e := range a.entries {
+		if !isDetachedAmount(e) {
+			continue
+		}
+		above, below := a.findTextAbove(index), index+1
+		isBesideText := a.isFreeText(below) && e.measure == nil && math.Abs(a.entries[below].y-e.y) < sameRowDistance
+		continuesItem := e.measure != nil && a.getOwner(index-1) != nil
+		switch {
+		case continuesItem && e.measure.count > 0 && isDetachedAmount(a.entries[index-1]) && !areNamesBelow:
+			a.addPacks(index)
+		case continuesItem && a.entries[index-1].amount == e.amount:
+			// The row restates the price above it, and is attached later as a measure.
+		case a.isFreeText(below) && (areNamesBelow || isBesideText || !a.isFreeText(above)):
+			a.joinAmount(index, below)
+		case a.isFreeText(above):
+			a.joinAmount(index, above)
+		case e.measure == nil && countLetters(e.description) >= 2:
+			// A name as short as "OJ" looks like a flag until nothing else claims its amount.
+			a.owners[index] = newItem(e, index)
+		}
+	}
+}
+
+// areNamesBelowAmounts reports whether more detached amounts have unpriced text below them than above.
+func (a assembly) areNamesBelowAmounts() bool {
+	belowExcess := 0
+	for index, e := range a.entries {
+		if isDetachedAmount(e) && a.isFreeText(index+1) {
+			belowExcess++
+		}
+		if isDetachedAmount(e) && a.isFreeText(a.findTextAbove(index)) {
+			belowExcess--
+		}
+	}
+	return belowExcess > 0
+}
+
+// findTextAbove returns the index of the row that would name the amount at index, or -1. It passes over
+// annotations, and over a short row under a long one, which is a wrapped word or another script.
+func (a assembly) findTextAbove(index int) int {
+	index--
+	for index >= 0 && isAnnotation(a.entries[index]) {
+		index--
+	}
+	if a.isFreeText(index) && a.isFreeText(index-1) &&
+		countLetters(a.entries[index].description) <= maxFragmentLetterCount && len(a.entries[index-1].description) >= minWrapLength {
+		return index - 1
+	}
+	return index
+}
+
+// joinAmount makes one item of the amount at amountIndex, the text at textIndex and the rows between them.
+func (a assembly) joinAmount(amountIndex, textIndex int) {
+	priced := a.entries[amountIndex]
+	joined := newItem(a.entries[textIndex], textIndex)
+	joined.first, joined.last = min(amountIndex, textIndex), max(amountIndex, textIndex)
+	joined.price, joined.flags = priced.amount, priced.flags
+	for index := joined.first; index <= joined.last; index++ {
+		a.owners[index] = joined
+		if e := a.entries[index]; e.measure != nil {
+			joined.measure = e.measure
+		}
+		if e := a.entries[index]; e.kind == kindText && index != textIndex {
+			joined.appendText(e)
+		}
+	}
+	joined.rawText += cellSeparator + priced.text
+}
+
+// addPacks adds the row at index to the item above. Packs beyond the limit of an offer have such a row.
+func (a assembly) addPacks(index int) {
+	owner, e := a.owners[index-1], a.entries[index]
+	count := 1
+	if owner.measure != nil {
+		count = max(owner.measure.count, 1)
+	}
+	owner.last, owner.price, owner.measure = index, owner.price+e.amount, &measure{count: count + e.measure.count}
+	a.owners[index] = owner
+}
+
+func (i *item) appendText(e entry) {
+	i.description += " " + e.description
+	i.rawText += cellSeparator + e.text
+}
+
+// joinWrappedText adds each unpriced row to the description that it continues or begins.
+func (a assembly) joinWrappedText() {
+	wrapLength := a.estimateWrapLength()
+	// A row has wrapped when the next word would not have fitted on it.
+	hasWrapped := func(upper, lower entry) bool {
+		nextWord, _, _ := strings.Cut(lower.description, " ")
+		return upper.kind != kindDetail && len(upper.description)+1+len(nextWord) >= wrapLength
+	}
+	for index, e := range a.entries {
+		above, below := a.getOwner(index-1), a.getOwner(index+1)
+		if !a.isFreeText(index) || above == nil || findCode(e.text) != "" {
+			continue
+		}
+		if hasWrapped(a.entries[index-1], e) {
+			above.appendText(e)
+			above.last, a.owners[index] = index, above
+		} else if below != nil && len(e.description) >= minWrapLength && hasWrapped(e, a.entries[index+1]) {
+			below.description, below.rawText = e.description+" "+below.description, e.text+cellSeparator+below.rawText
+			below.first, a.owners[index] = index, below
+		}
+	}
+}
+
+// estimateWrapLength returns a little less than the longest priced row, to allow for misread characters.
+func (a assembly) estimateWrapLength() int {
+	const slack = 4
+	longest := 0
+	for index, e := range a.entries {
+		if a.owners[index] != nil {
+			longest = max(longest, len(e.description))
+		}
+	}
+	return min(max(longest-slack, minWrapLength), maxWrapLength)
+}
