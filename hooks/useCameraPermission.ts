@@ -19,7 +19,10 @@ export function useCameraPermission() {
     staleTime: 0,
   });
   const request = useCallback(async () => {
-    queryClient.setQueryData(QUERY_KEY, await camera.requestPermission());
+    const answer = await camera.requestPermission();
+    // A read that began before the answer must not replace it.
+    await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+    queryClient.setQueryData(QUERY_KEY, answer);
   }, [camera, queryClient]);
   return { status, request };
 }

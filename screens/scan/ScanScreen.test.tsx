@@ -10,12 +10,16 @@ import type { PermissionStatus } from '../../services/device';
 
 const PARSE_TIME_MS = 1000;
 
-async function openScan(permission: PermissionStatus = 'granted') {
+async function renderAppWithPermission(permission: PermissionStatus) {
   const server = new MemoryServer();
   const device = await createSignedInDevice(server);
   jest.spyOn(device.camera, 'getPermission').mockResolvedValue(permission);
+  return renderApp({ server, device });
+}
+
+async function openScan(permission: PermissionStatus = 'granted') {
+  const { server, device } = await renderAppWithPermission(permission);
   const requestPermission = jest.spyOn(device.camera, 'requestPermission');
-  await renderApp({ server, device });
   await pressControl('Scan', 'tab');
   const listUploadedPhotos = () =>
     server
@@ -52,6 +56,21 @@ it('asks for the camera permission once', async () => {
   const { requestPermission } = await openScan('undetermined');
 
   expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the answer when an earlier permission read returns after it', async () => {
+  const { server, device } = await renderAppWithPermission('undetermined');
+  jest
+    .spyOn(device.camera, 'getPermission')
+    .mockImplementation(
+      () =>
+        new Promise(resolve => setTimeout(() => resolve('undetermined'), 50)),
+    );
+  await pressControl('Scan', 'tab');
+
+  await pressControl('Take photo');
+
+  expect(server.listRequests('post', '/receipts')).toHaveLength(1);
 });
 
 it('offers the library when the camera is denied', async () => {
