@@ -169,9 +169,12 @@ describe('a timer', () => {
   });
 
   it('keeps running after the Android back button', async () => {
+    const event = { type: 'hardwareBackPress', timeStamp: 0 };
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const { listDeadlines } = await startFirstTimer();
-    act(() => addListener.mock.calls.forEach(([, handleBack]) => handleBack()));
+    act(() =>
+      addListener.mock.calls.forEach(([, handleBack]) => handleBack(event)),
+    );
     await advanceTime();
     expect(screen.getByText('Continue cooking')).toBeOnTheScreen();
     expect(listDeadlines()).toHaveLength(1);
