@@ -42,8 +42,8 @@ export const test = baseTest.extend<ScreenshotFixtures>({
   fontScale: [1, { option: true }],
   capture: async ({ page, fontScale }, provide, { project }) => {
     await provide(async name => {
-      await page.evaluate(applyFontScale, fontScale);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.evaluate(applyFontScale, fontScale);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
       });
