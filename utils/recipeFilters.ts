@@ -3,6 +3,10 @@ import type { QueryParameters } from '../services/api/routes';
 import { matchesSearch } from './foodName';
 import { CUISINE_LABELS } from './recipeLabels';
 
+/** The server's limit. */
+export const MAX_QUERY_LENGTH = 100;
+export const SEARCH_DEBOUNCE_MS = 200;
+
 export type RecipeFilters = Omit<
   NonNullable<QueryParameters<'get', '/recipes'>>,
   'page'

@@ -7,7 +7,7 @@ import { Carousel } from './Carousel';
 
 const WIDTH_CLASS_NAMES = {
   carousel: 'w-[264px]',
-  grid: 'w-[184px]',
+  grid: 'w-[164px]',
   preview: 'w-[152px]',
 };
 

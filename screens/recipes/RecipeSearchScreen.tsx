@@ -4,20 +4,20 @@ import { BackBar } from '../../components/BackBar';
 import { ScreenContainer } from '../../components/ScreenContainer';
 import { SearchField } from '../../components/SearchField';
 import type { StackScreenProps } from '../../navigation/types';
-import type { RecipeFilters } from '../../utils/recipeFilters';
+import {
+  MAX_QUERY_LENGTH,
+  type RecipeFilters,
+  SEARCH_DEBOUNCE_MS,
+} from '../../utils/recipeFilters';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
-
-/** The server's limit. */
-const MAX_QUERY_LENGTH = 100;
-const DEBOUNCE_DELAY_MS = 200;
 
 export function RecipeSearchScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'RecipeSearch'>) {
   const [text, setText] = useState(params?.query ?? '');
-  const [query] = useDebounce(text.trim(), DEBOUNCE_DELAY_MS);
+  const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   const [filters, setFilters] = useState<RecipeFilters>({
     ingredient: params?.ingredient,
   });

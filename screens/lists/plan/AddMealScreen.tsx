@@ -16,15 +16,15 @@ import type { StackScreenProps } from '../../../navigation/types';
 import type { RecipeSummary } from '../../../services/api';
 import { formatDate } from '../../../utils/calendarDate';
 import type { MealTime } from '../../../utils/mealPlan';
+import {
+  MAX_QUERY_LENGTH,
+  SEARCH_DEBOUNCE_MS,
+} from '../../../utils/recipeFilters';
 import { formatMinutes } from '../../../utils/recipeLabels';
 import { RecipeRow } from '../RecipeRow';
 import { SectionedList } from '../SectionedList';
 import { MealTimeFields } from './MealTimeFields';
 import { useRecipeChoices } from './useRecipeChoices';
-
-/** The server's limit. */
-const MAX_QUERY_LENGTH = 100;
-const SEARCH_DEBOUNCE_MS = 200;
 
 export function AddMealScreen({
   navigation,
