@@ -4,11 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/MainTabBar';
 import { usePlannedMealPrefetch } from '../hooks/useMealPlan';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { PantryScreen } from '../screens/pantry/PantryScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
-import { PendingScreen } from './PendingScreen';
 import { LocalNotifications } from './LocalNotifications';
 import type { TabParamList } from './types';
 
@@ -29,7 +29,7 @@ export function MainTabs() {
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Pantry" component={PantryScreen} />
         <Tab.Screen name="Scan" component={ScanScreen} />
-        <Tab.Screen name="Assistant" component={PendingScreen} />
+        <Tab.Screen name="Assistant" component={AssistantScreen} />
         <Tab.Screen name="Lists" component={ListsScreen} />
       </Tab.Navigator>
       <LocalNotifications />

@@ -1,5 +1,6 @@
 import { ApiError } from '../../services/api';
 import { registerAccountRoutes } from './accounts';
+import { registerAssistantRoutes } from './assistant';
 import { registerCookingRoutes } from './cooking';
 import { registerHouseholdRoutes } from './households';
 import { registerIngredientRoutes } from './ingredients';
@@ -11,12 +12,14 @@ import { registerRecordRoutes } from './records';
 import { Router } from './Router';
 import { registerSmartPlanRoutes } from './smartPlan';
 
+export { ASSISTANT_REPLY } from './assistant';
 export { buildProposedDeduction, buildSavings } from './cooking';
 export * from './fixtures';
 export * from './recipeFixtures';
 
 const RESOURCES = [
   registerAccountRoutes,
+  registerAssistantRoutes,
   registerCookingRoutes,
   registerHouseholdRoutes,
   registerIngredientRoutes,
