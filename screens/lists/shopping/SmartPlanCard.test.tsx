@@ -9,7 +9,12 @@ async function renderCard(
   const server = new MemoryServer();
   server.on('get', '/smart-plan', () => ({
     ingredients: [
-      { canonicalName: 'rice', name: 'Rice', quantity: 300, unit: 'g' },
+      {
+        canonicalName: 'rice',
+        name: 'Rice',
+        quantity: 300,
+        unit: 'g' as const,
+      },
     ],
     recipes: RECIPES.filter(({ id }) => id.endsWith('rice')),
     openDates,
