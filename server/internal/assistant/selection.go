@@ -1,23 +1,10 @@
 package assistant
 
 import (
-	"cmp"
 	"slices"
 
-	"larderly/server/internal/queryparser"
 	"larderly/server/internal/recipe"
 	"larderly/server/internal/suggestion"
-)
-
-// Weights of the ranking score, in which full coverage counts 1.
-const (
-	urgencyWeight           = 0.08
-	expiryRequestWeight     = 0.3
-	requestedMainFoodBonus  = 0.25
-	repeatedCuisinePenalty  = 0.12
-	repeatedMainFoodPenalty = 0.2
-	missingMainFoodPenalty  = 0.1
-	otherCoursePenalty      = 0.6
 )
 
 // selection is the outcome of a search.
@@ -63,7 +50,7 @@ func (s *search) selectRecipes() selection {
 			selected.relaxedPreferences = append(selected.relaxedPreferences, requested)
 		}
 	}
-	selected.matches = s.pickVariedMatches(candidates)
+	selected.matches = s.pickVariedMatches(candidates, selected.blockedDish)
 	return selected
 }
 
@@ -75,12 +62,18 @@ func (s *search) namesDish() bool {
 	})
 }
 
-// narrowByDish keeps the requested dish, or else dishes of its kind, or else every candidate.
+// narrowByDish keeps the requested dish, or else desserts in place of a sweet one, or else dishes of its kind.
 func (s *search) narrowByDish(candidates []*suggestion.Match) (narrowed []*suggestion.Match, isRelaxed bool) {
-	for _, minGrade := range []nameMatch{nameMatchDescription, nameMatchKind} {
-		narrowed = filterMatches(candidates, func(match *suggestion.Match) bool { return s.dish.gradeRecipe(match.Recipe) >= minGrade })
-		if len(narrowed) > 0 {
-			return narrowed, minGrade == nameMatchKind
+	filters := []func(*suggestion.Match) bool{
+		func(match *suggestion.Match) bool { return s.dish.gradeRecipe(match.Recipe) >= nameMatchDescription },
+		func(match *suggestion.Match) bool {
+			return s.dish.isSweet && match.Recipe.Course == recipe.CourseDessert
+		},
+		func(match *suggestion.Match) bool { return s.dish.gradeRecipe(match.Recipe) == nameMatchKind },
+	}
+	for index, isKept := range filters {
+		if narrowed = filterMatches(candidates, isKept); len(narrowed) > 0 {
+			return narrowed, index > 0
 		}
 	}
 	return candidates, true
@@ -91,6 +84,7 @@ func (s *search) findBlockedDish(all, candidates []*suggestion.Match) *suggestio
 	best, bestGrade := s.findBestNameMatch(all)
 	_, candidateGrade := s.findBestNameMatch(candidates)
 	if bestGrade >= nameMatchDescription && candidateGrade < nameMatchDescription ||
+		bestGrade >= nameMatchExactAlias && candidateGrade < nameMatchExactAlias ||
 		bestGrade == nameMatchExactTitle && candidateGrade < bestGrade {
 		return best
 	}
@@ -104,52 +98,6 @@ func (s *search) findBestNameMatch(matches []*suggestion.Match) (best *suggestio
 		}
 	}
 	return best, bestGrade
-}
-
-// pickVariedMatches repeatedly takes the best candidate, scoring it lower for its likeness to those already taken.
-func (s *search) pickVariedMatches(candidates []*suggestion.Match) (picked []*suggestion.Match) {
-	grades := make(map[*suggestion.Match]nameMatch, len(candidates))
-	for _, match := range candidates {
-		grades[match] = s.dish.gradeRecipe(match.Recipe)
-	}
-	for len(picked) < queryparser.CardCount && len(candidates) > 0 {
-		best := slices.MinFunc(candidates, func(a, b *suggestion.Match) int {
-			return cmp.Or(
-				cmp.Compare(grades[b], grades[a]),
-				cmp.Compare(s.scoreMatch(b, picked), s.scoreMatch(a, picked)),
-				suggestion.CompareMatches(a, b),
-			)
-		})
-		picked = append(picked, best)
-		candidates = filterMatches(candidates, func(match *suggestion.Match) bool { return match != best })
-	}
-	return picked
-}
-
-func (s *search) scoreMatch(match *suggestion.Match, picked []*suggestion.Match) float64 {
-	scored := match.Recipe
-	score := match.Coverage + urgencyWeight*float64(match.Urgency)
-	if s.query.UsesExpiringFood {
-		score += expiryRequestWeight * float64(match.Urgency)
-	}
-	if slices.ContainsFunc(s.includedFoods, func(included includedFood) bool { return included.covers(scored.MainIngredient) }) {
-		score += requestedMainFoodBonus
-	}
-	if !s.snapshot.Stock.Has(scored.MainIngredient) {
-		score -= missingMainFoodPenalty
-	}
-	if scored.Course != recipe.CourseMain {
-		score -= otherCoursePenalty
-	}
-	for _, earlier := range picked {
-		if earlier.Recipe.Cuisine == scored.Cuisine {
-			score -= repeatedCuisinePenalty
-		}
-		if earlier.Recipe.MainIngredient == scored.MainIngredient {
-			score -= repeatedMainFoodPenalty
-		}
-	}
-	return score
 }
 
 func filterMatches(matches []*suggestion.Match, isKept func(*suggestion.Match) bool) []*suggestion.Match {

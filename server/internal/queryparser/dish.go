@@ -2,12 +2,16 @@ package queryparser
 
 import (
 	"slices"
+	"strings"
 
 	"larderly/server/internal/recipe"
 )
 
 // maxUnknownDishWords is the number of unknown words that a dish's name may have.
 const maxUnknownDishWords = 3
+
+// maxDishNameLength is the length in bytes above which a phrase is not a dish's name.
+const maxDishNameLength = 80
 
 // dishNounTags are the tags that are also kinds of dish.
 var dishNounTags = []string{recipe.TagSoup, recipe.TagSalad}
@@ -22,7 +26,7 @@ func (t token) canNameDish() bool {
 
 // findDishName returns the tokens that name the requested dish: the first noun phrase that holds
 // a dish, or else the first that is the object of "cook" or "recipe".
-func (m message) findDishName() message {
+func (l *lexicon) findDishName(m message) message {
 	var cuedName message
 	for start := 0; start < len(m); start++ {
 		end := m.findPhraseEnd(start)
@@ -32,8 +36,8 @@ func (m message) findDishName() message {
 			phrase = phrase.trimUnknownWords()
 		}
 		switch {
-		case len(phrase) == 0:
-		case phrase.hasRole(roleDish), len(phrase) > 1 && slices.ContainsFunc(phrase, token.isDishNoun):
+		case len(phrase) == 0, len(joinTexts(phrase)) > maxDishNameLength:
+		case phrase.hasRole(roleDish), len(phrase) > 1 && l.isComposedDishName(phrase):
 			return phrase
 		case isCued && cuedName == nil && phrase.hasRole(roleFood, roleUnknown) && !phrase.hasRole(roleConjunction):
 			cuedName = phrase
@@ -41,6 +45,15 @@ func (m message) findDishName() message {
 		start = end
 	}
 	return cuedName
+}
+
+// isComposedDishName is true for "leek soup", "fried plantain" and "lemon chicken".
+func (l *lexicon) isComposedDishName(phrase message) bool {
+	if slices.ContainsFunc(phrase, token.isDishNoun) {
+		return true
+	}
+	isPreparedFood := phrase[0].role == roleDishModifier
+	return !phrase.hasRole(roleConjunction) && (isPreparedFood || l.isDishName[joinSingulars(strings.Fields(joinTexts(phrase)))])
 }
 
 // findPhraseEnd returns the index after the noun phrase that begins at start.
@@ -65,15 +78,15 @@ func (m message) followsDishCue(index int) bool {
 			return true
 		}
 		isAdjective := previous.hasRole(roleFiller, roleCuisine, roleRegion, roleTag) || previous.text == "homemade"
-		if !isAdjective || slices.Contains(prepositions, previous.text) {
+		if !isAdjective || slices.Contains(objectBoundaries, previous.text) {
 			return false
 		}
 	}
 	return false
 }
 
-// prepositions are the fillers that end a verb's object: "cook for my cousin".
-var prepositions = []string{"for", "from", "in", "on", "at", "to", "after", "before", "when", "while", "if", "that", "tonight", "today"}
+// objectBoundaries are the fillers after which a verb's object is not a dish: "cook for Sam", "make my day".
+var objectBoundaries = []string{"my", "your", "for", "from", "in", "on", "at", "to", "after", "before", "when", "while", "if", "that", "tonight", "today"}
 
 func (m message) trimUnknownWords() message {
 	isTrimmed := func(current token) bool { return current.hasRole(roleUnknown, roleConjunction) }

@@ -2,6 +2,7 @@ package queryparser
 
 import (
 	"math"
+	"slices"
 	"strconv"
 	"strings"
 	"unicode"
@@ -9,9 +10,14 @@ import (
 
 const (
 	minutesPerHour = 60
+	// A number without a unit is a duration only in this range.
+	minUnitlessMinutes = 5
+	maxUnitlessMinutes = 120
 	// MaxMinutes is the longest time limit of a query.
 	MaxMinutes = 24 * minutesPerHour
 )
+
+var wordsAfterUnitlessDuration = []string{"and", "or", "but", "please", "pls", "tops", "max", "with", "no"}
 
 func (l *lexicon) isTimeWord(word string) bool {
 	_, numberWordCount := l.parseNumber([]string{word})
@@ -36,7 +42,7 @@ func (l *lexicon) parseDuration(words []string, isUnitOptional bool) (minutes, w
 		amount, wordCount = amount*minutesPerHour+extraMinutes, wordCount+1+extraWordCount
 	case unitMinutes > 0:
 		wordCount++
-	case !isUnitOptional || nextWord != "" && punctuationRoles[nextWord] == "":
+	case !isUnitOptional || amount < minUnitlessMinutes || amount > maxUnitlessMinutes || nextWord != "" && !slices.Contains(wordsAfterUnitlessDuration, nextWord) && punctuationRoles[nextWord] == "":
 		return 0, 0
 	}
 	return int(min(max(math.Round(amount), 1), MaxMinutes)), wordCount

@@ -34,7 +34,7 @@ func (m message) isFollowUp() bool {
 	case constraintCount == 0:
 		return m.hasRole(rolePantryCue) && !opensRequest
 	default:
-		return !opensRequest && m.asksForRecipes() || m.countTokens(func(current token) bool { return current.isNegated }) == constraintCount
+		return !opensRequest && m.asksForRecipes(nil) || m.countTokens(func(current token) bool { return current.isNegated }) == constraintCount
 	}
 }
 
@@ -57,6 +57,9 @@ func (p *Parser) refineQuery(previous, changes Query, tokens message) Query {
 	query.IncludedFoods = Union(query.IncludedFoods, changes.IncludedFoods)
 	query.ExcludedFoods = Union(subtract(query.ExcludedFoods, changes.IncludedFoods), changes.ExcludedFoods)
 	query.Allergies = changes.Allergies
+	if unsuitable := p.listFoodsOutsideDiets(query.IncludedFoods, changes.Tags); len(unsuitable) > 0 {
+		query.IncludedFoods, query.Dish = subtract(query.IncludedFoods, unsuitable), p.removeFoods(query.Dish, unsuitable)
+	}
 	query.Tags = refineTags(query.Tags, changes.Tags, tokens)
 	query.excludeKinds(changes.ExcludedKinds)
 	query.UsesExpiringFood = query.UsesExpiringFood || changes.UsesExpiringFood
@@ -71,6 +74,15 @@ func (p *Parser) refineQuery(previous, changes Query, tokens message) Query {
 		query.ShownRecipeIDs = nil
 	}
 	return query
+}
+
+// listFoodsOutsideDiets returns the names that "make it vegetarian" or "make it vegan" withdraws.
+func (p *Parser) listFoodsOutsideDiets(names, tags []string) []string {
+	return slices.DeleteFunc(slices.Clone(names), func(name string) bool {
+		food, isKnown := p.catalogue.Find(name)
+		return !isKnown || (food.IsVegetarian || !slices.Contains(tags, string(ingredient.Vegetarian))) &&
+			(food.IsVegan || !slices.Contains(tags, string(ingredient.Vegan)))
+	})
 }
 
 func refineTags(tags, addedTags []string, tokens message) []string {

@@ -21,11 +21,19 @@ type lexicon struct {
 	// entriesByText is consulted before entriesBySingular, so that "news" and "new" can differ.
 	entriesByText     map[string]entry
 	entriesBySingular map[string]entry
-	speller           *speller
+	// isDishName holds the singular form of every dish's name, including those that are read word by word.
+	isDishName map[string]bool
+	speller    *speller
 }
 
 func newLexicon(source *vocabulary, catalogue *ingredient.Catalogue, recipes []*recipe.Recipe) *lexicon {
-	l := &lexicon{vocabulary: source, entriesByText: map[string]entry{}, entriesBySingular: map[string]entry{}, speller: newSpeller()}
+	l := &lexicon{
+		vocabulary:        source,
+		entriesByText:     map[string]entry{},
+		entriesBySingular: map[string]entry{},
+		isDishName:        map[string]bool{},
+		speller:           newSpeller(),
+	}
 	l.addConstraintPhrases()
 	for _, phraseRole := range slices.Sorted(maps.Keys(source.Roles)) {
 		l.addPhrases(entry{role: phraseRole}, source.Roles[phraseRole]...)
@@ -69,6 +77,10 @@ func (l *lexicon) addConstraintPhrases() {
 		l.addPhrases(l.newFoodEntry(name), name)
 	}
 	l.addGroups(source.Exclusions, func(name string) entry { return entry{role: roleExclusion, value: name} })
+	for name, spellings := range source.DishSpellings {
+		l.addPhrases(entry{role: roleDish}, name)
+		l.addPhrases(entry{role: roleDish, value: name}, spellings...)
+	}
 	l.addPhrases(entry{role: roleDish}, source.Dishes...)
 }
 
@@ -105,6 +117,7 @@ func (l *lexicon) statesMoreThanFood(name string) bool {
 
 // addDishName adds a name that has an unknown word. Other names are read word by word, as is a leading cuisine or tag.
 func (l *lexicon) addDishName(name string) {
+	l.isDishName[joinSingulars(ingredient.SplitWords(name))] = true
 	tokens := l.matchPhrases(ingredient.SplitWords(name))
 	for len(tokens) > 0 && tokens[0].hasRole(roleCuisine, roleRegion, roleTag) {
 		tokens = tokens[1:]

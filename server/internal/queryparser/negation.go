@@ -3,13 +3,22 @@ package queryparser
 // maxNegatorDistance is the number of tokens that may separate a negator from its first object.
 const maxNegatorDistance = 6
 
-// markNegations sets isNegated and isAllergy on the tokens in the scope of a negator.
+// maxFoodNameLength is the length of the longest unknown word that is read as a food.
+const maxFoodNameLength = 40
+
+// markNegations sets isNegated and isAllergy on the tokens in the scope of a negator, and clears a mood that the user is indifferent to.
 func (m message) markNegations() {
 	for index, current := range m {
 		isAllergy := current.hasRole(roleAllergyNegator, roleTrailingAllergyNegator)
 		switch current.role {
 		case roleNegator, roleAllergyNegator:
 			m.negateFollowing(index, isAllergy)
+		case roleBackNegator:
+			m.negateLastSubject(index)
+		case roleIndifference:
+			if objectIndex := m.findFirstObject(index, false); m.getToken(objectIndex).role == roleTag && !IsDietTag(m[objectIndex].value) {
+				m[objectIndex].entry = entry{role: roleMealCue}
+			}
 		case roleTrailingNegator, roleTrailingAllergyNegator:
 			// "Allergies: nuts and eggs" has its objects after the word.
 			if !m.negatePreceding(index, isAllergy) && isAllergy {
@@ -22,6 +31,15 @@ func (m message) markNegations() {
 func (m message) negate(index int, isAllergy bool) {
 	m[index].isNegated = true
 	m[index].isAllergy = m[index].isAllergy || isAllergy
+}
+
+func (m message) negateLastSubject(negatorIndex int) {
+	for index := negatorIndex - 1; index >= 0; index-- {
+		if m[index].isSubject() {
+			m.negate(index, false)
+			return
+		}
+	}
 }
 
 func (m message) negateFollowing(negatorIndex int, isAllergy bool) {
@@ -49,7 +67,7 @@ func (m message) findFirstObject(negatorIndex int, isAllergy bool) int {
 			return index
 		case current.isConstraint():
 			return index
-		case current.role == roleUnknown && isAllergy && index == negatorIndex+1 && !m.getToken(index+1).isConstraint():
+		case current.role == roleUnknown && isAllergy && index == negatorIndex+1 && len(current.text) <= maxFoodNameLength && !m.getToken(index+1).isConstraint():
 			return index
 		}
 	}

@@ -11,8 +11,9 @@ import (
 
 // Parser reads messages. It is safe for concurrent use.
 type Parser struct {
-	lexicon *lexicon
-	library *recipe.Library
+	lexicon   *lexicon
+	catalogue *ingredient.Catalogue
+	library   *recipe.Library
 }
 
 // New builds a Parser from the embedded vocabulary, the foods of catalogue and the dishes of library.
@@ -21,7 +22,7 @@ func New(catalogue *ingredient.Catalogue, library *recipe.Library) (*Parser, err
 	if err != nil {
 		return nil, err
 	}
-	return &Parser{lexicon: newLexicon(source, catalogue, library.Recipes()), library: library}, nil
+	return &Parser{lexicon: newLexicon(source, catalogue, library.Recipes()), catalogue: catalogue, library: library}, nil
 }
 
 // Parse reads text as the next message of a conversation. previous is nil at the start of one.
@@ -32,8 +33,9 @@ func (p *Parser) Parse(text string, previous *Query) Result {
 	if previous != nil {
 		result.Query = *previous
 	}
+	dishName := p.lexicon.findDishName(tokens)
 	isFollowUp := previous != nil && tokens.isFollowUp()
-	if !isFollowUp && !tokens.asksForRecipes() {
+	if !isFollowUp && !tokens.asksForRecipes(dishName) {
 		if tokens.hasRole(roleThanks) {
 			result.Intent = IntentThanks
 		}
@@ -41,6 +43,7 @@ func (p *Parser) Parse(text string, previous *Query) Result {
 	}
 
 	query := p.buildQuery(tokens)
+	query.Dish = joinTexts(dishName)
 	if isFollowUp {
 		query = p.refineQuery(*previous, query, tokens)
 	}
@@ -51,7 +54,7 @@ func (p *Parser) Parse(text string, previous *Query) Result {
 }
 
 func (p *Parser) buildQuery(tokens message) Query {
-	query := Query{Dish: joinTexts(tokens.findDishName()), IsPantryOnly: tokens.hasRole(rolePantryCue)}
+	query := Query{IsPantryOnly: tokens.hasRole(rolePantryCue)}
 	for index, current := range tokens {
 		switch {
 		case current.isNegated:
@@ -61,6 +64,10 @@ func (p *Parser) buildQuery(tokens message) Query {
 		case tokens.getToken(index-1).role != roleLowerBound || tokens[:index].hasRole(roleNegator):
 			query.MaxReadyMinutes = current.minutes
 		}
+	}
+	// "Spicy, but not too spicy" still asks for heat.
+	if slices.Contains(query.Tags, recipe.TagSpicy) && slices.Contains(query.Tags, recipe.TagMild) {
+		query.Tags = subtract(query.Tags, []string{recipe.TagMild})
 	}
 	if len(query.AnyOfCuisines) == 1 && tokens.hasRole(roleCuisine) {
 		query.Cuisine, query.AnyOfCuisines = query.AnyOfCuisines[0], nil

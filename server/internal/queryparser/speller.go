@@ -1,6 +1,9 @@
 package queryparser
 
 import (
+	"math/bits"
+	"strings"
+
 	"github.com/hbollon/go-edlib"
 
 	"larderly/server/internal/ingredient"
@@ -8,6 +11,8 @@ import (
 
 const (
 	minTypoWordLength = 5
+	// maxShortWordLength is the length up to which one changed consonant usually makes another real word.
+	maxShortWordLength = 6
 	// minTwoTypoWordLength is the length from which a word may have two typos.
 	minTwoTypoWordLength = 8
 )
@@ -37,10 +42,15 @@ func (s *speller) addWord(word string, isTarget bool) {
 	}
 }
 
-// correctWord returns word itself when it is known, short or far from every target.
+func (s *speller) isKnownWord(word string) bool {
+	_, isKnown := s.isTargetBySingular[ingredient.Singularize(word)]
+	return isKnown
+}
+
+// correctWord returns word itself when it is short or far from every target.
 func (s *speller) correctWord(word string) string {
 	singular := ingredient.Singularize(word)
-	if _, isKnown := s.isTargetBySingular[singular]; isKnown || len(word) < minTypoWordLength {
+	if len(singular) < minTypoWordLength {
 		return word
 	}
 	maxDistance := 1
@@ -50,7 +60,7 @@ func (s *speller) correctWord(word string) string {
 	correction := word
 	for _, target := range s.targetsByInitial[word[0]] {
 		for _, typed := range []string{word, singular} {
-			if max(len(typed)-len(target), len(target)-len(typed)) > maxDistance {
+			if !canBeWithinDistance(typed, target, maxDistance) || isLikelyAnotherWord(typed, target) {
 				continue
 			}
 			if distance := edlib.OSADamerauLevenshteinDistance(typed, target); distance <= maxDistance {
@@ -59,4 +69,30 @@ func (s *speller) correctWord(word string) string {
 		}
 	}
 	return correction
+}
+
+// canBeWithinDistance is a cheap filter: one edit changes the length by at most one, and the set of letters by at most two.
+func canBeWithinDistance(a, b string, distance int) bool {
+	return max(len(a)-len(b), len(b)-len(a)) <= distance && bits.OnesCount32(computeLetterSet(a)^computeLetterSet(b)) <= 2*distance
+}
+
+func computeLetterSet(word string) (letters uint32) {
+	for index := range len(word) {
+		letters |= 1 << (word[index] % 32)
+	}
+	return letters
+}
+
+// isLikelyAnotherWord is true for "baton" and "bacon", and false for "lemun" and "lemon".
+func isLikelyAnotherWord(typed, target string) bool {
+	if len(typed) != len(target) || len(typed) > maxShortWordLength {
+		return false
+	}
+	var typedLetters, targetLetters string
+	for index := range len(typed) {
+		if typed[index] != target[index] {
+			typedLetters, targetLetters = typedLetters+typed[index:index+1], targetLetters+target[index:index+1]
+		}
+	}
+	return len(typedLetters) == 1 && strings.Trim(typedLetters+targetLetters, "aeiouy") != ""
 }

@@ -22,13 +22,15 @@ const (
 	roleAllergyNegator         role = "allergyNegator"         // Negates what follows, as an allergy: "allergic to".
 	roleTrailingNegator        role = "trailingNegator"        // Negates what precedes: "free".
 	roleTrailingAllergyNegator role = "trailingAllergyNegator" // Negates what precedes, as an allergy: "intolerant".
+	roleBackNegator            role = "backNegator"            // Negates the last food or dish: "so none of that".
 	roleBoundary               role = "boundary"               // Ends a clause: "but", a full stop.
 	roleComma                  role = "comma"
 	roleConjunction            role = "conjunction"
 	roleDisjunction            role = "disjunction"
-	roleAffirmer               role = "affirmer"   // Ends a negated list: "with".
-	roleUpperBound             role = "upperBound" // Precedes a time limit: "under".
-	roleLowerBound             role = "lowerBound" // Precedes a duration that is no limit: "at least".
+	roleAffirmer               role = "affirmer"     // Ends a negated list: "with".
+	roleIndifference           role = "indifference" // Withdraws the constraint that follows: "don't mind".
+	roleUpperBound             role = "upperBound"   // Precedes a time limit: "under".
+	roleLowerBound             role = "lowerBound"   // Precedes a duration that is no limit: "at least".
 	roleDishModifier           role = "dishModifier"
 	roleFiller                 role = "filler"
 	roleUnknown                role = "unknown"
@@ -55,7 +57,7 @@ const (
 // entry is the meaning of a phrase.
 type entry struct {
 	role role
-	// value is the food's name, the cuisine or the tag.
+	// value is the food's name, the cuisine, the tag, or the usual spelling of a dish.
 	value   string
 	minutes int
 	region  *region

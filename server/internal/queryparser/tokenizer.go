@@ -9,12 +9,13 @@ import (
 )
 
 // maxSpellingLookups bounds the time that a text of unknown words takes.
-const maxSpellingLookups = 12
+const maxSpellingLookups = 25
 
 var (
 	wordPattern    = regexp.MustCompile(`\d+(?:[.,]\d+)?|\pL+|[,.]`)
 	symbolReplacer = strings.NewReplacer(
-		"w/o", " without ", " w/", " with ", "1/2", " half ", "/", " or ", "<", " under ", "≤", " under ", "+", " and ",
+		"w/o", " without ", "w/", "w ", "1/4", " quarter ", "1/2", " half ", "½", " half ", "3/4", " three quarters ",
+		"/", " or ", "<", " under ", "≤", " under ", "+", " and ",
 		" - ", ".", "–", " ", "—", ".", ";", ".", "!", ".", "?", ".", "(", ".", ")", ".", "\n", ".",
 	)
 	punctuationRoles = map[string]role{",": roleComma, ".": roleBoundary}
@@ -26,10 +27,14 @@ func (l *lexicon) tokenize(text string) message {
 	var corrections []string
 	lookupCount := 0
 	for index, word := range words {
-		if _, isKnown := l.findEntry([]string{word}); isKnown || l.isTimeWord(word) || lookupCount == maxSpellingLookups {
+		if !l.isUnknownWord(word) || lookupCount == maxSpellingLookups {
 			continue
 		}
 		lookupCount++
+		// Short unknown words in a row are more often a foreign name than typos: "gulab jamun".
+		if len(word) <= maxShortWordLength && index > 0 && l.isUnknownWord(words[index-1]) {
+			continue
+		}
 		if words[index] = l.speller.correctWord(word); words[index] != word {
 			corrections = append(corrections, words[index])
 		}
@@ -37,8 +42,15 @@ func (l *lexicon) tokenize(text string) message {
 	tokens := l.matchPhrases(words)
 	for index, current := range tokens {
 		tokens[index].isAmbiguous = current.isAmbiguous || slices.Contains(corrections, current.text)
+		if current.role == roleDish && current.value != "" {
+			tokens[index].text = current.value
+		}
 	}
 	return tokens
+}
+
+func (l *lexicon) isUnknownWord(word string) bool {
+	return !l.speller.isKnownWord(word) && !l.isTimeWord(word) && punctuationRoles[word] == ""
 }
 
 func (l *lexicon) matchPhrases(words []string) message {
@@ -56,7 +68,7 @@ func (l *lexicon) matchPhrase(words []string, previous token) (entry, int) {
 	if punctuationRole, isPunctuation := punctuationRoles[words[0]]; isPunctuation {
 		return entry{role: punctuationRole}, 1
 	}
-	minutes, durationWordCount := l.parseDuration(words, previous.role == roleUpperBound)
+	minutes, durationWordCount := l.parseDuration(words, previous.role == roleUpperBound || previous.text == "in")
 	for wordCount := min(len(words), maxPhraseWords); wordCount > durationWordCount; wordCount-- {
 		if meaning, isFound := l.findEntry(words[:wordCount]); isFound {
 			return meaning, wordCount

@@ -1,36 +1,48 @@
 package queryparser
 
-const (
-	// maxUnknownWordsBesideFood is the number of unknown words that one food outweighs.
-	maxUnknownWordsBesideFood = 3
-	// maxFillersInFragment is the number of fillers in a message such as "Thai for two please".
-	maxFillersInFragment = 3
-)
+import "slices"
+
+// maxUnknownWordsBesideFood is the number of unknown words that one food outweighs.
+const maxUnknownWordsBesideFood = 3
 
 // asksForRecipes weighs the evidence that the message is a request for something to cook.
-func (m message) asksForRecipes() bool {
+func (m message) asksForRecipes(dishName message) bool {
+	if slices.ContainsFunc(m, func(current token) bool { return current.isAllergy }) {
+		return true
+	}
 	if m.hasRole(roleOtherTask) {
-		return m.mentionsRecipe() || m.describesWish()
+		return m.mentionsRecipe() || m.describesWish() || m.hasRole(roleMakingCue) && dishName.hasRole(roleFood, roleDish)
 	}
 	if m.countTokens(token.isCookingCue) > 0 {
 		return true
 	}
 	unknownCount := m.countRoles(roleUnknown)
 	constraintCount := m.countTokens(token.isConstraint)
-	foodCount := m.countTokens(token.isUnambiguousConstraint)
 	hasRequestCue := m.hasRole(roleOpenRequestCue, roleRequestCue, roleMakingCue, roleExpiryCue, roleReplacementCue)
 	switch {
-	case foodCount > 0:
+	case m.countTokens(token.isUnambiguousConstraint) > 0:
 		return hasRequestCue || constraintCount > 1 || unknownCount <= maxUnknownWordsBesideFood
-	case constraintCount > 0 && m.hasRole(roleOpenRequestCue, roleExpiryCue):
+	case m.mentionsPlaceAsLocation():
+		return false
+	case m.getToken(0).role == roleOpenRequestCue, constraintCount > 0 && m.hasRole(roleOpenRequestCue), m.hasRole(roleExpiryCue) && unknownCount <= constraintCount+1:
 		return true
-	case unknownCount > 0:
-		return m.hasRole(roleMakingCue) && len(m.findDishName()) > 0 || constraintCount > unknownCount+1
-	case constraintCount > 0:
-		return hasRequestCue || constraintCount > 1 || m.hasRole(roleNegator) || m.countRoles(roleFiller) <= maxFillersInFragment
+	case unknownCount == 0:
+		return hasRequestCue || constraintCount > 0 || m.hasRole(roleMealCue, roleRecipeCue, roleRestartCue)
+	case m.hasRole(roleMakingCue) && len(dishName) > 0:
+		return true
 	default:
-		return hasRequestCue || m.hasRole(roleMealCue, roleRecipeCue, roleRestartCue)
+		return constraintCount > unknownCount || m.hasRole(roleCuisine, roleRegion, roleTag, roleFood) && constraintCount == unknownCount
 	}
+}
+
+// mentionsPlaceAsLocation is true for "how hot is it in Mexico", and false for "something from Mexico".
+func (m message) mentionsPlaceAsLocation() bool {
+	for index, current := range m {
+		if current.hasRole(roleCuisine, roleRegion) && slices.Contains([]string{"in", "to", "about", "into"}, m.getToken(index-1).text) {
+			return !m.hasRole(roleRequestCue)
+		}
+	}
+	return false
 }
 
 func (m message) mentionsRecipe() bool {
@@ -49,5 +61,5 @@ func (t token) isCookingCue() bool {
 }
 
 func (t token) isUnambiguousConstraint() bool {
-	return t.isConstraint() && !t.isAmbiguous || t.isAllergy
+	return t.isConstraint() && !t.isAmbiguous
 }

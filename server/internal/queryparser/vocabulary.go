@@ -25,6 +25,7 @@ type vocabulary struct {
 	DrinkCategories []string            `yaml:"drinkCategories"`
 	AmbiguousFoods  []string            `yaml:"ambiguousFoods"`
 	DishModifiers   []string            `yaml:"dishModifiers"`
+	DishSpellings   map[string][]string `yaml:"dishSpellings"`
 	Dishes          []string            `yaml:"dishes"`
 
 	Tags            map[string][]string `yaml:"tags"`

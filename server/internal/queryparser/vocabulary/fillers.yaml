@@ -13,7 +13,7 @@ fillers: [a, an, the, this, that, these, those, some, any, all, each, every, bot
   good, great, best, better, nice, lovely, perfect, perfectly, proper, properly, correct, correctly, right, decent, fine, excellent, amazing, awesome,
   wonderful, fantastic, classic, traditional, authentic, typical, popular, famous, common, local, native, national, real, basic, standard, regular,
   special, favorite, favourite, top, tops, new, fresh, frozen, canned, tinned, raw, ripe, overripe, stale, old, whole, big, large, small, cheap,
-  budget, fun, interesting, exciting, unique, exotic, impressive, hot, cold, warm, cool, ready, suitable, safe, friendly, based, style, inspired,
+  budget, fun, interesting, exciting, unique, exotic, impressive, cold, warm, cool, ready, suitable, safe, friendly, based, style, inspired,
   themed, type, kind, sort, flavor, flavour, flavored, flavoured, taste, way, method, step, instruction, direction, process, procedure, technique, tip,
   tutorial, video, online, info, information, advice, example, very, really, too, quite, pretty, rather, super, extremely, fairly, slightly, mildly,
   totally, strictly, severely, severe, badly, exactly, ideally, preferably, definitely, absolutely, usually, normally, already, still, even, ever,
@@ -22,12 +22,15 @@ fillers: [a, an, the, this, that, these, those, some, any, all, each, every, bot
   fridge, refrigerator, freezer, pantry, cupboard, oven, stove, hob, pan, pot, skillet, microwave, plate, side, main, treat, portion, batch,
   bag, tin, jar, pack, packet, box, bunch, head, block, piece, slice, cup, pound, lb, kilo, kg, g, gram, half, couple, dozen, people, person, family,
   friend, guest, wife, husband, partner, girlfriend, boyfriend, son, daughter, mum, mom, dad, mother, father, sister, brother, roommate, crowd, party,
-  dont know, do not know, not sure, no idea, no clue, cant decide, cant think, cant remember, cant wait, dont mind, dont care, wouldnt mind, why not,
+  dont know, do not know, not sure, no idea, no clue, cant decide, cant think, cant remember, cant wait, dont care, wouldnt mind, why not,
   never made, never cooked, never tried, never had, no problem, no bake, no cook, not fussy, not picky, if not, make out of, made out of, cook out of,
-  feel free, in order to, nothing but, nothing fancy, on the table, or less, or so, or under, or something]
+  feel free, in order to, nothing but, nothing fancy, on the table, or less, or so, or under, or something, vibe, hot meal, hot dinner,
+  hot lunch, hot day, hot night, hot weather, hot outside, hot out, hot today, its hot, its too hot, its so hot, piping hot, too hot to, heat up,
+  carb loading, lots of carbs, high carb, are you able, are you aware, are you familiar, call for, calls for, make up my mind, carb heavy]
 
 # Common words that resemble a food's name or that the catalogue lists as one. They count as unknown words, and are never corrected.
-ordinaryWords: [ice, rose, port, porter, bitter, sole, pike, perch, char, spread, mix, bar, drink, mole, mace, sake, gum, pop, soda, round, joint,
+ordinaryWords: [red, green, white, yellow, black, brown,
+  ice, rose, port, porter, bitter, sole, pike, perch, char, spread, mix, bar, drink, mole, mace, sake, gum, pop, soda, round, joint,
   leg, heart, skate, ray, bass, club, rock, game, work, office, school, gym, weather, winter, summer, spring, autumn, fall, rainy, sunny, chilly,
   tired, sick, late, early, busy, back, last, first, second, year, month, hour, minute, number, price, place, point, paste, past, parts, party,
   batter, button, better, letter, matter, bitten, beach, bench, break, broad, bring, brand, breed, beast, bears, beats, begin, beard, board, cheer,
