@@ -1709,13 +1709,13 @@ components:
         - $ref: '#/components/schemas/ReceiptDetails'
     ReceiptDetails:
       type: object
-      required: [failure, tax, isPurchaseDatePrinted, duplicateStatus, duplicateOf, lines]
+      required: [failure, adjustment, isPurchaseDatePrinted, duplicateStatus, duplicateOf, lines]
       properties:
         failure:
           nullable: true
           allOf: [$ref: '#/components/schemas/ReceiptFailure']
-        tax:
-          description: Tax that the receipt adds on top of the line prices.
+        adjustment:
+          description: Added tax and rounding, less the discounts that belong to no single line.
           nullable: true
           allOf: [$ref: '#/components/schemas/Decimal']
         isPurchaseDatePrinted: { type: boolean }

@@ -184,7 +184,7 @@ export function buildReceipt(fields: Partial<Receipt> = {}): Receipt {
     confirmedAt: null,
     confirmedByName: null,
     failure: null,
-    tax: null,
+    adjustment: null,
     isPurchaseDatePrinted: true,
     duplicateStatus: 'none',
     duplicateOf: null,

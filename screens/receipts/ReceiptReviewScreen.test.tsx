@@ -124,7 +124,7 @@ describe('lines', () => {
 
   it.each([
     [{ total: 4.5 }, 'Lines add up to the total'],
-    [{ total: 4.8, tax: 0.3 }, 'Lines add up to the total'],
+    [{ total: 4.8, adjustment: 0.3 }, 'Lines add up to the total'],
     [{ total: 5 }, 'Lines are £0.50 under the total'],
   ])('checks the lines against %j', async (fields, expected) => {
     await renderReview(fields);

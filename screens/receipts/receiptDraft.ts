@@ -68,12 +68,12 @@ export function buildEditedLine(
   };
 }
 
-/** Returns the printed total less the lines and the tax, or null when no total was read. */
+/** Returns the printed total less the lines and the adjustment, or null when no total was read. */
 export function computeTotalDifference(
-  { total, tax }: Pick<Receipt, 'total' | 'tax'>,
+  { total, adjustment }: Pick<Receipt, 'total' | 'adjustment'>,
   lines: ReceiptLine[],
 ): number | null {
-  const amounts = [tax, ...lines.map(line => line.price)];
+  const amounts = [adjustment, ...lines.map(line => line.price)];
   return total === null
     ? null
     : addDecimals(total, ...amounts.map(amount => -(amount ?? 0)));

@@ -67,7 +67,7 @@ CREATE TABLE receipts (
     image_hashes text[] NOT NULL,
     store_name text,
     total numeric,
-    tax numeric,
+    adjustment numeric,
     purchased_on date NOT NULL,
     is_purchase_date_printed boolean NOT NULL DEFAULT false,
     fingerprint text,

@@ -238,3 +238,13 @@ func TestConfirmedReceiptCannotBeDeleted(t *testing.T) {
 
 	owner.send("DELETE", formatReceiptPath(owner.addReceipt(sixItemRows...)), nil).requireProblem(409, problem.StateConflict)
 }
+
+func TestAdjustmentHoldsTaxOnlyWhenItIsAddedToThePrices(t *testing.T) {
+	owner := startServer(t).createOwner()
+
+	added := owner.scanRows("BANANAS|1.00", "COLA|2.00", "SUBTOTAL|3.00", "TAX|0.20", "TOTAL|3.20")
+	included := owner.scanRows("BANANAS|1.00", "COLA|2.00", "VAT|0.33", "TOTAL|3.00")
+
+	requireDecimal(t, "0.2", *added.Adjustment)
+	requireDecimal(t, "0", *included.Adjustment)
+}

@@ -57,7 +57,7 @@ func (s *Service) describeReceipt(ctx context.Context, queries *database.Queries
 		ConfirmedAt:           summary.ConfirmedAt,
 		ConfirmedByName:       summary.ConfirmedByName,
 		Failure:               row.Receipt.Failure,
-		Tax:                   row.Receipt.Tax,
+		Adjustment:            row.Receipt.Adjustment,
 		IsPurchaseDatePrinted: row.Receipt.IsPurchaseDatePrinted,
 		DuplicateStatus:       duplicateStatus,
 		DuplicateOf:           duplicateOf,

@@ -1,6 +1,7 @@
 package receipt
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"io"
@@ -8,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
+	"github.com/shopspring/decimal"
 
 	"larderly/server/internal/api"
 	"larderly/server/internal/calendar"
@@ -130,7 +132,7 @@ func (w *ParseWorker) saveParsedReceipt(ctx context.Context, receipt database.Re
 	result := database.FinishReceiptParsingParams{
 		ID:                    receipt.ID,
 		Total:                 parsed.Total,
-		Tax:                   parsed.Tax,
+		Adjustment:            new(computeAdjustment(parsed)),
 		PurchasedOn:           receipt.PurchasedOn,
 		IsPurchaseDatePrinted: parsed.PurchasedAt != nil,
 		Fingerprint:           new(parsed.Signature.ComputeFingerprint()),
@@ -147,4 +149,18 @@ func (w *ParseWorker) saveParsedReceipt(ctx context.Context, receipt database.Re
 		}
 		return saveLines(ctx, tx, lines)
 	})
+}
+
+// computeAdjustment returns what the receipt adds to its line prices to reach its total.
+func computeAdjustment(parsed receiptparser.Receipt) decimal.Decimal {
+	getAmount := func(amount *decimal.Decimal) decimal.Decimal { return *cmp.Or(amount, &decimal.Zero) }
+	if !parsed.IsReconciled || parsed.Total == nil {
+		return getAmount(parsed.Tax).Sub(getAmount(parsed.BasketDiscount))
+	}
+	// The parser has verified the lines, so the remainder also covers rounding and tax that the prices include.
+	remainder := *parsed.Total
+	for _, line := range parsed.Lines {
+		remainder = remainder.Sub(getAmount(line.Price))
+	}
+	return remainder
 }

@@ -42,7 +42,7 @@ RETURNING *;
 
 -- name: FinishReceiptParsing :execrows
 UPDATE receipts SET
-    status = 'review', store_name = $2, total = $3, tax = $4, purchased_on = $5,
+    status = 'review', store_name = $2, total = $3, adjustment = $4, purchased_on = $5,
     is_purchase_date_printed = $6, fingerprint = $7, signature = $8, food_line_count = $9
 WHERE id = $1 AND status = 'parsing';
 
