@@ -5,6 +5,7 @@ import (
 	"encoding/hex"
 	"errors"
 	"fmt"
+	"io/fs"
 	"os"
 	"path/filepath"
 
@@ -17,23 +18,23 @@ type modelFiles struct {
 }
 
 func readModelFiles(directory string) (modelFiles, error) {
-	detector, detectorErr := readVerifiedFile(filepath.Join(directory, "ch_PP-OCRv4_det_infer.onnx"),
+	detector, detectorErr := readVerifiedFile(directory, "ch_PP-OCRv4_det_infer.onnx",
 		"30a86f5731181461d08021402766601e4302a9b9b9666be8aff402696339cdff")
-	recognizer, recognizerErr := readVerifiedFile(filepath.Join(directory, "ch_PP-OCRv4_rec_infer.onnx"),
+	recognizer, recognizerErr := readVerifiedFile(directory, "ch_PP-OCRv4_rec_infer.onnx",
 		"06b3e6af6c59a1ba5d53790ed8c2e4b2de389870b6cf5a97f349f3412cb269c0")
-	dictionary, dictionaryErr := readVerifiedFile(filepath.Join(directory, "ppocr_keys_v1.txt"),
+	dictionary, dictionaryErr := readVerifiedFile(directory, "ppocr_keys_v1.txt",
 		"28b2362ad4ab2dc38769aa72feb535e3a9ddb3fd2a7585a05920e6393b1dc7f7")
 	return modelFiles{detector, recognizer, dictionary}, errors.Join(detectorErr, recognizerErr, dictionaryErr)
 }
 
-func readVerifiedFile(path, expectedHash string) ([]byte, error) {
-	data, err := os.ReadFile(filepath.Clean(path))
+func readVerifiedFile(directory, name, expectedHash string) ([]byte, error) {
+	data, err := fs.ReadFile(os.DirFS(directory), name)
 	if err != nil {
-		return nil, fmt.Errorf("read model file: %w", err)
+		return nil, fmt.Errorf("read model file in %s: %w", directory, err)
 	}
 	digest := sha256.Sum256(data)
 	if hash := hex.EncodeToString(digest[:]); hash != expectedHash {
-		return nil, fmt.Errorf("model file %s has SHA-256 %s, expected %s", path, hash, expectedHash)
+		return nil, fmt.Errorf("model file %s has SHA-256 %s, expected %s", filepath.Join(directory, name), hash, expectedHash)
 	}
 	return data, nil
 }

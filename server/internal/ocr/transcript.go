@@ -37,10 +37,15 @@ type alphabet struct {
 	allowedClasses []int
 }
 
+// widePunctuation maps the Chinese characters that the model returns for a minus sign or a separator.
+var widePunctuation = strings.NewReplacer("一", "-", "—", "-", "–", "-", "－", "-", "．", ".", "。", ".", "，", ",", "：", ":", "％", "%", "（", "(", "）", ")")
+
 func newAlphabet(dictionary string) alphabet {
 	characters := append(append([]string{""}, strings.Split(dictionary, "\n")...), " ")
 	var allowedClasses []int
 	for class, text := range characters {
+		text = widePunctuation.Replace(text)
+		characters[class] = text
 		if !strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxLatin1 && r != '￥' }) {
 			allowedClasses = append(allowedClasses, class)
 		}

@@ -5,6 +5,12 @@ import (
 	"testing"
 )
 
+func TestAlphabetReadsAWideDashAsAMinusSign(t *testing.T) {
+	if actual := newAlphabet("一").decodeSteps([]float32{0.1, 0.9, 0}).formatText(); actual != "-" {
+		t.Errorf("text = %q, expected a minus sign", actual)
+	}
+}
+
 func TestDecodeSteps(t *testing.T) {
 	testAlphabet := newAlphabet("a\nb\n米")
 	// Each step is one character, or "-" for the blank, or "~" for a blank with a slight chance of a space.

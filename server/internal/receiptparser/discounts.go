@@ -18,6 +18,8 @@ const (
 	classNotice
 	// classSummary stands among the totals, where it may only repeat the discounts above.
 	classSummary
+	// classRemainder is what the summary's savings exceed the signed discounts by, when one is illegible.
+	classRemainder
 	discountClassCount
 )
 
@@ -28,6 +30,9 @@ type discount struct {
 	// target is nil for a discount on the whole basket.
 	target *item
 }
+
+// offerWords are the words of an offer that name no product.
+var offerWords = createSet("for any buy get price each")
 
 var codeDigits = regexp.MustCompile(`\d{4,}`)
 
@@ -56,8 +61,22 @@ func removeVoidedItems(entries []entry, items []*item) []*item {
 
 // collectDiscounts returns the discounts among the purchases and those before the payment.
 func collectDiscounts(parts sections, items []*item) []discount {
-	priced := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool { return candidate.price == 0 })
-	return slices.Concat(collectItemDiscounts(parts.purchases, priced), collectSummaryDiscounts(parts.summary, priced))
+	priced := slices.DeleteFunc(slices.Clone(items), isUnpriced)
+	itemDiscounts, summaryDiscounts := collectItemDiscounts(parts.purchases, priced), collectSummaryDiscounts(parts.summary, priced)
+	discounts := slices.Concat(itemDiscounts, summaryDiscounts)
+	signedSum := sumDiscounts(slices.DeleteFunc(itemDiscounts, func(d discount) bool { return d.class != classSigned }))
+	if remainder := sumDiscounts(summaryDiscounts) - signedSum; signedSum > 0 && remainder > 0 {
+		discounts = append(discounts, discount{amount: remainder, class: classRemainder})
+	}
+	return discounts
+}
+
+func sumDiscounts(discounts []discount) money {
+	var sum money
+	for _, d := range discounts {
+		sum += d.amount
+	}
+	return sum
 }
 
 func collectItemDiscounts(purchases []entry, priced []*item) []discount {
@@ -125,7 +144,7 @@ func classifyDiscount(e entry, entries []entry) discountClass {
 		return classNotice
 	}
 	label := createLabel(e.body)
-	if slices.ContainsFunc(entries, func(other entry) bool { return other.amount < 0 && createLabel(other.body) == label }) {
+	if couponCodes.MatchString(e.body) || slices.ContainsFunc(entries, func(other entry) bool { return other.amount < 0 && createLabel(other.body) == label }) {
 		return classSigned
 	}
 	return classUnsigned
@@ -134,7 +153,7 @@ func classifyDiscount(e entry, entries []entry) discountClass {
 // findNamedItem returns the item whose code or name the discount repeats, or nil. A tie goes to above.
 func findNamedItem(e entry, items []*item, above *item) *item {
 	words := slices.DeleteFunc(listWords(e.description), func(word string) bool {
-		return len(word) < 3 || word == "for" || word == "any" || word == "price" || matchLabelRules(correctWord(word)) != kindText
+		return len(word) < 3 || offerWords[word] || matchLabelRules(correctWord(word)) != kindText
 	})
 	codes := codeDigits.FindAllString(e.body, -1)
 	var best *item

@@ -50,6 +50,21 @@ func TestParseSubtractsDiscounts(t *testing.T) {
 			expected: []string{"PIZZA 2.50", "HAM 2.00", "MILK 1.20"},
 		},
 		{
+			name: "coupon whose minus is not read", currency: "CAD",
+			rows:     []string{"12345 BUTTER|6.00", "55511 TPD/BUTTER|2.00", "67890 MILK|5.00"},
+			expected: []string{"BUTTER 4.00", "MILK 5.00"},
+		},
+		{
+			name: "one of several is illegible", currency: "GBP",
+			rows:     []string{"HAM|2.00", "Cc £1.50|-£0.50", "MILK|1.20", "BREAD|1.00", "Subtotal:|4.20", "Savings:|-0.75", "TOTAL:|3.45"},
+			expected: []string{"HAM 1.50", "MILK 1.20", "BREAD 1.00"},
+		},
+		{
+			name: "full price and reduction under the name", currency: "GBP",
+			rows:     []string{"MILK|1.20", "CHICKEN", "ORIGINAL PRICE|4.00", "PRICE REDUCTION|-1.00"},
+			expected: []string{"MILK 1.20", "CHICKEN 3.00"},
+		},
+		{
 			name: "named multi-buy after the subtotal", currency: "GBP",
 			rows: []string{
 				"PIZZA|3.00", "PIZZA|3.00", "MILK|1.20",

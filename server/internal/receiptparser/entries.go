@@ -56,8 +56,8 @@ var (
 	unitPriceMarker = regexp.MustCompile(`(?i)(?:[@/]|(?:\d|kg|[l1]b|ea) *(?:[x×*]|for|at))$`)
 	// taxAndBalance matches the row "TAX .50 BAL 20.50".
 	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
-	// couponCodes matches a coupon's number and that of its item, as in "340761 /662821".
-	couponCodes  = regexp.MustCompile(`^\D{0,3}\d{5,} */ *\d{4,}$`)
+	// couponCodes matches a coupon that refers to its item, as in "340761 /662821" and "TPD/BUTTER".
+	couponCodes  = regexp.MustCompile(`^\D{0,3}(?:\d{5,} *[A-Z]{0,3} */ *\d{4,}$|\d* *[TI]P[DO0] */)`)
 	pointsSuffix = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
 	taxRate = regexp.MustCompile(`\d *%`)

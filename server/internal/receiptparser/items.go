@@ -107,6 +107,9 @@ func attachAnnotations(entries []entry, items []*item) {
 		above, _ := findNeighbours(items, index)
 		switch {
 		case above == nil:
+		case e.kind == kindRegularPrice && above.price == 0 && index == above.last+1 && index+1 < len(entries) && entries[index+1].amount < 0:
+			// The name is followed by its full price and a reduction.
+			above.price = e.amount
 		case e.kind == kindRegularPrice:
 			above.regularPrice = e.amount
 		case expiryLabel.MatchString(e.text):

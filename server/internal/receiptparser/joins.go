@@ -157,11 +157,18 @@ func (a assembly) joinWrappedText() {
 // estimateWrapLength returns a little less than the longest priced row, to allow for misread characters.
 func (a assembly) estimateWrapLength() int {
 	const slack = 4
-	longest := 0
+	longest, pricedCount, continuationCount := 0, 0, 0
 	for index, e := range a.entries {
 		if a.owners[index] != nil {
 			longest = max(longest, len(e.description))
+			pricedCount++
+		} else if a.isFreeText(index) && a.getOwner(index-1) != nil && findCode(e.text) == "" {
+			continuationCount++
 		}
+	}
+	// Many unpriced rows under priced ones are wrapped names even when the column is narrow.
+	if continuationCount >= 3 && 4*continuationCount >= pricedCount {
+		return min(longest-slack, maxWrapLength)
 	}
 	return min(max(longest-slack, minWrapLength), maxWrapLength)
 }

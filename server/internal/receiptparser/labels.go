@@ -50,7 +50,7 @@ var labelRules = []labelRule{
 	{kindPayment, regexp.MustCompile(`^(?:visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|` +
 		`cashback|girocard|kartenzahlung|cartebancaire)|^[a-z]{4,6}tend$`)},
 	{kindPayment, matchWhole(`cash|card|debit|credit|tender(?:ed)?|payment|paid|eft|ebt|mcard|master|discover|cheque|check|foodstamps?|`+
-		`karte|cb|especes|efectivo|tarjeta|contanti|pinnen|tunai|nets`, paymentWords)},
+		`karte|cb|especes|efectivo|tarjeta|contant[ei]?|pinnen|tunai|nets`, paymentWords)},
 	{kindSavingNotice, regexp.MustCompile(`you(?:have|just)?save|^saved|saved$|reducedby`)},
 	{kindDiscount, regexp.MustCompile(`savings?|discount|coupon|ecpn|^(?:mfr|mfg|store|sc)?cpn|promotion|markdown|pricecut|pricereduction|` +
 		`rabatt|preisvorteil|korting|remise|descuento|sconto|diskon`)},

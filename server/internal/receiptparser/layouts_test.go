@@ -149,6 +149,11 @@ func TestParseReadsDescriptions(t *testing.T) {
 			expected: []string{"Farmhouse Mature Grated Cheddar Cheese 250g 2.85", "Garlic 0.30", "Scottish Still Spring Water Bottle 750ml 0.90"},
 		},
 		{
+			name: "wrapped in a narrow column", currency: "GBP",
+			rows:     []string{"Mature Grated|2.85", "Cheddar", "Semi Skimmed|1.20", "Milk", "Sliced Wholemeal|1.10", "Bread"},
+			expected: []string{"Mature Grated Cheddar 2.85", "Semi Skimmed Milk 1.20", "Sliced Wholemeal Bread 1.10"},
+		},
+		{
 			name: "wrapped with the price on the last row", currency: "AUD",
 			rows:     []string{"Garlic|0.30", "Farmhouse Mature Grated Cheddar", "Cheese 250g|2.85"},
 			expected: []string{"Garlic 0.30", "Farmhouse Mature Grated Cheddar Cheese 250g 2.85"},

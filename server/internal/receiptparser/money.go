@@ -20,7 +20,7 @@ const (
 	// currencySign includes the letters that the recogniser returns for £ and €, which it does not know.
 	currencySign = `(?:(?:\b(?:NZ|AU|US|CA|HK|[ACSR]))?[$£€¥￥₹₩]|\b(?:RM|R[ps]\.?|GBP|EUR|USD|CHF)|\b[EfFCLSs])`
 	// amountFlags matches the tax and promotion marks after an amount, and a currency that follows it.
-	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}`
+	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*×#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}`
 )
 
 // moneyFormat is the way that one receipt prints amounts.
@@ -36,7 +36,7 @@ func newMoneyFormat(decimalPlaces int32, number string) moneyFormat {
 	return moneyFormat{
 		decimalPlaces: decimalPlaces,
 		number:        regexp.MustCompile(number),
-		trailingAmount: regexp.MustCompile(`^(|.*?[^\d.,]|.*?[^\d][.,]+)??((?:(?:^|  )- {1,2}|[-(])?(?:` + currencySign + ` {0,2})?-?)(` +
+		trailingAmount: regexp.MustCompile(`^(|.*?[^\d.,]|.*?[^\d][.,]+)??((?:(?:^|  )- {1,2}|[-~(])?(?:` + currencySign + ` {0,2})?-?)(` +
 			number + `)(0?(?: {0,2}-0?|\)| ?CR\b)?)(` + amountFlags + `)$`),
 	}
 }
@@ -114,7 +114,7 @@ func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount
 	body, prefix, number, suffix := match[1], match[2], match[3], match[4]
 	amount = printedAmount{value: f.parseNumber(number), flags: strings.Join(listWords(match[5]), ""), hasExtraZero: strings.HasPrefix(suffix, "0")}
 	isParenthesised := strings.Contains(prefix, "(") && strings.Contains(suffix, ")")
-	if isParenthesised || strings.Contains(prefix, "-") || strings.ContainsAny(suffix, "-C") {
+	if isParenthesised || strings.ContainsAny(prefix, "-~") || strings.ContainsAny(suffix, "-C") {
 		amount.value = -amount.value
 	}
 	return strings.TrimSpace(body), amount, true

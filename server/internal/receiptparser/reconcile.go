@@ -22,10 +22,7 @@ func (b basket) computeSum() money {
 	for _, current := range b.items {
 		sum += current.price
 	}
-	for _, d := range b.discounts {
-		sum -= d.amount
-	}
-	return sum
+	return sum - sumDiscounts(b.discounts)
 }
 
 // reconcileBasket chooses the reading of items and discounts that adds up to the printed totals. It
@@ -33,12 +30,16 @@ func (b basket) computeSum() money {
 // the sum is complete without them.
 func reconcileBasket(items []*item, discounts []discount, printed totals) basket {
 	readings := listDiscountReadings(items, discounts)
-	expectedSums := printed.listExpectedSums()
 	for _, repair := range []repairFunc{acceptExactSum, useMeasuredPrices, fillMissingPrice, correctOnePrice, removeStrayAmount} {
-		for _, reading := range readings {
+		for index, reading := range readings {
+			// A subtotal before savings must not count as evidence that the savings are to be left out.
+			expectedSums := printed.listFinalSums()
+			if index == 0 {
+				expectedSums = append(expectedSums, printed.subtotal)
+			}
 			for _, expectedSum := range expectedSums {
-				if repair(reading.items, expectedSum-reading.computeSum()) {
-					reading.items = slices.DeleteFunc(reading.items, func(current *item) bool { return current.price == 0 })
+				if expectedSum > 0 && repair(reading.items, expectedSum-reading.computeSum()) {
+					reading.items = slices.DeleteFunc(reading.items, isUnpriced)
 					reading.isReconciled = true
 					return reading
 				}
@@ -50,15 +51,24 @@ func reconcileBasket(items []*item, discounts []discount, printed totals) basket
 			current.price, current.isPriceUncertain = current.measure.computeAmount(), true
 		}
 	}
-	return chooseNearestReading(readings, expectedSums)
+	expectedSums := printed.listFinalSums()
+	if len(expectedSums) == 0 {
+		return readings[0]
+	}
+	nearest := chooseNearestReading(readings, expectedSums)
+	if nearest.computeSum() >= slices.Max(expectedSums) {
+		nearest.items = slices.DeleteFunc(nearest.items, isUnpriced)
+	}
+	return nearest
+}
+
+func isUnpriced(candidate *item) bool {
+	return candidate.price == 0
 }
 
 // chooseNearestReading returns the usual reading, unless another comes far nearer to a printed sum.
 func chooseNearestReading(readings []basket, expectedSums []money) basket {
 	const minImprovement = 4
-	if len(expectedSums) == 0 {
-		return readings[0]
-	}
 	measureError := func(reading basket) money {
 		sum := reading.computeSum()
 		return (slices.MinFunc(expectedSums, func(a, b money) int { return cmp.Compare((a - sum).abs(), (b - sum).abs()) }) - sum).abs()
@@ -83,7 +93,9 @@ func listDiscountReadings(items []*item, discounts []discount) []basket {
 	}
 	var changes []uint
 	for change := range uint(1 << discountClassCount) {
-		if change&^presentClasses == 0 {
+		// The summary's savings never replace the discounts on the items.
+		dropsSigned := change&presentClasses&(1<<classSigned) != 0
+		if change&^presentClasses == 0 && (!dropsSigned || change&(1<<classSummary|1<<classRemainder) == 0) {
 			changes = append(changes, change)
 		}
 	}

@@ -82,10 +82,13 @@ func sumTaxes(taxes []money) money {
 	return sum
 }
 
-// listExpectedSums returns the values that the lines can add up to, the most reliable first. Tax is
-// added to the prices in some countries and included in them in others.
-func (t totals) listExpectedSums() []money {
-	sums := []money{t.subtotal, t.subtotal - t.savings}
+// listFinalSums returns the values that the lines can add up to after all savings, the most reliable
+// first. Tax is added to the prices in some countries and included in them in others.
+func (t totals) listFinalSums() []money {
+	sums := []money{t.subtotal - t.savings}
+	if len(t.labelled) > 0 && t.labelled[0] < t.subtotal+t.rounding && t.savings == 0 {
+		sums = nil
+	}
 	for _, total := range slices.Concat(t.labelled[:min(len(t.labelled), 2)], t.paid[:min(len(t.paid), 1)]) {
 		sums = append(sums, total-t.tax, total, total-t.tax-t.rounding)
 	}
