@@ -46,14 +46,14 @@ test('assistant conversation', async ({ page, context, capture }) => {
 test('assistant waiting and failing', async ({ page, context, capture }) => {
   const owner = await createHousehold();
   await signIn(page, owner);
-  await context.setOffline(true);
-  await openTab(page, 'Assistant');
-  await capture('assistant-offline');
-
   await page.route('**/api/assistant/messages', route => route.abort());
-  await context.setOffline(false);
+  await openTab(page, 'Assistant');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('assistant-load-error');
+
+  await context.setOffline(true);
+  await capture('assistant-offline');
+  await context.setOffline(false);
 
   await page.route('**/api/assistant', () => {});
   const pendingRequest = page.waitForRequest('**/api/assistant');
@@ -68,7 +68,7 @@ test('assistant waiting and failing', async ({ page, context, capture }) => {
   await sendMessage(page, 'Use up the courgettes');
   await expect(
     page.getByRole('button', { name: 'Edit message' }),
-  ).toBeVisible();
+  ).toBeInViewport();
   await capture('assistant-send-error');
 });
 

@@ -13,7 +13,6 @@ import { MessageComposer } from './MessageComposer';
 import { MessageThread } from './MessageThread';
 import { QuickChips } from './QuickChips';
 import { RestrictionsBadge } from './RestrictionsBadge';
-import { TypingIndicator } from './TypingIndicator';
 
 export function AssistantScreen() {
   const isOnline = useIsOnline();
@@ -77,16 +76,14 @@ export function AssistantScreen() {
         <MessageThread
           exchanges={exchanges}
           unansweredText={unansweredText}
-          pendingAnswer={
+          failure={
             request.isError ? (
               <SendFailure
                 error={request.error}
                 onRetry={() => request.mutate(request.variables)}
                 onEdit={() => editMessage(request.variables.text)}
               />
-            ) : (
-              <TypingIndicator />
-            )
+            ) : null
           }
         />
       ) : (

@@ -8,18 +8,20 @@ import { formatLongDate } from '../../utils/calendarDate';
 import { Answer } from './Answer';
 import type { Exchange } from './conversation';
 import { UserBubble } from './MessageBubbles';
+import { TypingIndicator } from './TypingIndicator';
 
 interface MessageThreadProps {
   exchanges: Exchange[];
-  /** The message that is being sent or that failed. `pendingAnswer` is shown below it. */
+  /** The message that is being sent or that failed. */
   unansweredText: string | null;
-  pendingAnswer: ReactNode;
+  /** Shown below the unanswered message in place of the typing indicator. */
+  failure: ReactNode;
 }
 
 export function MessageThread({
   exchanges,
   unansweredText,
-  pendingAnswer,
+  failure,
 }: MessageThreadProps) {
   const today = useToday();
   const listRef = useRef<FlashListRef<Exchange>>(null);
@@ -28,7 +30,11 @@ export function MessageThread({
       ? exchanges
       : [
           ...exchanges,
-          { id: 'unanswered', date: today, question: unansweredText },
+          {
+            id: failure ? 'failed' : 'sending',
+            date: today,
+            question: unansweredText,
+          },
         ];
   const lastIndex = rows.length - 1;
   const lastId = rows[lastIndex]?.id;
@@ -59,7 +65,11 @@ export function MessageThread({
             </Typography>
           )}
           <UserBubble text={item.question} />
-          {item.answer ? <Answer message={item.answer} /> : pendingAnswer}
+          {item.answer ? (
+            <Answer message={item.answer} />
+          ) : (
+            (failure ?? <TypingIndicator />)
+          )}
         </View>
       )}
     />

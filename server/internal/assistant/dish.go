@@ -28,7 +28,7 @@ var sweetCategories = []string{"Desserts", "Cakes and pastries", "Biscuits and c
 
 // dishName is the requested dish. It has no words when the query names none.
 type dishName struct {
-	words []string
+	words   []string
 	grades  map[*recipe.Recipe]nameMatch
 	isSweet bool
 }
@@ -69,8 +69,12 @@ func isSweetDish(words []string, catalogue *ingredient.Catalogue) bool {
 }
 
 func (d dishName) addGrades(words []string, index *recipesearch.Index) {
+	candidates := index.Search(words[len(words)-1])
+	if len(candidates) == 0 {
+		return
+	}
 	relevance := index.Search(strings.Join(words, " "))
-	for candidate := range index.Search(words[len(words)-1]) {
+	for candidate := range candidates {
 		_, hasEveryWord := relevance[candidate]
 		d.grades[candidate] = max(d.grades[candidate], gradeName(candidate, words, hasEveryWord))
 	}

@@ -16,37 +16,46 @@ const (
 	minCoverageForShoppingReason = 0.7
 )
 
-// writeReason returns one sentence that is built from the recipe's data and the pantry. With nothing to say about
-// the pantry or the requested foods, it is the recipe's description.
-func (s *search) writeReason(match *suggestion.Match) string {
-	clause := s.describeFoodUse(match)
-	switch {
-	case clause == "":
-		return match.Recipe.Description
-	case s.query.MaxReadyMinutes > 0 || slices.Contains(s.query.Tags, recipe.TagQuick):
-		return fmt.Sprintf("%s, and %s.", formatMinutes(match.Recipe.ReadyMinutes), clause)
-	default:
-		return ingredient.CapitalizeName(clause) + "."
+// writeReasons returns one sentence for each match, built from the recipe's data and the pantry.
+// It prefers a fact that no earlier reason states, and falls back to the recipe's description.
+func (s *search) writeReasons(matches []*suggestion.Match) []string {
+	reasons := make([]string, len(matches))
+	var statedFacts []string
+	for index, match := range matches {
+		facts := slices.DeleteFunc(s.listFacts(match), func(fact string) bool { return slices.Contains(statedFacts, fact) })
+		if len(facts) == 0 {
+			reasons[index] = match.Recipe.Description
+			continue
+		}
+		statedFacts = append(statedFacts, facts[0])
+		if s.query.MaxReadyMinutes > 0 || slices.Contains(s.query.Tags, recipe.TagQuick) {
+			reasons[index] = fmt.Sprintf("%s, and %s.", formatMinutes(match.Recipe.ReadyMinutes), facts[0])
+		} else {
+			reasons[index] = ingredient.CapitalizeName(facts[0]) + "."
+		}
 	}
+	return reasons
 }
 
-func (s *search) describeFoodUse(match *suggestion.Match) string {
-	stockedFoods := s.listStockedFoods(match.Recipe)
-	requestedFoods := s.listRequestedFoods(match.Recipe)
-	switch {
-	case len(match.ExpiringItems) > 0:
-		return "uses " + s.describeExpiringItem(match.ExpiringItems[0])
-	case len(match.MissingFoods) == 0:
-		return "you have every ingredient"
-	case len(stockedFoods) > 0 && len(match.MissingFoods) <= maxFoodsInReason && match.Coverage >= minCoverageForShoppingReason:
-		return "you only need " + joinFoods(match.MissingFoods)
-	case len(stockedFoods) > 0:
-		return "uses your " + joinFoods(stockedFoods)
-	case len(requestedFoods) > 1:
-		return "uses the " + joinFoods(requestedFoods)
-	default:
-		return ""
+// listFacts returns clauses about the pantry and the requested foods, the most useful first.
+func (s *search) listFacts(match *suggestion.Match) (facts []string) {
+	for _, item := range match.ExpiringItems {
+		facts = append(facts, "uses "+s.describeExpiringItem(item))
 	}
+	stockedFoods := s.listStockedFoods(match.Recipe)
+	switch {
+	case len(match.MissingFoods) == 0:
+		facts = append(facts, "you have every ingredient")
+	case len(stockedFoods) > 0 && len(match.MissingFoods) <= maxFoodsInReason && match.Coverage >= minCoverageForShoppingReason:
+		facts = append(facts, "you only need "+joinFoods(match.MissingFoods))
+	}
+	if len(stockedFoods) > 0 {
+		facts = append(facts, "uses your "+joinFoods(stockedFoods))
+	}
+	if requestedFoods := s.listRequestedFoods(match.Recipe); len(requestedFoods) > 1 {
+		facts = append(facts, "uses the "+joinFoods(requestedFoods))
+	}
+	return facts
 }
 
 func (s *search) listRequestedFoods(candidate *recipe.Recipe) (foods []*ingredient.Food) {

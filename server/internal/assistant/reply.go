@@ -69,8 +69,8 @@ func (s *search) explainRelaxations(selected selection) (sentences []string) {
 	for index, relaxed := range selected.relaxedPreferences {
 		descriptions[index] = relaxed.description
 	}
-	subject := article + " recipe that"
-	if selected.metCount > 0 || s.query.MaxReadyMinutes > 0 || len(s.exclusions.CustomFlags)+len(s.exclusions.Diets) > 0 {
+	subject := article + " recipe that suits your household and"
+	if selected.isNarrowed || s.query.MaxReadyMinutes > 0 || len(s.exclusions.CustomFlags)+len(s.exclusions.Diets) > 0 {
 		subject = article + " recipe that fits the rest and"
 	}
 	return append(sentences, fmt.Sprintf("I couldn’t find %s %s.", subject, joinWords(descriptions, "or")))
@@ -167,7 +167,7 @@ func (s *search) introduceMatches(count int, areAlternatives bool) string {
 	if len(details) == 0 {
 		return opening + "."
 	}
-	return opening + ": " + joinWords(details, "and") + "."
+	return opening + []string{": ", ", both ", ", all "}[count-1] + joinWords(details, "and") + "."
 }
 
 // listRequestedTraits returns the cuisine and the moods of the query as adjectives.

@@ -51,19 +51,24 @@ func (s *search) isWithinTimeLimit(match *suggestion.Match) bool {
 	return s.query.MaxReadyMinutes == 0 || match.Recipe.ReadyMinutes <= s.query.MaxReadyMinutes
 }
 
+var mainFoodAisles = []string{"Fruit & veg", "Meat & fish", "Dairy & eggs", "Chilled", "Frozen"}
+
 // includedFood is a food, a category ("vegetable") or a group ("seafood") that the user asked for.
 type includedFood struct {
 	name string
 	// food is nil when the catalogue lacks name.
-	food  *ingredient.Food
+	food *ingredient.Food
+	// group is empty when name is a canonical name.
 	group suggestion.Profile
 }
 
 func newIncludedFood(name string, book *cookbook.Service) includedFood {
-	if food, isKnown := book.Foods.Catalogue.Find(name); isKnown {
-		return includedFood{name: name, food: food}
+	food, isKnown := book.Foods.Catalogue.Find(name)
+	included := includedFood{name: name, food: food}
+	if !isKnown || food.Name != name {
+		included.group = book.Engine.NewProfile(suggestion.Restrictions{CustomFlags: []string{name}})
 	}
-	return includedFood{name: name, group: book.Engine.NewProfile(suggestion.Restrictions{CustomFlags: []string{name}})}
+	return included
 }
 
 // findIn returns the ingredient of candidate that is the requested food, or nil.
@@ -83,11 +88,11 @@ func (f includedFood) covers(used *ingredient.Food) bool {
 	switch {
 	case ingredient.Singularize(strings.ToLower(used.Category)) == f.name:
 		return true
-	case f.food != nil:
-		return used.IsKindOf(f.food) || f.food.Satisfies(used)
+	case f.food != nil && (used.IsKindOf(f.food) || f.food.Satisfies(used)):
+		return true
 	default:
 		// Fish sauce and chicken stock belong to groups, but nobody who asks for seafood or meat means them.
-		return used.IsPerishable && len(f.group.FindFoodConflicts(used)) > 0
+		return slices.Contains(mainFoodAisles, used.Aisle) && len(f.group.FindFoodConflicts(used)) > 0
 	}
 }
 

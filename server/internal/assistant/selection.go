@@ -14,8 +14,8 @@ type selection struct {
 	isDishRelaxed bool
 	// blockedDish is the requested dish, when a constraint that is never relaxed rules it out.
 	blockedDish *suggestion.Match
-	// metCount is the number of the dish and the preferences that matches meet.
-	metCount           int
+	// isNarrowed is true when the dish or a preference limited matches.
+	isNarrowed         bool
 	relaxedPreferences []preference
 	// quickest is the permitted recipe that is ready soonest, whatever the time limit, or nil.
 	quickest *suggestion.Match
@@ -37,15 +37,13 @@ func (s *search) selectRecipes() selection {
 	candidates := filterMatches(permitted, s.isWithinTimeLimit)
 	if s.namesDish() {
 		selected.blockedDish = s.findBlockedDish(unseen, candidates)
-		candidates, selected.isDishRelaxed = s.narrowByDish(candidates)
-		if !selected.isDishRelaxed {
-			selected.metCount++
-		}
+		narrowed, isRelaxed := s.narrowByDish(candidates)
+		selected.isDishRelaxed, selected.isNarrowed = isRelaxed, len(narrowed) < len(candidates)
+		candidates = narrowed
 	}
 	for _, requested := range s.listPreferences() {
 		if narrowed := filterMatches(candidates, requested.isMetBy); len(narrowed) > 0 {
-			candidates = narrowed
-			selected.metCount++
+			candidates, selected.isNarrowed = narrowed, true
 		} else {
 			selected.relaxedPreferences = append(selected.relaxedPreferences, requested)
 		}

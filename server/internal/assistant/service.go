@@ -108,8 +108,8 @@ func (s *Service) answerQuery(parsed queryparser.Result, snapshot *cookbook.Snap
 		result.text = request.writeReply(selected, parsed.UnavailableCuisine)
 		for _, match := range selected.matches {
 			result.recipeIDs = append(result.recipeIDs, match.Recipe.ID)
-			result.reasons = append(result.reasons, request.writeReason(match))
 		}
+		result.reasons = request.writeReasons(selected.matches)
 	}
 	return result
 }

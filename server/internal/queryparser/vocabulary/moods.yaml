@@ -6,10 +6,10 @@ tags:
     gentle, bland, plain, easy on the spice, easy on the heat, easy on the chilli, low spice]
   light: [light, lite, healthy, healthful, healthily, nutritious, wholesome, lean, low fat, low in fat, low cal, low calorie, low in calories,
     calorie, kcal, on a diet, dieting, diet friendly, lose weight, losing weight, weight loss, slimming, watching my weight, refreshing, guilt free,
-    good for me, good for you, clean eating, eat clean, virtuous, not very hungry, not that hungry, not too hungry, not really hungry, proper hungry, properly hungry, dead hungry, well hungry,
-    fat free,
+    good for me, good for you, clean eating, eat clean, virtuous, not very hungry, not that hungry, not too hungry, not really hungry, fat free,
     trying to be good, being good, cutting back, counting calories, watching calories, detox, waistline, less fat, summery]
-  hearty: [hearty, starving, starved, famished, ravenous, really hungry, so hungry, very hungry, super hungry, big appetite, hangry,
+  hearty: [hearty, starving, starved, famished, ravenous, really hungry, proper hungry, properly hungry, dead hungry, well hungry,
+    so hungry, very hungry, super hungry, big appetite, hangry,
     big portions, something warm, cold night, cold day, cold evening, rainy day, rainy night, freezing outside, cold outside, wintry, wintery,
     greasy, hug in a bowl, filling, fill me up, fill us up, fills me up, fills you up, comfort, comforting, comfort food, cosy, cozy, warming, warm me up,
     warm us up, warmer, substantial, stodgy, stodge, heavy, stick to your ribs, rib sticking, indulgent, rich, satisfying]
