@@ -54,6 +54,31 @@ export class Catalogue {
       .find(Boolean);
   }
 
+  /**
+   * Returns the foods that `name` mentions besides its own food: walnut for "Walnut bread".
+   * A food name does not count inside a longer one ("peanut butter") or before "free".
+   */
+  findMentionedFoods(name: string, canonicalName: string): Ingredient[] {
+    const words = splitWords(name);
+    const ownWords = splitWords(this.get(canonicalName) ? canonicalName : '');
+    const foods: Ingredient[] = [];
+    let coveredEnd = 0;
+    words.forEach((_word, start) => {
+      for (let end = words.length; end > Math.max(start, coveredEnd); end--) {
+        const phrase = words.slice(start, end);
+        const food = this.find(phrase.join(' '));
+        if (food) {
+          coveredEnd = end;
+          const isOwn = phrase.every(word => ownWords.includes(word));
+          if (!isOwn && words[end] !== 'free') {
+            foods.push(food);
+          }
+        }
+      }
+    });
+    return foods;
+  }
+
   /** Returns the canonical name to show until the server assigns one. */
   getCanonicalName(name: string): string {
     return this.find(name)?.canonicalName ?? normalizeName(name);
