@@ -1,0 +1,12 @@
+import { loadDishes } from './dishes';
+import { createManifestEntry, readManifest } from './manifest';
+
+/** @jest-environment node */
+
+it('has rendered every image from its current description', () => {
+  const expectedManifest = Object.fromEntries(
+    loadDishes().map(dish => [dish.recipeId, createManifestEntry(dish)]),
+  );
+
+  expect(readManifest()).toEqual(expectedManifest);
+});
