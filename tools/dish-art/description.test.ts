@@ -1,6 +1,5 @@
-import { descriptionSchema, listDepictions } from './description';
-
 /** @jest-environment node */
+import { descriptionSchema, listDepictions } from './description';
 
 const parseDish = (fields: object) =>
   descriptionSchema.parse({ template: 'plate', food: ['rice'], ...fields });

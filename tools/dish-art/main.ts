@@ -1,3 +1,5 @@
+// Usage: npm run dish-art -- [--sheets OUTPUT_DIRECTORY] [CUISINE | RECIPE_ID ...]
+// Without names, renders the dishes whose description changed. Named dishes are always rendered.
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { isDeepStrictEqual, parseArgs } from 'node:util';
@@ -10,9 +12,6 @@ import {
   readManifest,
   writeManifest,
 } from './manifest';
-
-// Usage: npm run dish-art -- [--sheets OUTPUT_DIRECTORY] [CUISINE | RECIPE_ID ...]
-// Without names, renders the dishes whose description changed. Named dishes are always rendered.
 
 function selectNamedDishes(dishes: Dish[], names: string[]): Dish[] {
   return names.flatMap(name => {

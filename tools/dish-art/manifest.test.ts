@@ -1,7 +1,6 @@
+/** @jest-environment node */
 import { loadDishes } from './dishes';
 import { createManifestEntry, readManifest } from './manifest';
-
-/** @jest-environment node */
 
 it('has rendered every image from its current description', () => {
   const expectedManifest = Object.fromEntries(
