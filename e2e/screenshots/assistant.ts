@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { askAssistant, sendMessage } from '../support/assistant';
 import { fillField, openTab, pressButton } from '../support/controls';
 import { createHousehold, signIn } from '../support/household';
@@ -28,6 +29,14 @@ test('assistant conversation', async ({ page, context, capture }) => {
   await askAssistant(page, 'Will it rain tomorrow?');
   await capture('assistant-off-topic');
 
+  await page.route('**/api/assistant', route => route.abort());
+  await sendMessage(page, 'Use up the tomatoes');
+  await expect(
+    page.getByRole('button', { name: 'Try again' }),
+  ).toBeInViewport();
+  await capture('assistant-send-error-history');
+  await pressButton(page, 'Edit message');
+
   await pressButton(page, 'Clear chat');
   await capture('assistant-clear');
   await pressButton(page, 'Keep them');
@@ -55,17 +64,13 @@ test('assistant waiting and failing', async ({ page, context, capture }) => {
   await capture('assistant-offline');
   await context.setOffline(false);
 
-  await page.route('**/api/assistant', () => {});
-  const pendingRequest = page.waitForRequest('**/api/assistant');
+  const heldRoutes: Route[] = [];
+  await page.route('**/api/assistant', route => heldRoutes.push(route));
   await sendMessage(page, 'Use up the courgettes');
-  await pendingRequest;
+  await expect(page.getByLabel('Finding recipes')).toBeVisible();
   await capture('assistant-typing');
 
-  await page.unrouteAll();
-  await page.reload();
-  await page.route('**/api/assistant', route => route.abort());
-  await openTab(page, 'Assistant');
-  await sendMessage(page, 'Use up the courgettes');
+  await Promise.all(heldRoutes.map(route => route.abort()));
   await expect(
     page.getByRole('button', { name: 'Edit message' }),
   ).toBeInViewport();

@@ -5,12 +5,13 @@ import { PressableScale } from '../../components/PressableScale';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useHousehold } from '../../hooks/useHousehold';
 import type { Household } from '../../services/api';
+import { getMaxFontScale } from '../../theme/typography';
 import { ALLERGEN_OPTIONS, DIET_OPTIONS } from '../../utils/dietaryOptions';
 import { capitalize } from '../../utils/foodName';
 
-const MAX_WIDTH_FRACTION = 0.42;
+const MAX_WIDTH_FRACTION = 0.4;
 /** The number of characters that fit on one line of the badge, for each point of the window's width. */
-const CHARACTERS_PER_POINT = 0.05;
+const CHARACTERS_PER_POINT = 0.048;
 
 /** Returns "vegan", "no peanut", "shellfish": diets first, and "no" only before the first food. */
 function listRestrictionNames({ allergens, customFlags, diets }: Household) {
@@ -40,13 +41,15 @@ export function RestrictionsBadge() {
     return null;
   }
   const maxLength = Math.ceil((width * CHARACTERS_PER_POINT) / fontScale);
+  // The badge leaves room for the title, which grows with the font scale.
+  const titleScale = Math.min(fontScale, getMaxFontScale('title'));
   return (
     <PressableScale
       role="button"
       aria-label={`Household restrictions: ${names.join(', ')}`}
       onPress={() => navigation.navigate('Settings')}
       className="min-h-11 justify-center"
-      style={{ maxWidth: width * MAX_WIDTH_FRACTION }}
+      style={{ maxWidth: (width * MAX_WIDTH_FRACTION) / titleScale }}
     >
       <StatusBadge
         tone="success"
