@@ -10,7 +10,7 @@ info:
     caller no longer belongs to that household, the request gets 403 `not_a_member`, so edits that
     were queued for one household never reach another.
 
-    A JSON body is at most 1 MB. Unknown properties are ignored.
+    A JSON body is at most 1 MB. Unknown properties and empty query parameters are ignored.
 security:
   - bearerAuth: []
 paths:
@@ -798,7 +798,11 @@ components:
           schema: { $ref: '#/components/schemas/Problem' }
   schemas:
     Id: { type: string, format: uuid }
-    Timestamp: { type: string, format: date-time }
+    Timestamp:
+      type: string
+      format: date-time
+      # The year is from 1000 to 8999, so that it has four digits in every time zone.
+      pattern: '^[1-8]'
     CalendarDate:
       type: string
       format: date
@@ -1272,8 +1276,12 @@ components:
           allOf: [$ref: '#/components/schemas/Decimal']
     IngredientList:
       type: object
-      required: [ingredients, fallbackShelfLife]
+      required: [ingredients, aisles, fallbackShelfLife]
       properties:
+        aisles:
+          description: Every ingredient's aisle, in the order of a typical shop.
+          type: array
+          items: { type: string }
         ingredients:
           type: array
           items: { $ref: '#/components/schemas/Ingredient' }
@@ -1347,6 +1355,12 @@ components:
           allOf: [$ref: '#/components/schemas/CalendarDate']
         unitPrice:
           description: The price paid divided by `purchasedQuantity` after this edit.
+          nullable: true
+          allOf: [$ref: '#/components/schemas/Money']
+        price:
+          description: >-
+            The price paid. The stored price is computed from `unitPrice` again only when this,
+            `unitPrice` or `unit` changes.
           nullable: true
           allOf: [$ref: '#/components/schemas/Money']
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
@@ -1913,7 +1927,7 @@ components:
       enum: [have, missing, staple]
     RecipeIngredient:
       type: object
-      required: [name, canonicalName, amount, unit, measure, note, availability, availableAmount]
+      required: [name, canonicalName, amount, unit, measure, note, availability, availableAmount, stockFoodNames]
       properties:
         name: { type: string }
         canonicalName: { type: string }
@@ -1928,6 +1942,10 @@ components:
           description: The usable stock in `unit`. Null for a staple and for stock that cannot be converted.
           nullable: true
           allOf: [$ref: '#/components/schemas/Decimal']
+        stockFoodNames:
+          description: The canonical names of the pantry foods that can serve as this ingredient, such as cheddar for cheese.
+          type: array
+          items: { type: string }
     RecipeStep:
       type: object
       required: [n, text, timerSeconds, ingredientIndexes]
@@ -2035,7 +2053,8 @@ components:
       properties:
         deductions:
           type: array
-          description: When omitted, the server's proposal applies.
+          description: When omitted or null, the server's proposal applies.
+          nullable: true
           maxItems: 200
           items: { $ref: '#/components/schemas/Deduction' }
         at:

@@ -56,6 +56,7 @@ CREATE TABLE applied_mutations (
     applied_at timestamptz NOT NULL,
     PRIMARY KEY (household_id, id)
 );
+CREATE INDEX ON applied_mutations (applied_at);
 
 CREATE TABLE receipts (
     id uuid PRIMARY KEY,

@@ -152,3 +152,22 @@ func TestAbandonedSessionCannotBeConfirmed(t *testing.T) {
 
 	owner.send("POST", owner.startCooking(fields{"state": "abandoned"})+"/confirm", nil).requireProblem(409, problem.StateConflict)
 }
+
+func TestNullDeductionListAppliesTheProposal(t *testing.T) {
+	owner := startServer(t).createOwner()
+	eggs := owner.addPantryItem(sixEggs)
+
+	owner.send("POST", owner.startCooking()+"/confirm", fields{"deductions": nil}).requireSuccess()
+
+	requireDecimal(t, "2", owner.getPantryItem(eggs.ID).Quantity)
+}
+
+func TestFlaggedFoodIsNotDeductedAsASubstitute(t *testing.T) {
+	owner := startServer(t).createOwner(fields{"customFlags": []string{"red leicester"}})
+	owner.addPantryItem(fields{"name": "Red Leicester", "quantity": 300, "unit": "g", "expiryDate": today})
+	cheddar := owner.addPantryItem(fields{"name": "Cheddar", "quantity": 300, "unit": "g"})
+
+	proposal := decodeBody[api.DeductionProposal](owner.get(owner.startCooking() + "/deductions"))
+
+	requireEqual(t, []uuid.UUID{cheddar.ID}, mapValues(proposal.Deductions, func(row api.ProposedDeduction) uuid.UUID { return row.PantryItemID }))
+}

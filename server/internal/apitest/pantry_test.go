@@ -196,3 +196,34 @@ func TestEarlierMonthsAreNotPartOfTheCurrentFigure(t *testing.T) {
 	requireDecimal(t, "0", savings.Rescued)
 	requireDecimal(t, "6", savings.Months[4].Rescued)
 }
+
+func TestPriceAndQuantityEditedInProportionAreBothStored(t *testing.T) {
+	owner := startServer(t).createOwner()
+	id := owner.addPantryItem(expiringButter).ID
+
+	item := owner.putPantryItem(id, expiringButter, fields{"quantity": 1000, "price": 12})
+
+	requireDecimal(t, "12", *item.Price)
+}
+
+func TestRemovingAndRestoringAPriceKeepsWhatWasRescued(t *testing.T) {
+	owner := startServer(t).createOwner()
+	id := owner.addPantryItem(expiringButter).ID
+	owner.consume(id, 250)
+
+	owner.putPantryItem(id, expiringButter, fields{"quantity": nil, "unitPrice": nil})
+	owner.putPantryItem(id, expiringButter, fields{"quantity": nil})
+
+	requireDecimal(t, "3", owner.getSavings().Rescued)
+}
+
+func TestPriceEnteredAfterARemovalLimitsWhatWasRescued(t *testing.T) {
+	owner := startServer(t).createOwner()
+	id := owner.addPantryItem(expiringButter).ID
+	owner.consume(id, 250)
+
+	owner.putPantryItem(id, expiringButter, fields{"quantity": nil, "unitPrice": nil})
+	owner.putPantryItem(id, expiringButter, fields{"quantity": nil, "unitPrice": 0.003})
+
+	requireDecimal(t, "1.5", owner.getSavings().Rescued)
+}

@@ -248,3 +248,25 @@ func TestAdjustmentHoldsTaxOnlyWhenItIsAddedToThePrices(t *testing.T) {
 	requireDecimal(t, "0.2", *added.Adjustment)
 	requireDecimal(t, "0", *included.Adjustment)
 }
+
+func TestUndoKeepsAnItemWithAnEditEvent(t *testing.T) {
+	owner := startServer(t).createOwner()
+	receipt := owner.addReceipt(sixItemRows...)
+	owner.sendEvent(uuid.New(), owner.getState().PantryItems[0].ID, 6, fields{"kind": "edit"}).requireSuccess()
+
+	owner.send("POST", formatReceiptPath(receipt)+"/undo", nil).requireSuccess()
+
+	requireEqual(t, []string{"egg"}, listItemNames(owner.getState().PantryItems))
+}
+
+func TestUndoAndConfirmIgnoreADeletedItem(t *testing.T) {
+	owner := startServer(t).createOwner()
+	receipt := owner.addReceipt(sixItemRows...)
+	owner.putPantryItem(owner.getState().PantryItems[0].ID, fields{"deletedAt": startTime})
+
+	result := decodeBody[api.ReceiptUndoResult](owner.send("POST", formatReceiptPath(receipt)+"/undo", nil))
+	owner.confirmReceipt(receipt).requireSuccess()
+
+	requireEqual(t, api.ReceiptUndoResult{RemovedCount: 5}, result)
+	requireEqual(t, 5, len(owner.getState().PantryItems))
+}

@@ -90,6 +90,26 @@ func TestPluralPantryNameIsMarkedAsPresent(t *testing.T) {
 	requireDecimal(t, "6", *egg.AvailableAmount)
 }
 
+func TestIngredientNamesTheFoodsThatSupplyIt(t *testing.T) {
+	owner := startServer(t).createOwner()
+	owner.stockFoods("basmati rice", "basmati rice")
+
+	ingredients := decodeBody[api.Recipe](owner.get("/recipes/egg-fried-rice")).Ingredients
+
+	rice := ingredients[slices.IndexFunc(ingredients, func(used api.RecipeIngredient) bool { return used.CanonicalName == "rice" })]
+	requireEqual(t, []string{"basmati rice"}, rice.StockFoodNames)
+}
+
+func TestIngredientListOrdersEveryAisle(t *testing.T) {
+	list := decodeBody[api.IngredientList](startServer(t).createOwner().get("/ingredients"))
+
+	for _, food := range list.Ingredients {
+		if !slices.Contains(list.Aisles, food.Aisle) {
+			t.Errorf("aisles lacks %q, the aisle of %q", food.Aisle, food.CanonicalName)
+		}
+	}
+}
+
 func TestRecipeImageIsPublicAndCacheable(t *testing.T) {
 	image := startServer(t).newAnonymousClient().get("/recipes/egg-fried-rice/image")
 

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -153,4 +154,38 @@ func TestPlanningAnUnknownRecipeIsRefused(t *testing.T) {
 	owner := startServer(t).createOwner()
 
 	owner.putRecord("meal_plan_entry", uuid.New(), defaultMeal.with(fields{"recipeId": "stone-soup"})).requireProblem(404, problem.NotFound)
+}
+
+func TestEmptyCursorReturnsTheCurrentState(t *testing.T) {
+	owner := startServer(t).createOwner()
+	owner.addPantryItem()
+
+	requireEqual(t, owner.getState(), decodeBody[api.SyncPage](owner.get("/sync?since=")))
+}
+
+func TestHouseholdHeaderIgnoresLetterCase(t *testing.T) {
+	owner := startServer(t).createOwner()
+	owner.header.Set("Larderly-Household", strings.ToUpper(owner.household.ID.String()))
+
+	owner.get("/sync").requireSuccess()
+}
+
+func TestTimestampWithoutAFourDigitYearInUTCIsRefused(t *testing.T) {
+	owner := startServer(t).createOwner()
+	id := owner.addPantryItem().ID
+
+	for _, timestamp := range []string{"9999-12-31T23:59:59-10:00", "0000-01-01T00:00:00+10:00"} {
+		owner.sendEvent(uuid.New(), id, -0.1, fields{"at": timestamp}).requireProblem(400, problem.InvalidRequest)
+	}
+}
+
+func TestDeletionBeatsALaterChangeOfUnitFamily(t *testing.T) {
+	owner := startServer(t).createOwner()
+	id := owner.addPantryItem().ID
+	owner.putPantryItem(id, fields{"quantity": 2, "unit": "pcs"})
+
+	deleted := owner.putPantryItem(id, fields{"updatedAt": startTime, "deletedAt": startTime})
+
+	requireEqual(t, api.PantryItemStateDeleted, deleted.State)
+	requireEqual(t, "pcs", deleted.Unit)
 }

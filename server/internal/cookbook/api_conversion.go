@@ -76,12 +76,13 @@ func (s *Snapshot) describeRecipe(described *recipe.Recipe) api.Recipe {
 
 func (s *Snapshot) describeIngredient(required recipe.Ingredient) api.RecipeIngredient {
 	result := api.RecipeIngredient{
-		Name:          required.Food.DisplayName,
-		CanonicalName: required.Food.Name,
-		Amount:        required.Quantity.Amount,
-		Unit:          required.Quantity.Unit,
-		Note:          required.Note,
-		Availability:  api.AvailabilityMissing,
+		Name:           required.Food.DisplayName,
+		CanonicalName:  required.Food.Name,
+		Amount:         required.Quantity.Amount,
+		Unit:           required.Quantity.Unit,
+		Note:           required.Note,
+		Availability:   api.AvailabilityMissing,
+		StockFoodNames: replaceNil(s.Stock.ListFoodNames(required.Food)),
 	}
 	if required.Measure != nil {
 		result.Measure = &api.Measure{Amount: required.Measure.Amount, Label: required.Measure.Label}

@@ -6,6 +6,7 @@ import (
 	"larderly/server/internal/api"
 	"larderly/server/internal/auth"
 	"larderly/server/internal/foodlookup"
+	"larderly/server/internal/ingredient"
 	"larderly/server/internal/suggestion"
 	"larderly/server/internal/usertext"
 )
@@ -15,6 +16,7 @@ func (s *Service) ListIngredients() api.IngredientList {
 	foods := s.Foods.Catalogue.Foods()
 	list := api.IngredientList{
 		Ingredients:       make([]api.Ingredient, len(foods)),
+		Aisles:            ingredient.Aisles,
 		FallbackShelfLife: convertShelfLife(foodlookup.UnknownFoodShelfLife),
 	}
 	for index, food := range foods {

@@ -65,7 +65,7 @@ func (s *Service) LoadStock(ctx context.Context, queries *database.Queries, hous
 	for index, canonicalName := range household.Staples {
 		staples[index] = s.Foods.FindFood(canonicalName)
 	}
-	return s.Engine.NewStock(items, staples, today), nil
+	return s.Engine.NewStock(items, staples, s.newProfile(household), today), nil
 }
 
 func (s *Service) newProfile(household database.Household) suggestion.Profile {

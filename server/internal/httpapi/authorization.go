@@ -52,7 +52,7 @@ func (s *Server) authorize(request *http.Request, requiredRole role) (auth.Calle
 	switch {
 	case caller.HouseholdID == uuid.Nil:
 		return caller, problem.New(problem.NotAMember, "the caller has no household")
-	case namedHousehold != "" && namedHousehold != caller.HouseholdID.String():
+	case namedHousehold != "" && !strings.EqualFold(namedHousehold, caller.HouseholdID.String()):
 		return caller, problem.New(problem.NotAMember, "the caller is not a member of the household in %s", householdHeader)
 	case requiredRole == ownerRole && caller.Role != api.RoleOwner:
 		return caller, problem.New(problem.OwnerRequired, "the caller is not the household's owner")

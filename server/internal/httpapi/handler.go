@@ -4,7 +4,9 @@ package httpapi
 import (
 	"context"
 	"log/slog"
+	"maps"
 	"net/http"
+	"slices"
 
 	"github.com/klauspost/compress/gzhttp"
 
@@ -68,7 +70,18 @@ func (s *Server) NewHandler() (http.Handler, error) {
 		Middlewares:      []api.MiddlewareFunc{s.newContractMiddleware(routes)},
 		ErrorHandlerFunc: s.writeDecodingError,
 	})
-	return gzhttp.GzipHandler(mux), nil
+	return gzhttp.GzipHandler(omitEmptyQueryParameters(mux)), nil
+}
+
+// omitEmptyQueryParameters makes "/sync?since=" equivalent to "/sync".
+func omitEmptyQueryParameters(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		query := request.URL.Query()
+		maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+		request = request.Clone(request.Context())
+		request.URL.RawQuery = query.Encode()
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // CheckHealth implements GET /healthz.

@@ -54,6 +54,10 @@ func (s *Service) PutItem(ctx context.Context, caller auth.Caller, id uuid.UUID,
 		}
 		item.ID, item.HouseholdID = id, caller.HouseholdID
 		item.UpdatedAt, item.DeletedAt = version.UpdatedAt, version.DeletedAt
+		if !isNew && item.DeletedAt != nil {
+			// A deletion also beats later edits, so its other fields may be stale.
+			return SaveItem(ctx, tx, &item)
+		}
 		s.applyDescription(&item, input)
 		if isNew {
 			return createTypedItem(ctx, tx, &item, input)
@@ -123,7 +127,8 @@ func updateItem(ctx context.Context, tx *database.HouseholdTx, item *database.Pa
 	consumed, _ := quantity.Quantity{Amount: item.PurchasedQuantity.Sub(item.Quantity), Unit: item.Unit}.ConvertTo(input.Unit)
 	item.Unit, item.PurchasedQuantity, item.IsEdited = input.Unit, newQuantity.Add(consumed.Amount), true
 
-	if item.Unit != previous.Unit || !isSameUnitPrice(previous.UnitPrice, input.UnitPrice) {
+	isPriceEdited := input.Price != nil && !isSamePrice(previous.Price, input.Price)
+	if isPriceEdited || item.Unit != previous.Unit || !isSamePrice(previous.UnitPrice, input.UnitPrice) {
 		setUnitPrice(item, input.UnitPrice)
 		if err := revalueEvents(ctx, tx, previous, *item); err != nil {
 			return err
@@ -137,8 +142,8 @@ func updateItem(ctx context.Context, tx *database.HouseholdTx, item *database.Pa
 	return appendEvent(ctx, tx, item, &event)
 }
 
-// isSameUnitPrice compares at the precision of a JSON number in a device, which is a float64.
-func isSameUnitPrice(stored, received *decimal.Decimal) bool {
+// isSamePrice compares at the precision of a JSON number in a device, which is a float64.
+func isSamePrice(stored, received *decimal.Decimal) bool {
 	if stored == nil || received == nil {
 		return stored == received
 	}
@@ -157,15 +162,13 @@ func setUnitPrice(item *database.PantryItem, unitPrice *decimal.Decimal) {
 const unitPriceDecimalPlaces = 24
 
 // revalueEvents applies a corrected price to what the item has already rescued or discarded.
+// Removing the price keeps those values, so that undoing the removal loses nothing.
 func revalueEvents(ctx context.Context, tx *database.HouseholdTx, previous, current database.PantryItem) error {
-	if previous.UnitPrice == nil || previous.UnitPrice.IsZero() {
+	if current.UnitPrice == nil {
 		return nil
 	}
-	if current.UnitPrice == nil {
-		return tx.ScaleItemEventValues(ctx, decimal.Zero, current.HouseholdID, current.ID)
-	}
 	factor := decimal.NewFromInt(1)
-	if current.Unit == previous.Unit {
+	if current.Unit == previous.Unit && previous.UnitPrice != nil && previous.UnitPrice.IsPositive() {
 		factor = current.UnitPrice.Div(*previous.UnitPrice)
 	}
 	rescued, err := tx.SumItemValueRescued(ctx, current.HouseholdID, current.ID)

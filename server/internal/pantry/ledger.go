@@ -40,7 +40,7 @@ func ApplyChange(ctx context.Context, tx *database.HouseholdTx, item *database.P
 		return event, err
 	}
 	if event.Kind == api.PantryEventKindEdit {
-		item.PurchasedQuantity = item.PurchasedQuantity.Add(event.QuantityDelta)
+		item.PurchasedQuantity, item.IsEdited = item.PurchasedQuantity.Add(event.QuantityDelta), true
 	}
 	err = appendEvent(ctx, tx, item, &event)
 	return event, err

@@ -152,6 +152,9 @@ func (s *Service) Undo(ctx context.Context, caller auth.Caller, id uuid.UUID) (r
 			return err
 		}
 		for _, item := range items {
+			if item.DeletedAt != nil {
+				continue // It keeps its line, so the next confirmation does not add it again.
+			}
 			if item.IsEdited || !item.Quantity.Equal(item.PurchasedQuantity) {
 				result.KeptCount++
 				continue

@@ -73,7 +73,8 @@ func applyCorrections(ctx context.Context, queries *database.Queries, householdI
 func applyCorrection(line *database.ReceiptLine, correction database.LineCorrection) {
 	line.Name, line.CanonicalName = correction.Name, correction.CanonicalName
 	line.IsFood, line.Location = correction.IsFood, correction.Location
-	line.NeedsReview, line.Alternatives = false, []string{}
+	// A correction identifies the food. An illegible price still needs review.
+	line.NeedsReview, line.Alternatives = line.NeedsReview && line.Price == nil, []string{}
 	if line.IsQuantityEstimated && correction.PackQuantity != nil {
 		line.Quantity, line.Unit = correction.PackQuantity.Mul(line.PackCount).Round(pantry.DecimalPlaces), *correction.PackUnit
 	}

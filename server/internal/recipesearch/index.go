@@ -34,11 +34,13 @@ type Relevance map[*recipe.Recipe]int
 type Index struct {
 	recipes         []*recipe.Recipe
 	relevanceByWord map[string]Relevance
+	// recipesBySynonym holds the synonyms of several words ("ground beef"), which match only a whole query.
+	recipesBySynonym map[string][]*recipe.Recipe
 }
 
 // NewIndex indexes the titles, aliases, cuisines, tags and ingredients of recipes.
 func NewIndex(recipes []*recipe.Recipe) *Index {
-	index := &Index{recipes: recipes, relevanceByWord: make(map[string]Relevance)}
+	index := &Index{recipes: recipes, relevanceByWord: map[string]Relevance{}, recipesBySynonym: map[string][]*recipe.Recipe{}}
 	for _, indexed := range recipes {
 		index.addText(indexed, titleRelevance, indexed.Title)
 		index.addText(indexed, aliasRelevance, indexed.Aliases...)
@@ -46,11 +48,8 @@ func NewIndex(recipes []*recipe.Recipe) *Index {
 		index.addText(indexed, mainFieldRelevance, indexed.Tags...)
 		for _, used := range indexed.Ingredients {
 			index.addText(indexed, ingredientRelevance, used.Food.Name)
-			// One-word synonyms (cilantro, zucchini) are other names. Longer ones hold unrelated words.
 			for _, synonym := range used.Food.Synonyms {
-				if !strings.Contains(synonym, " ") {
-					index.addText(indexed, ingredientRelevance, synonym)
-				}
+				index.addSynonym(indexed, synonym)
 			}
 			for ancestor := used.Food.Parent; ancestor != nil; ancestor = ancestor.Parent {
 				index.addText(indexed, ingredientRelevance, ancestor.Name)
@@ -69,15 +68,29 @@ func (i *Index) addText(indexed *recipe.Recipe, score int, texts ...string) {
 	}
 }
 
-// Search returns the recipes that match every word of query. A blank query matches all recipes.
+func (i *Index) addSynonym(indexed *recipe.Recipe, synonym string) {
+	if !strings.Contains(synonym, " ") {
+		i.addText(indexed, ingredientRelevance, synonym)
+		return
+	}
+	key := strings.Join(splitSearchWords(synonym), " ")
+	i.recipesBySynonym[key] = append(i.recipesBySynonym[key], indexed)
+}
+
+func splitSearchWords(text string) []string {
+	return slices.DeleteFunc(ingredient.SplitSingularWords(text), func(word string) bool {
+		return slices.Contains(stopWords, word)
+	})
+}
+
+// Search returns the recipes that match every word of query, or that use the food of which query is
+// a synonym. A blank query matches all recipes.
 func (i *Index) Search(query string) Relevance {
 	result := make(Relevance, len(i.recipes))
 	for _, indexed := range i.recipes {
 		result[indexed] = 0
 	}
-	words := slices.DeleteFunc(ingredient.SplitSingularWords(query), func(word string) bool {
-		return slices.Contains(stopWords, word)
-	})
+	words := splitSearchWords(query)
 	for _, word := range words[:min(len(words), maxQueryWords)] {
 		wordRelevance := i.matchWord(word)
 		for candidate := range result {
@@ -87,6 +100,9 @@ func (i *Index) Search(query string) Relevance {
 				delete(result, candidate)
 			}
 		}
+	}
+	for _, candidate := range i.recipesBySynonym[strings.Join(words, " ")] {
+		result[candidate] = max(result[candidate], aliasRelevance*len(words))
 	}
 	return result
 }

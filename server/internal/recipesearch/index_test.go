@@ -20,7 +20,7 @@ func newRecipe(id, title, cuisine string, foods ...*ingredient.Food) *recipe.Rec
 
 var (
 	tomato    = &ingredient.Food{Name: "tomato"}
-	courgette = &ingredient.Food{Name: "courgette", Synonyms: []string{"zucchini"}}
+	courgette = &ingredient.Food{Name: "courgette", Synonyms: []string{"zucchini", "baby marrow"}}
 	feta      = &ingredient.Food{Name: "feta", Parent: &ingredient.Food{Name: "cheese"}}
 
 	soup    = newRecipe("soup", "Tomato soup", "british", tomato)
@@ -35,6 +35,8 @@ func TestSearch(t *testing.T) {
 		"TOMATOES":                  {"crepes", "soup"},
 		"crepe":                     {"crepes"},
 		"zucchini":                  {"crepes", "fritter"},
+		"baby marrows":              {"crepes", "fritter"},
+		"baby":                      nil,
 		"cheese":                    {"fritter"},
 		"middle eastern":            {"fritter"},
 		"frit":                      {"fritter"},

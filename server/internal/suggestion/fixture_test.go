@@ -70,7 +70,7 @@ func newItem(foodName, amount string, daysLeft int) *StockItem {
 
 func newTestStock(recipes []*recipe.Recipe, items ...*StockItem) (*Engine, *Stock) {
 	engine := NewEngine(catalogue, recipes)
-	return engine, engine.NewStock(items, nil, today)
+	return engine, engine.NewStock(items, nil, Profile{}, today)
 }
 
 // drawLibraryStock draws foods in proportion to their use in the library, in one to three usual packs.
@@ -87,7 +87,7 @@ func drawLibraryStock(t *rapid.T, minItemCount, maxItemCount int) *Stock {
 			ExpiryDate: today.AddDays(rapid.IntRange(-1, 10).Draw(t, "daysLeft")),
 		}
 	}
-	return libraryEngine.NewStock(items, nil, today)
+	return libraryEngine.NewStock(items, nil, Profile{}, today)
 }
 
 func listMatchIDs(matches []*Match) []string {

@@ -38,7 +38,7 @@ func TestCoverage(t *testing.T) {
 }
 
 func TestHouseholdStapleCountsAsPresent(t *testing.T) {
-	stock := libraryEngine.NewStock(nil, []*ingredient.Food{findFood("garlic")}, today)
+	stock := libraryEngine.NewStock(nil, []*ingredient.Food{findFood("garlic")}, Profile{}, today)
 
 	requireEqual(t, true, stock.Has(findFood("garlic")))
 }
@@ -114,4 +114,15 @@ func TestNoSuggestionEverConflicts(t *testing.T) {
 		}
 	})
 	requireEqual(t, true, suggestedCount > 100)
+}
+
+func TestFlaggedVarietyDoesNotCoverAnUnflaggedIngredient(t *testing.T) {
+	dinner := newDinner("dinner", need("cheese", "100 g"))
+	engine := NewEngine(catalogue, []*recipe.Recipe{dinner})
+	profile := engine.NewProfile(Restrictions{CustomFlags: []string{"cheddar"}})
+	stock := engine.NewStock([]*StockItem{newItem("cheddar", "200 g", 1)}, []*ingredient.Food{findFood("cheddar")}, profile, today)
+
+	cookTonight, _ := engine.SuggestDinners(stock, profile)
+
+	requireEqual(t, []string{}, listMatchIDs(cookTonight))
 }

@@ -72,6 +72,12 @@ func (p Profile) FindFoodConflicts(food *ingredient.Food) []Conflict {
 	return p.findConflicts(food.Allergens, func(foods foodSet) bool { return foods[food] }, suitsDiet)
 }
 
+// permitsSubstitute reports whether every custom flag that matches substitute also matches required.
+// Food.Satisfies applies the same rule to allergens and groups.
+func (p Profile) permitsSubstitute(substitute, required *ingredient.Food) bool {
+	return !slices.ContainsFunc(p.flaggedFoods, func(foods foodSet) bool { return foods[substitute] && !foods[required] })
+}
+
 func (p Profile) findConflicts(
 	allergens []ingredient.Allergen, containsAny func(foodSet) bool, suitsDiet func(ingredient.Diet) bool,
 ) []Conflict {

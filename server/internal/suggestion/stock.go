@@ -21,7 +21,7 @@ func IsExpiring(expiryDate, today calendar.Date) bool {
 	return daysLeft >= 0 && daysLeft <= expiryWindowDays
 }
 
-// StockItem is an active pantry item whose food is in the catalogue.
+// StockItem is an active pantry item.
 type StockItem struct {
 	ID         uuid.UUID
 	Name       string
@@ -39,8 +39,9 @@ type Stock struct {
 	staples             foodSet
 }
 
-// NewStock indexes items and the household's own staples. Expired perishables are left out.
-func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, today calendar.Date) *Stock {
+// NewStock indexes items and the household's own staples. Expired perishables are left out,
+// and no food is a substitute where it would add one of profile's custom flags to a recipe.
+func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, profile Profile, today calendar.Date) *Stock {
 	stock := &Stock{Today: today, itemsByRequiredFood: map[*ingredient.Food][]*StockItem{}, staples: foodSet{}}
 	byExpiry := func(a, b *StockItem) int { return b.ExpiryDate.DaysUntil(a.ExpiryDate) }
 	for _, item := range slices.SortedStableFunc(slices.Values(items), byExpiry) {
@@ -48,12 +49,16 @@ func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, today 
 			continue
 		}
 		for _, required := range e.satisfiedFoods[item.Food] {
-			stock.itemsByRequiredFood[required] = append(stock.itemsByRequiredFood[required], item)
+			if profile.permitsSubstitute(item.Food, required) {
+				stock.itemsByRequiredFood[required] = append(stock.itemsByRequiredFood[required], item)
+			}
 		}
 	}
 	for _, staple := range staples {
 		for _, required := range e.satisfiedFoods[staple] {
-			stock.staples[required] = true
+			if profile.permitsSubstitute(staple, required) {
+				stock.staples[required] = true
+			}
 		}
 	}
 	return stock
@@ -67,6 +72,16 @@ func (s *Stock) IsStaple(required *ingredient.Food) bool {
 // Has reports whether required is present, in any amount.
 func (s *Stock) Has(required *ingredient.Food) bool {
 	return s.IsStaple(required) || len(s.itemsByRequiredFood[required]) > 0
+}
+
+// ListFoodNames returns the sorted, distinct names of the stocked foods that satisfy required.
+func (s *Stock) ListFoodNames(required *ingredient.Food) []string {
+	var names []string
+	for _, item := range s.itemsByRequiredFood[required] {
+		names = append(names, item.Food.Name)
+	}
+	slices.Sort(names)
+	return slices.Compact(names)
 }
 
 // SumAvailable returns the stock of required in its own unit. It reports false when an item cannot be converted.
