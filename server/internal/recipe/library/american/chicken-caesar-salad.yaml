@@ -4,7 +4,7 @@ aliases: [caesar salad]
 course: main
 servings: 2
 readyMinutes: 25
-mainIngredient: lettuce
+mainIngredient: chicken breast
 tags: [salad, mild]
 ingredients:
   - { food: lettuce, amount: 250 g, note: romaine or cos }

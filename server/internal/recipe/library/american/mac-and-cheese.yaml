@@ -4,7 +4,7 @@ aliases: [macaroni cheese, macaroni and cheese]
 course: main
 servings: 4
 readyMinutes: 35
-mainIngredient: pasta
+mainIngredient: cheese
 tags: [hearty, mild, kid_friendly]
 ingredients:
   - { food: pasta, amount: 320 g, note: macaroni or another short shape }

@@ -4,7 +4,7 @@ aliases: [quesadilla]
 course: main
 servings: 2
 readyMinutes: 15
-mainIngredient: tortilla
+mainIngredient: cheese
 tags: [mild, kid_friendly, one_pot]
 ingredients:
   - { food: tortilla, amount: 4 }

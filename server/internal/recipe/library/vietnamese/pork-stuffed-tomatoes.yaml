@@ -4,7 +4,7 @@ aliases: [ca chua nhoi thit]
 course: main
 servings: 2
 readyMinutes: 35
-mainIngredient: tomato
+mainIngredient: pork mince
 tags: [mild, kid_friendly, one_pot]
 ingredients:
   - { food: tomato, amount: 4, note: large and firm }
