@@ -7,7 +7,6 @@ import { UNITS } from '../utils/quantity';
 import { LOCATIONS } from '../utils/shelfLife';
 import { bindField } from './bindField';
 import { ExpiryField } from './ExpiryField';
-import { FieldError } from './FieldError';
 import { FieldLayout } from './FieldLayout';
 import { FoodNameField } from './FoodNameField';
 import { FormField } from './FormField';
@@ -42,28 +41,25 @@ export function FoodFields({ form, nameAccessory }: FoodFieldsProps) {
         onChangeText={form.changeName}
       />
       {nameAccessory}
-      <View className="gap-1.5">
-        <View className="flex-row flex-wrap gap-3">
-          <FormField
-            label="Quantity"
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-            accessibilityHint={quantityError}
-            className="grow basis-24"
-            value={values.quantity}
-            onChangeText={quantity => form.changeAmount({ quantity })}
+      <View className="flex-row flex-wrap gap-3">
+        <FormField
+          label="Quantity"
+          keyboardType="decimal-pad"
+          selectTextOnFocus
+          error={quantityError}
+          className={quantityError ? 'basis-full' : 'grow basis-24'}
+          value={values.quantity}
+          onChangeText={quantity => form.changeAmount({ quantity })}
+        />
+        <FieldLayout label="Unit" className="grow-[2] basis-[220px]">
+          <SegmentedControl
+            label="Unit"
+            segments={UNIT_SEGMENTS}
+            value={values.unit}
+            className="my-1"
+            onChange={unit => form.changeAmount({ unit })}
           />
-          <FieldLayout label="Unit" className="grow-[2] basis-[220px]">
-            <SegmentedControl
-              label="Unit"
-              segments={UNIT_SEGMENTS}
-              value={values.unit}
-              className="my-1"
-              onChange={unit => form.changeAmount({ unit })}
-            />
-          </FieldLayout>
-        </View>
-        {quantityError && <FieldError message={quantityError} />}
+        </FieldLayout>
       </View>
       <FieldLayout label="Kept in">
         <SegmentedControl

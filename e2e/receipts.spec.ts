@@ -69,7 +69,7 @@ test('undoing a receipt keeps the item that was partly used', async ({
   await pressButton(page, 'Take it off');
 
   await openTab(page, 'Scan');
-  await pressButton(page, 'History');
+  await pressButton(page, 'Receipt history');
   await pressButton(page, /Added$/);
   await pressButton(page, 'Undo this receipt');
   await pressButton(page, 'Remove its items');

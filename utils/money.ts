@@ -27,7 +27,7 @@ function getFormatter(currency: string): Intl.NumberFormat {
 }
 
 /** Returns 2 for GBP, 0 for JPY and 3 for KWD. */
-export function getMinorUnitDigits(currency: string): number {
+function getMinorUnitDigits(currency: string): number {
   return getFormatter(currency).resolvedOptions().maximumFractionDigits ?? 2;
 }
 

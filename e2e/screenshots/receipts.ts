@@ -97,7 +97,7 @@ test('receipt review', async ({ page, capture }) => {
 test('duplicates and history', async ({ page, capture }) => {
   await signInToNewHousehold(page);
   await openTab(page, 'Scan');
-  await pressButton(page, 'History');
+  await pressButton(page, 'Receipt history');
   await expect(page.getByText('No receipts yet')).toBeVisible();
   await capture('receipt-history-empty');
   await pressButton(page, 'Scan a receipt');
@@ -109,7 +109,7 @@ test('duplicates and history', async ({ page, capture }) => {
   await capture('receipt-duplicate');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'History');
+  await pressButton(page, 'Receipt history');
   await expect(page.getByText('To review')).toBeVisible();
   await capture('receipt-history');
   await pressButton(page, /Added$/);

@@ -36,7 +36,11 @@ function usePriceText({ price }: ReceiptLine): string | undefined {
 /** Returns the FoodRow props that every kind of food line shares. */
 function useRowProps({ line, today }: LineProps, isMuted = false) {
   const price = usePriceText(line);
-  const expiry = `by ${formatShortDate(line.expiryDate, today)}`;
+  // No-break spaces keep the date on one line.
+  const expiry = `by ${formatShortDate(line.expiryDate, today)}`.replace(
+    / /g,
+    '\u00a0',
+  );
   const icon = useCatalogue().get(line.canonicalName)?.icon;
   const background = line.needsReview && !isMuted ? 'surface' : 'surfaceMuted';
   return {

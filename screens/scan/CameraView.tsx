@@ -101,6 +101,12 @@ export function CameraView({ scan, hasPermission, onError }: CameraViewProps) {
           </Typography>
           <IconButton
             variant="translucent"
+            icon={History}
+            label="Receipt history"
+            onPress={() => navigation.navigate('ReceiptHistory')}
+          />
+          <IconButton
+            variant="translucent"
             icon={isTorchOn ? ZapOff : Zap}
             label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
             onPress={() => setIsTorchOn(!isTorchOn)}
@@ -113,20 +119,13 @@ export function CameraView({ scan, hasPermission, onError }: CameraViewProps) {
               onRemove={scan.removeSection}
             />
           ) : (
-            <View className="flex-row flex-wrap justify-center gap-x-2">
-              <FilterChip
-                role="checkbox"
-                icon={Layers}
-                label="Long receipt"
-                isSelected={scan.isLongReceipt}
-                onPress={() => scan.setIsLongReceipt(!scan.isLongReceipt)}
-              />
-              <FilterChip
-                icon={History}
-                label="History"
-                onPress={() => navigation.navigate('ReceiptHistory')}
-              />
-            </View>
+            <FilterChip
+              role="checkbox"
+              icon={Layers}
+              label="Long receipt"
+              isSelected={scan.isLongReceipt}
+              onPress={() => scan.setIsLongReceipt(!scan.isLongReceipt)}
+            />
           )}
         </CaptureFrame>
         <View className="min-h-14 justify-center px-5">

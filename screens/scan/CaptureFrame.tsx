@@ -22,7 +22,7 @@ export function CaptureFrame({ onLayout, children }: CaptureFrameProps) {
   return (
     <View
       onLayout={event => onLayout(event.nativeEvent.layout)}
-      className="mx-9 flex-1 items-center justify-end p-3"
+      className="mx-9 flex-1 items-center justify-end"
     >
       {CORNERS.map(corner => (
         <View
