@@ -20,7 +20,9 @@ const (
 )
 
 const (
-	minTypoWordLength = 4
+	// A word may have one typo for each lettersPerTypo letters, up to maxTypoCount.
+	lettersPerTypo = 4
+	maxTypoCount   = 2
 	// maxQueryWords bounds the number of vocabulary scans.
 	maxQueryWords = 8
 )
@@ -42,7 +44,7 @@ type Index struct {
 func NewIndex(recipes []*recipe.Recipe) *Index {
 	index := &Index{recipes: recipes, relevanceByWord: map[string]Relevance{}, recipesBySynonym: map[string][]*recipe.Recipe{}}
 	for _, indexed := range recipes {
-		index.addText(indexed, titleRelevance, indexed.Title)
+		index.addText(indexed, titleRelevance, indexed.Title, strings.ReplaceAll(indexed.Title, "-", ""))
 		index.addText(indexed, aliasRelevance, indexed.Aliases...)
 		index.addText(indexed, mainFieldRelevance, indexed.Cuisine, indexed.MainIngredient.Name)
 		index.addText(indexed, mainFieldRelevance, indexed.Tags...)
@@ -115,7 +117,12 @@ func (i *Index) matchWord(word string) Relevance {
 	if relevance := i.mergeWords(func(indexed string) bool { return strings.HasPrefix(indexed, word) }); len(relevance) > 0 {
 		return relevance
 	}
-	return i.mergeWords(func(indexed string) bool { return isTypo(word, indexed) })
+	for typoCount := 1; typoCount <= min(len(word)/lettersPerTypo, maxTypoCount); typoCount++ {
+		if relevance := i.mergeWords(func(indexed string) bool { return isTypo(word, indexed, typoCount) }); len(relevance) > 0 {
+			return relevance
+		}
+	}
+	return nil
 }
 
 func (i *Index) mergeWords(isMatch func(indexedWord string) bool) Relevance {
@@ -131,9 +138,8 @@ func (i *Index) mergeWords(isMatch func(indexedWord string) bool) Relevance {
 	return merged
 }
 
-// isTypo reports whether one insertion, deletion, substitution or transposition turns typed into indexed.
-func isTypo(typed, indexed string) bool {
-	lengthDifference := len(typed) - len(indexed)
-	return len(typed) >= minTypoWordLength && lengthDifference >= -1 && lengthDifference <= 1 &&
-		edlib.OSADamerauLevenshteinDistance(typed, indexed) <= 1
+// isTypo reports whether at most typoCount insertions, deletions, substitutions or transpositions turn typed into indexed.
+func isTypo(typed, indexed string, typoCount int) bool {
+	lengthDifference := max(len(typed)-len(indexed), len(indexed)-len(typed))
+	return lengthDifference <= typoCount && edlib.OSADamerauLevenshteinDistance(typed, indexed) <= typoCount
 }

@@ -25,7 +25,7 @@ var (
 
 	soup    = newRecipe("soup", "Tomato soup", "british", tomato)
 	crepes  = newRecipe("crepes", "Courgette crêpes", "french", courgette, tomato)
-	fritter = newRecipe("fritter", "Herb fritters", "middle_eastern", courgette, feta)
+	fritter = newRecipe("fritter", "Pan-fried fritters", "middle_eastern", courgette, feta)
 	index   = NewIndex([]*recipe.Recipe{soup, crepes, fritter})
 )
 
@@ -39,6 +39,9 @@ func TestSearch(t *testing.T) {
 		"baby":                      nil,
 		"cheese":                    {"fritter"},
 		"middle eastern":            {"fritter"},
+		"corgete":                   nil,
+		"corgettte":                 {"crepes", "fritter"},
+		"panfried":                  {"fritter"},
 		"frit":                      {"fritter"},
 		"tomtao":                    {"crepes", "soup"},
 		"courgette with tomatoes":   {"crepes"},
