@@ -3,7 +3,7 @@ description: Crisp baked florets tossed in a tangy, fiery glaze.
 aliases: [cauliflower wings]
 course: main
 servings: 3
-readyMinutes: 45
+readyMinutes: 50
 mainIngredient: cauliflower
 tags: [spicy]
 ingredients:

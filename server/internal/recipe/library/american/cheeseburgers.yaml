@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 25
 mainIngredient: beef mince
-tags: [hearty, kid_friendly]
+tags: [hearty, kid_friendly, mild]
 ingredients:
   - { food: beef mince, amount: 500 g }
   - { food: burger bun, amount: 4, note: split }
@@ -25,7 +25,7 @@ steps:
   - text: Add the oil and fry the patties for 4 minutes without moving them, until deeply browned underneath.
     uses: [vegetable oil, beef mince]
     timer: 4m
-  - text: Turn them, top with the cheese, cover and cook over a medium heat for 4 to 5 minutes, until no pink remains and the centre reaches 71°C.
+  - text: Turn them, top with the cheese, cover and cook over a medium heat for 4 to 5 minutes, until no pink remains and the centre reaches 75°C.
     uses: [cheese]
     timer: 4m
   - text: Stack the burgers in the buns with the lettuce, tomato and onion.

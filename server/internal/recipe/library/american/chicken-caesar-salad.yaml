@@ -21,7 +21,7 @@ steps:
   - text: Fry the bread in half the oil over a medium heat for 4 minutes, tossing, until crisp. Tip onto a plate.
     uses: [bread, olive oil]
     timer: 4m
-  - text: Slice the chicken horizontally into thin fillets. Fry in the remaining oil over a medium-high heat for 8 to 10 minutes, turning once, until golden, white throughout and 74°C inside.
+  - text: Slice the chicken horizontally into thin fillets. Fry in the remaining oil over a medium-high heat for 8 to 10 minutes, turning once, until golden, white throughout and 75°C inside.
     uses: [chicken breast, olive oil]
     timer: 8m
   - text: Meanwhile, mash the anchovies and garlic in a large bowl. Stir in the mayonnaise, lemon juice, pepper and half the parmesan.

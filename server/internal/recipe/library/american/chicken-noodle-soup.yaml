@@ -20,7 +20,7 @@ steps:
   - text: Warm the oil in a large pan over a medium heat. Cook the onion, carrots and celery for 6 minutes, until softening but not brown.
     uses: [olive oil, onion, carrot, celery]
     timer: 6m
-  - text: Add the stock and the chicken breasts, uncut. Bring to a gentle simmer, cover and cook for 15 minutes, until the chicken is white throughout and 74°C inside.
+  - text: Add the stock and the chicken breasts, uncut. Bring to a gentle simmer, cover and cook for 15 minutes, until the chicken is white throughout and 75°C inside.
     uses: [chicken stock, chicken breast]
     timer: 15m
   - text: Lift the chicken onto a plate. Add the pasta to the pan and boil for 8 minutes, until tender.

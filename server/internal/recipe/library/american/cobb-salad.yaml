@@ -4,7 +4,7 @@ course: main
 servings: 2
 readyMinutes: 30
 mainIngredient: lettuce
-tags: [salad, hearty]
+tags: [salad, hearty, mild]
 ingredients:
   - { food: lettuce, amount: 200 g, note: chopped }
   - { food: chicken breast, amount: 200 g }
@@ -23,7 +23,7 @@ steps:
   - text: Meanwhile, fry the bacon over a medium heat for 7 minutes, until crisp. Lift out and chop.
     uses: [bacon]
     timer: 7m
-  - text: Slice the chicken horizontally and fry in the same pan for 8 to 10 minutes, turning once, until white throughout and 74°C inside. Dice it.
+  - text: Slice the chicken horizontally and fry in the same pan for 8 to 10 minutes, turning once, until white throughout and 75°C inside. Dice it.
     uses: [chicken breast]
     timer: 8m
   - text: Whisk the oil, vinegar and pepper. Toss half with the lettuce and spread it over a platter.

@@ -24,7 +24,7 @@ steps:
   - text: Shape into a loaf about 6 cm high on the tray, spread with half the ketchup and bake for 40 minutes.
     uses: [ketchup]
     timer: 40m
-  - text: Brush with the remaining ketchup and bake for 15 to 20 minutes, until the centre reaches 71°C and the juices run clear.
+  - text: Brush with the remaining ketchup and bake for 15 to 20 minutes, until the centre reaches 75°C and the juices run clear.
     uses: [ketchup]
     timer: 15m
   - text: Rest for 10 minutes so that it holds together, then cut into thick slices.

@@ -24,7 +24,7 @@ steps:
     uses: [flour, paprika, black pepper, salt]
   - text: "Heat the oil in a deep, heavy pan, no more than one third full, to 170°C: a pinch of the coating should sizzle at once. Never leave the pan unattended."
     uses: [vegetable oil]
-  - text: Lower in half the chicken and fry for 10 to 12 minutes, turning once, until deep golden and 74°C in the thickest part, with no pink inside. Lift onto a rack.
+  - text: Lower in half the chicken and fry for 10 to 12 minutes, turning once, until deep golden and 75°C in the thickest part, with no pink inside. Lift onto a rack.
     uses: [chicken thigh]
     timer: 10m
   - text: Let the oil heat up again and fry the remaining chicken for 10 to 12 minutes, checking it in the same way. Drain briefly before serving.

@@ -3,7 +3,7 @@ description: Sweet and tangy turkey mince spilling out of soft buns.
 aliases: [sloppy joe]
 course: main
 servings: 4
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: turkey mince
 tags: [kid_friendly, mild, one_pot]
 ingredients:

@@ -3,7 +3,7 @@ description: Flaky white fish in a shattering batter, with thick oven chips.
 aliases: [battered cod, fish n chips]
 course: main
 servings: 2
-readyMinutes: 55
+readyMinutes: 60
 mainIngredient: white fish
 tags: [hearty, mild, kid_friendly]
 ingredients:
@@ -24,7 +24,7 @@ steps:
     timer: 35m
   - text: While they bake, pat the fish dry and dust it with a spoonful of the flour. Whisk the rest with the baking powder, remaining salt and water to a smooth batter.
     uses: [white fish, flour, baking powder, salt, water]
-  - text: "Heat the remaining oil in a deep pan, no more than one third full, to 180°C: a drip of batter should rise and sizzle at once. Never leave the pan unattended."
+  - text: "When the chips are nearly done, heat the remaining oil in a deep pan, no more than one third full, to 180°C: a drip of batter should rise and sizzle at once. Never leave the pan unattended."
     uses: [vegetable oil]
   - text: Dip the fish in the batter and lower it in, away from you. Fry for 6 to 7 minutes, turning once, until deep golden outside and opaque inside.
     uses: [white fish]

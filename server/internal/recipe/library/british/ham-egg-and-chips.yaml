@@ -3,7 +3,7 @@ description: "The pub plate: thick ham, frilly fried eggs and golden oven chips.
 aliases: [egg and chips]
 course: main
 servings: 2
-readyMinutes: 50
+readyMinutes: 55
 mainIngredient: ham
 tags: [hearty, mild, kid_friendly]
 ingredients:

@@ -3,7 +3,7 @@ description: Golden chops with wedges of apple and onion softened in the pan jui
 aliases: [pork and apple]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: pork chop
 tags: [hearty, mild, one_pot]
 ingredients:
@@ -25,8 +25,8 @@ steps:
   - text: Lower the heat to medium. Add the butter, apple and onion and fry for 5 minutes, until browning.
     uses: [butter, apple, onion]
     timer: 5m
-  - text: Add the water and vinegar, scrape the pan and return the chops. Cover and simmer for 3 to 5 minutes, until the centre reaches 63°C and the juices run clear.
+  - text: Add the water and vinegar, scrape the pan and return the chops. Cover and simmer for 5 to 7 minutes, until no pink remains and the juices run clear (75°C).
     uses: [water, vinegar, pork chop]
-    timer: 3m
+    timer: 5m
   - text: Rest off the heat for 3 minutes, then serve with the apples spooned over.
     timer: 3m

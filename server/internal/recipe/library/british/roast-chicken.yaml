@@ -21,7 +21,7 @@ steps:
     uses: [potato, carrot, onion, garlic, vegetable oil, salt]
   - text: Pat the chicken dry without washing it. Rub with the butter, pepper and remaining salt, sit it among the vegetables and wash your hands.
     uses: [whole chicken, butter, black pepper, salt]
-  - text: Roast for 1 hour 20 minutes, turning the vegetables halfway. It is done when the thickest part of the thigh reaches 74°C and its juices run clear; a bigger bird needs longer.
+  - text: Roast for 1 hour 20 minutes, turning the vegetables halfway. It is done when the thickest part of the thigh reaches 75°C and its juices run clear; a bigger bird needs longer.
     timer: 1h20m
   - text: Rest the chicken on a board for 15 minutes, while the vegetables finish crisping in the oven.
     uses: [whole chicken]

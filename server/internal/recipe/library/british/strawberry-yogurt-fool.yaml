@@ -5,7 +5,7 @@ course: dessert
 servings: 4
 readyMinutes: 15
 mainIngredient: strawberry
-tags: [light, mild, kid_friendly]
+tags: [mild, kid_friendly]
 ingredients:
   - { food: strawberry, amount: 400 g, note: hulled }
   - { food: yogurt, amount: 200 g, note: thick and plain }

@@ -20,7 +20,7 @@ ingredients:
 steps:
   - text: Rub the chicken with the oil, paprika, oregano, cayenne and most of the salt. Wash your hands.
     uses: [chicken breast, vegetable oil, paprika, oregano, cayenne pepper, salt]
-  - text: Fry in a heavy pan over a medium-high heat for 8 to 10 minutes, turning once, until dark outside, white throughout and 74°C inside.
+  - text: Fry in a heavy pan over a medium-high heat for 8 to 10 minutes, turning once, until dark outside, white throughout and 75°C inside.
     timer: 8m
   - text: Meanwhile, stir the yogurt, garlic, vinegar and remaining salt with a splash of water, until pourable.
     uses: [yogurt, garlic, vinegar, salt]

@@ -29,6 +29,6 @@ steps:
   - text: Add the peppers and garlic and fry for 4 minutes, until softened.
     uses: [bell pepper, garlic]
     timer: 4m
-  - text: Add the cream and simmer gently for 3 minutes, until the chicken is white throughout and 74°C inside. Toss with the pasta and a splash of its water.
+  - text: Add the cream and simmer gently for 3 minutes, until the chicken is white throughout and 75°C inside. Toss with the pasta and a splash of its water.
     uses: [cream, pasta]
     timer: 3m

@@ -1,7 +1,7 @@
 title: Creole green beans
 description: Green beans stewed soft in tomato, garlic and cayenne.
 aliases: [smothered green beans]
-course: main
+course: side
 servings: 2
 readyMinutes: 35
 mainIngredient: green bean

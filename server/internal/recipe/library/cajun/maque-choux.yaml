@@ -3,7 +3,7 @@ description: Sweetcorn braised with peppers and tomato until sweet and sticky.
 aliases: [cajun corn, smothered corn]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: sweetcorn
 tags: [light, mild, one_pot]
 ingredients:
@@ -24,7 +24,7 @@ steps:
   - text: Add the sweetcorn and fry for 5 minutes, until it starts to brown and stick.
     uses: [sweetcorn]
     timer: 5m
-  - text: Stir in the garlic, tomatoes, paprika, salt, pepper and water. Cover and simmer on a low heat for 10 minutes.
+  - text: Stir in the garlic, tomatoes, paprika, salt, black pepper and water. Cover and simmer on a low heat for 10 minutes.
     uses: [garlic, tomato, paprika, salt, black pepper, water]
     timer: 10m
   - text: Crush some of the kernels with a masher and stir until the juices thicken.

@@ -23,7 +23,7 @@ steps:
   - text: Heat the oil in a heavy pan over a medium heat. Cook the onion, bell pepper and celery for 8 minutes, until soft and golden.
     uses: [vegetable oil, onion, bell pepper, celery]
     timer: 8m
-  - text: Stir in the garlic, paprika, oregano and pepper for 1 minute.
+  - text: Stir in the garlic, paprika, oregano and black pepper for 1 minute.
     uses: [garlic, paprika, oregano, black pepper]
     timer: 1m
   - text: Add the beans, water and salt. Simmer, partly covered, for 25 minutes, stirring now and then.

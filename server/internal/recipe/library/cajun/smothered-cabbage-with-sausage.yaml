@@ -1,9 +1,9 @@
 title: Smothered cabbage with sausage
-description: A whole cabbage cooked down in sausage drippings until silky and sweet.
+description: Cabbage cooked down with browned sausages until silky and sweet.
 aliases: [cabbage and sausage, fried cabbage]
 course: main
 servings: 4
-readyMinutes: 45
+readyMinutes: 50
 mainIngredient: cabbage
 tags: [hearty, mild, one_pot]
 ingredients:

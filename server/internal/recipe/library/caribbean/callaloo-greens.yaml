@@ -1,7 +1,7 @@
 title: Callaloo-style greens
 description: Spinach and kale wilted with tomato, thyme and hot pepper, the Jamaican way.
 aliases: [callaloo]
-course: main
+course: side
 servings: 2
 readyMinutes: 15
 mainIngredient: spinach

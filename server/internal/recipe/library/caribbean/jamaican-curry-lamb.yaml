@@ -1,6 +1,6 @@
 title: Jamaican curry lamb
 description: Lamb cooked in the manner of curry goat, with potato to thicken the gravy.
-aliases: [curry goat, curry mutton]
+aliases: [curried lamb, Caribbean lamb curry]
 course: main
 servings: 4
 readyMinutes: 130

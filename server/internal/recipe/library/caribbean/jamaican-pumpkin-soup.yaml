@@ -1,5 +1,5 @@
 title: Jamaican pumpkin soup with spinners
-description: A thick golden soup with sweetcorn and little hand-rolled dumplings.
+description: Butternut squash stands in for pumpkin in this thick soup with sweetcorn and hand-rolled dumplings.
 aliases: [Saturday soup, pumpkin soup]
 course: main
 servings: 4

@@ -3,7 +3,7 @@ description: Chicken roasted dark in a fiery marinade of allspice, thyme and spr
 aliases: [jerk, Jamaican chicken]
 course: main
 servings: 4
-readyMinutes: 115
+readyMinutes: 125
 mainIngredient: chicken thigh
 tags: [spicy, hearty]
 ingredients:

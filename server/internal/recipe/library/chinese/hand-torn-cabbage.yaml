@@ -3,7 +3,7 @@ description: Ragged leaves scorched in the wok with garlic, chilli and a splash 
 aliases: [shou si bao cai, cabbage stir fry]
 course: main
 servings: 2
-readyMinutes: 20
+readyMinutes: 25
 mainIngredient: cabbage
 tags: [spicy, light]
 ingredients:

@@ -3,7 +3,7 @@ description: Delicate fillets finished with sizzling oil and sweetened soy sauce
 aliases: [Cantonese steamed fish]
 course: main
 servings: 2
-readyMinutes: 15
+readyMinutes: 20
 mainIngredient: white fish
 tags: [mild, light]
 ingredients:

@@ -3,7 +3,7 @@ description: Ukraine's ruby-red, sweet and sour soup of beetroot, cabbage and po
 aliases: [borsch, borshch, beetroot soup]
 course: main
 servings: 4
-readyMinutes: 60
+readyMinutes: 70
 mainIngredient: beetroot
 tags: [soup, hearty, mild, one_pot]
 ingredients:

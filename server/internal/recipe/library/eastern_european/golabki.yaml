@@ -3,7 +3,7 @@ description: Tender cabbage leaves wrapped around pork and rice and baked in tom
 aliases: [golabki, golubtsi, sarmale, cabbage rolls]
 course: main
 servings: 4
-readyMinutes: 105
+readyMinutes: 120
 mainIngredient: cabbage
 tags: [hearty, mild]
 ingredients:

@@ -25,6 +25,6 @@ steps:
     timer: 7m
   - text: Stir in the garlic, then the water and cream, scraping up the brown bits.
     uses: [garlic, water, cream]
-  - text: Return the chicken and simmer gently for 5 to 6 minutes, until the sauce thickens and the meat is white throughout and 74°C inside.
+  - text: Return the chicken and simmer gently for 5 to 6 minutes, until the sauce thickens and the meat is white throughout and 75°C inside.
     uses: [chicken breast]
     timer: 5m

@@ -28,7 +28,7 @@ steps:
   - text: Fry the onions for 4 minutes, until coloured. Stir in the garlic and flour, then gradually add the wine and water.
     uses: [onion, garlic, flour, red wine, water]
     timer: 4m
-  - text: Return the chicken with the thyme. Cover and simmer on a low heat for 35 minutes, until tender and at least 74°C, with no pink at the bone.
+  - text: Return the chicken with the thyme. Cover and simmer on a low heat for 35 minutes, until tender and at least 75°C, with no pink at the bone.
     uses: [chicken thigh, thyme]
     timer: 35m
   - text: Add the bacon and mushrooms and simmer uncovered for 10 minutes, until the sauce coats a spoon. Skim off any fat.

@@ -5,7 +5,7 @@ course: main
 servings: 2
 readyMinutes: 15
 mainIngredient: white fish
-tags: [light, mild, one_pot]
+tags: [mild, one_pot]
 ingredients:
   - { food: white fish, amount: 320 g, note: thin skinless fillets }
   - { food: butter, amount: 50 g }

@@ -17,7 +17,7 @@ ingredients:
 steps:
   - text: Flatten the turkey to 1 cm between sheets of baking paper and season with the salt and pepper.
     uses: [turkey breast, salt, black pepper]
-  - text: Melt the butter over a medium-high heat. Fry the turkey for 6 to 7 minutes, turning once, until golden, with no pink inside and 74°C in the centre. Move to warm plates.
+  - text: Melt the butter over a medium-high heat. Fry the turkey for 6 to 7 minutes, turning once, until golden, with no pink inside and 75°C in the centre. Move to warm plates.
     uses: [butter, turkey breast]
     timer: 6m
   - text: Lower the heat, add the water and scrape the pan. Add the cream and simmer for 2 minutes, until it coats a spoon.

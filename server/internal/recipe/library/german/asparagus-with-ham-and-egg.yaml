@@ -3,7 +3,7 @@ description: Springtime asparagus with folds of ham, chopped egg and nutty brown
 aliases: [spargel mit schinken, spargel]
 course: main
 servings: 2
-readyMinutes: 15
+readyMinutes: 20
 mainIngredient: asparagus
 tags: [light, mild]
 ingredients:

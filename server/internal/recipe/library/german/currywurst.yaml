@@ -5,7 +5,7 @@ course: main
 servings: 2
 readyMinutes: 15
 mainIngredient: sausage
-tags: [spicy, one_pot]
+tags: [spicy]
 ingredients:
   - { food: sausage, amount: 300 g, note: thin bratwurst if possible }
   - { food: ketchup, amount: 120 g }

@@ -3,7 +3,7 @@ description: Little home-made dumplings layered with melting cheese and sweet br
 aliases: [kasespatzle, spaetzle, spatzle]
 course: main
 servings: 4
-readyMinutes: 45
+readyMinutes: 55
 mainIngredient: cheese
 tags: [hearty, mild, kid_friendly]
 ingredients:

@@ -1,6 +1,6 @@
 title: Pork schnitzel
 description: Pork beaten thin and fried in a crisp, rippled coat of golden crumbs.
-aliases: [schnitzel, schnitzel wiener art, wiener schnitzel]
+aliases: [schnitzel, schnitzel wiener art]
 course: main
 servings: 4
 readyMinutes: 30

@@ -3,7 +3,7 @@ description: Layers of roast aubergine and cinnamon-scented lamb under a golden,
 aliases: [mousaka]
 course: main
 servings: 4
-readyMinutes: 100
+readyMinutes: 110
 mainIngredient: lamb mince
 tags: [hearty, mild]
 ingredients:

@@ -3,7 +3,7 @@ description: Shattering layers of filo around spinach, salty feta and dill.
 aliases: [spinach and feta pie]
 course: main
 servings: 4
-readyMinutes: 70
+readyMinutes: 80
 mainIngredient: spinach
 tags: [mild]
 ingredients:

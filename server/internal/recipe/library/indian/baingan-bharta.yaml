@@ -3,7 +3,7 @@ description: Smoky grilled aubergine mashed into a masala of onion and tomato.
 aliases: [aubergine curry, smoky mashed aubergine]
 course: main
 servings: 2
-readyMinutes: 50
+readyMinutes: 55
 mainIngredient: aubergine
 tags: [spicy, light]
 ingredients:

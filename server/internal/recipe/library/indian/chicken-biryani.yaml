@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 75
 mainIngredient: chicken thigh
-tags: [hearty]
+tags: [hearty, mild]
 ingredients:
   - { food: chicken thigh, amount: 600 g, note: boneless and halved }
   - { food: rice, amount: 320 g, note: basmati and well rinsed }

@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 60
 mainIngredient: chicken breast
-tags: [hearty, kid_friendly]
+tags: [hearty, kid_friendly, mild]
 ingredients:
   - { food: chicken breast, amount: 600 g, note: cut into large chunks }
   - { food: yogurt, amount: 150 g }

@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 35
 mainIngredient: beef mince
-tags: [hearty, kid_friendly, one_pot]
+tags: [hearty, kid_friendly, one_pot, mild]
 ingredients:
   - { food: beef mince, amount: 500 g }
   - { food: pea, amount: 200 g }

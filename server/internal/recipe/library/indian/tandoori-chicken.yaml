@@ -3,7 +3,7 @@ description: Drumsticks marinated in spiced yogurt and roasted until charred.
 aliases: [tandoori drumsticks]
 course: main
 servings: 4
-readyMinutes: 80
+readyMinutes: 90
 mainIngredient: chicken drumstick
 tags: [spicy]
 ingredients:

@@ -4,7 +4,7 @@ aliases: [pilau rice, vegetable pilau]
 course: main
 servings: 3
 readyMinutes: 40
-mainIngredient: carrot
+mainIngredient: rice
 tags: [mild, kid_friendly, one_pot]
 ingredients:
   - { food: carrot, amount: 2, note: diced }

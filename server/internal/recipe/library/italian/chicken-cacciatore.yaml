@@ -26,6 +26,6 @@ steps:
     timer: 6m
   - text: Stir in the garlic, oregano and vinegar, then the tomatoes and water, scraping the base of the pan.
     uses: [garlic, oregano, vinegar, canned tomato, water]
-  - text: Return the chicken, skin side up. Simmer, partly covered, for 30 to 35 minutes, until the sauce is thick and the meat is at least 74°C, with no pink at the bone.
+  - text: Return the chicken, skin side up. Simmer, partly covered, for 30 to 35 minutes, until the sauce is thick and the meat is at least 75°C, with no pink at the bone.
     uses: [chicken thigh]
     timer: 30m

@@ -19,7 +19,7 @@ ingredients:
 steps:
   - text: Slice the chicken horizontally and flatten it to 1 cm between sheets of baking paper. Season with the salt and pepper and dust with the flour.
     uses: [chicken breast, salt, black pepper, flour]
-  - text: Heat the oil and a third of the butter over a medium-high heat. Fry the chicken for 6 to 7 minutes, turning once, until golden, white throughout and 74°C inside. Lift out.
+  - text: Heat the oil and a third of the butter over a medium-high heat. Fry the chicken for 6 to 7 minutes, turning once, until golden, white throughout and 75°C inside. Lift out.
     uses: [olive oil, butter, chicken breast]
     timer: 6m
   - text: Add the water, lemon juice and capers and boil for 2 minutes, scraping the pan, until reduced by half.

@@ -5,7 +5,7 @@ course: main
 servings: 2
 readyMinutes: 20
 mainIngredient: prawn
-tags: [light, mild]
+tags: [mild]
 ingredients:
   - { food: prawn, amount: 220 g, note: raw and peeled }
   - { food: linguine, amount: 200 g }

@@ -18,11 +18,11 @@ steps:
   - text: Mix the chicken, soy sauce, ginger and garlic and chill for 20 minutes.
     uses: [chicken thigh, soy sauce, ginger, garlic]
     timer: 20m
-  - text: Heat the oil to 170°C in a deep pan, no more than a third full. A wooden spoon handle should fizz steadily. Roll the chicken in the cornflour.
+  - text: Heat the oil to 170°C in a deep pan, no more than a third full. A wooden spoon handle should fizz steadily. Never leave the pan unattended. Roll the chicken in the cornflour.
     uses: [vegetable oil, chicken thigh, cornflour]
   - text: Fry in batches for 4 minutes each, until pale gold, and rest on a rack.
     timer: 4m
-  - text: Raise the heat to 190°C and fry each batch again for 1 minute, until deep brown. Cut the largest piece to check that no pink remains.
+  - text: Heat the oil to 190°C and fry each batch again for 1 minute, until deep brown. Cut the largest piece to check that no pink remains.
     timer: 1m
   - text: Drain on kitchen paper and serve with the lemon.
     uses: [lemon]

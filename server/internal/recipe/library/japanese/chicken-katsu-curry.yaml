@@ -24,7 +24,7 @@ steps:
   - text: Heat a spoonful of the oil in a saucepan over a medium heat and soften the onion and carrot for 7 minutes.
     uses: [vegetable oil, onion, carrot]
     timer: 7m
-  - text: Stir in the curry powder and a third of the flour, then gradually add the water, soy sauce and sugar. Simmer for 12 minutes, until the carrot is soft, and blend smooth.
+  - text: Stir in the curry powder and a third of the flour, then gradually add the water, soy sauce and sugar. Simmer for 12 minutes, until the carrot is soft, then blend off the heat until smooth.
     uses: [curry powder, flour, water, soy sauce, sugar]
     timer: 12m
   - text: Meanwhile, boil the rice for 10 to 12 minutes. Drain and keep covered.

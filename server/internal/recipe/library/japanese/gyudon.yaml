@@ -3,7 +3,7 @@ description: Ribbons of beef and soft onion in a sweet soy broth that soaks into
 aliases: [beef rice bowl]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: beef steak
 tags: [mild, hearty, kid_friendly]
 ingredients:

@@ -24,7 +24,7 @@ steps:
   - text: Stir in most of the ketchup, then the rice, and fry for 2 minutes. Shape into an oval mound on each plate and wipe the pan.
     uses: [ketchup, rice]
     timer: 2m
-  - text: Beat the eggs with the salt. For each omelette, melt a share of the remaining butter, pour in a share of the egg and stir briefly, then leave for 1 minute, until just set.
+  - text: Beat the eggs with the salt. For each omelette, melt a share of the remaining butter over a medium heat, pour in a share of the egg and stir briefly, then leave for 1 minute, until just set.
     uses: [egg, salt, butter]
     timer: 1m
   - text: Drape each omelette over its rice, tuck in the edges and finish with a stripe of the remaining ketchup.

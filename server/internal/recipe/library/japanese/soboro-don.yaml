@@ -3,7 +3,7 @@ description: Stripes of sweet savoury mince, fine scrambled egg and peas over ri
 aliases: [sanshoku don, three-colour rice bowl]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: beef mince
 tags: [mild, kid_friendly]
 ingredients:

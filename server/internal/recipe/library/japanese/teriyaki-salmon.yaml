@@ -3,7 +3,7 @@ description: Crisp-skinned salmon lacquered in a sweet soy glaze, over rice.
 aliases: [teriyaki, salmon teriyaki]
 course: main
 servings: 2
-readyMinutes: 20
+readyMinutes: 25
 mainIngredient: salmon
 tags: [mild, kid_friendly]
 ingredients:

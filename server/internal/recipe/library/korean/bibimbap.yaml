@@ -32,7 +32,7 @@ steps:
   - text: Fry the mince in the same pan with the garlic, soy sauce and remaining sugar for 6 minutes, until browned with no pink left. Tip out and wipe the pan.
     uses: [beef mince, garlic, soy sauce, sugar]
     timer: 6m
-  - text: Fry the eggs in the remaining oil for 3 minutes, until the whites are set.
+  - text: Fry the eggs in the remaining oil over a medium heat for 3 minutes, until the whites are set.
     uses: [egg, vegetable oil]
     timer: 3m
   - text: Arrange everything in sections on the rice, with an egg in the middle and the sauce on top. Mix well at the table.

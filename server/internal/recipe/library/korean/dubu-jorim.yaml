@@ -11,7 +11,7 @@ ingredients:
   - { food: onion, amount: 0.5, note: thinly sliced }
   - { food: garlic, amount: 10 g, display: 2 cloves, note: chopped }
   - { food: soy sauce, amount: 2.5 tbsp }
-  - { food: chilli flake, amount: 2 tsp, note: Korean if you have them }
+  - { food: chilli flake, amount: 2 tsp, note: mild Korean ones or half as much of the ordinary kind }
   - { food: sugar, amount: 1 tsp }
   - { food: water, amount: 120 ml }
   - { food: vegetable oil, amount: 1.5 tbsp }

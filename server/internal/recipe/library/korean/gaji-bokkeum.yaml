@@ -1,7 +1,7 @@
 title: Gaji bokkeum
 description: Silky strips of aubergine stir-fried with garlic, soy and chilli.
 aliases: [Korean aubergine stir fry]
-course: main
+course: side
 servings: 2
 readyMinutes: 15
 mainIngredient: aubergine

@@ -3,7 +3,7 @@ description: Rounds of courgette dipped in egg and fried until sweet and tender.
 aliases: [Korean courgette fritters]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: courgette
 tags: [mild, light, kid_friendly]
 ingredients:

@@ -3,7 +3,7 @@ description: Rice fried in butter with sour, spicy kimchi and crowned with an eg
 aliases: [kimchi bokkeumbap]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: kimchi
 tags: [spicy]
 ingredients:

@@ -19,8 +19,10 @@ ingredients:
 steps:
   - text: Pat the wings dry, sprinkle with the salt and press firmly into the cornflour.
     uses: [chicken wing, salt, cornflour]
-  - text: Heat the oil to 170°C in a deep pan, no more than a third full. Fry the wings in batches for 9 minutes each, then rest them on a rack.
-    uses: [vegetable oil, chicken wing]
+  - text: Heat the oil to 170°C in a deep pan, no more than a third full. A wooden spoon handle should fizz steadily. Never leave the pan unattended.
+    uses: [vegetable oil]
+  - text: Lower in the wings in batches and fry each batch for 9 minutes, until pale gold, then rest them on a rack.
+    uses: [chicken wing]
     timer: 9m
   - text: Simmer the gochujang, honey, soy sauce, vinegar and garlic in a small pan over a medium heat for 2 minutes, until glossy.
     uses: [gochujang, honey, soy sauce, vinegar, garlic]

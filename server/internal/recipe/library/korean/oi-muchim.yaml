@@ -10,7 +10,7 @@ ingredients:
   - { food: cucumber, amount: 1, note: cut into 5 mm rounds }
   - { food: onion, amount: 0.25, note: thinly sliced }
   - { food: garlic, amount: 5 g, display: 1 clove, note: grated }
-  - { food: chilli flake, amount: 1.5 tsp, note: Korean if you have them }
+  - { food: chilli flake, amount: 1.5 tsp, note: mild Korean ones or half as much of the ordinary kind }
   - { food: vinegar, amount: 1 tbsp }
   - { food: sugar, amount: 1 tsp }
   - { food: sesame seed, amount: 1 tsp }

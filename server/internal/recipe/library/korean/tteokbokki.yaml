@@ -3,7 +3,7 @@ description: Chewy rice cakes simmered in a thick, sweet and fiery sauce.
 aliases: [topokki, spicy Korean rice cakes]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: korean rice cake
 tags: [spicy, hearty, one_pot]
 ingredients:

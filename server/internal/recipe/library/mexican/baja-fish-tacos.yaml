@@ -5,7 +5,7 @@ course: main
 servings: 3
 readyMinutes: 25
 mainIngredient: white fish
-tags: [light, mild]
+tags: [mild]
 ingredients:
   - { food: white fish, amount: 400 g, note: cut into fingers }
   - { food: tortilla, amount: 6, note: small }

@@ -23,7 +23,7 @@ steps:
   - text: Heat the remaining oil in a large pan over a high heat. Fry the peppers and onion for 6 minutes, until charred but still a little crisp. Tip onto a plate.
     uses: [vegetable oil, bell pepper, onion]
     timer: 6m
-  - text: Fry the chicken in one layer over a medium-high heat for 7 to 8 minutes, turning, until browned, white throughout and 74°C inside.
+  - text: Fry the chicken in one layer over a medium-high heat for 7 to 8 minutes, turning, until browned, white throughout and 75°C inside.
     uses: [chicken breast]
     timer: 7m
   - text: Return the vegetables, add the remaining lime juice and toss until sizzling.

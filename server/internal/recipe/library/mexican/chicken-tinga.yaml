@@ -22,7 +22,7 @@ steps:
     timer: 8m
   - text: Stir in the garlic, chipotle paste and oregano, then the tomatoes, water and salt.
     uses: [garlic, chipotle paste, oregano, canned tomato, water, salt]
-  - text: Add the chicken, cover and simmer for 22 to 25 minutes, until tender, with no pink and at least 74°C inside.
+  - text: Add the chicken, cover and simmer for 22 to 25 minutes, until tender, with no pink and at least 75°C inside.
     uses: [chicken thigh]
     timer: 22m
   - text: Shred the chicken with two forks, return it to the pan and simmer uncovered for 5 minutes, until the sauce clings.

@@ -12,7 +12,7 @@ ingredients:
   - { food: canned tomato, amount: 400 g, display: 1 tin }
   - { food: onion, amount: 1, note: chopped }
   - { food: garlic, amount: 15 g, display: 3 cloves, note: chopped }
-  - { food: chilli powder, amount: 2 tsp }
+  - { food: chilli powder, amount: 2 tsp, note: mild or half as much if hot }
   - { food: cumin, amount: 2 tsp }
   - { food: paprika, amount: 2 tsp }
   - { food: rice, amount: 280 g }

@@ -3,7 +3,7 @@ description: Caramelised sweet potato and beans, with quick-pickled onion.
 aliases: [tacos de camote, veggie tacos]
 course: main
 servings: 3
-readyMinutes: 40
+readyMinutes: 45
 mainIngredient: sweet potato
 tags: [mild, kid_friendly]
 ingredients:

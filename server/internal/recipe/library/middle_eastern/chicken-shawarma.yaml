@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 55
 mainIngredient: chicken thigh
-tags: [hearty]
+tags: [hearty, mild]
 ingredients:
   - { food: chicken thigh, amount: 650 g, note: boneless and skinless }
   - { food: yogurt, amount: 200 g }

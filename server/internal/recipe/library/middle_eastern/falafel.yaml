@@ -1,6 +1,6 @@
 title: Falafel with tahini sauce
 description: Crisp, herb-green chickpea patties, made from tins so that there is no overnight soak.
-aliases: [felafel, taameya]
+aliases: [felafel]
 course: main
 servings: 4
 readyMinutes: 55

@@ -3,7 +3,7 @@ description: Silky aubergines filled with sweet onion and tomato and baked in ol
 aliases: [turkish stuffed aubergine]
 course: main
 servings: 3
-readyMinutes: 80
+readyMinutes: 90
 mainIngredient: aubergine
 tags: [mild, light]
 ingredients:

@@ -3,7 +3,7 @@ description: Salmon baked under a blanket of chilli, garlic and tahini, in the s
 aliases: [samke harra]
 course: main
 servings: 2
-readyMinutes: 25
+readyMinutes: 30
 mainIngredient: salmon
 tags: [spicy, light]
 ingredients:

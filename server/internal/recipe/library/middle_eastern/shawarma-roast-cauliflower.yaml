@@ -3,7 +3,7 @@ description: Deeply roasted cauliflower and onion, piled on hummus with a squeez
 aliases: [cauliflower shawarma, arnabeet]
 course: main
 servings: 2
-readyMinutes: 35
+readyMinutes: 40
 mainIngredient: cauliflower
 tags: [mild]
 ingredients:

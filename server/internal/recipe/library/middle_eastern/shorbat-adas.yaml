@@ -26,5 +26,5 @@ steps:
   - text: Add the lentils and water, bring to the boil and skim off the foam. Simmer for 20 minutes, until the lentils have collapsed.
     uses: [red lentil, water]
     timer: 20m
-  - text: Blend until smooth, then stir in the salt and the juice of the lemon. Serve with the remaining oil trickled on top.
+  - text: Blend off the heat until smooth, then stir in the salt and the juice of the lemon. Serve with the remaining oil trickled on top.
     uses: [salt, lemon, olive oil]

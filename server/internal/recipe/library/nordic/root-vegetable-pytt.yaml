@@ -3,7 +3,7 @@ description: Roasted cubes of beetroot, carrot and potato with browned mushrooms
 aliases: [rotfruktspytt]
 course: main
 servings: 3
-readyMinutes: 50
+readyMinutes: 55
 mainIngredient: beetroot
 tags: [hearty, mild, one_pot]
 ingredients:

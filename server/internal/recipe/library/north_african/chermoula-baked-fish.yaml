@@ -3,7 +3,7 @@ description: White fish in a coriander and lemon marinade, baked over potatoes a
 aliases: [fish tagine, hout mchermel]
 course: main
 servings: 4
-readyMinutes: 55
+readyMinutes: 60
 mainIngredient: white fish
 tags: [light, mild]
 ingredients:

@@ -3,7 +3,7 @@ description: Grated carrot and juicy orange with a breath of cinnamon.
 aliases: [khizu bil limoun]
 course: side
 servings: 4
-readyMinutes: 10
+readyMinutes: 15
 mainIngredient: carrot
 tags: [salad, light, mild, kid_friendly]
 ingredients:

@@ -1,6 +1,6 @@
 title: Tunisian ojja with sausages
 description: Browned sausages in a hot harissa and tomato sauce, rippled with egg.
-aliases: [ojja merguez, ojja]
+aliases: [ojja]
 course: main
 servings: 3
 readyMinutes: 30

@@ -20,7 +20,7 @@ steps:
     uses: [parsley, garlic, oregano, chilli flake, vinegar, olive oil, salt]
   - text: Set a heavy frying pan over a high heat. Dry the steak and rub it with the remaining oil and salt.
     uses: [steak, olive oil, salt]
-  - text: Sear for 2 to 3 minutes a side for medium-rare, or longer to taste, then brown the edges too.
+  - text: Sear for 2 to 3 minutes a side, until deeply browned and still springy for medium-rare, or longer to taste. Brown the edges too.
     timer: 2m
   - text: Rest on a board for 4 minutes. Slice across the grain and spoon the sauce over.
     timer: 4m

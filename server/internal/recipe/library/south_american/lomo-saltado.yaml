@@ -3,7 +3,7 @@ description: Peru's smoky stir-fry of steak, onion and tomato, tossed with crisp
 aliases: [peruvian beef stir-fry]
 course: main
 servings: 3
-readyMinutes: 45
+readyMinutes: 50
 mainIngredient: steak
 tags: [spicy, hearty]
 ingredients:

@@ -5,7 +5,7 @@ course: main
 servings: 4
 readyMinutes: 40
 mainIngredient: white fish
-tags: [light, mild, one_pot]
+tags: [mild, one_pot]
 ingredients:
   - { food: white fish, amount: 600 g, note: in large chunks }
   - { food: coconut milk, amount: 400 ml, display: 1 tin }

@@ -3,7 +3,7 @@ description: A mahogany-skinned bird rubbed with soy sauce, cumin, garlic and li
 aliases: [pollo a la brasa]
 course: main
 servings: 4
-readyMinutes: 110
+readyMinutes: 120
 mainIngredient: whole chicken
 tags: [hearty, mild]
 ingredients:

@@ -3,7 +3,7 @@ description: A cool orange and cinnamon pudding under a sheet of crackling burnt
 aliases: [catalan cream]
 course: dessert
 servings: 4
-readyMinutes: 160
+readyMinutes: 175
 mainIngredient: milk
 tags: [mild]
 ingredients:

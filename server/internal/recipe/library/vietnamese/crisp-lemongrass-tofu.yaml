@@ -3,7 +3,7 @@ description: Golden tofu showered with fried lemongrass, chilli and salt.
 aliases: [dau hu chien sa ot, lemongrass tofu]
 course: main
 servings: 2
-readyMinutes: 15
+readyMinutes: 20
 mainIngredient: tofu
 tags: [spicy, light, one_pot]
 ingredients:

@@ -20,10 +20,10 @@ ingredients:
   - { food: vinegar, amount: 3 tbsp }
   - { food: vegetable oil, amount: 1 tbsp }
 steps:
-  - text: Toss the carrot with the vinegar and half the sugar. In another bowl, mix the pork, garlic, soy sauce and remaining sugar. Leave both for 15 minutes.
+  - text: Toss the carrot with the vinegar and half the sugar. In another bowl, mix the pork, garlic, soy sauce and remaining sugar. Leave both for 15 minutes while the oven heats to 180°C (160°C fan).
     uses: [carrot, vinegar, sugar, pork, garlic, soy sauce]
     timer: 15m
-  - text: Heat the oven to 180°C (160°C fan). Heat the oil in a frying pan over a high heat and fry the pork for 5 minutes, until caramelised with no pink inside.
+  - text: Heat the oil in a frying pan over a high heat and fry the pork for 5 minutes, until caramelised with no pink inside.
     uses: [vegetable oil, pork]
     timer: 5m
   - text: Warm the baguette in the oven for 3 minutes, until crisp. Cut into lengths, split and spread with the mayonnaise.

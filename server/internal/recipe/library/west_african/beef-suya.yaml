@@ -22,7 +22,7 @@ steps:
   - text: Toss the beef in the oil, weave it onto the skewers and press the spice all over. Leave for 10 minutes while the grill heats to high.
     uses: [beef steak, vegetable oil]
     timer: 10m
-  - text: Grill on a foil-lined tray for 6 to 8 minutes, turning once, until browned and sizzling.
+  - text: Grill on a foil-lined tray for 6 to 8 minutes, turning once, until browned all over, with no red showing where the strips fold.
     timer: 6m
   - text: Serve with the onion and tomatoes.
     uses: [onion, tomato]

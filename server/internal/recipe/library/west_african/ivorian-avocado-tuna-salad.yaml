@@ -1,5 +1,5 @@
 title: Ivorian avocado and tuna salad
-description: Avocado halves heaped with tuna, tomato and onion, as in Abidjan's cafés.
+description: Diced avocado, tuna and tomato in a sharp lime dressing, served in the skins as in Abidjan's cafés.
 aliases: [avocat au thon]
 course: main
 servings: 2

@@ -5,7 +5,7 @@ course: main
 servings: 3
 readyMinutes: 30
 mainIngredient: pasta
-tags: [spicy, one_pot, kid_friendly]
+tags: [spicy, one_pot]
 ingredients:
   - { food: pasta, amount: 300 g, note: spaghetti }
   - { food: canned tomato, amount: 400 g, display: 1 tin }

@@ -3,7 +3,7 @@ description: Ghanaian night-market plantain, fried dark with ginger and chilli.
 aliases: [spiced fried plantain]
 course: side
 servings: 3
-readyMinutes: 25
+readyMinutes: 35
 mainIngredient: plantain
 tags: [spicy]
 ingredients:
@@ -19,7 +19,7 @@ steps:
   - text: Toss with the ginger, onion, chilli powder and salt and leave for 10 minutes.
     uses: [ginger, onion, chilli powder, salt]
     timer: 10m
-  - text: Heat the oil in a deep frying pan over a medium-high heat until a piece sizzles at once.
+  - text: Heat the oil in a deep pan, no more than a third full, over a medium-high heat until a piece sizzles at once. Never leave the pan unattended.
     uses: [vegetable oil]
-  - text: Fry in batches for 4 minutes each, turning, until dark gold at the edges. Drain on kitchen paper.
+  - text: Shake off any liquid, which would make the oil spit, and fry in batches for 4 minutes each, turning, until dark gold at the edges. Drain on kitchen paper.
     timer: 4m

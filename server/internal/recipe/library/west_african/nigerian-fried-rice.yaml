@@ -4,7 +4,7 @@ aliases: [party fried rice]
 course: main
 servings: 4
 readyMinutes: 35
-mainIngredient: carrot
+mainIngredient: rice
 tags: [mild, kid_friendly]
 ingredients:
   - { food: carrot, amount: 3, note: finely diced }

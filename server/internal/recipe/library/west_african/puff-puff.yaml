@@ -19,7 +19,7 @@ steps:
     uses: [flour, sugar, yeast, nutmeg, salt, water]
   - text: Cover and leave somewhere warm for 55 minutes, until doubled and bubbly.
     timer: 55m
-  - text: Heat the oil to 170°C in a deep pan, no more than a third full. A drop of batter should rise straight to the top.
+  - text: Heat the oil to 170°C in a deep pan, no more than a third full. A drop of batter should rise straight to the top. Never leave the pan unattended.
     uses: [vegetable oil]
   - text: Using two greased spoons, lower in small balls of batter. Fry in batches for 5 minutes each, turning, until deep gold and dry in the centre.
     timer: 5m
