@@ -23,7 +23,7 @@ var (
 	timeOfDay      = regexp.MustCompile(`(?i)([01]?\d|2[0-3]) ?: ?([0-5]\d)(?::[0-5]\d)? ?(p)?`)
 	misreadMonth   = strings.NewReplacer("N0V", "NOV", "0CT", "OCT", "0ct", "Oct", "Ju1", "Jul")
 	misreadSlash   = regexp.MustCompile(`\b(?:(\d\d)[17](\d\d)/|(\d\d)/(\d\d)[17])((?:20)?\d\d)\b`)
-	misreadSlashes = regexp.MustCompile(`\b(\d\d)7(\d\d)7((?:20)?\d\d +\d\d?:\d\d)`)
+	misreadSlashes = regexp.MustCompile(`\b(\d\d)7(\d\d)7(20\d\d +\d\d?:\d\d)`)
 	letterInDate   = regexp.MustCompile(`[\dOo]{1,2}[/-][\dOo]{1,2}[/-][\dOo]{2,4}`)
 	otherDateLabel = regexp.MustCompile(`(?i)exp|valid|until|before|return|refund|week of|\bends?\b|\bby\b *:? *\d|thru|through|birth|\bdob\b|since|as of|closes|draw`)
 	// expiryLabel matches a product's use-by date.

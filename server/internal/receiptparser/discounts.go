@@ -61,7 +61,7 @@ func removeVoidedItems(entries []entry, items []*item) []*item {
 
 // collectDiscounts returns the discounts among the purchases and those before the payment.
 func collectDiscounts(parts sections, items []*item) []discount {
-	priced := slices.DeleteFunc(slices.Clone(items), isUnpriced)
+	priced := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool { return isUnpriced(candidate) || isFee(candidate) })
 	itemDiscounts, summaryDiscounts := collectItemDiscounts(parts.purchases, priced), collectSummaryDiscounts(parts.summary, priced)
 	discounts := slices.Concat(itemDiscounts, summaryDiscounts)
 	signedSum := sumDiscounts(slices.DeleteFunc(itemDiscounts, func(d discount) bool { return d.class != classSigned }))
@@ -159,17 +159,15 @@ func findNamedItem(e entry, items []*item, above *item) *item {
 	var best *item
 	bestScore := 0
 	for _, candidate := range items {
-		if above != nil && candidate.first > above.first {
-			break
-		}
+		isBelow := above != nil && candidate.first > above.first
 		score := countSharedWords(words, candidate.description)
-		if 2*score <= len(words) {
+		if 2*score <= len(words) || isBelow {
 			score = 0
 		}
 		if slices.ContainsFunc(codeDigits.FindAllString(candidate.rawText, -1), func(code string) bool { return slices.Contains(codes, code) }) {
 			score = len(words) + 1
 		}
-		if score > 0 && score >= bestScore {
+		if score > bestScore || (score > 0 && score == bestScore && !isBelow) {
 			best, bestScore = candidate, score
 		}
 	}

@@ -65,6 +65,21 @@ func TestParseSubtractsDiscounts(t *testing.T) {
 			expected: []string{"MILK 1.20", "CHICKEN 3.00"},
 		},
 		{
+			name: "minus after the flag or before a misread currency sign", currency: "GBP",
+			rows:     []string{"HAM|2.00", "HAM OFFER|0.50F-", "MILK|1.20", "MILK OFFER|-t0.20"},
+			expected: []string{"HAM 1.50", "MILK 1.00"},
+		},
+		{
+			name: "name repeated on the row above", currency: "GBP",
+			rows:     []string{"PIZZA|3.00", "MILK|1.20", "PIZZA", "2 for £5|-0.50"},
+			expected: []string{"PIZZA 2.50", "MILK 1.20"},
+		},
+		{
+			name: "after a deposit, and before its item", currency: "CAD",
+			rows:     []string{"COLA|6.00", "DEPOSIT|1.20", "Savings|1.00-", "55511 /67890|2.00-", "67890 MILK|5.00"},
+			expected: []string{"COLA 5.00", "DEPOSIT 1.20", "MILK 3.00"},
+		},
+		{
 			name: "named multi-buy after the subtotal", currency: "GBP",
 			rows: []string{
 				"PIZZA|3.00", "PIZZA|3.00", "MILK|1.20",

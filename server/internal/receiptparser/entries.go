@@ -2,6 +2,7 @@ package receiptparser
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -76,9 +77,22 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 		if parsed.kind == kindNetPrice && len(entries) > 0 && entries[len(entries)-1].kind == kindText {
 			parsed.kind = kindDetail
 		}
+		// A name with no price, repeated over a deduction, is the first row of that discount.
+		if last := len(entries) - 1; parsed.kind == kindDiscount && parsed.amount < 0 && last > 0 && repeatsName(entries[:last], entries[last]) {
+			entries[last].kind = kindNote
+			parsed.description = entries[last].description + " " + parsed.description
+		}
 		entries = append(entries, parsed)
 	}
 	return entries
+}
+
+// repeatsName reports whether e is unpriced text that repeats the description of an earlier item.
+func repeatsName(earlier []entry, e entry) bool {
+	const minSimilarity = 0.7
+	return e.kind == kindText && slices.ContainsFunc(earlier, func(other entry) bool {
+		return other.kind == kindItem && computeSimilarity(other.description, e.description) >= minSimilarity
+	})
 }
 
 func (f moneyFormat) parseEntry(r row) entry {

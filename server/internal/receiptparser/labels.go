@@ -64,6 +64,10 @@ var labelRules = []labelRule{
 var feeLabel = regexp.MustCompile(`^[a-z]?crv|deposit|^(?:btl|bottle|can)dep|pfand|statiegeld|consigne|(?:bag|recycling|recycle|enviro|environmental|eco|` +
 	`service|delivery|card)(?:fee|charge|levy|tax)|surcharge|redemptionval|donation|^carrierbag`)
 
+func isFee(candidate *item) bool {
+	return feeLabel.MatchString(createLabel(candidate.description))
+}
+
 // correctableWords are long enough that one wrong letter still identifies them.
 var correctableWords = strings.Fields(`total subtotal balance savings saving discount change coupon regular amount promotion promotions payment mastercard`)
 

@@ -20,7 +20,7 @@ const (
 	// currencySign includes the letters that the recogniser returns for £ and €, which it does not know.
 	currencySign = `(?:(?:\b(?:NZ|AU|US|CA|HK|[ACSR]))?[$£€¥￥₹₩]|\b(?:RM|R[ps]\.?|GBP|EUR|USD|CHF)|\b[EfFCLSs])`
 	// amountFlags matches the tax and promotion marks after an amount, and a currency that follows it.
-	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*×#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}`
+	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*×#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}-?`
 )
 
 // moneyFormat is the way that one receipt prints amounts.
@@ -37,7 +37,7 @@ func newMoneyFormat(decimalPlaces int32, number string) moneyFormat {
 		decimalPlaces: decimalPlaces,
 		number:        regexp.MustCompile(number),
 		trailingAmount: regexp.MustCompile(`^(|.*?[^\d.,]|.*?[^\d][.,]+)??((?:(?:^|  )- {1,2}|[-~(])?(?:` + currencySign + ` {0,2})?-?)(` +
-			number + `)(0?(?: {0,2}-0?|\)| ?CR\b)?)(` + amountFlags + `)$`),
+			number + `)(0?(?: {0,2}[-~]0?|\)| ?CR\b)?)(` + amountFlags + `)$`),
 	}
 }
 
@@ -48,6 +48,8 @@ var (
 
 	// unitSuffix matches flags that show the number before them to be a size or a rate.
 	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|litres?|liters?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l\b|(?-i: ?m?g)$)`)
+	// signBeforeSymbol matches a minus sign before a currency sign that was read as any other character.
+	signBeforeSymbol = regexp.MustCompile(`(?:^| )-[^\d\s] ?$`)
 	// spacedNumber matches a decimal separator that the recogniser has surrounded with spaces.
 	spacedNumber = regexp.MustCompile(`(\d) {0,2}([.,]) {0,2}(\d{2,3}(?:$|[^\d.,]))`)
 	// lettersInNumber matches an amount in which a zero may have been read as a letter.
@@ -111,10 +113,13 @@ func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount
 	if match == nil || unitSuffix.MatchString(match[5]) {
 		return text, printedAmount{}, false
 	}
-	body, prefix, number, suffix := match[1], match[2], match[3], match[4]
-	amount = printedAmount{value: f.parseNumber(number), flags: strings.Join(listWords(match[5]), ""), hasExtraZero: strings.HasPrefix(suffix, "0")}
+	body, prefix, number, suffix, flags := match[1], match[2], match[3], match[4], match[5]
+	amount = printedAmount{value: f.parseNumber(number), flags: strings.Join(listWords(flags), ""), hasExtraZero: strings.HasPrefix(suffix, "0")}
 	isParenthesised := strings.Contains(prefix, "(") && strings.Contains(suffix, ")")
-	if isParenthesised || strings.ContainsAny(prefix, "-~") || strings.ContainsAny(suffix, "-C") {
+	if sign := signBeforeSymbol.FindString(body + prefix); sign != "" {
+		body, prefix = strings.TrimSuffix(body+prefix, sign), sign
+	}
+	if isParenthesised || strings.ContainsAny(prefix, "-~") || strings.ContainsAny(suffix, "-~C") || strings.HasSuffix(flags, "-") {
 		amount.value = -amount.value
 	}
 	return strings.TrimSpace(body), amount, true

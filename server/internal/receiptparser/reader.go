@@ -94,7 +94,7 @@ func (r receiptReader) createLine(purchased *item, column numberColumn, netPrice
 // matchItem matches the description, and adds the produce code when the words alone are not enough.
 func (r receiptReader) matchItem(purchased *item) namematch.Match {
 	match := r.matchText(purchased.description)
-	if feeLabel.MatchString(createLabel(purchased.description)) {
+	if isFee(purchased) {
 		return namematch.Match{Name: match.Name}
 	}
 	if code := findProduceCode(purchased.rawText); code != "" && match.NeedsReview {
