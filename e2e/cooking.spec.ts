@@ -5,21 +5,16 @@ import {
   openTab,
   pressButton,
 } from './support/controls';
-import {
-  finishSteps,
-  getSavingsCard,
-  startCooking,
-  type Stock,
-  stockPantry,
-} from './support/cooking';
+import { finishSteps, getSavingsCard, startCooking } from './support/cooking';
 import { createHousehold, signIn, type TestMember } from './support/household';
+import { type StockedFood, stockFoods } from './support/kitchen';
 import { getPantryRows } from './support/receipts';
 
-const SIX_EGGS: Stock = { name: 'Eggs', quantity: 6, unit: 'pcs' };
+const SIX_EGGS: StockedFood = ['Eggs', 6, 'pcs', 14];
 
-async function signInWithStock(page: Page, stock: Stock[]) {
+async function signInWithStock(page: Page, stock: StockedFood[]) {
   const owner = await createHousehold();
-  await stockPantry(owner, stock);
+  await stockFoods(owner, stock);
   await signIn(page, owner);
   return owner;
 }
@@ -56,9 +51,7 @@ test('acceptance check 6: cooking with 4 of 6 eggs leaves 2, and confirming agai
 test('acceptance check 7: cooking all of an item priced 3.00 that expires tomorrow raises the Home figure by 3.00', async ({
   page,
 }) => {
-  await signInWithStock(page, [
-    { name: 'Eggs', quantity: 4, unit: 'pcs', price: 3, daysLeft: 1 },
-  ]);
+  await signInWithStock(page, [['Eggs', 4, 'pcs', 1, 3]]);
   await expect(getSavingsCard(page)).toContainText('~£0.00');
 
   await startCooking(page, 'Cheese omelette');
@@ -119,7 +112,7 @@ test('a cook that is confirmed offline reaches the server on reconnect', async (
 }) => {
   const owner = await signInWithStock(page, [
     SIX_EGGS,
-    { name: 'Cheddar', quantity: 0.35, unit: 'kg' },
+    ['Cheddar', 0.35, 'kg', 14],
   ]);
   const proposal = page.waitForResponse('**/deductions?*');
   await startCooking(page, 'Cheese omelette');
@@ -144,9 +137,7 @@ test('a cook that is confirmed offline reaches the server on reconnect', async (
 test('Undo restores the pantry and the value rescued, and removes the leftovers', async ({
   page,
 }) => {
-  const owner = await signInWithStock(page, [
-    { ...SIX_EGGS, price: 3, daysLeft: 1 },
-  ]);
+  const owner = await signInWithStock(page, [['Eggs', 6, 'pcs', 1, 3]]);
   await startCooking(page, 'Cheese omelette');
   await finishSteps(page);
   await page.getByRole('switch', { name: 'Save leftovers' }).click();

@@ -1,33 +1,22 @@
 import type { Page } from '@playwright/test';
 import { denyPermission, fillField, pressButton } from '../support/controls';
-import {
-  finishSteps,
-  openRecipe,
-  startCooking,
-  type Stock,
-  stockPantry,
-} from '../support/cooking';
+import { finishSteps, openRecipe, startCooking } from '../support/cooking';
 import { createHousehold, signIn } from '../support/household';
+import { type StockedFood, stockFoods } from '../support/kitchen';
 import { expect, test } from '../support/screenshotTest';
 
-const SHAKSHUKA_STOCK: Stock[] = [
-  { name: 'Eggs', quantity: 6, unit: 'pcs', price: 2.4, daysLeft: 2 },
-  { name: 'Chopped tomatoes', quantity: 400, unit: 'g', price: 0.6 },
-  {
-    name: 'Organic red peppers',
-    quantity: 3,
-    unit: 'pcs',
-    price: 1.8,
-    daysLeft: 1,
-  },
-  { name: 'Onions', quantity: 1, unit: 'kg', price: 1.1 },
-  { name: 'Paprika', quantity: 1, unit: 'pcs' },
-  { name: 'Feta', quantity: 200, unit: 'g', price: 2.2, daysLeft: 2 },
+const SHAKSHUKA_STOCK: StockedFood[] = [
+  ['Eggs', 6, 'pcs', 2, 2.4],
+  ['Chopped tomatoes', 400, 'g', 14, 0.6],
+  ['Organic red peppers', 3, 'pcs', 1, 1.8],
+  ['Onions', 1, 'kg', 14, 1.1],
+  ['Paprika', 1, 'pcs', 14],
+  ['Feta', 200, 'g', 2, 2.2],
 ];
 
 async function signInWithStock(page: Page, stock = SHAKSHUKA_STOCK) {
   const owner = await createHousehold();
-  await stockPantry(owner, stock);
+  await stockFoods(owner, stock);
   await signIn(page, owner);
   return owner;
 }

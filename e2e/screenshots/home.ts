@@ -55,6 +55,40 @@ test('home before and after the first scan', async ({ page, capture }) => {
   await capture('home-staples-offer');
 });
 
+test('home after the last item is used', async ({ page, capture }) => {
+  const owner = await createHousehold();
+  await stockFoods(owner, [['Spinach', 200, 'g', 1, 1.5]]);
+  await signIn(page, owner);
+  await expect(page.getByText('Use it up')).toBeVisible();
+  const { pantryItems } = await owner.api.get('/sync');
+  for (const { id, quantity } of pantryItems) {
+    await owner.api.put('/records/pantry_event/{id}', {
+      path: { id: randomUUID() },
+      body: {
+        pantryItemId: id,
+        kind: 'used',
+        quantityDelta: -quantity,
+        at: new Date().toISOString(),
+      },
+    });
+  }
+  await expect(page.getByText('Your pantry is empty')).toBeVisible();
+  await expect(page.getByText('~£1.50')).toBeVisible();
+  await capture('home-emptied');
+});
+
+test('home with an allergen that is due soon', async ({ page, capture }) => {
+  const owner = await createHousehold({ allergens: ['milk'] });
+  await stockFoods(owner, [
+    ['Feta', 200, 'g', 0],
+    ['Spinach', 200, 'g', 1],
+    ['Tofu', 300, 'g', 2],
+  ]);
+  await signIn(page, owner);
+  await expect(page.getByText('Contains milk')).toBeVisible();
+  await capture('home-expiring-allergen');
+});
+
 test('home while loading and failing', async ({ page, capture }) => {
   const owner = await createHousehold(
     {},

@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from '../support/controls';
-import { createHousehold, signIn } from '../support/household';
+import { openRecipe } from '../support/cooking';
+import {
+  createHousehold,
+  signIn,
+  signInToNewHousehold,
+} from '../support/household';
 import { SATAY_FOODS, stockFoods } from '../support/kitchen';
 import { expect, test } from '../support/screenshotTest';
 
@@ -15,6 +20,14 @@ async function signInWithAllergy(page: Page) {
 
 async function waitForResults(page: Page, name = /^\d+ recipes?$/) {
   await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+async function waitForImages(page: Page) {
+  const images = page.locator('img[src*="/recipes/"]');
+  await expect(images).not.toHaveCount(0);
+  await images.evaluateAll(elements =>
+    Promise.all(elements.map(image => (image as HTMLImageElement).decode())),
+  );
 }
 
 async function searchFor(page: Page, text: string) {
@@ -34,6 +47,7 @@ test('recipe search', async ({ page, capture, context }) => {
   await capture('recipe-search-cuisine-sheet');
   await page.getByRole('radio', { name: 'Thai' }).click();
   await searchFor(page, 'chicken');
+  await waitForImages(page);
   await capture('recipe-search');
 
   await searchFor(page, 'zzz');
@@ -58,6 +72,45 @@ test('recipe search while loading and failing', async ({ page, capture }) => {
   await page.getByRole('searchbox').fill('soup');
   await expect(page.getByText('Couldn’t load recipes')).toBeVisible();
   await capture('recipe-search-error');
+});
+
+test('recipe search when the next page fails', async ({ page, capture }) => {
+  await signInWithAllergy(page);
+  await page.route('**/api/recipes?*page=2*', route => route.abort());
+  await pressButton(page, 'Search recipes');
+  await waitForResults(page);
+  await page
+    .getByRole('button', { name: /\d+ minutes$/ })
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(
+      page.getByRole('button', { name: 'Try again' }),
+    ).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
+  await capture('recipe-search-next-page-error');
+});
+
+test('recipe detail of a removed recipe', async ({ page, capture }) => {
+  await signInWithAllergy(page);
+  await page.route('**/api/recipes/chicken-satay', route =>
+    route.continue({ url: `${route.request().url()}-removed` }),
+  );
+  await pressButton(page, 'Search recipes');
+  await searchFor(page, 'satay');
+  await pressButton(page, /^Chicken satay/);
+  await expect(page.getByText('This recipe is gone')).toBeVisible();
+  await capture('recipe-detail-gone');
+});
+
+test('recipe detail with a diet conflict', async ({ page, capture }) => {
+  await signInToNewHousehold(page, { diets: ['vegan'] });
+  await openRecipe(page, 'Shakshuka');
+  await expect(
+    page.getByText(/doesn’t fit your household’s diet/),
+  ).toBeVisible();
+  await capture('recipe-detail-diet-conflict');
 });
 
 test('recipe detail', async ({ page, capture }) => {

@@ -1,7 +1,8 @@
 import { DemoRecords } from '../../dev/demo/records';
 import { pressButton } from '../support/controls';
-import { getSavingsCard, stockPantry } from '../support/cooking';
+import { getSavingsCard } from '../support/cooking';
 import { createHousehold, signIn } from '../support/household';
+import { stockFoods } from '../support/kitchen';
 import { expect, test } from '../support/screenshotTest';
 
 test('savings', async ({ page, capture }) => {
@@ -20,7 +21,7 @@ test('savings', async ({ page, capture }) => {
 
 test('savings with no history', async ({ page, capture }) => {
   const owner = await createHousehold({ currency: 'JPY' });
-  await stockPantry(owner, [{ name: 'Tofu', quantity: 300, unit: 'g' }]);
+  await stockFoods(owner, [['Tofu', 300, 'g', 14]]);
   await signIn(page, owner);
   await expect(getSavingsCard(page)).toBeVisible();
   await capture('savings-card-no-prices');
@@ -28,9 +29,7 @@ test('savings with no history', async ({ page, capture }) => {
   await capture('savings-no-prices');
 
   await pressButton(page, 'Back');
-  await stockPantry(owner, [
-    { name: 'Eggs', quantity: 6, unit: 'pcs', price: 280 },
-  ]);
+  await stockFoods(owner, [['Eggs', 6, 'pcs', 14, 280]]);
   await expect(getSavingsCard(page)).toContainText('~¥0');
   await getSavingsCard(page).click();
   await capture('savings-empty');
@@ -38,7 +37,7 @@ test('savings with no history', async ({ page, capture }) => {
 
 test('savings that fail to load', async ({ page, capture }) => {
   const owner = await createHousehold();
-  await stockPantry(owner, [{ name: 'Tofu', quantity: 300, unit: 'g' }]);
+  await stockFoods(owner, [['Tofu', 300, 'g', 14]]);
   await page.route('**/api/savings', route => route.abort());
   await signIn(page, owner);
   await expect(getSavingsCard(page)).toBeVisible();

@@ -1,41 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import moment from 'moment-timezone';
-import type { Unit } from '../../services/api';
-import { computeUnitPrice } from '../../utils/pantryItem';
 import { pressButton } from './controls';
-import type { TestMember } from './household';
-
-export interface Stock {
-  name: string;
-  quantity: number;
-  unit: Unit;
-  price?: number;
-  daysLeft?: number;
-}
-
-export async function stockPantry(
-  { api, household }: TestMember,
-  stock: Stock[],
-) {
-  for (const { name, quantity, unit, price = null, daysLeft = 14 } of stock) {
-    await api.put('/records/pantry_item/{id}', {
-      path: { id: randomUUID() },
-      body: {
-        name,
-        quantity,
-        unit,
-        unitPrice: computeUnitPrice(price, quantity),
-        location: 'fridge',
-        expiryDate: moment
-          .tz(household.timeZone)
-          .add(daysLeft, 'days')
-          .format('YYYY-MM-DD'),
-        updatedAt: new Date().toISOString(),
-      },
-    });
-  }
-}
 
 /** Goes from Home to Recipe Detail. */
 export async function openRecipe(page: Page, title: string) {

@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import moment from 'moment-timezone';
 import type { Unit } from '../../services/api';
 import { addDays } from '../../utils/calendarDate';
+import { computeUnitPrice } from '../../utils/pantryItem';
 import type { TestMember } from './household';
 
 export type StockedFood = [
   name: string,
   quantity: number,
   unit: Unit,
-  daysLeft: number,
+  daysUntilExpiry: number,
+  price?: number,
 ];
 
 /** Everything that `chicken-satay` needs, with too little chicken for its four servings. */
@@ -29,15 +31,16 @@ export function getHouseholdDate({ household }: TestMember): string {
 }
 
 export async function stockFoods(member: TestMember, foods: StockedFood[]) {
-  for (const [name, quantity, unit, daysLeft] of foods) {
+  for (const [name, quantity, unit, daysUntilExpiry, price = null] of foods) {
     await member.api.put('/records/pantry_item/{id}', {
       path: { id: randomUUID() },
       body: {
         name,
         quantity,
         unit,
+        unitPrice: computeUnitPrice(price, quantity),
         location: 'fridge',
-        expiryDate: addDays(getHouseholdDate(member), daysLeft),
+        expiryDate: addDays(getHouseholdDate(member), daysUntilExpiry),
         updatedAt: new Date().toISOString(),
       },
     });
