@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { FoodForm } from '../hooks/useFoodForm';
 import { useHousehold } from '../hooks/useHousehold';
 import { getCurrencySymbol } from '../utils/money';
-import { UNITS } from '../utils/quantity';
 import { LOCATIONS } from '../utils/shelfLife';
 import { bindField } from './bindField';
 import { ExpiryField } from './ExpiryField';
@@ -12,8 +11,8 @@ import { FoodNameField } from './FoodNameField';
 import { FormField } from './FormField';
 import { LOCATION_OPTIONS } from './locationOptions';
 import { SegmentedControl } from './SegmentedControl';
+import { UNIT_SEGMENTS } from './unitSegments';
 
-const UNIT_SEGMENTS = UNITS.map(unit => ({ value: unit, label: unit }));
 
 const LOCATION_SEGMENTS = LOCATIONS.map(location => ({
   value: location,

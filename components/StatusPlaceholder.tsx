@@ -1,14 +1,13 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/ThemeScope';
 import { FoodIcon } from './FoodIcon';
 import { LabelButton, type LabelButtonProps } from './LabelButton';
 import { LineIcon } from './LineIcon';
 import { Typography } from './Typography';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useWindowSize } from './useWindowSize';
 
 type Emojis = readonly [string, string, string];
 
@@ -66,8 +65,7 @@ interface IllustrationProps {
 function Illustration({ icon, tone, emojis }: IllustrationProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const size = isShortWindow ? 104 : 160;
+  const size = useWindowSize().isShort ? 104 : 160;
   return (
     <View
       className="items-center justify-center self-center rounded-full"

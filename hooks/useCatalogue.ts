@@ -8,6 +8,7 @@ const CATALOGUE_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 /** Serves until this device has downloaded the catalogue once. */
 const EMPTY_CATALOGUE = new Catalogue({
   ingredients: [],
+  aisles: [],
   fallbackShelfLife: {
     fridgeDays: 5,
     freezerDays: 90,

@@ -8,7 +8,7 @@ import type { Undo } from '../services/sync';
 import { useCurrentUser } from './useHousehold';
 import { useRecords } from './useRecords';
 
-export type CookSettings = Pick<
+type CookSettings = Pick<
   CookSession,
   'recipeId' | 'servings' | 'mealPlanEntryId'
 >;
@@ -28,6 +28,10 @@ export function useUnfinishedCooks(): CookSession[] {
         .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
     [sessions, userId],
   );
+}
+
+export function useUnfinishedCook(recipeId: string): CookSession | undefined {
+  return useUnfinishedCooks().find(session => session.recipeId === recipeId);
 }
 
 export function useCookProgress(cookSessionId: string) {

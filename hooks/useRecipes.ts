@@ -1,6 +1,5 @@
 import {
   queryOptions,
-  useInfiniteQuery,
   useMutation,
   useQueries,
   useQuery,
@@ -18,12 +17,12 @@ import type {
 } from '../services/api';
 import { createDerivedQueryKey } from '../services/session/queryClient';
 import { listRecipeConflicts } from '../utils/recipeConflicts';
-import type { RecipeFilters } from '../utils/recipeFilters';
+import { matchesFilters, type RecipeFilters } from '../utils/recipeFilters';
 import { useFoodConflicts } from './useFoodConflicts';
 import { useHousehold } from './useHousehold';
 
 const RECIPE_QUERY_KEY = createDerivedQueryKey('recipe');
-const SEARCH_QUERY_KEY = createDerivedQueryKey('recipeSearch');
+export const SEARCH_QUERY_KEY = createDerivedQueryKey('recipeSearch');
 const PREFETCH_STALE_TIME_MS = 60 * 60 * 1000;
 
 function buildRecipeQuery(api: ApiClient, recipeId: string) {
@@ -85,13 +84,17 @@ export function useRecipesById(recipeIds: string[]): Map<string, Recipe> {
   );
 }
 
-/** Returns the recipes that this device has fetched, as of the current render, ordered by title. */
-export function useStoredRecipes(): Recipe[] {
+/** Returns a function that searches the recipes that this device has fetched, and orders them by title. */
+export function useStoredRecipeSearch(): (filters: RecipeFilters) => Recipe[] {
+  const queryClient = useQueryClient();
   const updateConflicts = useCurrentConflicts();
-  return useQueryClient()
-    .getQueriesData<Recipe>({ queryKey: RECIPE_QUERY_KEY })
-    .flatMap(([, recipe]) => (recipe ? updateConflicts(recipe) : []))
-    .sort((left, right) => left.title.localeCompare(right.title));
+  return filters =>
+    queryClient
+      .getQueriesData<Recipe>({ queryKey: RECIPE_QUERY_KEY })
+      .flatMap(([, recipe]) => recipe ?? [])
+      .filter(recipe => matchesFilters(recipe, filters))
+      .map(updateConflicts)
+      .sort((left, right) => left.title.localeCompare(right.title));
 }
 
 /** Stores the recipes on the device, so that they open offline. Memoize `recipeIds`. */
@@ -151,34 +154,6 @@ export function useSampleRecipes() {
       [omitConflicting],
     ),
   });
-}
-
-export function useRecipeSearch(filters: RecipeFilters) {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: [...SEARCH_QUERY_KEY, filters],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/recipes', { query: { ...filters, page: pageParam }, signal }),
-    initialPageParam: 1,
-    getNextPageParam: ({ recipes, totalCount }, pages) => {
-      const loadedCount = pages.flatMap(page => page.recipes).length;
-      const hasNextPage = recipes.length > 0 && loadedCount < totalCount;
-      return hasNextPage ? pages.length + 1 : null;
-    },
-    placeholderData: previousData => previousData,
-    select: mergePages,
-  });
-}
-
-/** A pantry change between two requests reorders the results, so a recipe can be on two pages. */
-function mergePages({ pages }: { pages: RecipePage[] }): RecipePage {
-  const recipesById = new Map(
-    pages.flatMap(page => page.recipes).map(recipe => [recipe.id, recipe]),
-  );
-  return {
-    recipes: [...recipesById.values()],
-    totalCount: pages[0]?.totalCount ?? 0,
-  };
 }
 
 /** The mutation stays pending until the recipe is refetched. Calls for one recipe run in order. */

@@ -105,9 +105,17 @@ export function useShoppingNeeds() {
     isCovered: (need: FoodNeed): boolean =>
       computeUnlistedAmount(need, outstandingItems, catalogue) === 0,
 
-    /** Lists the uncovered amount of each need, and returns the names of the foods that it added. */
-    addNeeds(needs: FoodNeed[]): { names: string[]; undo: Undo } {
-      const itemIds = outstandingItems.map(({ id }) => id);
+    /**
+     * Lists the uncovered amount of each need, and returns the names of the foods that it added.
+     * It ignores the items that are listed for `ignoredRecipeTitles`.
+     */
+    addNeeds(
+      needs: FoodNeed[],
+      ignoredRecipeTitles: string[] = [],
+    ): { names: string[]; undo: Undo } {
+      const itemIds = outstandingItems
+        .filter(({ note }) => !ignoredRecipeTitles.includes(note ?? ''))
+        .map(({ id }) => id);
       const names = new Set<string>();
       const undos: Undo[] = [];
       for (const need of needs) {

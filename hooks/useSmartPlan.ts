@@ -3,6 +3,8 @@ import { useApi } from '../contexts/SessionContext';
 import type { CalendarDate, RecipeSummary, SmartPlan } from '../services/api';
 import { createDerivedQueryKey } from '../services/session/queryClient';
 import { hasMealAt } from '../utils/mealPlan';
+import { listRecipeConflicts } from '../utils/recipeConflicts';
+import { useHousehold } from './useHousehold';
 import { useMealPlanEntries } from './useMealPlan';
 import { useToday } from './useToday';
 
@@ -13,17 +15,20 @@ export interface SmartPlanOffer {
   firstDate: CalendarDate;
 }
 
-/** Returns null when there is no plan, or when too few of a cached plan's dates are still open. */
+/** Returns null when there is no plan, or when a cached plan no longer fits the open dates or the dietary profile. */
 export function useSmartPlan(): SmartPlanOffer | null {
   const api = useApi();
   const entries = useMealPlanEntries();
   const today = useToday();
+  const household = useHousehold();
   const { data: plan } = useQuery({
     queryKey: createDerivedQueryKey('smartPlan'),
     queryFn: ({ signal }) => api.get('/smart-plan', { signal }),
     meta: { isPersisted: true },
   });
-  if (!plan || plan.recipes.length === 0) {
+  const hasConflict = (recipe: RecipeSummary) =>
+    listRecipeConflicts(recipe, household).length > 0;
+  if (!plan || plan.recipes.length === 0 || plan.recipes.some(hasConflict)) {
     return null;
   }
   const openDates = plan.openDates.filter(

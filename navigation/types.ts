@@ -29,14 +29,13 @@ export type RootStackParamList = {
   ItemEditor: { itemId?: string } | undefined;
   RecipeSearch:
     | {
-        query?: string;
         /** Lists the recipes that use the food with this canonical name. */
         ingredient?: string;
       }
     | undefined;
   RecipeDetail: {
     recipeId: string;
-    servings?: number;
+
     mealPlanEntryId?: string;
   };
   AddMeal: { date: string };

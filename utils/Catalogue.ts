@@ -84,6 +84,11 @@ export class Catalogue {
     return this.find(name)?.canonicalName ?? normalizeName(name);
   }
 
+  /** Returns the aisle's index in the order of a typical shop. */
+  getAisleIndex(aisle: string): number {
+    return this.list.aisles.indexOf(aisle);
+  }
+
   getShelfLife(ingredient: Ingredient | undefined): ShelfLife {
     return ingredient?.shelfLife ?? this.list.fallbackShelfLife;
   }

@@ -88,3 +88,55 @@ describe('a ticked item', () => {
     expect(listOutstandingItems([item], [], '2027-01-13')).toEqual([]);
   });
 });
+
+describe('a recipe with 100 g of cheddar and another with 100 g of cheese', () => {
+  function computeCheeseAddition(
+    cheeseStock: Partial<RecipeIngredient>,
+    items: ShoppingItem[] = [],
+  ) {
+    const buildMeal = (name: string, stock: Partial<RecipeIngredient>) => ({
+      servings: 2,
+      recipe: buildRecipe({
+        id: name,
+        title: `${name} toastie`,
+        ingredients: [
+          buildRecipeIngredient({
+            name,
+            amount: 100,
+            availability: 'have',
+            availableAmount: 150,
+            stockFoodNames: ['cheddar'],
+            ...stock,
+          }),
+        ],
+      }),
+    });
+    const cheeseMeal = buildMeal('Cheese', cheeseStock);
+    const [need] = listRecipeNeeds(
+      cheeseMeal.recipe,
+      [buildMeal('Cheddar', {}), cheeseMeal],
+      catalogue,
+    );
+    return computeUnlistedAmount(need!, items, catalogue);
+  }
+
+  test('count 150 g of cheddar in the pantry once', () => {
+    expect(computeCheeseAddition({})).toBe(50);
+  });
+
+  test('list their common shortfall once', () => {
+    const cheddar = buildShoppingItem({
+      name: 'Cheddar',
+      quantity: 50,
+      unit: 'g',
+      source: 'recipe',
+      note: 'Cheddar toastie',
+    });
+
+    expect(computeCheeseAddition({}, [cheddar])).toBe(0);
+  });
+
+  test('do not compete when different foods supply them', () => {
+    expect(computeCheeseAddition({ stockFoodNames: ['edam'] })).toBe(0);
+  });
+});

@@ -39,6 +39,8 @@ export interface FoodNeed {
   /** What all meals that share the stock need together, `amount` included. */
   totalAmount: number;
   stockAmount: number;
+  /** The canonical names of the ingredients that `totalAmount` covers, such as cheese and cheddar. */
+  competingNames: string[];
   /** The titles of the recipes that `totalAmount` covers. */
   recipeTitles: string[];
 }
@@ -65,7 +67,7 @@ function estimateAmount(
 }
 
 /** A staple, and stock whose amount cannot be compared, count as enough. */
-function canRunShort({ availability, availableAmount }: RecipeIngredient) {
+function canHaveShortfall({ availability, availableAmount }: RecipeIngredient) {
   return (
     availability === 'missing' ||
     (availability === 'have' && availableAmount !== null)
@@ -80,36 +82,66 @@ function getShopUnit(recipeUnit: Unit, food: Ingredient | undefined): Unit {
     : packUnit;
 }
 
+/** Whether whatever `other` takes from the pantry lowers the stock of `ingredient`. */
+function competesForStock(
+  other: RecipeIngredient,
+  ingredient: RecipeIngredient,
+): boolean {
+  const { stockFoodNames } = other;
+  return (
+    other.canonicalName === ingredient.canonicalName ||
+    (canHaveShortfall(other) &&
+      stockFoodNames.length > 0 &&
+      stockFoodNames.every(name => ingredient.stockFoodNames.includes(name)))
+  );
+}
+
+function listScaledIngredients({ recipe, servings }: Meal): RecipeIngredient[] {
+  const scale = servings / recipe.servings;
+  return recipe.ingredients.map(ingredient => ({
+    ...ingredient,
+    amount: ingredient.amount * scale,
+  }));
+}
+
 /** Lists what the `meals` that cook `recipe` need. All of `meals` draw on the same stock. */
 export function listRecipeNeeds(
   recipe: Recipe,
   meals: Meal[],
   catalogue: Catalogue,
 ): FoodNeed[] {
-  return recipe.ingredients.filter(canRunShort).map(ingredient => {
+  const allIngredients = meals.flatMap(listScaledIngredients);
+  const ownIngredients = meals
+    .filter(meal => meal.recipe.id === recipe.id)
+    .flatMap(listScaledIngredients);
+
+  return recipe.ingredients.filter(canHaveShortfall).map(ingredient => {
     const { canonicalName } = ingredient;
     const food = catalogue.get(canonicalName);
     const unit = getShopUnit(ingredient.unit, food);
     const convert = (amount: number, fromUnit: Unit) =>
       estimateAmount(amount, fromUnit, unit, food) ?? 0;
-    const addDemand = (total: number, meal: Meal) => {
-      const used = meal.recipe.ingredients.find(
-        other => other.canonicalName === canonicalName,
+    const sumAmounts = (ingredients: RecipeIngredient[]) =>
+      ingredients.reduce(
+        (sum, used) => sum + convert(used.amount, used.unit),
+        0,
       );
-      const scale = meal.servings / meal.recipe.servings;
-      return used ? total + convert(used.amount * scale, used.unit) : total;
-    };
+    const competitors = allIngredients.filter(other =>
+      competesForStock(other, ingredient),
+    );
+
     return {
       name: capitalize(food?.displayName ?? ingredient.name),
       canonicalName,
       source: 'recipe',
       note: recipe.title,
       unit,
-      amount: meals
-        .filter(meal => meal.recipe.id === recipe.id)
-        .reduce(addDemand, 0),
-      totalAmount: meals.reduce(addDemand, 0),
+      amount: sumAmounts(
+        ownIngredients.filter(own => own.canonicalName === canonicalName),
+      ),
+      totalAmount: sumAmounts(competitors),
       stockAmount: convert(ingredient.availableAmount ?? 0, ingredient.unit),
+      competingNames: competitors.map(other => other.canonicalName),
       recipeTitles: meals.map(meal => meal.recipe.title),
     };
   });
@@ -125,6 +157,7 @@ export function listSmartPlanNeeds(plan: SmartPlan): FoodNeed[] {
     amount: convertToBaseUnit(quantity, unit),
     totalAmount: convertToBaseUnit(quantity, unit),
     stockAmount: 0,
+    competingNames: [canonicalName],
     recipeTitles: plan.recipes.map(({ title }) => title),
   }));
 }
@@ -178,8 +211,8 @@ export function computeUnlistedAmount(
       getAmount,
     );
 
-  const foodItems = items.filter(
-    item => item.canonicalName === need.canonicalName,
+  const foodItems = items.filter(item =>
+    need.competingNames.includes(item.canonicalName),
   );
   const ownItems = foodItems.filter(item => isListedFor(item, need));
   const sharedItems = foodItems.filter(

@@ -7,25 +7,6 @@ import type { ShoppingAmount } from './shoppingEntry';
 
 const FALLBACK_AISLE = 'Other';
 
-/** The catalogue's aisles, in the order of a shop. */
-const AISLES = [
-  'Fruit & veg',
-  'Bakery',
-  'Meat & fish',
-  'Dairy & eggs',
-  'Chilled',
-  'Pasta, rice & grains',
-  'Tins & jars',
-  'Sauces & oils',
-  'Herbs & spices',
-  'Baking',
-  'Breakfast',
-  'Snacks',
-  'Drinks',
-  'Frozen',
-  FALLBACK_AISLE,
-];
-
 const BASE_UNITS: Unit[] = ['pcs', 'g', 'ml'];
 
 /** The records of one food, which the list shows as one row. */
@@ -119,7 +100,10 @@ export function groupByAisle(
     row => catalogue.get(row.canonicalName)?.aisle ?? FALLBACK_AISLE,
   );
   return [...groups]
-    .sort(([left], [right]) => AISLES.indexOf(left) - AISLES.indexOf(right))
+    .sort(
+      ([left], [right]) =>
+        catalogue.getAisleIndex(left) - catalogue.getAisleIndex(right),
+    )
     .map(([title, aisleRows]) => ({ title, rows: aisleRows }));
 }
 

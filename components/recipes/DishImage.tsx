@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useApi } from '../../contexts/SessionContext';
+import { useIsOnline } from '../../services/device';
 import { DURATIONS_MS } from '../../theme/motion';
 import { LineIcon } from '../LineIcon';
 
@@ -40,12 +42,26 @@ export function DishImage({ imageUrl, className }: DishImageProps) {
 function FadingImage({ uri }: { uri: string }) {
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  // An Image never retries, so one that failed is mounted again on reconnect.
+  useEffect(() => {
+    if (isOnline) {
+      setHasFailed(false);
+    }
+  }, [isOnline]);
+
+  if (hasFailed) {
+    return null;
+  }
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Image
         source={{ uri }}
         resizeMode="cover"
         style={StyleSheet.absoluteFill}
+        onError={() => setHasFailed(true)}
         onLoad={() => {
           opacity.value = withTiming(1, { duration: DURATIONS_MS.imageFade });
         }}

@@ -3,14 +3,13 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import { View } from 'react-native';
 import type { RecipeSummary } from '../../services/api';
 import { CUISINE_LABELS, formatMinutes } from '../../utils/recipeLabels';
+import { preventLineBreaks } from '../../utils/text';
 import { PressableScale } from '../PressableScale';
 import { StatusBadge } from '../StatusBadge';
 import { SurfaceCard } from '../SurfaceCard';
 import { Typography } from '../Typography';
 import { CoverageBadge, getCoverageStatus } from './CoverageBadge';
 import { DishImage } from './DishImage';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface TileContentProps {
   recipe: RecipeSummary;
@@ -123,10 +122,7 @@ function TileText({
   reason,
   className,
 }: TileContentProps & { className: string }) {
-  const readyTime = formatMinutes(recipe.readyMinutes).replace(
-    / /g,
-    NO_BREAK_SPACE,
-  );
+  const readyTime = preventLineBreaks(formatMinutes(recipe.readyMinutes));
   return (
     <View className={clsx('justify-between gap-1.5', className)}>
       <View>

@@ -52,6 +52,15 @@ function buildIngredient(
 }
 
 export const INGREDIENT_LIST: IngredientList = {
+  aisles: [
+    'Fruit & veg',
+    'Bakery',
+    'Meat & fish',
+    'Dairy & eggs',
+    'Pasta, rice & grains',
+    'Tins & jars',
+    'Other',
+  ],
   fallbackShelfLife: FALLBACK_SHELF_LIFE,
   ingredients: [
     buildIngredient(

@@ -14,6 +14,7 @@ export function buildRecipeIngredient(
     note: '',
     availability: 'missing',
     availableAmount: null,
+    stockFoodNames: [],
     ...fields,
   };
 }

@@ -24,7 +24,12 @@ function assessIngredient(
   const availableAmount = amounts.every(amount => amount !== null)
     ? addDecimals(...amounts)
     : null;
-  return { ...ingredient, availability: 'have', availableAmount };
+  return {
+    ...ingredient,
+    availability: 'have',
+    availableAmount,
+    stockFoodNames: [ingredient.canonicalName],
+  };
 }
 
 /** Compares a recipe with the pantry, by exact canonical name, and with the dietary profile. */

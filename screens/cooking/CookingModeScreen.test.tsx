@@ -121,6 +121,32 @@ describe('starting', () => {
     ]);
   });
 
+  async function openFromSearch(server: MemoryServer) {
+    await renderApp({ server });
+    await pressControl('Search recipes');
+    await pressControl(/^Egg fried rice,/);
+  }
+
+  it('keeps the servings of an unfinished cook', async () => {
+    const server = createCookingServer({ servings: 6 });
+    await openFromSearch(server);
+    await pressControl('Resume cooking');
+    expect(server.database.listRecords('cookSessions')).toMatchObject([
+      { servings: 6 },
+    ]);
+  });
+
+  it('cooks today’s planned meal when its recipe is opened from search', async () => {
+    const server = new MemoryServer();
+    const entry = buildMealPlanEntry({ servings: 5 });
+    server.database.putRecords('mealPlanEntries', [entry]);
+    await openFromSearch(server);
+    await pressControl('Start cooking');
+    expect(server.database.listRecords('cookSessions')).toMatchObject([
+      { mealPlanEntryId: entry.id, servings: 5 },
+    ]);
+  });
+
   it('does not offer the cook of another member', async () => {
     await renderApp({ server: createCookingServer({ userId: MEMBER.id }) });
     expect(screen.queryByText('Continue cooking')).toBeNull();

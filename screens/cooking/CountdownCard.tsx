@@ -25,10 +25,7 @@ import { useRemainingSeconds } from './useRemainingSeconds';
 const SECONDS_PER_HOUR = 3600;
 
 /** Returns the changed timer, or null to remove it. */
-export type TimerTransition = (
-  timer: CookTimer,
-  now: number,
-) => CookTimer | null;
+type TimerTransition = (timer: CookTimer, now: number) => CookTimer | null;
 
 const removeTimer: TimerTransition = () => null;
 

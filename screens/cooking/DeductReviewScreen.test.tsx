@@ -6,7 +6,11 @@ import {
   type MemoryServer,
   renderApp,
 } from '../../dev/testing';
-import { fillFields, pressControl } from '../../dev/testing/controls';
+import {
+  fillFields,
+  pressControl,
+  setIsOnline,
+} from '../../dev/testing/controls';
 import {
   createCookingServer,
   restartApp,
@@ -200,6 +204,18 @@ describe('offline', () => {
     await advanceTime();
 
     expect(getQuantities(server)).toEqual({ Eggs: 2, Basmati: 0.85 });
+  });
+
+  it('says on Home that the food rescued lacks the cook, until it is sent', async () => {
+    const note = 'Updates when you’re back online';
+    const { device } = await openReview();
+    await setIsOnline(device, false);
+    await pressControl('Confirm');
+    expect(screen.getByText(note)).toBeOnTheScreen();
+
+    await setIsOnline(device, true);
+
+    expect(screen.queryByText(note)).toBeNull();
   });
 
   it('matches by name when no proposal is stored', async () => {

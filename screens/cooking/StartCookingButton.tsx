@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { LabelButton } from '../../components/LabelButton';
 import { useConflictGuard } from '../../components/recipes/useConflictGuard';
-import {
-  useCookActions,
-  useUnfinishedCooks,
-} from '../../hooks/useCookSessions';
+import { useCookActions, useUnfinishedCook } from '../../hooks/useCookSessions';
 import { useRecordEditor } from '../../hooks/useRecords';
 import type { RecipeSummary } from '../../services/api';
 
@@ -13,8 +10,6 @@ interface StartCookingButtonProps {
   recipe: Pick<RecipeSummary, 'id' | 'conflicts'>;
   servings: number;
   mealPlanEntryId?: string;
-  /** Called before Cooking Mode opens, so that a sheet can close. */
-  onStart?(): void;
 }
 
 /** Continues the user's unfinished cook of the recipe, if there is one, so that it is not deducted twice. */
@@ -22,15 +17,12 @@ export function StartCookingButton({
   recipe,
   servings,
   mealPlanEntryId,
-  onStart,
 }: StartCookingButtonProps) {
   const navigation = useNavigation();
   const editor = useRecordEditor();
   const { startCook } = useCookActions();
   const { guardAction, conflictSheet } = useConflictGuard(recipe, 'cook');
-  const unfinishedCook = useUnfinishedCooks().find(
-    ({ recipeId }) => recipeId === recipe.id,
-  );
+  const unfinishedCook = useUnfinishedCook(recipe.id);
 
   function openCookingMode() {
     const settings = {
@@ -43,16 +35,14 @@ export function StartCookingButton({
       editor.update('cookSessions', unfinishedCook.id, settings);
     }
     const cookSessionId = unfinishedCook?.id ?? startCook(settings);
-    onStart?.();
     navigation.navigate('CookingMode', { cookSessionId });
   }
 
-  const isResuming = unfinishedCook?.servings === servings;
   return (
     <>
       <LabelButton
         icon={Play}
-        label={isResuming ? 'Resume cooking' : 'Start cooking'}
+        label={unfinishedCook ? 'Resume cooking' : 'Start cooking'}
         onPress={() => guardAction(openCookingMode)}
       />
       {conflictSheet}

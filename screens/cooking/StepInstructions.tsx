@@ -4,12 +4,11 @@ import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { Recipe, RecipeStep } from '../../services/api';
+import { preventLineBreaks } from '../../utils/text';
 import { formatIngredientLabel } from './ingredientLabels';
 
 /** Captures "10 minutes" or "35 to 40 minutes", so that a split puts durations at the odd indexes. */
 const DURATION_PATTERN = /(\d[\d.]*(?: to \d[\d.]*)? (?:second|minute|hour)s?)/;
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface StepInstructionsProps {
   recipe: Recipe;
@@ -39,7 +38,7 @@ export function StepInstructions({
             part
           ) : (
             <Typography key={index} variant="step" color="accent">
-              {part.replace(/ (?=\w+$)/, NO_BREAK_SPACE)}
+              {part.replace(/ \w+$/, preventLineBreaks)}
             </Typography>
           ),
         )}

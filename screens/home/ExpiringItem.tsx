@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ConflictBadge } from '../../components/ConflictBadge';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
 import { FoodIcon } from '../../components/FoodIcon';
 import { FoodRow } from '../../components/FoodRow';
@@ -6,23 +7,37 @@ import { FoodTile } from '../../components/FoodTile';
 import { PressableScale } from '../../components/PressableScale';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { Typography } from '../../components/Typography';
-import { useFoodConflicts } from '../../hooks/useFoodConflicts';
-import type { CalendarDate, PantryItem } from '../../services/api';
+import type { CalendarDate, Conflict, PantryItem } from '../../services/api';
 import { formatRelativeDate } from '../../utils/calendarDate';
+import { describeConflicts } from '../../utils/conflicts';
 import { describeQuantity } from '../../utils/quantity';
 
 export interface ExpiringItemProps {
   item: PantryItem;
   emoji?: string;
+  conflicts: Conflict[];
   today: CalendarDate;
+  accessibilityHint: string;
   onPress(): void;
 }
 
-function getAccessibilityProps(item: PantryItem, today: CalendarDate) {
+function getButtonProps({
+  item,
+  conflicts,
+  today,
+  accessibilityHint,
+  onPress,
+}: ExpiringItemProps) {
   const dueDate = formatRelativeDate(item.expiryDate, today).toLowerCase();
+  const labelParts = [
+    item.name,
+    `due ${dueDate}`,
+    describeConflicts(conflicts),
+  ];
   return {
-    'aria-label': `${item.name}, due ${dueDate}`,
-    accessibilityHint: 'Lists the recipes that use it',
+    'aria-label': labelParts.filter(Boolean).join(', '),
+    accessibilityHint,
+    onPress: () => onPress(),
   };
 }
 
@@ -33,28 +48,24 @@ function describeItem(item: PantryItem, today: CalendarDate): string {
     : formatRelativeDate(item.expiryDate, today);
 }
 
-export function ExpiryRow({ item, emoji, today, onPress }: ExpiringItemProps) {
-  const getFoodConflicts = useFoodConflicts();
+export function ExpiryRow(props: ExpiringItemProps) {
+  const { item, emoji, conflicts, today } = props;
   return (
     <FoodRow
-      {...getAccessibilityProps(item, today)}
+      {...getButtonProps(props)}
       leading={<FoodTile emoji={emoji} />}
       name={item.name}
       details={describeItem(item, today)}
       trailing={<ExpiryBadge expiryDate={item.expiryDate} today={today} />}
-      conflicts={getFoodConflicts(item)}
-      onPress={() => onPress()}
+      conflicts={conflicts}
     />
   );
 }
 
-export function ExpiryTile({ item, emoji, today, onPress }: ExpiringItemProps) {
+export function ExpiryTile(props: ExpiringItemProps) {
+  const { item, emoji, conflicts, today } = props;
   return (
-    <PressableScale
-      role="button"
-      {...getAccessibilityProps(item, today)}
-      onPress={() => onPress()}
-    >
+    <PressableScale role="button" {...getButtonProps(props)}>
       <SurfaceCard className="min-w-[98px] max-w-[152px] grow items-center gap-1 p-2.5">
         <FoodIcon emoji={emoji} size={40} />
         <View className="max-w-full grow">
@@ -69,6 +80,7 @@ export function ExpiryTile({ item, emoji, today, onPress }: ExpiringItemProps) {
             {describeItem(item, today)}
           </Typography>
         </View>
+        <ConflictBadge conflicts={conflicts} />
         <ExpiryBadge expiryDate={item.expiryDate} today={today} />
       </SurfaceCard>
     </PressableScale>

@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useFoodConflicts } from '../../hooks/useFoodConflicts';
 import type { TabScreenProps } from '../../navigation/types';
 import type { CalendarDate, PantryItem } from '../../services/api';
 import { listExpiringItems } from '../../utils/expiry';
@@ -26,25 +27,40 @@ interface ExpiringSectionProps {
 export function ExpiringSection({ items, today }: ExpiringSectionProps) {
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const catalogue = useCatalogue();
+  const getFoodConflicts = useFoodConflicts();
   const expiringItems = useMemo(
     () => listExpiringItems(items, today),
     [items, today],
   );
 
-  function renderItems(Item: ComponentType<ExpiringItemProps>) {
-    return expiringItems.slice(0, MAX_TILE_COUNT).map(item => (
-      <Item
-        key={item.id}
-        item={item}
-        emoji={catalogue.get(item.canonicalName)?.icon}
-        today={today}
-        onPress={() =>
-          navigation.navigate('RecipeSearch', {
-            ingredient: item.canonicalName,
-          })
+  function openPantry() {
+    navigation.navigate('Pantry', { filter: 'expiring' });
+  }
+
+  /** No recipe uses a food that the catalogue lacks, such as leftovers. */
+  function getPressProps({ canonicalName }: PantryItem) {
+    return catalogue.get(canonicalName)
+      ? {
+          accessibilityHint: 'Lists the recipes that use it',
+          onPress: () =>
+            navigation.navigate('RecipeSearch', { ingredient: canonicalName }),
         }
-      />
-    ));
+      : { accessibilityHint: 'Shows it in the pantry', onPress: openPantry };
+  }
+
+  function renderItems(Item: ComponentType<ExpiringItemProps>) {
+    return expiringItems
+      .slice(0, MAX_TILE_COUNT)
+      .map(item => (
+        <Item
+          key={item.id}
+          item={item}
+          emoji={catalogue.get(item.canonicalName)?.icon}
+          conflicts={getFoodConflicts(item)}
+          today={today}
+          {...getPressProps(item)}
+        />
+      ));
   }
 
   if (expiringItems.length === 0) {
@@ -63,7 +79,7 @@ export function ExpiringSection({ items, today }: ExpiringSectionProps) {
             expiringItems.length > 1
               ? `See all ${expiringItems.length}`
               : 'See in pantry',
-          onPress: () => navigation.navigate('Pantry', { filter: 'expiring' }),
+          onPress: openPantry,
         }}
       />
       {expiringItems.length < MIN_TILE_COUNT ? (

@@ -85,6 +85,29 @@ describe('expiring items', () => {
     expect(labels).toEqual(['Milk, due today', 'Cheddar, due in 3 days']);
   });
 
+  it.each([
+    ['row', ['Milk']],
+    ['tile', ['Milk', 'Bread', 'Banana']],
+  ])('marks an allergen on a %s', async (_layout, names) => {
+    const server = createServer(
+      ...names.map(name => ({ name, expiryDate: TODAY })),
+    );
+    server.database.updateHousehold({ allergens: ['milk'] });
+    await renderHome({ server });
+    expect(
+      screen.getByLabelText('Milk, due today, Contains milk'),
+    ).toHaveTextContent(/Contains milk/);
+  });
+
+  it('opens the pantry for leftovers, which no recipe uses', async () => {
+    const server = createServer({ name: 'Stew leftovers', expiryDate: TODAY });
+    const { onNavigate } = await renderHome({ server });
+    await pressControl('Stew leftovers, due today');
+    expect(onNavigate).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Pantry' }),
+    );
+  });
+
   it('lists the recipes that use a pressed item', async () => {
     await renderApp({ server: createServer(SPINACH) });
     await pressControl('Spinach, due tomorrow');

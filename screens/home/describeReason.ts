@@ -11,7 +11,7 @@ export function describeReason(
   // Cached suggestions can name food that has expired since.
   const foods = expiringFoods.filter(({ expiryDate }) => expiryDate >= today);
   const [firstName, secondName] = foods.map(({ canonicalName }) =>
-    (catalogue.get(canonicalName)?.displayName ?? canonicalName).toLowerCase(),
+    catalogue.getDisplayName(canonicalName).toLowerCase(),
   );
 
   if (!foods[0]) {

@@ -20,7 +20,10 @@ type ListEntry<Row> = { key: string } & (
 
 interface SectionedListProps<Row> extends Pick<
   FlashListProps<unknown>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'onEndReached'
 > {
   sections: ListSection<Row>[];
   renderRow(row: Row): ReactElement;

@@ -101,6 +101,55 @@ describe('four planned dinners with 100 g of cheese each, and 250 g in stock', (
   });
 });
 
+describe('150 g of rice in stock, with a rice dish this week and another next week', () => {
+  function createServer() {
+    const server = new MemoryServer();
+    server.database.putRecords('pantryItems', [
+      buildPantryItem({ name: 'Rice', quantity: 150, unit: 'g' }),
+    ]);
+    server.database.putRecords('mealPlanEntries', [
+      buildMealPlanEntry({ recipeId: 'egg-fried-rice' }),
+      buildMealPlanEntry({ recipeId: 'spinach-rice', date: '2027-01-19' }),
+    ]);
+    return server;
+  }
+
+  test('lists no rice for this week', async () => {
+    const server = createServer();
+
+    await addMissingForWeek(server);
+
+    expect(describeList(server)).toEqual(['egg 4']);
+  });
+
+  test('lists the rice once when next week is added first', async () => {
+    const { server } = await renderScreen('Lists', ListsScreen, {
+      server: createServer(),
+    });
+    await pressControl('Next week');
+    await pressControl('Add missing for the week');
+
+    await pressControl('Previous week');
+    await pressControl('Add missing for the week');
+
+    expect(describeList(server)).toEqual([
+      'egg 4',
+      'rice 150 g',
+      'spinach 200 g',
+    ]);
+  });
+});
+
+test('"Add missing for the week" explains a recipe that has not loaded', async () => {
+  const server = new MemoryServer();
+  server.database.putRecords('mealPlanEntries', [buildMealPlanEntry()]);
+  server.fail('get', '/recipes/{recipeId}', 'network');
+
+  await addMissingForWeek(server);
+
+  expect(screen.getByText('Some recipes haven’t loaded')).toBeOnTheScreen();
+});
+
 describe('Add missing to list', () => {
   test('adds up two recipes that are not planned', async () => {
     const server = new MemoryServer();

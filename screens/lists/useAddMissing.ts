@@ -4,7 +4,7 @@ import { useShowToast } from '../../components/ToastProvider';
 import { useShoppingNeeds } from '../../hooks/useShoppingList';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { FoodNeed } from '../../utils/shoppingNeeds';
-import { joinNames } from './joinNames';
+import { joinNames } from '../../utils/text';
 
 /** Returns a function that lists what `needs` leave uncovered, and reports the result in a toast. */
 export function useAddMissing() {
@@ -12,8 +12,8 @@ export function useAddMissing() {
   const showToast = useShowToast();
   const showUndoToast = useUndoToast();
 
-  return (needs: FoodNeed[]) => {
-    const { names, undo } = addNeeds(needs);
+  return (needs: FoodNeed[], ignoredRecipeTitles?: string[]) => {
+    const { names, undo } = addNeeds(needs, ignoredRecipeTitles);
     if (names.length === 0) {
       showToast({
         icon: CircleCheck,

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionFooter } from '../../components/ActionFooter';
 import { ScreenContainer } from '../../components/ScreenContainer';
-import { useRecord, useRecordEditor } from '../../hooks/useRecords';
 import type { Recipe } from '../../services/api';
 import { StartCookingButton } from '../cooking/StartCookingButton';
 import { PlanForDayButton } from '../lists/PlanForDayButton';
@@ -11,35 +9,22 @@ import { IngredientSection } from './IngredientSection';
 import { MethodSection } from './MethodSection';
 import { RecipeHeading } from './RecipeHeading';
 import { RecipeScrollView } from './RecipeScrollView';
+import { useServings } from './useServings';
 
 /** At font scale 1. A shorter window, or larger text, pins only the primary action. */
 const MIN_FULL_FOOTER_HEIGHT = 640;
 
 interface RecipeContentProps {
   recipe: Recipe;
-  initialServings: number;
   mealPlanEntryId?: string;
 }
 
-export function RecipeContent({
-  recipe,
-  initialServings,
-  mealPlanEntryId,
-}: RecipeContentProps) {
+export function RecipeContent({ recipe, mealPlanEntryId }: RecipeContentProps) {
   const { height, fontScale } = useWindowDimensions();
-  const editor = useRecordEditor();
-  const storedEntry = useRecord('mealPlanEntries', mealPlanEntryId);
-  const entry = storedEntry?.deletedAt === null ? storedEntry : undefined;
-  const [chosenServings, setChosenServings] = useState(initialServings);
-  const servings = entry?.servings ?? chosenServings;
-
-  function changeServings(newServings: number) {
-    if (entry) {
-      editor.update('mealPlanEntries', entry.id, { servings: newServings });
-    } else {
-      setChosenServings(newServings);
-    }
-  }
+  const { entry, servings, changeServings } = useServings(
+    recipe,
+    mealPlanEntryId,
+  );
 
   const hasFullFooter = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
   const mealProps = { recipe, servings, mealPlanEntryId: entry?.id };

@@ -52,9 +52,14 @@ describe('ingredients', () => {
     expect(screen.getByText('¾ tsp')).toBeOnTheScreen();
   });
 
-  it('shows the shortfall for the requested servings', async () => {
+  it('shows the shortfall for the planned servings', async () => {
     const server = createServer();
-    await renderDetail({ ...FRIED_RICE, servings: 4 }, { server });
+    const entry = buildMealPlanEntry({ servings: 4 });
+    server.database.putRecords('mealPlanEntries', [entry]);
+    await renderDetail(
+      { ...FRIED_RICE, mealPlanEntryId: entry.id },
+      { server },
+    );
     expect(screen.getByText('3 short')).toBeOnTheScreen();
   });
 

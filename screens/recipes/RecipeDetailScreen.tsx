@@ -22,7 +22,7 @@ export function RecipeDetailScreen({
       <RecipeContent
         key={recipe.id}
         recipe={recipe}
-        initialServings={params.servings ?? recipe.servings}
+
         mealPlanEntryId={params.mealPlanEntryId}
       />
     );

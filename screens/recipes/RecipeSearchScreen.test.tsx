@@ -8,7 +8,7 @@ import {
   renderScreen,
   type RenderOptions,
 } from '../../dev/testing';
-import { pressControl } from '../../dev/testing/controls';
+import { pressControl, setIsOnline } from '../../dev/testing/controls';
 import { RecipeDetailScreen } from './RecipeDetailScreen';
 import { RecipeSearchScreen } from './RecipeSearchScreen';
 
@@ -135,6 +135,17 @@ it('requests the next page at the end of the list, and none after the last', asy
     .listRequests('get', '/recipes')
     .map(({ query }) => query.page);
   expect(pages).toEqual([1, 2]);
+});
+
+it('marks a new allergy on results that cannot be refetched', async () => {
+  const { server, device } = await renderSearch();
+  server.fail('get', '/recipes', 'invalid_request');
+  server.database.updateHousehold({ allergens: ['peanut'] });
+  await setIsOnline(device, false);
+  await setIsOnline(device, true);
+  expect(
+    screen.getByLabelText(/^Chicken satay, Allergen conflict/),
+  ).toBeOnTheScreen();
 });
 
 it('searches again after a failure', async () => {

@@ -16,7 +16,7 @@ export function RecipeSearchScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'RecipeSearch'>) {
-  const [text, setText] = useState(params?.query ?? '');
+  const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   const [filters, setFilters] = useState<RecipeFilters>({
     ingredient: params?.ingredient,

@@ -105,11 +105,11 @@ function IngredientChip({
   canonicalName: string;
   onRemove(): void;
 }) {
-  const food = useCatalogue().get(canonicalName);
+  const catalogue = useCatalogue();
   return (
     <ActiveChip
-      label={`Uses ${(food?.displayName ?? canonicalName).toLowerCase()}`}
-      emoji={food?.icon}
+      label={`Uses ${catalogue.getDisplayName(canonicalName).toLowerCase()}`}
+      emoji={catalogue.get(canonicalName)?.icon}
       onRemove={onRemove}
     />
   );

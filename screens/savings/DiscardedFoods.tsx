@@ -6,7 +6,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import type { Savings } from '../../services/api';
-import { capitalize } from '../../utils/foodName';
 import { formatApproximateMoney } from '../../utils/money';
 
 function formatOccurrences(count: number): string {
@@ -28,21 +27,18 @@ export function DiscardedFoods({ savings }: { savings: Savings }) {
             className="py-3.5"
           />
         )}
-        {mostDiscarded.map(({ canonicalName, discardCount, value }) => {
-          const ingredient = catalogue.get(canonicalName);
-          return (
-            <ListRow
-              key={canonicalName}
-              accessible
-              leading={<FoodTile emoji={ingredient?.icon} />}
-              title={ingredient?.displayName ?? capitalize(canonicalName)}
-              subtitle={formatOccurrences(discardCount)}
-              value={
-                value > 0 ? formatApproximateMoney(value, currency) : undefined
-              }
-            />
-          );
-        })}
+        {mostDiscarded.map(({ canonicalName, discardCount, value }) => (
+          <ListRow
+            key={canonicalName}
+            accessible
+            leading={<FoodTile emoji={catalogue.get(canonicalName)?.icon} />}
+            title={catalogue.getDisplayName(canonicalName)}
+            subtitle={formatOccurrences(discardCount)}
+            value={
+              value > 0 ? formatApproximateMoney(value, currency) : undefined
+            }
+          />
+        ))}
       </RowGroup>
     </View>
   );

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { PressableScale } from '../../components/PressableScale';
 import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
-import { useSavings } from '../../hooks/useSavings';
+import { useAreSavingsOutdated, useSavings } from '../../hooks/useSavings';
 import { describeSavings, SavingsSummary } from './SavingsSummary';
 
 /** Home's entry to the Savings screen. */
 export function SavingsCard() {
   const navigation = useNavigation();
   const { data: savings, isPending } = useSavings();
+  const isOutdated = useAreSavingsOutdated();
   if (isPending) {
     return (
       <SkeletonGroup label="Loading savings">
@@ -19,10 +20,10 @@ export function SavingsCard() {
   return (
     <PressableScale
       role="button"
-      aria-label={describeSavings(savings)}
+      aria-label={describeSavings({ savings, isOutdated })}
       onPress={() => navigation.navigate('Savings')}
     >
-      <SavingsSummary savings={savings} />
+      <SavingsSummary savings={savings} isOutdated={isOutdated} />
     </PressableScale>
   );
 }

@@ -9,7 +9,7 @@ import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { StatusPlaceholder } from '../../components/StatusPlaceholder';
 import { TitleBar } from '../../components/TitleBar';
 import { Typography } from '../../components/Typography';
-import { useSavings } from '../../hooks/useSavings';
+import { useAreSavingsOutdated, useSavings } from '../../hooks/useSavings';
 import type { StackScreenProps } from '../../navigation/types';
 import type { Savings } from '../../services/api';
 import { DiscardedFoods } from './DiscardedFoods';
@@ -73,10 +73,15 @@ export function SavingsScreen({ navigation }: StackScreenProps<'Savings'>) {
 }
 
 function SavingsReport({ savings }: { savings: Savings }) {
+  const isOutdated = useAreSavingsOutdated();
   return (
     <View className="gap-3">
-      <View accessible role="summary" aria-label={describeSavings(savings)}>
-        <SavingsSummary savings={savings} />
+      <View
+        accessible
+        role="summary"
+        aria-label={describeSavings({ savings, isOutdated })}
+      >
+        <SavingsSummary savings={savings} isOutdated={isOutdated} />
       </View>
       <View>
         <SectionTitle title="Last six months" />

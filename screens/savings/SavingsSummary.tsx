@@ -9,8 +9,13 @@ import { useCountUp } from './useCountUp';
 
 const TITLE = 'Food rescued this month';
 
-/** Returns the card's text. With no `savings`, the request has failed and nothing is cached. */
-function getSummaryText(savings: Savings | undefined) {
+interface SavingsSummaryProps {
+  /** Undefined when the request has failed and nothing is cached. */
+  savings: Savings | undefined;
+  isOutdated: boolean;
+}
+
+function getSummaryText({ savings, isOutdated }: SavingsSummaryProps) {
   if (!savings) {
     return { headline: 'Not available yet', details: ['Tap to try again'] };
   }
@@ -21,25 +26,25 @@ function getSummaryText(savings: Savings | undefined) {
     };
   }
   const { rescued, discarded, currency, rescuedItemCount } = savings;
-  const details = [
+  const progress =
     rescuedItemCount > 0
       ? `${pluralize('item', rescuedItemCount, true)} eaten just in time`
-      : 'Cook what’s due soon to start',
-  ];
+      : 'Cook what’s due soon to start';
+  const details = [isOutdated ? 'Updates when you’re back online' : progress];
   if (discarded > 0) {
     details.push(`${formatApproximateMoney(discarded, currency)} thrown away`);
   }
   return { headline: formatApproximateMoney(rescued, currency), details };
 }
 
-export function describeSavings(savings: Savings | undefined): string {
-  const { headline, details } = getSummaryText(savings);
+export function describeSavings(summary: SavingsSummaryProps): string {
+  const { headline, details } = getSummaryText(summary);
   return [TITLE, headline, ...details].join(', ');
 }
 
 /** This month's figures on a highlight card. */
-export function SavingsSummary({ savings }: { savings: Savings | undefined }) {
-  const { headline, details } = getSummaryText(savings);
+export function SavingsSummary({ savings, isOutdated }: SavingsSummaryProps) {
+  const { headline, details } = getSummaryText({ savings, isOutdated });
   const { isNarrow } = useWindowSize();
   return (
     <View className="min-h-[108px] flex-row items-center overflow-hidden rounded-large bg-highlight">

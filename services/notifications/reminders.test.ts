@@ -5,8 +5,8 @@ import { buildReminders } from './reminders';
 
 const IOS_PENDING_LIMIT = 64;
 
-function buildItem(name: string, daysLeft: number) {
-  return buildPantryItem({ name, expiryDate: addDays(TODAY, daysLeft) });
+function buildItem(name: string, daysUntilExpiry: number) {
+  return buildPantryItem({ name, expiryDate: addDays(TODAY, daysUntilExpiry) });
 }
 
 /** Returns the UTC times of the reminders that a device in `timeZone` builds on `today`. */
@@ -41,7 +41,7 @@ it('lists the items that are due that day first', () => {
   ];
   expect(buildReminders(items, TODAY, 17)[0]).toMatchObject({
     title: '3 items to use up',
-    body: 'Today: Spinach. Soon: Milk, Feta.',
+    body: 'Today: Spinach. Soon: Milk and Feta.',
   });
 });
 

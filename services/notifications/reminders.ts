@@ -1,6 +1,8 @@
 import moment from 'moment';
+import pluralize from 'pluralize';
 import { addDays } from '../../utils/calendarDate';
 import { listExpiringItems } from '../../utils/expiry';
+import { joinNames } from '../../utils/text';
 import type { CalendarDate, PantryItem } from '../api';
 import type { LocalNotification } from '../device';
 
@@ -9,14 +11,9 @@ const REMINDER_DAY_COUNT = 30;
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-/** "Spinach, Milk, Feta, Ham and 2 more". */
 function formatNames(items: PantryItem[]): string {
-  const names = [...new Set(items.map(({ name }) => name))];
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return omittedCount > 0
-    ? `${listedNames} and ${omittedCount} more`
-    : listedNames;
+  const names = new Set(items.map(({ name }) => name));
+  return joinNames([...names], MAX_LISTED_NAME_COUNT);
 }
 
 function describeItems(items: PantryItem[], date: CalendarDate): string {
@@ -49,7 +46,7 @@ export function buildReminders(
     return {
       id: `reminder:${timestamp}`,
       kind: 'reminder',
-      title: `${itemCount} ${itemCount === 1 ? 'item' : 'items'} to use up`,
+      title: `${pluralize('item', itemCount, true)} to use up`,
       body: describeItems(expiringItems, date),
       timestamp,
       data: { kind: 'reminder' },

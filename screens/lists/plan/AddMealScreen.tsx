@@ -7,6 +7,7 @@ import { FoodRowsSkeleton } from '../../../components/FoodRowsSkeleton';
 import { LoadErrorPlaceholder } from '../../../components/LoadErrorPlaceholder';
 import { ConflictSheet } from '../../../components/recipes/ConflictSheet';
 import { getCoverageStatus } from '../../../components/recipes/CoverageBadge';
+import { PageStatus } from '../../../components/recipes/PageStatus';
 import { ScreenContainer } from '../../../components/ScreenContainer';
 import { SearchField } from '../../../components/SearchField';
 import { StatusPlaceholder } from '../../../components/StatusPlaceholder';
@@ -38,10 +39,7 @@ export function AddMealScreen({
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   const [conflictingRecipe, setConflictingRecipe] = useState<RecipeSummary>();
-  const { sections, isLoaded, error, retry, loadNextPage } = useRecipeChoices(
-    query,
-    time,
-  );
+  const { sections, search } = useRecipeChoices(query, time);
 
   function planRecipe(recipe: RecipeSummary) {
     setConflictingRecipe(undefined);
@@ -75,20 +73,24 @@ export function AddMealScreen({
   }
 
   function renderEmptyState() {
-    if (isLoaded) {
+    if (search.results) {
       return (
         <StatusPlaceholder
           icon={SearchX}
           title="No recipes found"
-          message="Try another dish, food or cuisine."
+          message={
+            search.isOnline
+              ? 'Try another dish, food or cuisine.'
+              : 'Reconnect to search the whole library.'
+          }
         />
       );
     }
-    return error ? (
+    return search.error ? (
       <LoadErrorPlaceholder
         title="Couldn’t load recipes"
-        error={error}
-        onRetry={retry}
+        error={search.error}
+        onRetry={search.retry}
       />
     ) : (
       <FoodRowsSkeleton label="Loading recipes" />
@@ -122,7 +124,14 @@ export function AddMealScreen({
           query ? null : <MealTimeFields value={time} onChange={setTime} />
         }
         ListEmptyComponent={<View className="pt-4">{renderEmptyState()}</View>}
-        onEndReached={loadNextPage}
+        ListFooterComponent={
+          sections.length > 0 ? (
+            <View className="pt-3">
+              <PageStatus search={search} />
+            </View>
+          ) : null
+        }
+        onEndReached={search.loadNextPage}
       />
       {conflictingRecipe && (
         <ConflictSheet

@@ -89,6 +89,8 @@ export function DraggableMeal({
 
   return (
     <View
+      // A flattened view would gain its children with its zIndex, which detaches the dragged card.
+      collapsable={false}
       className="rounded-large bg-surface-muted"
       style={isDragged && styles.raised}
     >

@@ -31,7 +31,7 @@ export function MealCard({ meal, isDragged, onEdit }: MealCardProps) {
   function openRecipe() {
     navigation.navigate('RecipeDetail', {
       recipeId: entry.recipeId,
-      servings: entry.servings,
+
       mealPlanEntryId: entry.id,
     });
   }

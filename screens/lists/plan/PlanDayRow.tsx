@@ -32,6 +32,8 @@ export function PlanDayRow({
   const dateText = formatPlanDate(date);
   return (
     <View
+      // As in DraggableMeal, the zIndex must not change the native hierarchy during a drag.
+      collapsable={false}
       role="group"
       aria-label={dateText}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}

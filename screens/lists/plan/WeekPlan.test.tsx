@@ -72,8 +72,8 @@ test('a meal on 29 March shows on Monday of the week to 4 April', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a meal opens its recipe at the planned servings', async () => {
-  const { onNavigate } = await renderPlan(createServer({ servings: 5 }));
+test('a meal opens its recipe for that meal', async () => {
+  const { onNavigate } = await renderPlan();
 
   await pressControl(/^Egg fried rice/);
 
@@ -81,7 +81,6 @@ test('a meal opens its recipe at the planned servings', async () => {
     name: 'RecipeDetail',
     params: {
       recipeId: 'egg-fried-rice',
-      servings: 5,
       mealPlanEntryId: ENTRY_ID,
     },
   });
@@ -189,6 +188,21 @@ describe('adding a meal to an empty day', () => {
     expect(
       getDay('Thursday 14 January').getByText('Spinach rice'),
     ).toBeOnTheScreen();
+  });
+
+  test('offers a retry under the suggestions when the library fails to load', async () => {
+    const server = new MemoryServer();
+    server.database.putRecords('pantryItems', [
+      buildPantryItem({ name: 'Rice' }),
+    ]);
+    const stopFailing = server.fail('get', '/recipes', 'invalid_request');
+    await openThursday(server);
+    expect(screen.getByText('From your pantry')).toBeOnTheScreen();
+
+    stopFailing();
+    await pressControl('Try again');
+
+    expect(screen.getByText('Chicken satay')).toBeOnTheScreen();
   });
 
   test('asks first on a conflict', async () => {

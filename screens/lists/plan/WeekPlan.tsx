@@ -132,7 +132,7 @@ export function WeekPlan({
       >
         <WeekNavigator date={weekStart} today={today} onChange={onChangeWeek} />
         {dates.map(renderDay)}
-        {meals.length > 0 && <WeekFooter dates={dates} />}
+        {meals.length > 0 && <WeekFooter weekStart={weekStart} />}
       </Animated.ScrollView>
       {editedMeal && (
         <EditMealSheet

@@ -3,8 +3,7 @@ import { capitalize } from '../../../utils/foodName';
 import { MEAL_SLOT_LABELS } from '../../../utils/mealPlan';
 import { getShortfall } from '../../../utils/recipeIngredient';
 import { formatMinutes } from '../../../utils/recipeLabels';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { preventLineBreaks } from '../../../utils/text';
 
 export interface PlannedMeal {
   entry: MealPlanEntry;
@@ -44,7 +43,6 @@ export function describeMeal(meal: PlannedMeal): string {
     servings === meal.recipe?.servings
       ? MEAL_SLOT_LABELS[slot]
       : `${MEAL_SLOT_LABELS[slot]} for ${servings}`;
-  // A line breaks before the status, never inside it.
-  const statusText = getMealStatus(meal)?.replace(/ /g, NO_BREAK_SPACE);
-  return statusText ? `${slotText} · ${statusText}` : slotText;
+  const status = getMealStatus(meal);
+  return status ? `${slotText} · ${preventLineBreaks(status)}` : slotText;
 }

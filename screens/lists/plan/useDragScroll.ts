@@ -14,7 +14,7 @@ const EDGE_HEIGHT = 56;
 const SCROLL_DISTANCE_PER_MS = 0.4;
 const MIN_DRAG_DISTANCE = 12;
 
-export interface DragPointer {
+interface DragPointer {
   /** The finger's position in the window. */
   absoluteY: number;
   translationY: number;

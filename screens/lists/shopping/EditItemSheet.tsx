@@ -8,6 +8,7 @@ import { FormField } from '../../../components/FormField';
 import { LabelButton } from '../../../components/LabelButton';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { UNIT_SEGMENTS } from '../../../components/unitSegments';
 import { useShoppingActions } from '../../../hooks/useShoppingList';
 import { useUndoToast } from '../../../hooks/useUndoToast';
 import { formatDecimal } from '../../../utils/decimal';
@@ -16,10 +17,7 @@ import {
   parseQuantity,
   QUANTITY_RULE,
 } from '../../../utils/foodRules';
-import { UNITS } from '../../../utils/quantity';
 import type { ShoppingRow } from '../../../utils/shoppingRows';
-
-const UNIT_SEGMENTS = UNITS.map(unit => ({ value: unit, label: unit }));
 
 const ITEM_SCHEMA = object({
   name: FOOD_NAME_RULE,

@@ -1,5 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { MemoryServer, RECIPES, renderScreen } from '../../../dev/testing';
+import {
+  advanceTime,
+  MemoryServer,
+  RECIPES,
+  renderScreen,
+} from '../../../dev/testing';
 import { pressControl } from '../../../dev/testing/controls';
 import { ListsScreen } from '../ListsScreen';
 
@@ -46,6 +51,16 @@ test('says "next week" when the open dates are in it', async () => {
 
 test('is hidden when too few of a cached plan’s dates remain', async () => {
   await renderCard(['2027-01-11', '2027-01-12']);
+
+  expect(screen.queryByText('Smart plan')).toBeNull();
+});
+
+test('is hidden when a new allergy excludes a dinner of a cached plan', async () => {
+  const { server } = await renderCard();
+  server.fail('get', '/smart-plan', 'network');
+
+  server.database.updateHousehold({ allergens: ['egg'] });
+  await advanceTime(3000);
 
   expect(screen.queryByText('Smart plan')).toBeNull();
 });

@@ -6,13 +6,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import pluralize from 'pluralize';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FoodIcon } from '../../../components/FoodIcon';
 import { LabelButton } from '../../../components/LabelButton';
 import { LineIcon } from '../../../components/LineIcon';
 import { PressableScale } from '../../../components/PressableScale';
 import { DishImage } from '../../../components/recipes/DishImage';
 import { Typography } from '../../../components/Typography';
+import { useWindowSize } from '../../../components/useWindowSize';
 import { useCatalogue } from '../../../hooks/useCatalogue';
 import { useShoppingNeeds } from '../../../hooks/useShoppingList';
 import type { SmartPlanOffer } from '../../../hooks/useSmartPlan';
@@ -27,7 +28,6 @@ import { useAddMissing } from '../useAddMissing';
 import { SmartPlanSheet } from './SmartPlanSheet';
 
 const MAX_TILE_COUNT = 5;
-const NARROW_WINDOW_WIDTH = 360;
 
 interface SmartPlanCardProps {
   offer: SmartPlanOffer;
@@ -121,8 +121,7 @@ interface HeadlineProps {
 }
 
 function Headline({ purchaseText, dinnerText }: HeadlineProps) {
-  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const variant = isNarrowWindow ? 'heading' : 'title';
+  const variant = useWindowSize().isNarrow ? 'heading' : 'title';
   return (
     <View
       accessible

@@ -14,7 +14,7 @@ import type { CalendarDate } from '../../../services/api';
 import { combineUndos } from '../../../utils/combineUndos';
 import { formatPlanDate } from '../../../utils/mealPlan';
 import { listSmartPlanNeeds } from '../../../utils/shoppingNeeds';
-import { joinNames } from '../joinNames';
+import { joinNames } from '../../../utils/text';
 import { RecipeRow } from '../RecipeRow';
 
 interface SmartPlanSheetProps {
