@@ -15,7 +15,8 @@ const EDIT_INTERVAL_MS = 300;
 const RETRY_DELAY_MS = 250;
 const MAX_ATTEMPTS = 400;
 const STARTING_EGG_COUNT = 1000;
-const SAMPLE_LINE_COUNT = 6;
+/** Puts the second upload inside the fault. */
+const SECOND_SCAN_DELAY_MS = 3000;
 const TRANSIENT_CODES = [
   'network',
   'timeout',
@@ -28,6 +29,7 @@ export class HouseholdLoad {
   retryCount = 0;
   private readonly eggsId = randomUUID();
   private requestCount = 0;
+  private confirmedLineCount = 0;
 
   private constructor(private readonly clients: ApiClient[]) {}
 
@@ -39,7 +41,11 @@ export class HouseholdLoad {
   }
 
   async run() {
-    await Promise.all([this.scanReceipt(), this.editRecords()]);
+    await Promise.all([
+      this.scanReceipt('six-items'),
+      sleep(SECOND_SCAN_DELAY_MS).then(() => this.scanReceipt('weekly-shop')),
+      this.editRecords(),
+    ]);
   }
 
   /** Asserts that each acknowledged write was applied exactly once. */
@@ -48,20 +54,22 @@ export class HouseholdLoad {
     const eggs = state.pantryItems.find(item => item.id === this.eggsId);
 
     expect(state.pantryItems.filter(item => item.sourceLineId)).toHaveLength(
-      SAMPLE_LINE_COUNT,
+      this.confirmedLineCount,
     );
     expect(state.shoppingItems).toHaveLength(EDIT_COUNT);
     // Each round of edits uses one egg and cooks another.
     expect(eggs?.quantity).toBe(STARTING_EGG_COUNT - 2 * EDIT_COUNT);
   }
 
-  private async scanReceipt() {
+  private async scanReceipt(sampleName: string) {
     const path = { id: randomUUID() };
-    const photo = await readSamplePhoto('six-items');
+    const photo = await readSamplePhoto(sampleName);
     await this.send(api => uploadPhotos(api, path.id, [photo]));
     const { lines } = await waitUntilParsed(() =>
       this.send(api => api.get('/receipts/{id}', { path })),
     );
+    expect(lines).not.toHaveLength(0);
+    this.confirmedLineCount += lines.filter(line => line.isFood).length;
     await this.send(api =>
       api.post('/receipts/{id}/confirm', { path, body: { lines } }),
     );
