@@ -1,6 +1,7 @@
 package namematch
 
 import (
+	"cmp"
 	"math"
 	"slices"
 )
@@ -13,16 +14,19 @@ const (
 	// maxAliasScore puts a brand above flavours, meat included, and below a named product.
 	maxAliasScore = 4.7
 	// laterSegmentScore favours the last of equal ranks, since English puts the head noun last.
-	laterSegmentScore     = 0.15
-	accompanimentPenalty  = 5.0
-	foodSpellingWeight    = 1.3
-	nonFoodSpellingWeight = 4.0
+	laterSegmentScore    = 0.15
+	accompanimentPenalty = 5.0
+	// The weights penalise an improbable reading and a distant spelling.
+	surprisalWeight    = 1.5
+	foodDoubtWeight    = 1.0
+	aliasDoubtWeight   = 1.3
+	nonFoodDoubtWeight = 3.0
 )
 
-// Limits on a guessed head: its doubt, and the cost that it adds to the best path.
+// Limits on a guessed head, which is not on the cheapest path.
 const (
-	maxGuessDoubt     = 2.7
-	maxGuessExtraCost = 2.0
+	maxGuessSurprisal = 2.3
+	maxGuessDoubt     = 3.5
 )
 
 // findHead returns the index of the segment that names the product, or -1 when none does.
@@ -32,7 +36,10 @@ func (l *lexicon) findHead(path []segment) int {
 		if candidate.hasRole(roleConnector) && headIndex >= 0 {
 			isAccompaniment = true
 		}
-		score := l.scoreHead(candidate) + laterSegmentScore*float64(index)
+		if !candidate.isProduct() {
+			continue
+		}
+		score := l.scoreHead(candidate) - surprisalWeight*candidate.surprisal + laterSegmentScore*float64(index)
 		if isAccompaniment {
 			score -= accompanimentPenalty
 		}
@@ -43,48 +50,43 @@ func (l *lexicon) findHead(path []segment) int {
 	return headIndex
 }
 
-func (l *lexicon) scoreHead(candidate segment) float64 {
-	doubt := candidate.computeDoubt()
-	switch {
-	case candidate.hasRole(roleFood) && candidate.phrase.isAlias:
-		return min(float64(l.ranks[candidate.phrase.food]), maxAliasScore) - foodSpellingWeight*doubt
-	case candidate.hasRole(roleFood):
-		return float64(l.ranks[candidate.phrase.food]) - foodSpellingWeight*doubt
-	case candidate.hasRole(roleFoodHint):
-		return foodHintScore - foodSpellingWeight*doubt
-	case candidate.hasRole(roleNonFood):
-		// Skipping a food is worse than listing a non-food, so even a usual abbreviation counts against it.
-		return nonFoodScore - candidate.spellingCost - nonFoodSpellingWeight*doubt
-	case candidate.hasRole(roleNonFoodHint):
-		return nonFoodHintScore - nonFoodSpellingWeight*doubt
-	default:
-		return math.Inf(-1)
+// findProductPath returns the cheapest path. When that names no product, it returns the cheapest path
+// through the most probable product instead, unless every such reading is implausible.
+func findProductPath(segments [][]segment) []segment {
+	path := findBestPath(segments, 0, len(segments))
+	if slices.ContainsFunc(path, segment.isProduct) {
+		return path
 	}
+	guesses := slices.DeleteFunc(slices.Concat(segments...), func(s segment) bool {
+		return !s.isProduct() || s.hasRole(roleNonFoodHint) || s.surprisal > maxGuessSurprisal || s.computeDoubt() > maxGuessDoubt
+	})
+	if len(guesses) == 0 {
+		return path
+	}
+	guess := slices.MinFunc(guesses, func(a, b segment) int {
+		return cmp.Or(cmp.Compare(a.surprisal, b.surprisal), cmp.Compare(a.cost, b.cost))
+	})
+	return slices.Concat(findBestPath(segments, 0, guess.start), []segment{guess}, findBestPath(segments, guess.end, len(segments)))
 }
 
-// guessHead returns a path with a head for a line whose best path has none, by rereading the stretch of path
-// that costs least to reread as a product. It returns nil when every such reading is implausible.
-func (l *lexicon) guessHead(segments [][]segment, path []segment) []segment {
-	var bestPath []segment
-	lowestExtraCost := maxGuessExtraCost
-	for first := range path {
-		replacedCost := 0.0
-		for last := first; last < len(path); last++ {
-			replacedCost += path[last].cost
-			for _, candidate := range segments[path[first].start] {
-				isProduct := candidate.getFood() != nil || candidate.hasRole(roleNonFood)
-				if isProduct && candidate.computeDoubt() <= maxGuessDoubt && candidate.end == path[last].end && candidate.cost-replacedCost < lowestExtraCost {
-					lowestExtraCost = candidate.cost - replacedCost
-					bestPath = slices.Concat(path[:first], []segment{candidate}, path[last+1:])
-				}
-			}
-		}
+func (l *lexicon) scoreHead(candidate segment) float64 {
+	doubt, rank := candidate.computeDoubt(), float64(l.ranks[candidate.phrase.food])
+	switch {
+	case candidate.hasRole(roleNonFood):
+		return nonFoodScore - nonFoodDoubtWeight*doubt
+	case candidate.hasRole(roleNonFoodHint):
+		return nonFoodHintScore - nonFoodDoubtWeight*doubt
+	case candidate.hasRole(roleFoodHint):
+		return foodHintScore - aliasDoubtWeight*doubt
+	case candidate.phrase.isAlias:
+		return min(rank, maxAliasScore) - aliasDoubtWeight*doubt
+	default:
+		return rank - foodDoubtWeight*doubt
 	}
-	return bestPath
 }
 
 // refineHead returns the more specific phrase that the head forms with another segment of the line,
-// as "almond" does in "almond unsweetened milk", or else the head's own phrase.
+// as "almond" does in "almond unsweetened milk", or the variety that the line names, or else the head's own phrase.
 func (l *lexicon) refineHead(path []segment, headIndex int) *phrase {
 	head := path[headIndex].phrase
 	for index, other := range path {
@@ -96,6 +98,9 @@ func (l *lexicon) refineHead(path []segment, headIndex int) *phrase {
 		}
 		if combined := l.combinePhrases(head, other.phrase); combined != nil {
 			return combined
+		}
+		if variety := other.getFood(); variety != nil && variety != head.food && variety.IsKindOf(head.food) {
+			return other.phrase
 		}
 	}
 	return head

@@ -61,7 +61,7 @@ func New(catalogue *ingredient.Catalogue) *Matcher {
 func (m *Matcher) MatchReceiptText(description string) Match {
 	text := parseLine(description)
 	segments := m.lexicon.listSegments(text)
-	path := findBestPath(segments)
+	path := findProductPath(segments)
 	headIndex := m.lexicon.findHead(path)
 
 	isConfident := headIndex >= 0 && path[headIndex].isConfident() && !sharesTokenWithUnknown(text, path, headIndex)
@@ -69,14 +69,11 @@ func (m *Matcher) MatchReceiptText(description string) Match {
 		return Match{Food: food, Name: food.DisplayName, IsFood: true}
 	}
 	if headIndex < 0 {
-		guessedPath := m.lexicon.guessHead(segments, path)
-		if guessedPath == nil {
-			return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
-		}
-		path, headIndex = guessedPath, m.lexicon.findHead(guessedPath)
+		return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
 	}
 	if path[headIndex].getFood() == nil {
-		needsReview := !isConfident || path[headIndex].hasRole(roleNonFoodHint)
+		namesFood := slices.ContainsFunc(path, func(s segment) bool { return s.hasRole(roleFood) })
+		needsReview := !isConfident || path[headIndex].hasRole(roleNonFoodHint) || namesFood && path[headIndex].spellingCost > 0
 		return Match{Name: formatUnknownName(description, text, path), NeedsReview: needsReview}
 	}
 	return m.buildFoodMatch(segments, path, headIndex, isConfident)

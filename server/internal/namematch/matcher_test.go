@@ -48,9 +48,12 @@ func TestMatchReceiptTextFindsFood(t *testing.T) {
 			"CHOC MILK": "chocolate milk", "ONION BAGEL": "bagel", "YOGURT LEMON": "yogurt",
 			"TUNA IN SPRING WATER": "tuna", "SWEET GARLIC PRAWNS": "prawn",
 		},
-		"allergen in a modifier":   {"PNUT BUTTER": "peanut butter", "ALMD MLK": "almond milk"},
-		"non-food word in a food":  {"HOT DOGS": "hot dog", "SALAD BAG": "salad", "SPONGE CAKE": "cake"},
-		"word that starts another": {"LEMONS BAG": "lemon"},
+		"variety beside its kind":                {"CHEDDAR SHARP BLOCK CHEESE": "cheddar", "PENNE BRONZE CUT PASTA": "penne"},
+		"abbreviation that also fits a non-food": {"MED LEMONS": "lemon", "RANCH DRS": "ranch dressing"},
+		"split compound with dropped vowels":     {"CRN FLKS": "cornflake"},
+		"allergen in a modifier":                 {"PNUT BUTTER": "peanut butter", "ALMD MLK": "almond milk"},
+		"non-food word in a food":                {"HOT DOGS": "hot dog", "SALAD BAG": "salad", "SPONGE CAKE": "cake"},
+		"word that starts another":               {"LEMONS BAG": "lemon"},
 	} {
 		t.Run(form, func(t *testing.T) {
 			for description, expected := range expectedByDescription {
@@ -66,10 +69,17 @@ func TestMatchReceiptTextFindsFood(t *testing.T) {
 func TestMatchReceiptTextRecognisesNonFood(t *testing.T) {
 	for _, description := range []string{
 		"LEMON BLEACH", "BLEACH LEMON", "HAND CREAM", "CAT FOOD TUNA", "COCONUT SHMPOO", "SANDWICH BAGS", "BAG FEE", "SPONGES",
+		"COFFEE MUG", "FAIRY LEMON", "FRSK PATE SLMN",
 	} {
 		if match := getMatcher().MatchReceiptText(description); match.IsFood || match.Food != nil {
 			t.Errorf("%q = food %q; expected a non-food", description, getFoodName(match.Food))
 		}
+	}
+}
+
+func TestAbbreviatedNonFoodBesideAFoodNeedsReview(t *testing.T) {
+	if match := getMatcher().MatchReceiptText("COCONUT SHMPOO"); !match.NeedsReview {
+		t.Errorf("match = %+v; expected NeedsReview", match)
 	}
 }
 

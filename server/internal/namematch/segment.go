@@ -9,8 +9,8 @@ import (
 
 // Costs of letters that spell no known phrase.
 const (
-	unknownTokenCost    = 2.5
-	unknownLetterCost   = 2.1
+	unknownTokenCost    = 3.0
+	unknownLetterCost   = 1.9
 	unknownFragmentCost = 3.5
 	// misplacedStoreCost applies to a store or maker that does not start the line.
 	misplacedStoreCost = 2.0
@@ -19,6 +19,7 @@ const (
 const (
 	toleratedCostPerLetter = 0.3
 	maxConfidentDoubt      = 1.4
+	maxConfidentSurprisal  = 0.5
 )
 
 // segment reads letters[start:end] of a line as one phrase.
@@ -29,6 +30,8 @@ type segment struct {
 	// spellingCost measures how far the printed letters are from the phrase.
 	spellingCost float64
 	cost         float64
+	// surprisal is the negative log probability, over all paths, that these letters mean this product.
+	surprisal float64
 }
 
 // listSegments returns every reading of every run of letters, indexed by its start.
@@ -55,6 +58,7 @@ func (l *lexicon) listSegments(text line) [][]segment {
 		extend(&l.root, start, 0)
 		segments[start] = append(segments[start], listUnknownSegments(text, start)...)
 	}
+	assignSurprisals(segments)
 	return segments
 }
 
@@ -79,21 +83,54 @@ func listUnknownSegments(text line, start int) []segment {
 	return segments
 }
 
-// findBestPath returns the sequence of segments that covers the line at the lowest total cost.
-func findBestPath(segments [][]segment) []segment {
-	totalCosts := slices.Repeat([]float64{math.Inf(1)}, len(segments)+1)
-	totalCosts[0] = 0
-	lastSegments := make([]segment, len(segments)+1)
-	for start, candidates := range segments {
+// assignSurprisals sets each segment's surprisal with the forward-backward algorithm.
+func assignSurprisals(segments [][]segment) {
+	length := len(segments)
+	forward, backward := make([]float64, length+1), make([]float64, length+1)
+	forward[0], backward[length] = 1, 1
+	for start := range length {
+		for _, candidate := range segments[start] {
+			forward[candidate.end] += forward[start] * math.Exp(-candidate.cost)
+		}
+	}
+	type meaning struct {
+		end  int
+		role role
+		food *ingredient.Food
+	}
+	getMeaning := func(s segment) meaning { return meaning{s.end, s.phrase.role, s.phrase.food} }
+	for start, candidates := range slices.Backward(segments) {
+		weights := map[meaning]float64{}
 		for _, candidate := range candidates {
-			if total := totalCosts[start] + candidate.cost; total < totalCosts[candidate.end] {
+			weight := math.Exp(-candidate.cost) * backward[candidate.end]
+			backward[start] += weight
+			if candidate.phrase != nil {
+				weights[getMeaning(candidate)] += weight
+			}
+		}
+		for index, candidate := range candidates {
+			if candidate.phrase != nil {
+				candidates[index].surprisal = -math.Log(forward[start] * weights[getMeaning(candidate)] / forward[length])
+			}
+		}
+	}
+}
+
+// findBestPath returns the sequence of segments that covers the letters from start to end at the lowest total cost.
+func findBestPath(segments [][]segment, start, end int) []segment {
+	totalCosts := slices.Repeat([]float64{math.Inf(1)}, len(segments)+1)
+	totalCosts[start] = 0
+	lastSegments := make([]segment, len(segments)+1)
+	for _, candidates := range segments[start:end] {
+		for _, candidate := range candidates {
+			if total := totalCosts[candidate.start] + candidate.cost; total < totalCosts[candidate.end] {
 				totalCosts[candidate.end], lastSegments[candidate.end] = total, candidate
 			}
 		}
 	}
 	var path []segment
-	for end := len(segments); end > 0; end = lastSegments[end].start {
-		path = append(path, lastSegments[end])
+	for index := end; index > start; index = lastSegments[index].start {
+		path = append(path, lastSegments[index])
 	}
 	slices.Reverse(path)
 	return path
@@ -106,11 +143,16 @@ func (s segment) computeDoubt() float64 {
 }
 
 func (s segment) isConfident() bool {
-	return s.computeDoubt() <= maxConfidentDoubt
+	return s.computeDoubt() <= maxConfidentDoubt && (s.spellingCost == 0 || s.surprisal <= maxConfidentSurprisal)
 }
 
 func (s segment) hasRole(expected role) bool {
 	return s.phrase != nil && s.phrase.role == expected
+}
+
+// isProduct reports whether s names or hints at a food or a non-food.
+func (s segment) isProduct() bool {
+	return s.getFood() != nil || s.hasRole(roleNonFood) || s.hasRole(roleNonFoodHint)
 }
 
 // getFood returns the food that s names, or nil.

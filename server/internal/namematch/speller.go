@@ -26,7 +26,7 @@ const (
 	// reinterpretationCost applies to reading a token that is a known word or a listed abbreviation as another word.
 	reinterpretationCost = 2.5
 	missingSpaceCost     = 1.2
-	spuriousSpaceCost    = 1.5
+	spuriousSpaceCost    = 2.0
 	maxWordCost          = 6.0
 	// maxJoinedWordCost applies to a word that is only part of a token.
 	maxJoinedWordCost = 4.0

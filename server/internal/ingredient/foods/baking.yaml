@@ -25,16 +25,16 @@ foods:
   - { name: soy flour, contains: [soy], carb: 20, synonyms: [soya flour] }
   - { name: lupin flour, contains: [lupin], carb: 10 }
   - { name: cassava flour, carb: 80, synonyms: [fufu flour, manioc flour, pounded yam flour, yam flour] }
-  - { name: cornflour, icon: 🌽, carb: 90, synonyms: [cornstarch] }
+  - { name: cornflour, icon: 🌽, carb: 90, synonyms: [cornstarch, corn starch] }
   - { name: potato starch, density: 0.65, carb: 80, synonyms: [potato flour] }
   - { name: tapioca starch, carb: 88, synonyms: [tapioca flour] }
   - { name: arrowroot, parent: tapioca starch }
-  - { name: cornmeal, icon: 🌽, density: 0.65, carb: 73, synonyms: [yellow cornmeal, maize meal, maize flour] }
+  - { name: cornmeal, icon: 🌽, density: 0.65, carb: 73, synonyms: [yellow cornmeal, maize meal, maize flour, corn meal] }
   - { name: masa harina, icon: 🌽, pack: 1 kg, density: 0.5, carb: 69, synonyms: [masa] }
   - { name: arepa flour, icon: 🌽, pack: 1 kg, density: 0.65, carb: 75, synonyms: [masarepa, precooked cornmeal] }
   - { name: matzo meal, contains: [wheat], carb: 80 }
   - { name: breadcrumbs, contains: [wheat], icon: 🍞, pack: 175 g, density: 0.45, carb: 68,
-      synonyms: [dried breadcrumbs, dry breadcrumbs] }
+      synonyms: [dried breadcrumbs, dry breadcrumbs, bread crumbs] }
   - { name: panko breadcrumbs, parent: breadcrumbs, pack: 150 g, density: 0.25, synonyms: [panko] }
   - { name: sugar, icon: 🍬, pack: 1 kg, density: 0.85, carb: 100, synonyms: [white sugar, granulated sugar, cane sugar] }
   - { name: caster sugar, parent: sugar, synonyms: [superfine sugar, castor sugar, golden caster sugar] }

@@ -13,7 +13,8 @@ foods:
   - { name: rich tea biscuits, parent: biscuits, freeFrom: [egg], piece: 8, synonyms: [rich tea, marie biscuits, malted milk biscuits] }
   - { name: chocolate biscuits, parent: biscuits, distinct: true, synonyms: [chocolate digestives, chocolate cookies] }
   - { name: chocolate chip cookies, parent: biscuits, distinct: true, days: { cupboard: 60 }, synonyms: [choc chip cookies] }
-  - { name: shortbread, parent: biscuits, distinct: true, freeFrom: [soy, egg], synonyms: [shortbread fingers, butter cookies] }
+  - { name: shortbread, parent: biscuits, distinct: true, freeFrom: [soy, egg],
+      synonyms: [shortbread fingers, butter cookies, short bread] }
   - { name: ginger biscuits, parent: biscuits, distinct: true, synonyms: [ginger nuts, gingersnaps, speculoos] }
   - { name: gingerbread, parent: ginger biscuits }
   - { name: cream biscuits, parent: biscuits, distinct: true, synonyms: [bourbon creams, sandwich cookies] }
@@ -41,6 +42,6 @@ foods:
   - { name: corn cakes, parent: rice cakes }
   - { name: rice crackers, contains: [soy, wheat], icon: 🍘, days: { fridge: 180, cupboard: 180 }, pack: 100 g, carb: 80 }
   - { name: breadsticks, contains: [wheat, sesame], icon: 🥖, days: { fridge: 180, cupboard: 180 }, pack: 125 g, piece: 5,
-      synonyms: [grissini] }
+      synonyms: [grissini, bread sticks] }
   - { name: matzo, contains: [wheat], icon: 🍘, days: { fridge: 240, cupboard: 240 }, piece: 28, carb: 80 }
   - { name: stroopwafels, contains: [wheat, egg, milk, soy], icon: 🧇 }

@@ -18,7 +18,7 @@ foods:
   - { name: multigrain bread, parent: seeded bread }
   - { name: granary bread, parent: seeded bread }
   - { name: sourdough bread, parent: bread, freeFrom: [soy], days: { cupboard: 4 }, pack: 500 g, piece: 50, carb: 49,
-      synonyms: [sourdough, sourdough loaf, crusty bread, country bread, boule] }
+      synonyms: [sourdough, sourdough loaf, crusty bread, country bread, boule, sour dough] }
   - { name: gluten-free bread, parent: bread, contains: [egg], freeFrom: [wheat, gluten], pack: 500 g }
   - { name: rye bread, parent: bread, distinct: true, freeFrom: [soy], days: { cupboard: 7 }, pack: 500 g, carb: 42,
       synonyms: [dark rye bread] }
@@ -36,7 +36,7 @@ foods:
       synonyms: [cinnamon raisin bread] }
   - { name: raisin bread, parent: fruit loaf }
   - { name: malt loaf, parent: fruit loaf }
-  - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g }
+  - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g, synonyms: [corn bread] }
   - { name: bread rolls, contains: [wheat, soy], icon: 🥖, days: { cupboard: 4 }, pack: 6 pcs, piece: 65, carb: 48,
       synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins] }
   - { name: burger buns, parent: bread rolls, contains: [sesame], icon: 🍔, synonyms: [hamburger buns] }
@@ -53,20 +53,19 @@ foods:
   - { name: crumpets, contains: [wheat], pack: 6 pcs, piece: 55, carb: 38 }
   - { name: pikelets, parent: crumpets }
   - { name: garlic bread, contains: [wheat, milk], aisle: Chilled, icon: 🥖, location: fridge, days: { fridge: 5, cupboard: 1 }, pack: 200 g, piece: 200, carb: 42,
-      synonyms: [garlic baguette] }
+      synonyms: [garlic baguette, garlic slices, garlic toast] }
   - { name: pitta bread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 60, carb: 52,
       synonyms: [pitta, pita, pita bread, pita pockets] }
   - { name: naan, contains: [wheat, milk], icon: 🫓, days: { cupboard: 7 }, pack: 2 pcs, piece: 130, carb: 48,
       synonyms: [naan bread, garlic naan] }
   - { name: flatbread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 4 pcs, piece: 80, carb: 50,
-      synonyms: [khobez, lebanese bread] }
+      synonyms: [khobez, lebanese bread, flat bread] }
   - { name: lavash, parent: flatbread }
   - { name: turkish bread, parent: flatbread }
   - { name: chapatis, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 45, carb: 44 }
   - { name: roti, parent: chapatis }
   - { name: parathas, contains: [wheat, milk], aisle: Frozen, icon: 🫓, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 5 pcs, piece: 80, carb: 42 }
-  - { name: tortillas, contains: [wheat], icon: 🫓, days: { fridge: 60, freezer: 180, cupboard: 30 }, pack: 8 pcs, piece: 60, carb: 48,
-      synonyms: [wraps, tortilla wraps] }
+  - { name: tortillas, contains: [wheat], icon: 🫓, days: { fridge: 60, freezer: 180, cupboard: 30 }, pack: 8 pcs, piece: 60, carb: 48 }
   - { name: flour tortillas, parent: tortillas, synonyms: [wheat tortillas] }
   - { name: corn tortillas, parent: tortillas, distinct: true, freeFrom: [wheat, gluten], days: { cupboard: 25 }, pack: 12 pcs, piece: 26, carb: 39 }
   - { name: taco shells, aisle: 'Pasta, rice & grains', icon: 🌮, days: { fridge: 180, cupboard: 180, opened: 14 }, pack: 12 pcs, piece: 13, carb: 57,
@@ -77,3 +76,5 @@ foods:
   - { name: croutons, contains: [wheat, milk], aisle: Sauces & oils, icon: 🥗, days: { fridge: 150, cupboard: 150, opened: 30 }, pack: 100 g, density: 0.2, carb: 65 }
   - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g,
       synonyms: [dough] }
+  - { name: tortilla wraps, parent: tortillas, synonyms: [wraps] }
+  - { name: potato bread, parent: bread, distinct: true, synonyms: [potato farls, potato scones] }

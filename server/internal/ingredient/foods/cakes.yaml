@@ -8,15 +8,15 @@ defaults:
   carb: 52
 foods:
   - { name: cake, contains: [wheat, egg, milk, soy],
-      synonyms: [sponge cake, victoria sponge, madeira cake, birthday cake, loaf cake, cake slices, angel food cake] }
+      synonyms: [sponge cake, victoria sponge, madeira cake, birthday cake, loaf cake, cake slices, angel food cake, sheet cake, layer cake, bundt cake, chiffon cake, celebration cake, butter cake, red velvet cake, ginger loaf, marble loaf, ginger cake] }
   - { name: chocolate cake, parent: cake, synonyms: [fudge cake, mud cake, chocolate gateau, gateau] }
   - { name: carrot cake, parent: cake, contains: [tree_nut] }
-  - { name: lemon cake, parent: cake, synonyms: [lemon drizzle, lemon drizzle cake] }
+  - { name: lemon cake, parent: cake, synonyms: [lemon drizzle, lemon drizzle cake, lemon loaf] }
   - { name: coffee cake, parent: cake, contains: [tree_nut], synonyms: [coffee and walnut cake] }
   - { name: fruit cake, parent: cake, contains: [tree_nut, sulphites, alcohol], days: { fridge: 180, freezer: 360, cupboard: 180 },
       synonyms: [christmas cake] }
-  - { name: swiss roll, parent: cake, days: { fridge: 21, cupboard: 21 }, synonyms: [mini rolls, cake bars, snack cakes] }
-  - { name: cupcakes, parent: cake, icon: 🧁, pack: 4 pcs, piece: 60, synonyms: [fairy cakes] }
+  - { name: swiss roll, parent: cake, days: { fridge: 21, cupboard: 21 } }
+  - { name: cupcakes, parent: cake, icon: 🧁, pack: 4 pcs, piece: 60, synonyms: [fairy cakes, cup cakes] }
   - { name: banana bread, parent: cake, contains: [tree_nut], synonyms: [banana loaf] }
   - { name: lamingtons, parent: cake }
   - { name: pound cake, parent: cake }
@@ -68,7 +68,7 @@ foods:
   - { name: christmas pudding, contains: [wheat, egg, milk, tree_nut, sulphites, alcohol], days: { fridge: 365, freezer: 365, cupboard: 365 } }
   - { name: baklava, contains: [wheat, milk, tree_nut, honey], days: { fridge: 14, cupboard: 14 }, pack: 250 g }
   - { name: sweet pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 80,
-      synonyms: [bear claws, palmiers, sweet bread, pan dulce, conchas] }
+      synonyms: [bear claws, palmiers, sweet bread, pan dulce, conchas, breakfast pastries] }
   - { name: churros, contains: [wheat, egg, milk], days: { cupboard: 2 }, pack: 200 g }
   - { name: cannoli, contains: [wheat, egg, milk, tree_nut], location: fridge, days: { fridge: 2, cupboard: 1 }, pack: 200 g }
   - { name: fritters, contains: [wheat, egg, milk], icon: 🍩, days: { cupboard: 2 }, pack: 200 g, synonyms: [apple fritters] }
@@ -78,3 +78,13 @@ foods:
   - { name: moon cakes, contains: [wheat, egg, tree_nut, peanut, sesame], icon: 🥮, days: { fridge: 30, cupboard: 30 }, pack: 200 g }
   - { name: indian sweets, contains: [milk, wheat, tree_nut], icon: 🍬, days: { fridge: 14, cupboard: 7 }, pack: 250 g,
       synonyms: [ladoo, gulab jamun, barfi, jalebi] }
+  - { name: pie, contains: [wheat, egg, milk, beef, pork], icon: 🥧, location: fridge, days: { fridge: 4, freezer: 90, cupboard: 1 }, carb: 30 }
+  - { name: cream pie, contains: [wheat, egg, milk, soy], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, carb: 35, synonyms: [chocolate pie, custard pie] }
+  - { name: key lime pie, parent: cream pie }
+  - { name: lemon meringue pie, parent: cream pie, synonyms: [lemon pie] }
+  - { name: banoffee pie, parent: cream pie }
+  - { name: sweet potato pie, parent: pumpkin pie }
+  - { name: butter tarts, parent: tart, contains: [tree_nut] }
+  - { name: eccles cakes, parent: hot cross buns, synonyms: [welsh cakes, chelsea buns, currant buns] }
+  - { name: snack cakes, parent: swiss roll, synonyms: [mini rolls, cake bars] }
+  - { name: cheese pastries, parent: croissants, distinct: true, contains: [mustard], synonyms: [cheese twist, cheese scrolls] }

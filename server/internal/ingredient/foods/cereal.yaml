@@ -9,7 +9,7 @@ defaults:
   carb: 72
 foods:
   - { name: cereal, contains: [wheat, gluten], synonyms: [breakfast cereal] }
-  - { name: cornflakes, parent: cereal, freeFrom: [wheat], carb: 82, synonyms: [frosted flakes] }
+  - { name: cornflakes, parent: cereal, freeFrom: [wheat], carb: 82, synonyms: [corn flakes] }
   - { name: bran cereal, parent: cereal, carb: 65, synonyms: [raisin bran, bran flakes] }
   - { name: wheat cereal, parent: cereal, pack: 430 g, piece: 19, carb: 68, synonyms: [shredded wheat, wheat biscuits] }
   - { name: rice cereal, parent: cereal, freeFrom: [wheat], carb: 85, synonyms: [puffed rice, rice pops, crisped rice] }

@@ -29,7 +29,7 @@ foods:
   - { name: caramel chocolate bar, parent: chocolate, distinct: true, contains: [egg, gluten, wheat],
       synonyms: [caramel chocolate, nougat bar] }
   - { name: assorted chocolate, parent: chocolate, distinct: true, contains: [tree_nut, peanut, wheat, egg], pack: 200 g,
-      synonyms: [box of chocolates, chocolate truffles, pralines, chocolate selection, chocolate box] }
+      synonyms: [box of chocolates, pralines, chocolate selection, chocolate box] }
   - { name: sweets, contains: [gelatin], icon: 🍬, pack: 180 g, density: 0, carb: 85,
       synonyms: [candy, lollies, confectionery, hard candy, boiled sweets, pick and mix, chewy sweets] }
   - { name: gummy sweets, parent: sweets, distinct: true, days: { cupboard: 180 },
@@ -37,7 +37,7 @@ foods:
   - { name: gummy bears, parent: gummy sweets }
   - { name: wine gums, parent: gummy sweets }
   - { name: jelly beans, parent: gummy sweets }
-  - { name: lollipops, parent: sweets, distinct: true, icon: 🍭 }
+  - { name: lollipops, parent: sweets, distinct: true, icon: 🍭, synonyms: [suckers] }
   - { name: liquorice, parent: sweets, distinct: true, contains: [wheat], synonyms: [licorice, liquorice allsorts] }
   - { name: toffee, parent: sweets, distinct: true, contains: [milk, soy], synonyms: [butterscotch, taffy] }
   - { name: fudge, parent: toffee }
@@ -49,3 +49,6 @@ foods:
   - { name: halva, contains: [sesame, tree_nut], icon: 🍬, pack: 180 g, density: 0, carb: 50 }
   - { name: nougat, contains: [tree_nut, egg, honey], icon: 🍬, pack: 180 g, density: 0, carb: 75 }
   - { name: candy floss, icon: 🍬, pack: 50 g, density: 0, carb: 98, synonyms: [cotton candy, fairy floss] }
+  - { name: peanut brittle, parent: toffee, distinct: true, contains: [peanut] }
+  - { name: chocolate truffles, parent: assorted chocolate }
+  - { name: chocolate raisins, parent: milk chocolate, distinct: true }

@@ -16,17 +16,17 @@ foods:
       synonyms: [uht milk] }
   - { name: goat's milk, parent: milk, pack: 1 l }
   - { name: chocolate milk, contains: [milk], pack: 1 l, carb: 10 }
-  - { name: milkshake, contains: [milk], pack: 400 ml, carb: 10, synonyms: [flavoured milk, milk drink] }
+  - { name: milkshake, contains: [milk], pack: 400 ml, carb: 10, synonyms: [flavoured milk, milk drink, milk shake] }
   - { name: strawberry milk, parent: milkshake }
   - { name: banana milk, parent: milkshake }
-  - { name: buttermilk, contains: [milk], days: { fridge: 14 }, carb: 5 }
+  - { name: buttermilk, contains: [milk], days: { fridge: 14 }, carb: 5, synonyms: [butter milk] }
   - { name: kefir, contains: [milk], pack: 500 ml, carb: 4.5, synonyms: [amasi] }
-  - { name: eggnog, contains: [milk, egg], days: { fridge: 5 }, pack: 1 l, carb: 12 }
+  - { name: eggnog, contains: [milk, egg], days: { fridge: 5 }, pack: 1 l, carb: 12, synonyms: [egg nog] }
   - { name: cream, contains: [milk], days: { opened: 4 }, density: 1, carb: 3, synonyms: [fresh cream] }
   - { name: double cream, parent: cream, distinct: true, synonyms: [heavy cream, heavy whipping cream, thickened cream] }
   - { name: whipping cream, parent: double cream }
   - { name: single cream, parent: cream, days: { fridge: 7 }, carb: 4,
-      synonyms: [light cream, pouring cream, table cream, cooking cream] }
+      synonyms: [light cream, pouring cream, table cream, cooking cream, coffee cream] }
   - { name: half and half, parent: cream, days: { fridge: 7 }, pack: 473 ml, carb: 4.5 }
   - { name: clotted cream, contains: [milk], days: { fridge: 14, opened: 4 }, pack: 227 g, carb: 2 }
   - { name: whipped cream, contains: [milk], days: { fridge: 21, opened: 0 }, pack: 250 g, density: 0.3, carb: 12,

@@ -23,8 +23,7 @@ foods:
       synonyms: [cooked ham, smoked ham, deli ham, black forest ham, leg ham, wiltshire ham] }
   - { name: honey roast ham, parent: ham, contains: [honey], carb: 3, synonyms: [honey ham] }
   - { name: breaded ham, parent: ham, contains: [wheat], carb: 3, synonyms: [crumbed ham] }
-  - { name: prosciutto, contains: [pork], days: { fridge: 60 }, pack: 80 g, piece: 14, carb: 0,
-      synonyms: [parma ham, prosciutto crudo, cured ham] }
+  - { name: prosciutto, contains: [pork], days: { fridge: 60 }, pack: 80 g, piece: 14, carb: 0, synonyms: [prosciutto crudo, cured ham] }
   - { name: serrano ham, parent: prosciutto, synonyms: [jamon, jamon serrano, iberico ham] }
   - { name: speck, parent: prosciutto }
   - { name: salami, contains: [pork, milk, mustard], days: { fridge: 21, opened: 7 }, pack: 100 g, piece: 6,
@@ -41,7 +40,7 @@ foods:
   - { name: chinese sausage, contains: [pork, soy, wheat, alcohol], icon: 🌭, days: { fridge: 90, opened: 21 }, pack: 350 g, piece: 35, carb: 15,
       synonyms: [lap cheong] }
   - { name: hot dogs, contains: [pork, beef, poultry, milk, mustard, celery], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 350 g, piece: 45, carb: 3,
-      synonyms: [frankfurters, wieners, franks, beef franks, saveloys] }
+      synonyms: [wieners, franks, beef franks, saveloys, frankfurters] }
   - { name: mortadella, contains: [pork, tree_nut], piece: 15 }
   - { name: bologna, contains: [pork, beef, poultry, milk], days: { fridge: 14 }, piece: 25, carb: 4,
       synonyms: [polony, devon, luncheon sausage] }
@@ -49,15 +48,17 @@ foods:
   - { name: roast beef, contains: [beef], days: { fridge: 5 }, pack: 100 g, piece: 25, synonyms: [cooked beef] }
   - { name: bresaola, contains: [beef], days: { fridge: 30 }, pack: 80 g, piece: 8 }
   - { name: cooked chicken, contains: [poultry], icon: 🍗, days: { fridge: 4, freezer: 120 }, pack: 300 g, carb: 0,
-      synonyms: [deli chicken, chicken slices, shredded chicken, grilled chicken] }
+      synonyms: [deli chicken, chicken slices, shredded chicken, grilled chicken, chicken tikka pieces, chicken bites, flamegrilled chicken] }
   - { name: roast chicken, parent: cooked chicken }
   - { name: rotisserie chicken, parent: cooked chicken }
   - { name: cooked turkey, contains: [poultry], icon: 🦃, piece: 20,
       synonyms: [sliced turkey, turkey slices, deli turkey, roast turkey, smoked turkey, turkey ham] }
   - { name: deli meat, contains: [pork, beef, poultry, milk], piece: 15,
-      synonyms: [lunch meat, cold cuts, charcuterie, antipasto, cooked meat] }
+      synonyms: [lunch meat, cold cuts, charcuterie, antipasto, cooked meat, sliced meats, continental meats, antipasti] }
   - { name: pulled pork, contains: [pork, mustard], icon: 🍖, pack: 380 g, carb: 8 }
   - { name: pate, contains: [pork, poultry, milk, egg, wheat], pack: 170 g, carb: 3,
       synonyms: [liver pate, brussels pate, chicken liver pate] }
   - { name: liverwurst, parent: pate, synonyms: [braunschweiger] }
   - { name: pork floss, contains: [pork, soy, wheat], aisle: Snacks, location: cupboard, days: { fridge: 180, cupboard: 180, opened: 30 }, pack: 115 g, carb: 30 }
+  - { name: parma ham, parent: prosciutto }
+  - { name: pepperoni sticks, parent: pepperoni, synonyms: [pepperettes] }

@@ -17,7 +17,7 @@ foods:
   - { name: dip, contains: [milk, egg, mustard], icon: 🥣, days: { fridge: 14, opened: 7 }, carb: 6,
       synonyms: [onion dip, cheese dip, queso dip, spinach dip, ranch dip, nacho cheese] }
   - { name: sour cream dip, parent: dip }
-  - { name: coleslaw, contains: [egg, mustard, milk], days: { fridge: 4 }, pack: 300 g, carb: 8, synonyms: [slaw] }
+  - { name: coleslaw, contains: [egg, mustard, milk], days: { fridge: 4 }, pack: 300 g, carb: 8, synonyms: [slaw, cole slaw] }
   - { name: coleslaw mix, aisle: Fruit & veg, pack: 400 g, density: 0.3, carb: 4, synonyms: [slaw mix] }
   - { name: potato salad, contains: [egg, mustard], days: { fridge: 4 }, pack: 300 g, carb: 13 }
   - { name: pasta salad, contains: [wheat, egg, milk, mustard], days: { fridge: 4 }, pack: 300 g, carb: 20 }
@@ -38,7 +38,7 @@ foods:
       synonyms: [shrimp cocktail] }
   - { name: stuffed vine leaves, carb: 17, synonyms: [dolmades, dolmas] }
   - { name: sandwich, contains: [wheat, milk, egg, soy, mustard, pork, poultry], icon: 🥪, days: { fridge: 2, opened: 1 }, pack: 1 pcs, piece: 190, density: 0, carb: 25,
-      synonyms: [sub, panini, toastie, club sandwich] }
+      synonyms: [sub, panini, toastie, club sandwich, hoagie, breakfast sandwich, banh mi] }
   - { name: cheese sandwich, parent: sandwich, freeFrom: [pork, poultry, meat], synonyms: [ploughmans sandwich] }
   - { name: egg sandwich, parent: sandwich, freeFrom: [pork, poultry, meat], synonyms: [egg and cress sandwich] }
   - { name: ham sandwich, parent: sandwich, synonyms: [blt, blt sandwich, ham and cheese sandwich, bacon sandwich] }

@@ -11,7 +11,8 @@ foods:
   - { name: pudding, parent: dessert }
   - { name: chocolate pudding, parent: dessert }
   - { name: vanilla pudding, parent: dessert }
-  - { name: cheesecake, contains: [milk, egg, wheat, soy, gelatin], icon: 🍰, days: { fridge: 5, freezer: 90 }, carb: 30 }
+  - { name: cheesecake, contains: [milk, egg, wheat, soy, gelatin], icon: 🍰, days: { fridge: 5, freezer: 90 }, carb: 30,
+      synonyms: [cheese cake] }
   - { name: trifle, contains: [milk, egg, wheat, gelatin, alcohol], days: { fridge: 4 } }
   - { name: tiramisu, contains: [milk, egg, wheat, alcohol, soy], days: { fridge: 4 } }
   - { name: mousse, contains: [milk, egg, soy, gelatin], pack: 240 g, synonyms: [chocolate mousse] }

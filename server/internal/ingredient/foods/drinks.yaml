@@ -39,7 +39,7 @@ foods:
   - { name: protein shake, contains: [milk, soy], days: { opened: 2 }, pack: 330 ml, carb: 6,
       synonyms: [protein drink, nutrition shake, meal replacement] }
   - { name: juice, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 21, cupboard: 1, opened: 7 }, pack: 1 l, density: 1.04, carb: 11,
-      synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes] }
+      synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes, ginger shot, juice shot] }
   - { name: orange juice, parent: juice, distinct: true, icon: 🍊, carb: 10, synonyms: [oj] }
   - { name: apple juice, parent: juice, distinct: true, icon: 🍎 }
   - { name: apple cider, parent: apple juice }
@@ -62,6 +62,6 @@ foods:
   - { name: smoothie, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 10, cupboard: 1 }, pack: 750 ml, density: 1.04, carb: 12,
       synonyms: [fruit smoothie] }
   - { name: iced coffee, contains: [milk], aisle: Chilled, icon: ☕, location: fridge, days: { fridge: 21, cupboard: 1, opened: 2 }, pack: 250 ml, density: 1.04, carb: 9,
-      synonyms: [cold brew, cappuccino, mocha] }
+      synonyms: [cappuccino, mocha] }
   - { name: latte, parent: iced coffee }
-  - { name: cold brew coffee, parent: iced coffee }
+  - { name: cold brew coffee, parent: iced coffee, synonyms: [cold brew] }

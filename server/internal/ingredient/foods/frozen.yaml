@@ -45,3 +45,5 @@ foods:
   - { name: jalapeno poppers, parent: mozzarella sticks }
   - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza pockets, pizza bites] }
   - { name: acai, icon: 🫐, pack: 400 g, carb: 4, synonyms: [acai puree] }
+  - { name: prawn toast, contains: [shellfish, wheat, sesame, egg, soy], icon: 🦐, pack: 200 g }
+  - { name: fish and chips, parent: breaded fish, distinct: true }

@@ -41,15 +41,16 @@ foods:
   - { name: grapes, icon: 🍇, days: { freezer: 30, cupboard: 1 }, piece: 5, carb: 17,
       synonyms: [red grapes, green grapes, white grapes, black grapes] }
   - { name: berries, icon: 🫐, days: { fridge: 3, cupboard: 1 }, pack: 300 g, carb: 8,
-      synonyms: [mixed berries, berry mix, berry medley, summer fruits, forest fruits] }
+      synonyms: [mixed berries, berry mix, berry medley, summer fruits, forest fruits, berry blend] }
   - { name: strawberries, parent: berries, distinct: true, icon: 🍓, pack: 400 g, piece: 15, carb: 6 }
   - { name: raspberries, parent: berries, distinct: true, icon: 🍓, pack: 150 g, piece: 4, carb: 5.5 }
-  - { name: blueberries, parent: berries, distinct: true, days: { fridge: 7 }, pack: 200 g, carb: 12, synonyms: [bilberries] }
-  - { name: blackberries, parent: berries, distinct: true, pack: 150 g, piece: 6, carb: 4.5 }
+  - { name: blueberries, parent: berries, distinct: true, days: { fridge: 7 }, pack: 200 g, carb: 12,
+      synonyms: [bilberries, blue berries] }
+  - { name: blackberries, parent: berries, distinct: true, pack: 150 g, piece: 6, carb: 4.5, synonyms: [black berries] }
   - { name: cranberries, parent: berries, distinct: true, days: { fridge: 60 } }
   - { name: lingonberries, parent: berries, distinct: true, days: { fridge: 14 }, pack: 250 g }
   - { name: gooseberries, parent: berries, distinct: true, days: { fridge: 7 }, carb: 6 }
-  - { name: blackcurrants, parent: berries, distinct: true, days: { fridge: 5 }, pack: 150 g, carb: 7 }
+  - { name: blackcurrants, parent: berries, distinct: true, days: { fridge: 5 }, pack: 150 g, carb: 7, synonyms: [black currants] }
   - { name: redcurrants, parent: berries, distinct: true, days: { fridge: 5 }, pack: 150 g, carb: 9 }
   - { name: cherries, icon: 🍒, days: { fridge: 4, cupboard: 1 }, pack: 300 g, piece: 8, carb: 14 }
   - { name: peaches, icon: 🍑, days: { fridge: 5, freezer: 60 }, pack: 4 pcs, piece: 150, carb: 8,
@@ -70,7 +71,7 @@ foods:
       synonyms: [galia melon, canary melon, crenshaw melon, santa claus melon, piel de sapo] }
   - { name: cantaloupe, parent: melon, days: { fridge: 7 }, synonyms: [cantaloupe melon, rockmelon] }
   - { name: honeydew melon, parent: melon, days: { fridge: 4 }, synonyms: [honeydew] }
-  - { name: watermelon, icon: 🍉, days: { fridge: 4, cupboard: 2, opened: 3 }, pack: 1 pcs, piece: 3000, carb: 7 }
+  - { name: watermelon, icon: 🍉, days: { fridge: 4, cupboard: 2, opened: 3 }, pack: 1 pcs, piece: 3000, carb: 7, synonyms: [water melon] }
   - { name: kiwi, icon: 🥝, days: { fridge: 6 }, pack: 6 pcs, piece: 75, carb: 12, synonyms: [kiwi fruit] }
   - { name: avocado, icon: 🥑, days: { fridge: 4, freezer: 120 }, pack: 1 pcs, piece: 170, carb: 2, synonyms: [hass avocado, avo] }
   - { name: pomegranate, days: { fridge: 30, cupboard: 5 }, pack: 1 pcs, piece: 280, carb: 15 }

@@ -46,8 +46,7 @@ foods:
   - { name: tapioca, density: 0.65, carb: 88, synonyms: [tapioca pearls] }
   - { name: sago, parent: tapioca }
   - { name: oats, contains: [gluten], aisle: Breakfast, icon: 🥣, pack: 1 kg, density: 0.38, carb: 58,
-      synonyms: [porridge oats, rolled oats, oatmeal, porridge, jumbo oats, quick oats, steel cut oats, old fashioned oats,
-        instant oats] }
+      synonyms: [porridge oats, rolled oats, oatmeal, porridge, jumbo oats, quick oats, steel cut oats, old fashioned oats, instant oats, oat meal] }
   - { name: gluten-free oats, parent: oats, freeFrom: [gluten], pack: 450 g }
   - { name: oat bran, contains: [gluten], aisle: Breakfast, density: 0.45, carb: 50 }
   - { name: wheat bran, contains: [wheat], aisle: Breakfast, density: 0.3, carb: 25, synonyms: [bran] }

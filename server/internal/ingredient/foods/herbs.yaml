@@ -23,7 +23,7 @@ foods:
   - { name: tarragon, pack: 20 g }
   - { name: fresh oregano, days: { fridge: 10 }, pack: 20 g }
   - { name: chervil, pack: 20 g }
-  - { name: lemongrass, days: { fridge: 14, freezer: 180 }, pack: 2 pcs, piece: 20, carb: 25, synonyms: [lemongrass stalks] }
+  - { name: lemongrass, days: { fridge: 14, freezer: 180 }, pack: 2 pcs, piece: 20, carb: 25, synonyms: [lemongrass stalks, lemon grass] }
   - { name: lime leaves, days: { fridge: 14, freezer: 180 }, pack: 4 g, piece: 0.4, synonyms: [kaffir lime leaves, makrut lime leaves] }
   - { name: curry leaves, days: { fridge: 14, freezer: 180 }, pack: 10 g, piece: 0.1 }
   - { name: wild garlic, days: { fridge: 4 }, pack: 50 g, synonyms: [ramps] }

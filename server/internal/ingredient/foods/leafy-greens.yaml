@@ -27,17 +27,18 @@ foods:
   - { name: cress, icon: 🌱, days: { freezer: 30 }, pack: 20 g, synonyms: [salad cress] }
   - { name: microgreens, parent: cress }
   - { name: pea shoots, icon: 🌱, days: { freezer: 30 }, pack: 50 g }
-  - { name: kale, synonyms: [curly kale] }
-  - { name: cavolo nero, parent: kale, synonyms: [lacinato kale, tuscan kale, black kale] }
+  - { name: kale, synonyms: [curly kale, dino kale, red kale, green kale] }
+  - { name: lacinato kale, parent: kale, synonyms: [cavolo nero, tuscan kale, black kale] }
   - { name: chard, carb: 2, synonyms: [swiss chard, rainbow chard, silverbeet] }
   - { name: spring greens, pack: 400 g, carb: 2, synonyms: [greens, leafy greens] }
   - { name: collard greens, parent: spring greens, synonyms: [collards] }
   - { name: turnip greens, parent: spring greens }
   - { name: beet greens, parent: turnip greens }
   - { name: mustard greens, contains: [mustard], synonyms: [gai choy] }
-  - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2, synonyms: [bok choy, pak choy, bok choi, baby bok choy] }
-  - { name: choi sum, parent: pak choi, piece: 40, synonyms: [choy sum, yu choy] }
-  - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy] }
+  - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2,
+      synonyms: [bok choy, pak choy, bok choi, baby bok choy, xiao bai cai, shanghai bok choy, buk choy, nai bai, siew pak choy, pechay, tatsoi] }
+  - { name: choy sum, parent: pak choi, piece: 40, synonyms: [cai xin, chye sim, sawi, choi sum, yu choy, yu choy sum] }
+  - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy, kang kong, kangkung] }
   - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }
   - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [belgian endive, witloof] }
   - { name: endive, parent: chicory }
@@ -49,3 +50,4 @@ foods:
   - { name: perilla leaves, pack: 20 g, piece: 1, synonyms: [shiso] }
   - { name: chrysanthemum greens, synonyms: [tong ho] }
   - { name: dandelion greens, carb: 6 }
+  - { name: mizuna, parent: rocket }

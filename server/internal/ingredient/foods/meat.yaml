@@ -8,13 +8,12 @@ defaults:
 foods:
   - { name: beef, contains: [beef] }
   - { name: stewing beef, parent: beef,
-      synonyms: [braising steak, stewing steak, beef chuck, chuck steak, stew meat, beef stew meat, casserole steak, gravy beef,
-        braising beef] }
+      synonyms: [braising steak, stewing steak, beef chuck, stew meat, beef stew meat, casserole steak, gravy beef, braising beef] }
   - { name: diced beef, parent: stewing beef }
-  - { name: chuck roast, parent: stewing beef }
+  - { name: chuck roast, parent: stewing beef, synonyms: [beef chuck roast] }
   - { name: beef shin, parent: stewing beef, synonyms: [beef shank] }
   - { name: beef steak, parent: beef, distinct: true, pack: 400 g, piece: 225,
-      synonyms: [steak, minute steak, frying steak, sizzle steak, round steak, beef strips] }
+      synonyms: [steak, minute steak, frying steak, sizzle steak, round steak, beef strips, london broil, cube steak, carne asada, blade steak, sandwich steak, tenderised steak] }
   - { name: beef sirloin steak, parent: beef steak,
       synonyms: [sirloin steak, sirloin, new york strip, ny strip, porterhouse steak, striploin, top sirloin, beef sirloin,
         top sirloin steak] }
@@ -23,13 +22,13 @@ foods:
   - { name: beef rump steak, parent: beef steak, synonyms: [rump steak, picanha] }
   - { name: beef fillet steak, parent: beef steak, piece: 180,
       synonyms: [fillet steak, beef fillet, beef tenderloin, filet mignon, eye fillet] }
-  - { name: flank steak, parent: beef steak, piece: 500, synonyms: [bavette, hanger steak] }
+  - { name: flank steak, parent: beef steak, piece: 500, synonyms: [bavette, hanger steak, beef flank] }
   - { name: skirt steak, parent: flank steak }
   - { name: flat iron steak, parent: flank steak }
   - { name: t-bone steak, parent: beef steak, piece: 400 }
   - { name: beef joint, parent: beef, distinct: true, pack: 1.2 kg,
       synonyms: [beef roasting joint, topside, silverside, pot roast, rib of beef, prime rib, tri tip] }
-  - { name: beef roast, parent: beef joint }
+  - { name: beef roast, parent: beef joint, synonyms: [round roast, rump roast, blade roast, sirloin roast] }
   - { name: beef brisket, parent: beef, pack: 1 kg, synonyms: [brisket] }
   - { name: beef short ribs, parent: beef, distinct: true, pack: 800 g, piece: 200, synonyms: [short ribs] }
   - { name: beef ribs, parent: beef short ribs }
@@ -41,7 +40,7 @@ foods:
   - { name: beef burgers, contains: [beef, wheat, sulphites], icon: 🍔, days: { freezer: 90 }, pack: 4 pcs, piece: 113, carb: 4,
       synonyms: [burgers, hamburgers, beef patties, hamburger patties, quarter pounders, burger patties, steak burgers] }
   - { name: meatballs, contains: [beef, pork, wheat, egg, milk, sulphites], days: { freezer: 90 }, pack: 350 g, piece: 28, carb: 6,
-      synonyms: [swedish meatballs] }
+      synonyms: [swedish meatballs, meat balls] }
   - { name: beef meatballs, parent: meatballs }
   - { name: pork meatballs, parent: meatballs }
   - { name: veal, contains: [beef], piece: 130, synonyms: [veal escalopes, veal cutlets, veal shin] }
@@ -55,7 +54,7 @@ foods:
   - { name: pork tenderloin, parent: pork, pack: 450 g, piece: 450, synonyms: [pork fillet] }
   - { name: pork belly, parent: pork, distinct: true, piece: 100, synonyms: [pork belly slices, belly pork] }
   - { name: pork ribs, parent: pork, distinct: true, pack: 700 g, piece: 80,
-      synonyms: [spare ribs, baby back ribs, ribs, back ribs, pork spareribs] }
+      synonyms: [spare ribs, baby back ribs, ribs, back ribs, pork spareribs, side ribs, st louis ribs, country style ribs, riblets] }
   - { name: pork joint, parent: pork, distinct: true, pack: 1.5 kg, synonyms: [pork roasting joint] }
   - { name: pork leg, parent: pork joint }
   - { name: pork roast, parent: pork joint }
@@ -111,3 +110,5 @@ foods:
       synonyms: [kabobs, souvlaki, doner kebab, gyro, shawarma, koftas] }
   - { name: rissoles, contains: [beef, pork, wheat, sulphites], days: { freezer: 90 }, pack: 400 g, piece: 100, carb: 8,
       synonyms: [faggots] }
+  - { name: chuck steak, parent: stewing beef }
+  - { name: pork bones, parent: pork, distinct: true, synonyms: [pork neck bones, pork soup bones] }

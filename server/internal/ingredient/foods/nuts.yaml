@@ -33,7 +33,7 @@ foods:
   - { name: sunflower seeds, icon: 🌻, days: { fridge: 360, cupboard: 360 }, carb: 11, synonyms: [sunflower kernels] }
   - { name: pumpkin seeds, icon: 🌻, carb: 5, synonyms: [pepitas] }
   - { name: chia seeds, icon: 🌻, days: { fridge: 540, cupboard: 540 }, density: 0.68, carb: 8, synonyms: [chia] }
-  - { name: flaxseed, icon: 🌻, days: { fridge: 365, cupboard: 365 }, carb: 2, synonyms: [linseed, ground flaxseed, flax] }
+  - { name: flaxseed, icon: 🌻, days: { fridge: 365, cupboard: 365 }, carb: 2, synonyms: [linseed, ground flaxseed, flax, flax seed] }
   - { name: hemp seeds, icon: 🌻, carb: 4, synonyms: [hemp hearts] }
   - { name: poppy seeds, icon: 🌻, pack: 100 g, carb: 9 }
   - { name: egusi, icon: 🌻, carb: 10, synonyms: [egusi seeds, melon seeds, ground egusi] }

@@ -60,8 +60,8 @@ foods:
   - { name: korean rice cakes, aisle: Chilled, icon: 🍜, location: fridge, days: { fridge: 30, cupboard: 2, opened: 3 }, carb: 50,
       synonyms: [tteok, tteokbokki rice cakes] }
   - { name: dumpling wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 300 g, piece: 7, carb: 55,
-      synonyms: [gyoza wrappers, gyoza skins] }
+      synonyms: [gyoza wrappers, gyoza skins, dumpling pastry, dumpling skins] }
   - { name: wonton wrappers, contains: [wheat, egg], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 200 g, piece: 7, carb: 56,
-      synonyms: [wonton skins, egg roll wrappers] }
+      synonyms: [wonton skins, egg roll wrappers, wonton pastry] }
   - { name: spring roll wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 250 g, piece: 12, carb: 58,
       synonyms: [spring roll pastry] }

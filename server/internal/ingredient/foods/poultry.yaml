@@ -8,9 +8,8 @@ defaults:
 foods:
   - { name: chicken, contains: [poultry], synonyms: [chicken pieces, chicken portions, diced chicken] }
   - { name: chicken breasts, parent: chicken, piece: 170,
-      synonyms: [chicken breast fillets, chicken fillets, chicken breast halves, chicken mini fillets, chicken tenderloins,
-        chicken cutlets, chicken breast steaks, chicken breast strips, chicken breast tenders] }
-  - { name: chicken tenders, parent: chicken breasts }
+      synonyms: [chicken breast fillets, chicken fillets, chicken breast halves, chicken mini fillets, chicken cutlets, chicken breast steaks, chicken breast strips] }
+  - { name: chicken tenders, parent: chicken breasts, synonyms: [chicken tenderloins, chicken breast tenders] }
   - { name: chicken thighs, parent: chicken, piece: 110, synonyms: [chicken thigh fillets, thigh fillets] }
   - { name: chicken legs, parent: chicken, pack: 1 kg, piece: 250, synonyms: [chicken leg quarters, chicken marylands] }
   - { name: chicken drumsticks, parent: chicken, pack: 1 kg, piece: 110, synonyms: [drumsticks] }
@@ -36,6 +35,10 @@ foods:
   - { name: pheasant, contains: [poultry], days: { freezer: 180 }, pack: 1 pcs, piece: 800 }
   - { name: guinea fowl, parent: pheasant }
   - { name: partridge, parent: pheasant }
-  - { name: giblets, contains: [poultry], days: { freezer: 90 }, pack: 450 g, synonyms: [chicken gizzards, chicken hearts, chicken feet] }
+  - { name: giblets, contains: [poultry], days: { freezer: 90 }, pack: 450 g }
   - { name: poussin, contains: [poultry], pack: 1 pcs, piece: 450 }
   - { name: cornish hen, parent: poussin }
+  - { name: chicken feet, parent: giblets, distinct: true }
+  - { name: chicken hearts, parent: giblets, distinct: true }
+  - { name: chicken gizzards, parent: giblets, distinct: true }
+  - { name: chicken skewers, parent: chicken, distinct: true, synonyms: [chicken kebabs] }

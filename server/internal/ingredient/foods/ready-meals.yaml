@@ -30,14 +30,14 @@ foods:
   - { name: shepherd's pie, parent: cottage pie }
   - { name: fish pie, contains: [fish, shellfish, milk, wheat, mustard], icon: 🥧 }
   - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛,
-      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry] }
-  - { name: chicken curry, parent: curry }
+      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry, tikka masala curry, madras curry, balti, vindaloo, bhuna, dopiaza, massaman curry, saag aloo, saag paneer, palak paneer, chana masala, dal makhani, tarka dal] }
+  - { name: chicken curry, parent: curry, synonyms: [chicken balti, chicken jalfrezi, chicken madras, chicken katsu curry] }
   - { name: chicken tikka masala, parent: curry }
   - { name: chicken korma, parent: curry }
   - { name: butter chicken, parent: curry }
   - { name: biryani, parent: curry }
   - { name: chilli con carne, contains: [beef, wheat], icon: 🍲, synonyms: [chili con carne, chili with beans, beef chili] }
-  - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [casserole, hotpot, goulash] }
+  - { name: stew, contains: [beef, wheat, celery], icon: 🍲, synonyms: [casserole, goulash, lancashire hotpot] }
   - { name: beef stew, parent: stew }
   - { name: sweet and sour chicken, contains: [poultry, wheat, soy, egg] }
   - { name: orange chicken, parent: sweet and sour chicken }
@@ -65,14 +65,14 @@ foods:
   - { name: egg bites, parent: spanish omelette }
   - { name: quiche, contains: [wheat, milk, egg, pork], icon: 🥧, days: { freezer: 60 }, carb: 19, synonyms: [quiche lorraine] }
   - { name: meat pie, contains: [wheat, milk, egg, beef, celery], icon: 🥧, carb: 22,
-      synonyms: [pie, beef pie, steak and ale pie, steak and kidney pie] }
+      synonyms: [beef pie, steak and ale pie, steak and kidney pie, mince and cheese pie, party pies] }
   - { name: steak pie, parent: meat pie }
   - { name: chicken pie, contains: [wheat, milk, egg, poultry, celery], icon: 🥧, carb: 22,
       synonyms: [chicken pot pie, pot pie, chicken and mushroom pie] }
   - { name: pork pie, contains: [wheat, egg, pork], icon: 🥧, days: { fridge: 7 }, pack: 300 g, carb: 24 }
   - { name: sausage rolls, contains: [wheat, milk, egg, pork, mustard, sulphites], icon: 🥐, pack: 4 pcs, piece: 60, carb: 26 }
   - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25,
-      synonyms: [cornish pasty, steak bake, jamaican patty] }
+      synonyms: [cornish pasty, steak bake, jamaican patty, curry puffs, cheese and onion pasty] }
   - { name: empanadas, parent: pasty }
   - { name: samosas, contains: [wheat, mustard], icon: 🥟, pack: 4 pcs, piece: 50, carb: 28 }
   - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [bhajis] }
@@ -89,11 +89,11 @@ foods:
   - { name: chicken burgers, contains: [poultry, wheat, egg], icon: 🍔, days: { fridge: 2 }, pack: 4 pcs, piece: 95, carb: 15,
       synonyms: [chicken patties] }
   - { name: fishcakes, contains: [fish, wheat, milk, egg, mustard], icon: 🐟, pack: 2 pcs, piece: 135, carb: 18,
-      synonyms: [salmon fishcakes, cod fishcakes] }
+      synonyms: [salmon fishcakes, cod fishcakes, fish cakes] }
   - { name: crab cakes, contains: [shellfish, wheat, egg, mustard], icon: 🦀, pack: 2 pcs, piece: 85, carb: 10 }
   - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12,
       synonyms: [korean fish cakes, eomuk] }
-  - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8 }
+  - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8, synonyms: [meat loaf] }
   - { name: calzone, contains: [wheat, milk, pork], icon: 🍕, pack: 1 pcs, piece: 250, carb: 28, synonyms: [stromboli] }
   - { name: tacos, contains: [wheat, milk, beef, poultry, pork], icon: 🌮, carb: 20, synonyms: [fajitas] }
   - { name: noodle soup, contains: [wheat, soy, fish, shellfish, egg, beef, poultry], icon: 🍜, carb: 9,
@@ -103,3 +103,8 @@ foods:
   - { name: chicken satay, contains: [poultry, peanut, soy, wheat], icon: 🍢, pack: 200 g, carb: 7, synonyms: [satay] }
   - { name: rice balls, contains: [fish, soy, wheat, sesame], icon: 🍙, days: { fridge: 1 }, pack: 2 pcs, piece: 100, carb: 35,
       synonyms: [onigiri] }
+  - { name: chicken tikka, contains: [poultry, milk, mustard], icon: 🍗, carb: 3, synonyms: [tandoori chicken] }
+  - { name: chicken bake, parent: pasty, contains: [poultry, pork] }
+  - { name: chicken alfredo, parent: pasta bake, contains: [egg], synonyms: [fettuccine alfredo] }
+  - { name: cheeseburger, contains: [beef, wheat, milk, egg, sesame, mustard, soy], icon: 🍔, pack: 1 pcs, piece: 170, carb: 25 }
+  - { name: salmon en croute, contains: [fish, wheat, milk, egg], icon: 🐟, days: { fridge: 2 }, carb: 18 }

@@ -37,7 +37,7 @@ foods:
   - { name: whiting, parent: white fish, piece: 100 }
   - { name: flathead, parent: whiting }
   - { name: salmon, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
-      synonyms: [salmon fillets, atlantic salmon, sockeye salmon, salmon portions, salmon steaks] }
+      synonyms: [salmon fillets, atlantic salmon, sockeye salmon, salmon portions, salmon steaks, coho salmon, king salmon, keta salmon] }
   - { name: trout, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120, synonyms: [rainbow trout, sea trout] }
   - { name: steelhead, parent: trout }
   - { name: arctic char, parent: trout }
@@ -77,8 +77,8 @@ foods:
   - { name: lobster tails, parent: lobster }
   - { name: crab, contains: [shellfish], icon: 🦀, days: { freezer: 90 }, pack: 100 g,
       synonyms: [crab meat, crab legs, dressed crab, lump crab meat] }
-  - { name: seafood sticks, contains: [fish, shellfish, egg, wheat, soy], icon: 🦀, days: { fridge: 14, opened: 3 }, pack: 250 g, piece: 16, carb: 14,
-      synonyms: [crab sticks, surimi, imitation crab] }
+  - { name: crab sticks, contains: [fish, shellfish, egg, wheat, soy], icon: 🦀, days: { fridge: 14, opened: 3 }, pack: 250 g, piece: 16, carb: 14,
+      synonyms: [seafood sticks, surimi, imitation crab] }
   - { name: mussels, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 1 kg, piece: 20, carb: 3 }
   - { name: clams, contains: [shellfish], icon: 🦪, days: { freezer: 90 }, pack: 500 g, piece: 15, carb: 3 }
   - { name: cockles, parent: clams }

@@ -16,11 +16,11 @@ foods:
   - { name: cheese puffs, contains: [milk], icon: 🌽, synonyms: [corn puffs, corn snacks, cheese curls] }
   - { name: pitta chips, contains: [wheat], synonyms: [pita chips] }
   - { name: bagel chips, parent: pitta chips }
-  - { name: popcorn, contains: [milk], pack: 100 g, synonyms: [microwave popcorn, kettle corn] }
+  - { name: popcorn, contains: [milk], pack: 100 g, synonyms: [microwave popcorn, kettle corn, caramel corn, pop corn] }
   - { name: popcorn kernels, icon: 🌽, days: { fridge: 730, freezer: 730, cupboard: 730, opened: 365 }, pack: 500 g, density: 0.85, carb: 60,
       synonyms: [popping corn] }
   - { name: pretzels, contains: [wheat], icon: 🥨, days: { fridge: 120, cupboard: 120, opened: 21 }, pack: 175 g, carb: 77 }
-  - { name: prawn crackers, contains: [shellfish], icon: 🦐, pack: 60 g, carb: 60 }
+  - { name: prawn crackers, contains: [shellfish], icon: 🦐, pack: 60 g, carb: 60, synonyms: [shrimp crackers, keropok] }
   - { name: pork scratchings, contains: [pork, wheat], icon: 🥓, days: { fridge: 120, cupboard: 120 }, pack: 70 g, carb: 1,
       synonyms: [pork rinds, chicharrones, pork crackling] }
   - { name: beef jerky, contains: [beef, soy, wheat], icon: 🥩, days: { fridge: 360, freezer: 360, cupboard: 360 }, pack: 70 g, carb: 12,
@@ -33,7 +33,7 @@ foods:
   - { name: wasabi peas, contains: [wheat, soy, mustard], days: { fridge: 120, cupboard: 120 } }
   - { name: seaweed snacks, contains: [sesame], icon: 🌿, days: { fridge: 180, cupboard: 180, opened: 1 }, pack: 20 g, carb: 5,
       synonyms: [roasted seaweed] }
-  - { name: snacks, contains: [wheat, milk, soy], synonyms: [savoury snacks] }
+  - { name: snacks, contains: [wheat, milk, soy], synonyms: [savoury snacks, cheese snacks, potato snacks, rice snacks, puffed snacks] }
   - { name: cereal bars, contains: [wheat, milk, soy, tree_nut, peanut], icon: 🍫, days: { fridge: 180, freezer: 180, cupboard: 180, opened: 0 }, pack: 5 pcs, piece: 35, carb: 62,
       synonyms: [breakfast bars, snack bars, oat bars] }
   - { name: granola bars, parent: cereal bars }
@@ -49,3 +49,6 @@ foods:
       synonyms: [baby puree, baby pouch] }
   - { name: baby formula, contains: [milk, soy, fish], aisle: Other, icon: 🍼, days: { fridge: 365, freezer: 60, cupboard: 365, opened: 30 }, pack: 800 g, carb: 55,
       synonyms: [infant formula, infant milk, follow-on milk] }
+  - { name: shrimp chips, parent: prawn crackers, contains: [wheat] }
+  - { name: apple chips, icon: 🍏, carb: 75, synonyms: [apple crisps] }
+  - { name: cassava chips, parent: vegetable crisps, synonyms: [tapioca chips] }

@@ -13,8 +13,7 @@ foods:
   - { name: sea salt, parent: salt, pack: 350 g,
       synonyms: [kosher salt, coarse salt, rock salt, sea salt flakes, flaky salt, himalayan salt, pink salt] }
   - { name: black pepper, pack: 50 g, carb: 39, staple: true,
-      synonyms: [ground black pepper, ground pepper, cracked black pepper, cracked pepper, black peppercorns, peppercorns,
-        salt and pepper, salt and ground black pepper] }
+      synonyms: [ground black pepper, ground pepper, cracked black pepper, cracked pepper, black peppercorns, peppercorns, salt and pepper, salt and ground black pepper, pepper grinder] }
   - { name: white pepper, carb: 42, synonyms: [ground white pepper, white peppercorns] }
   - { name: sichuan pepper, density: 0.35, synonyms: [sichuan peppercorns, szechuan pepper, szechwan peppercorns, szechuan peppercorns] }
   - { name: green peppercorns }
@@ -102,7 +101,7 @@ foods:
   - { name: creole seasoning, parent: cajun seasoning }
   - { name: old bay seasoning, contains: [celery, mustard], density: 0.7, carb: 5, synonyms: [seafood seasoning] }
   - { name: taco seasoning, contains: [wheat], days: { cupboard: 365 }, pack: 30 g, density: 0.6, carb: 45,
-      synonyms: [taco seasoning mix, mexican seasoning] }
+      synonyms: [taco seasoning mix, mexican seasoning, taco mix] }
   - { name: fajita seasoning, parent: taco seasoning }
   - { name: lemon pepper, density: 0.7 }
   - { name: shichimi togarashi, contains: [sesame], synonyms: [togarashi] }

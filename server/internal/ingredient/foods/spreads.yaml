@@ -33,9 +33,11 @@ foods:
   - { name: nut butter, parent: almond butter }
   - { name: cashew butter, contains: [tree_nut], icon: 🌰, days: { cupboard: 90 }, pack: 170 g, density: 1.05, carb: 26 }
   - { name: sunflower seed butter, icon: 🌻, density: 1.05, carb: 15 }
-  - { name: chocolate spread, contains: [tree_nut, milk, soy], icon: 🍫, pack: 400 g, density: 1.2, carb: 56,
-      synonyms: [hazelnut spread, chocolate hazelnut spread] }
+  - { name: chocolate spread, contains: [tree_nut, milk, soy], icon: 🍫, pack: 400 g, density: 1.2, carb: 56 }
   - { name: biscuit spread, contains: [wheat, soy], icon: 🍪, pack: 400 g, density: 1.1, carb: 57, synonyms: [cookie butter] }
   - { name: yeast extract, contains: [gluten, wheat, celery], icon: 🫙, days: { cupboard: 730, opened: 365 }, pack: 250 g, carb: 22 }
   - { name: fish paste, contains: [fish, wheat, soy], icon: 🐟, days: { opened: 3 }, pack: 75 g, density: 1, carb: 5,
       synonyms: [salmon paste] }
+  - { name: apple butter, parent: jam, distinct: true }
+  - { name: kaya, parent: lemon curd, distinct: true, synonyms: [coconut jam] }
+  - { name: chocolate hazelnut spread, parent: chocolate spread, synonyms: [hazelnut spread] }

@@ -24,6 +24,6 @@ foods:
   - { name: dashi, contains: [fish], synonyms: [dashi stock] }
   - { name: clam juice, contains: [shellfish], pack: 240 ml }
   - { name: gravy, contains: [wheat, soy, celery, beef], days: { opened: 0 }, pack: 190 g, density: 0.55, carb: 60,
-      synonyms: [gravy granules, gravy mix, gravy powder, onion gravy] }
+      synonyms: [gravy granules, gravy mix, gravy powder, onion gravy, beef gravy, chicken gravy, turkey gravy, brown gravy] }
   - { name: stuffing, contains: [wheat, celery], days: { cupboard: 270, opened: 0 }, pack: 170 g, density: 0.4, carb: 68,
       synonyms: [stuffing mix, sage and onion stuffing] }

@@ -34,11 +34,12 @@ foods:
   - { name: pigeon peas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [gungo peas, gandules] }
   - { name: canned lentils, icon: 🫘, piece: 240, density: 0.7, carb: 12, synonyms: [cooked lentils] }
   - { name: canned fava beans, icon: 🫘, piece: 240, density: 0.7, carb: 10, synonyms: [ful medames, canned broad beans] }
-  - { name: baked beans, icon: 🫘, density: 1.05, carb: 13, synonyms: [beans in tomato sauce] }
+  - { name: baked beans, icon: 🫘, density: 1.05, carb: 13, synonyms: [beans in tomato sauce, pork and beans] }
   - { name: refried beans, icon: 🫘, carb: 10 }
   - { name: chilli beans, icon: 🫘, density: 0.7, carb: 13, synonyms: [chili beans] }
   - { name: lupini beans, contains: [lupin], icon: 🫘, density: 0.7, carb: 7, synonyms: [lupin beans] }
-  - { name: sweetcorn, icon: 🌽, pack: 325 g, density: 0.7, carb: 15, synonyms: [corn, corn kernels, canned corn, whole kernel corn] }
+  - { name: sweetcorn, icon: 🌽, pack: 325 g, density: 0.7, carb: 15,
+      synonyms: [corn, corn kernels, canned corn, whole kernel corn, sweet corn] }
   - { name: creamed corn, icon: 🌽, carb: 17, synonyms: [cream style corn] }
   - { name: hominy, icon: 🌽, density: 0.7, carb: 12 }
   - { name: mushy peas, pack: 300 g, carb: 12, synonyms: [marrowfat peas, processed peas] }
@@ -57,11 +58,12 @@ foods:
   - { name: canned pineapple, icon: 🍍, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 35, carb: 14,
       synonyms: [pineapple chunks, pineapple rings, pineapple slices, crushed pineapple] }
   - { name: canned pears, icon: 🍐, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 12, synonyms: [pear halves] }
-  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [canned fruit, fruit cups] }
-  - { name: apple sauce, icon: 🍎, days: { fridge: 360, cupboard: 360, opened: 7 }, pack: 270 g, carb: 18, synonyms: [apple puree] }
+  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [fruit cups, two fruits] }
+  - { name: apple sauce, icon: 🍎, days: { fridge: 360, cupboard: 360, opened: 7 }, pack: 270 g, carb: 18,
+      synonyms: [apple puree] }
   - { name: pie filling, icon: 🍒, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 27,
       synonyms: [cherry pie filling, fruit compote, compote] }
-  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1 }
+  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1, synonyms: [corned silverside] }
   - { name: luncheon meat, contains: [pork], pack: 340 g, carb: 3, synonyms: [spam, canned ham] }
   - { name: canned chicken, contains: [poultry], pack: 350 g }
   - { name: canned spaghetti, contains: [wheat, milk], carb: 11, synonyms: [spaghetti hoops, spaghetti in tomato sauce] }
@@ -80,13 +82,13 @@ foods:
   - { name: french onion soup, parent: beef soup }
   - { name: clam chowder, parent: soup, distinct: true, contains: [shellfish, fish, pork], synonyms: [chowder] }
   - { name: instant soup, parent: soup, distinct: true, contains: [soy], days: { cupboard: 365 }, pack: 100 g, carb: 55,
-      synonyms: [cup soup, cup a soup, packet soup] }
+      synonyms: [cup soup, cup a soup, packet soup, onion soup mix] }
   - { name: miso soup, contains: [soy, fish], icon: 🍲, days: { cupboard: 365 }, pack: 60 g, carb: 25 }
   - { name: olives, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 14 }, pack: 300 g, piece: 4, density: 0.65, carb: 1,
       synonyms: [mixed olives, stuffed olives] }
   - { name: black olives, parent: olives, carb: 3, synonyms: [ripe olives] }
   - { name: kalamata olives, parent: black olives, synonyms: [kalamata] }
-  - { name: green olives, parent: olives, synonyms: [manzanilla olives, queen olives] }
+  - { name: green olives, parent: olives, synonyms: [manzanilla olives, queen olives, castelvetrano olives] }
   - { name: capers, icon: 🫒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 100 g, density: 0.65, carb: 2,
       synonyms: [caper berries] }
   - { name: pickles, contains: [mustard], icon: 🥒, days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 680 g, piece: 35, density: 0.65, carb: 4,
@@ -126,3 +128,4 @@ foods:
   - { name: preserved vegetables, contains: [mustard], days: { fridge: 365, cupboard: 365, opened: 30 }, pack: 150 g, carb: 5,
       synonyms: [preserved mustard greens, pickled mustard greens, preserved mustard stem, zha cai, ya cai] }
   - { name: canned vegetables, carb: 7, synonyms: [canned mixed vegetables] }
+  - { name: canned fruit, parent: fruit cocktail, synonyms: [tinned fruit] }

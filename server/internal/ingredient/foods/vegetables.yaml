@@ -13,7 +13,8 @@ foods:
   - { name: shallots, parent: onions, pack: 300 g, piece: 35, carb: 14, synonyms: [echalion shallots, banana shallots, eschalots] }
   - { name: pearl onions, parent: onions, distinct: true, pack: 250 g, piece: 12,
       synonyms: [baby onions, button onions, pickling onions] }
-  - { name: spring onions, icon: 🧅, pack: 100 g, piece: 15, density: 0.4, carb: 5, synonyms: [scallions, green onions, salad onions] }
+  - { name: spring onions, icon: 🧅, pack: 100 g, piece: 15, density: 0.4, carb: 5,
+      synonyms: [scallions, green onions, salad onions, bunching onions] }
   - { name: leeks, days: { fridge: 10 }, pack: 500 g, piece: 200, carb: 12 }
   - { name: garlic, icon: 🧄, location: cupboard, days: { fridge: 14, freezer: 30, cupboard: 30 }, pack: 1 pcs, piece: 50, carb: 31,
       synonyms: [garlic cloves, garlic bulb, cloves of garlic] }
@@ -75,7 +76,7 @@ foods:
   - { name: green bell pepper, parent: bell peppers, pack: 1 pcs, carb: 3, synonyms: [green pepper, green capsicum] }
   - { name: yellow bell pepper, parent: bell peppers, pack: 1 pcs, synonyms: [yellow pepper, yellow capsicum] }
   - { name: orange bell pepper, parent: bell peppers, pack: 1 pcs, synonyms: [orange pepper] }
-  - { name: padron peppers, icon: 🫑, pack: 135 g, piece: 8, carb: 3, synonyms: [shishito peppers] }
+  - { name: padron peppers, icon: 🫑, pack: 135 g, piece: 8, carb: 3 }
   - { name: chillies, icon: 🌶️, days: { fridge: 10, freezer: 270 }, pack: 60 g, piece: 15, carb: 7,
       synonyms: [chili, chile, chilli peppers, chili peppers, chile peppers, hot peppers] }
   - { name: red chillies, parent: chillies, synonyms: [red chili, red chile, red chili peppers, red chilli peppers, fresno chili] }
@@ -112,7 +113,7 @@ foods:
       synonyms: [broccoli florets, broccoli crowns, calabrese] }
   - { name: tenderstem broccoli, parent: broccoli, pack: 200 g, piece: 20,
       synonyms: [broccolini, tenderstem, sprouting broccoli, purple sprouting broccoli] }
-  - { name: chinese broccoli, parent: broccoli, pack: 250 g, piece: 40, synonyms: [gai lan, kai lan] }
+  - { name: chinese broccoli, parent: broccoli, pack: 250 g, piece: 40, synonyms: [gai lan, kai lan, kailan, gailan] }
   - { name: broccoli rabe, icon: 🥦, days: { fridge: 5 }, carb: 1, synonyms: [rapini] }
   - { name: cauliflower, icon: 🥦, days: { fridge: 5 }, pack: 1 pcs, piece: 650, carb: 3, synonyms: [cauliflower florets] }
   - { name: romanesco, parent: cauliflower }
@@ -122,7 +123,7 @@ foods:
   - { name: savoy cabbage, parent: cabbage, days: { fridge: 7 }, piece: 700 }
   - { name: red cabbage, parent: cabbage, distinct: true, carb: 5, synonyms: [purple cabbage] }
   - { name: chinese cabbage, parent: cabbage, distinct: true, days: { fridge: 7 }, piece: 800, carb: 2,
-      synonyms: [napa cabbage, chinese leaf, wombok, napa] }
+      synonyms: [napa cabbage, chinese leaf, wombok, napa, wong bok, wongbok] }
   - { name: brussels sprouts, days: { fridge: 5 }, pack: 500 g, piece: 18, carb: 5, synonyms: [sprouts] }
   - { name: asparagus, icon: 🌱, days: { fridge: 4, freezer: 150 }, piece: 18, carb: 2, synonyms: [asparagus spears, asparagus tips] }
   - { name: artichokes, icon: 🌱, pack: 1 pcs, piece: 300, carb: 5, synonyms: [globe artichokes] }
@@ -132,7 +133,8 @@ foods:
   - { name: long beans, parent: green beans, piece: 15, synonyms: [yardlong beans, snake beans] }
   - { name: mangetout, icon: 🌱, days: { fridge: 4 }, pack: 200 g, piece: 4, carb: 5, synonyms: [snow peas] }
   - { name: sugar snap peas, parent: mangetout, synonyms: [snap peas, sugar snaps, sugar peas] }
-  - { name: okra, icon: 🌱, days: { fridge: 3 }, pack: 175 g, piece: 12, carb: 4, synonyms: [bhindi] }
+  - { name: okra, icon: 🌱, days: { fridge: 3 }, pack: 175 g, piece: 12, carb: 4,
+      synonyms: [bhindi, bendi] }
   - { name: corn on the cob, icon: 🌽, days: { fridge: 2 }, pack: 2 pcs, piece: 200, carb: 12,
       synonyms: [corn cobs, corn cobettes, ears of corn, sweetcorn cobs] }
   - { name: baby corn, icon: 🌽, days: { fridge: 5 }, pack: 175 g, piece: 10, carb: 3, synonyms: [baby sweetcorn] }
@@ -147,7 +149,7 @@ foods:
       synonyms: [portabella mushrooms, flat mushrooms, portobello, field mushrooms] }
   - { name: shiitake mushrooms, parent: mushrooms, pack: 125 g, carb: 4, synonyms: [shiitake] }
   - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4 }
-  - { name: king oyster mushrooms, parent: oyster mushrooms }
+  - { name: king oyster mushrooms, parent: oyster mushrooms, synonyms: [king trumpet mushrooms] }
   - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms, maitake] }
   - { name: chanterelles, parent: wild mushrooms }
   - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki] }
@@ -158,9 +160,9 @@ foods:
   - { name: wood ear mushrooms, parent: dried mushrooms, distinct: true, carb: 10, synonyms: [black fungus, cloud ear] }
   - { name: truffle, pack: 20 g, carb: 5, synonyms: [black truffle] }
   - { name: mixed vegetables, icon: 🥕, days: { fridge: 5 }, pack: 500 g, carb: 8,
-      synonyms: [vegetables, veg, veggies, mixed veg, vegetable medley, vegetable mix, veg mix] }
+      synonyms: [vegetables, veg, veggies, mixed veg, vegetable medley, vegetable mix, veg mix, peas and carrots, california blend, normandy vegetables, country vegetables, winter vegetables, carrot and swede] }
   - { name: stir-fry vegetables, icon: 🥕, days: { fridge: 3 }, pack: 320 g, carb: 4,
-      synonyms: [stir fry, stir fry mix, vegetable stir fry, stir fry veg] }
+      synonyms: [stir fry, stir fry mix, vegetable stir fry, stir fry veg, mushroom stir fry, beansprout stir fry] }
   - { name: soup vegetables, contains: [celery], icon: 🥕, days: { fridge: 4 }, pack: 500 g, carb: 7,
       synonyms: [casserole vegetables, stew pack, mirepoix, soffritto] }
   - { name: samphire, icon: 🌱, days: { fridge: 4 }, pack: 90 g, carb: 1 }
@@ -183,3 +185,7 @@ foods:
       synonyms: [yautia] }
   - { name: vegetable platter, contains: [milk], icon: 🥕, days: { fridge: 4 }, pack: 500 g, carb: 5,
       synonyms: [veggie tray, vegetable tray, crudites] }
+  - { name: delicata squash, parent: squash, distinct: true }
+  - { name: shishito peppers, parent: padron peppers }
+  - { name: garlic shoots, parent: spring onions, distinct: true, synonyms: [garlic scapes, garlic stems] }
+  - { name: lemongrass paste, parent: ginger paste, distinct: true }

@@ -1,165 +1,216 @@
 # Brands and shop terms that identify one food, even beside a flavour: "Fanta orange" is a soft drink.
 aliases:
-  cake: [angel slices, battenberg, french fancies, hostess, little debbie, mr kipling, twinkies]
-  doughnut: [yum yums]
+  cake: [angel slices, barny, battenberg, choco pie, colin caterpillar, colin the caterpillar, cosmic brownies,
+    ding dongs, drakes, french fancies, ho hos, honey buns, hostess, jos louis, little debbie, moon pie, mr kipling,
+    tastykake, twinkies, vachon, zebra cakes]
+  doughnut: [donettes, krispy kreme, timbits, yum yums]
   chocolate biscuit: [breakaway, cadbury fingers, choco leibniz, penguin, tim tam, viscount]
-  cracker: [arnotts shapes, breton, carrs, cheds, club crackers, crunchmaster, huntley and palmers, jacobs, jatz,
-    premium plus, ritz, salada, savoy crackers, snax, town house, triscuit, tuc, twiglets, vita weat, wheat thins,
-    wheatables]
+  cracker: [arnotts shapes, breton, carrs, cheds, cheese nips, chicken in a biskit, club crackers, cornish wafers,
+    crackerbread, crispers, crunchmaster, good thins, hovis crackers, huntley and palmers, in a biskit, jacobs, jatz,
+    meal mates, nut thins, premium plus, ritz, salada, savoritz, savoy crackers, sky flakes, snack crackers, snax,
+    stoned wheat, town house, triscuit, tuc, twiglets, vegetable thins, vinta, vita weat, wheat thins, wheatables,
+    zesta]
   cocktail sausage: [lil smokies]
   sauce: [manwich, meal base, recipe base, sloppy joe sauce]
   bombay mix: [bhujia, haldirams, murukku, namkeen, sev]
-  soup: [bisque, campbells, covent garden, gumbo]
-  soft drink: [a and w, appletiser, barqs, bundaberg, club orange, crush soda, dandelion and burdock, dr pepper, fanta,
-    faygo, fresca, fruitopia, irn bru, jarritos, kirks, l and p, lilt, mello yello, mirinda, mountain dew, mtn dew,
-    mug root beer, oasis, olipop, orangina, poppi, ramune, ribena, sanpellegrino limonata, shasta, sierra mist, sprite,
-    squirt, starry, sunkist soda, tango, tizer, vimto, zevia]
+  soup: [bisque, campbells, chunky soup, covent garden, cully and sully, gumbo, habitant, yorkshire provender]
+  soft drink: [a and w, appletiser, aranciata, barqs, big k, bundaberg, cherryade, cidona, club lemon, club orange,
+    crush orange, crush soda, dandelion and burdock, diet dew, dr pepper, fanta, faygo, fresca, fruitopia, irn bru,
+    jarritos, kickapoo, kirks, l and p, lemon and paeroa, lilt, limonata, mello yello, mirinda, mountain dew, mtn dew,
+    mug root beer, oasis, olipop, orangina, pasito, poppi, ramune, ribena, rio tropical, sanpellegrino limonata, sarsi,
+    seven up, shasta, shloer, sierra mist, solo lemon, sprite, squirt, starry, sun drop, sunkist soda, tango, tizer,
+    twist up, vimto, zevia]
   grape tomato: [cherubs]
   mycoprotein: [quorn, quorn chicken, quorn chicken nuggets, quorn chicken pieces, quorn mince, quorn nuggets,
     quorn pieces]
-  vegetarian sausage: [quorn sausages, soy chorizo, soyrizo]
-  bread: [abbotts, arnold, batard, brennans, brownberry, burgen, cob loaf, country harvest, daves killer, dempsters,
-    dkb, enriched bread, ezekiel, helgas, honey wheat, hovis, irwins, jacksons, kingsmill, levain, molenberg,
-    natures harvest, natures own, nine grain, oroweat, pain de campagne, pain rustique, pan blanco, pane di casa,
-    pat the baker, roberts bakery, sandwich white, schar, sunblest, tip top, tiptop, toast white, twelve grain, vienna,
-    vogels, warburtons, white enriched, white toast, wonder, wonder bread]
+  vegetarian sausage: [field roast, linda mccartney sausages, quorn sausages, soy chorizo, soyrizo]
+  bread: [abbotts, arnold, artesano, batard, bimbo, brennans, brownberry, burgen, burgen soy, cob loaf, cobs bread,
+    country harvest, country loaf, danish white, daves killer, dempsters, ditaliano, dkb, enriched bread, ezekiel,
+    freyas, gardenia, helgas, high fibre white, home pride bread, honey wheat, hovis, hovis granary, irwins, jacksons,
+    johnston mooney, kingsmill, levain, massimo, mighty soft, molenberg, mrs bairds, multigrain sandwich,
+    multigrain toast, natures fresh, natures harvest, natures own, nine grain, old mill, oroweat, pain de campagne,
+    pain rustique, pan blanco, pane di casa, pat the baker, ploughmans bakery, roberts bakery, sandwich white, schar,
+    schmidt, silver hills, sliced pan, stonemill, stroehmann, sunbeam, sunblest, sunshine bread, super soft, tiptop,
+    toast bread, toast white, twelve grain, vienna, villaggio, vogels, warbs, warburtons, wheat sandwich,
+    white enriched, white sandwich, white toast, wholemeal sandwich, wholemeal toast, wonder, wonder bread]
   smoked sausage: [cabanossi, kransky]
   ravioli: [agnolotti, cappelletti, girasoli]
-  cereal: [all bran, apple jacks, capn crunch, cheerios, chex, choco hoops, choco snaps, cinnamon toast,
-    cinnamon toast crunch, cookie crisp, corn pops, curiously cinnamon, froot loops, fruit and fibre, fruity pebbles,
-    golden grahams, grape nuts, honey bunches, honey bunches of oats, honey hoops, honey smacks, honeycomb cereal,
-    just right, kashi, kix, krave, life cereal, lucky charms, malt wheats, malties, mini wheats, multigrain hoops,
-    nesquik cereal, nutri grain cereal, nutrigrain, oatibix, raisin nut bran, rice snaps, shreddies, special k,
-    sultana bran, toasted oats, total cereal, trix, weetos, wheaties]
+  cereal: [all bran, apple jacks, cap n crunch, capn crunch, cheerios, chex, choco hoops, choco snaps, cinnamon toast,
+    cinnamon toast crunch, cocoa krispies, cookie crisp, corn chex, corn pops, crispix, crispy oats, crispy rice,
+    curiously cinnamon, froot loops, frosted flakes, frosted wheats, fruit and fibre, fruit loops, fruit n fibre,
+    fruity pebbles, golden grahams, grape nuts, great grains, harvest morn, honey bunches, honey bunches of oats,
+    honey comb, honey hoops, honey nut loops, honey oats, honey smacks, honeycomb cereal, just right, kashi, kix,
+    koko krunch, krave, life cereal, light n tasty, lucky charms, magic spoon, malt o meal, malt wheats, malties,
+    milo cereal, mini wheats, multigrain hoops, nesquik cereal, nutri grain cereal, nutrigrain, oat squares, oatibix,
+    oatmeal crisp, raisin nut bran, reeses puffs, rice chex, rice snaps, shreddies, special k, sugar puffs,
+    sultana bran, sustain, toasted oats, total cereal, trix, vector, weetos, wheat bisks, wheat shreds, wheaties]
   roast potato: [roasties]
-  crisp: [bluebird, cape cod, cheese and onion, chips, chipsticks, discos, eta, frazzles, golden wonder, grain waves,
-    herrs, hula hoops, hunky dorys, keoghs, kettle brand, kettle sea salt, lays, mccoys, miss vickies, monster munch,
-    nik naks, old dutch, pom bear, popchips, pringles, quavers, ready salted, red rock deli, ripple chips, ripples,
-    ruffles, salt and vinegar, salt vinegar, seabrook, sensations, simba, skips, smiths, sour cream and onion,
-    squares crisps, sun chips, sunbites, tayto, terra chips, thins chips, tyrrells, utz, walkers,
-    walkers prawn cocktail, wise chips, wotsits, zapps]
+  crisp: [bluebird, calbee, cape cod, chips, chipsticks, copper kettle, dirty chips, discos, doritos stax, eta,
+    frazzles, golden flake, golden wonder, grain waves, heartland chips, herrs, hippeas, hula hoops, hunky dorys,
+    jack n jill, keoghs, kettle brand, kettle cooked, kettle foods, kettle sea salt, lays, mccoys, miss vickies,
+    mister potato, monster munch, nik naks, old dutch, pom bear, popchips, popcorners, pringles, proper crisps, quavers,
+    red rock deli, ridge cut, ringos, ripple chips, ripples, roysters, ruffles, scampi fries, seabrook, sensations,
+    simba, skips, smiths, snackrite, snacktastic, snaktastic, space raiders, squares crisps, stackers, sun chips,
+    sunbites, tayto, terra chips, thins chips, tims cascade, tyrrells, utz, walkers, walkers prawn cocktail,
+    wheat crunchies, wise chips, wotsits, zapps]
   chocolate egg: [kinder joy, kinder surprise]
-  cooked chicken: [fridge raiders]
+  cooked chicken: [deli chicken breast, fridge raiders]
   chicken leg: [leg quarters]
   almond milk: [almond breeze, alpro almond, silk almond, so good almond]
   soy milk: [alpro soya, silk soy, so good soy, vitasoy]
-  peanut chocolate bar: [m and m peanut, pb cups, reeses peanut butter]
+  peanut chocolate bar: [baby ruth, m and m peanut, mr goodbar, oh henry, payday, picnic bar, reeses peanut butter,
+    reeses pieces, starbar, take five, wunderbar]
   green bean: [beans round, round beans]
-  cooking spray: [canola spray, frylight, pam spray]
+  cooking spray: [canola spray, frylight, pam original, pam spray]
   pasty: [cheese and onion roll, cheese and onion slice, steak slice]
-  sandwich: [cheese sub, chicken sub, ham sub, triple sandwich, wedge sandwich]
-  pasta: [pasta n sauce]
+  sandwich: [cheese sub, chicken sub, ham sub, jimmy dean biscuit, sausage biscuit, triple sandwich, uncrustables,
+    wedge sandwich]
+  pasta: [catelli, creamette, latina fresh, muellers, pasta n sauce, vetta]
   orange juice: [simply orange]
-  chocolate: [aero, after eight, boost bar, bounty, bournville, brookside, cadbury, caramilk, cherry ripe,
-    chocolate orange, chomp, coffee crisp, crunchie, curly wurly, daim, dove chocolate, flake bar, freddo, freddos,
-    galaxy, ghirardelli, godiva, green and blacks, guylian, hershey kisses, hersheys bar, kinder, lindor, lindt,
-    lion bar, m and m, m and ms, m ms, maltesers, matchmakers, milk duds, milka, milkybar, mini eggs, minstrels,
-    munchies, oh henry, old gold, picnic bar, revels, ripple, ritter sport, rolo, russell stover, smarties, terrys,
-    three musketeers, toffee crisp, toffifee, tonys, twirl, violet crumble, whittakers, wispa, york patties, yorkie]
-  mandarin: [cuties, easy peel, halos, soft citrus]
+  chocolate: [aero, after eight, barkthins, boost bar, boost duo, bounty, bournville, brookside, cadbury,
+    cadbury buttons, caramello, caramilk, cdm, cherry ripe, choceur, chocolate orange, chokito, chomp, chunky bar,
+    coffee crisp, crunch bar, crunchie, curly wurly, daim, dairy box, dairyfine, dove chocolate, dove promises,
+    endangered species, fin carre, flake bar, freddo, freddos, frys turkish, galaxy, ghirardelli, godiva,
+    green and blacks, guylian, hershey kisses, hersheys bar, hu kitchen, kinder, lindor, lindt, lion bar, m and m,
+    m and ms, m ms, maltesers, matchmakers, milk duds, milka, milkybar, mini eggs, minstrels, moser roth, munchies,
+    nestle crunch, old gold, perky nana, pinky bar, raisinets, revels, ripple bar, ritter sport, rolo, rolos,
+    russell stover, skor, smarties, terrys, three musketeers, timeout, toffee crisp, tonys, twirl, violet crumble,
+    white buttons, whittakers, whoppers, wispa, wispa gold, york patties, yorkie, zero bar]
+  mandarin: [afourer, cuties, easy peel, halos, murcott, nadorcott, ponkan, soft citrus, tango mandarins, wogan]
   whole chicken: [whole bird]
   garlic bread: [dough balls, garlic dough balls, garlic knots, texas toast]
-  biscuit: [arnotts, bahlsen, belvita biscuits, biscoff, bn biscuits, borders, club biscuits, cookie time, crawfords,
-    dare cookies, famous amos, foxs, galletas, garibaldi, griffins, hello panda, hobnobs, jammie dodgers, leibniz,
-    lorna doone, lotus biscoff, maryland, mcvities, milano, monte carlo, nice biscuits, nilla, nutter butter,
-    oatmeal creme, parle g, party rings, pocky, rusks, scotch finger, tates, teddy grahams, tiny teddy, viennese,
-    voortman, wagon wheels]
+  biscuit: [afghans, anzac, arnotts, bahlsen, belvita biscuits, bentons, biscoff, blue riband, bn biscuits, borders,
+    bourbons, cameo creme, chessmen, chit chat, chocolate fingers, club biscuits, cookie time, crawfords, dads cookies,
+    dare cookies, famous amos, foxs, fudge stripes, galletas, garibaldi, ginger crinkles, gold bars, griffins,
+    hello panda, hob nobs, hobnobs, hup seng, iced vovo, jam creams, jam mallows, jam sandwich creams, jammie dodgers,
+    joe joes, keebler sandies, khong guan, kimberley, leibniz, loacker, lorna doone, lotus biscoff, mallowpuffs,
+    malted milks, maryland, mcvities, mikado, milano, milk arrowroot, mint slice, monte carlo, munchys, nice biscuits,
+    nice creams, nilla, oaties, oatmeal creme, oatmeal pie, parle g, party rings, peek freans, petit beurre, pocky,
+    rocky bars, rusks, scotch finger, sondey, squiggles, super wine, tates, teddy grahams, tiny teddy, toffee pops,
+    tower gate, vanilla wafers, vanilla wine, viennese, voortman, wagon wheels, yan yan]
   graham cracker: [grahams]
-  iced coffee: [frappuccino, stok]
-  margarine: [becel, benecol, blue bonnet, clover, country crock, dairygold, flora, i cant believe its not butter,
-    icbinb, meadow lea, nuttelex, olivani, smart balance, stork, utterly butterly, vitalite]
+  iced coffee: [barista bros, caffe latte, dare iced, frappuccino, ice break, la colombe, stok]
+  margarine: [becel, benecol, bertolli spread, blue bonnet, clover, country crock, dairygold, earth balance, flora,
+    i cant believe its not butter, icbinb, imperial spread, logicol, low low spread, meadow lea, nuttelex, olivani,
+    olivio, parkay, planta, proactiv, smart balance, stork, utterly butterly, vitalite]
   chilli con carne: [hormel chili]
-  coffee creamer: [coffee mate, int delight, international delight]
-  milk: [avonmore, blue milk, blue top, cravendale, dairy pure, fairlife, full cream, half gallon milk, lactaid, lait,
-    leche, milk pints, natrel, prairie farms, shamrock farms, skimmed pints, whole pints]
-  cheese: [armstrong, bega, black diamond, cabot, castello, cheer tasty, cheestix, cracker barrel, fromage, leerdammer,
-    port salut, queso, saint agur, sargento, velveeta]
-  chicken: [pollo, poulet]
-  beef: [boeuf, carne de res]
+  coffee creamer: [coffee mate, int delight, international delight, natural bliss, nutpods]
+  milk: [a milk, anchor blue, avonmore, beatrice, blue milk, blue top, calci trim, calci yum, cravendale, dairy pure,
+    dutch lady, fairlife, farmhouse milk, full cream, green top, half gallon milk, lactaid, lactantia, lait, leche,
+    magnolia milk, marigold hl, milk pints, natrel, natrel fine, prairie farms, purfiltre, red top, sealtest,
+    shamrock farms, skimmed pints, smarter white, susu, trumoo, whole pints]
+  cheese: [armstrong, babybel light, beechers, bega, belgioioso, black diamond, boursault, cabot, cambozola, castello,
+    chavrie, cheer tasty, cheestix, chesdale, cornish cruncher, cracker barrel, crystal farms, dunkers, frigo, fromage,
+    jarlsberg slices, kerrygold dubliner, leerdammer, mersey valley, polly o, port salut, queso, saint agur, saputo,
+    sargento, sartori, tickler, tre stelle, velveeta, whitestone]
+  chicken: [ayam bersih, ayam segar, chicken frames, daging ayam, pollo, poulet]
+  beef: [boeuf, carne de res, daging lembu]
   pork: [cerdo, porc, puerco]
-  ham: [jambon]
-  egg: [egglands, egglands best, happy egg, huevos, oeufs]
-  butter: [anchor spreadable, beurre, challenge butter, country life, kerrygold, lurpak, mantequilla, western star]
-  apple: [ambrosia apples, cosmic crisp, cripps pink, envy apples, kanzi, manzana, pomme]
-  potato: [agria, kestrel, marabel, nadine, papas, patate, pomme de terre, sebago, vivaldi]
+  ham: [billy bear, champagne ham, jambon, virginia ham]
+  egg: [blacktail, burford brown, clarence court, eb eggs, egglands, egglands best, happy egg, huevos, nellies eggs,
+    oeufs, telur]
+  butter: [anchor spreadable, beurre, challenge butter, connacht gold, country life, kerrygold, lewis road, lurpak,
+    mantequilla, norpak, plugra, western star, westgold]
+  apple: [ambrosia apples, bramleys, cosmic crisp, cripps pink, empire apples, envy apples, epal, honey crisp, jonagold,
+    kanzi, macintosh, manzana, opal apples, pacific rose, pomme, spartan, sweetango]
+  potato: [agria, baby reds, creamer potatoes, kentang, kerrs pink, kestrel, marabel, nadine, papas, patate,
+    pomme de terre, sebago, vivaldi, yukon gold]
   strawberry: [fraise, fresa]
-  onion: [cebolla, oignon]
-  carrot: [carotte, zanahoria]
-  mushroom: [champignon]
+  onion: [bawang, bawang besar, cebolla, oignon, vidalia, walla walla]
+  carrot: [carotte, lobak merah, zanahoria]
+  mushroom: [baby bella, cendawan, champignon, cremini, crimini]
   lettuce: [laitue, lechuga]
-  cucumber: [concombre, pepino]
+  cucumber: [concombre, pepino, timun]
   avocado: [aguacate, avocat]
-  lime: [limon]
+  lime: [calamansi, limau, limon]
   plantain: [platano]
-  rice: [arroz, riz]
+  rice: [arroz, beras, riz]
   bean: [frijoles]
-  sugar: [azucar, sucre]
+  sugar: [azucar, gula, gula pasir, sucre]
   salmon: [saumon]
-  sweet potato: [camote]
-  pineapple: [pina]
+  sweet potato: [camote, s potato]
+  pineapple: [ananas, nanas, pina]
   semi-skimmed milk: [s skim, s skim milk, s skimmed milk, semi milk, semi skim, ss milk]
   oven chip: [chunky chips, crinkle cut chips, crinkle fries, home chips, homestyle chips, mccain chips,
     steak cut chips, straight cut chips]
-  baked bean: [beanz, heinz beans]
-  mint sweet: [altoids, eclipse, extra strong mints, ice breakers, mentos, mint imperials, mints, polo mints, smint,
-    softmints, tic tac, trebor]
-  yogurt: [activia, astro, brown cow, chobani, crunch corner, dannon, danonino, fresh n fruity, frubes, fruit corner,
-    gippsland, glenisk, gogurt, iogo, jalna, liberte, liberte greek, light and fit, m light, meadow fresh yoghurt,
-    muller, muller corner, muller light, mullerlight, noosa, oikos, onken, rachels, siggis, ski, stonyfield,
-    the collective, two good, vaalia, wallaby, yocrunch, yop, yoplait, yopro]
+  baked bean: [beans tomato sauce, beanz, heinz beans]
+  mint sweet: [altoids, eclipse, extra strong mints, fishermans friend, ice breakers, mentos, mint humbugs,
+    mint imperials, mints, murray mints, polo mints, polos, smint, softmints, tic tac, trebor]
+  yogurt: [activia, astro, biopot, brooklea yogurt, brown cow, chobani, crunch corner, dairy farmers thick, danette,
+    dannon, danonino, de winkel, easiyo, ellenos, farmers union, fresh n fruity, frubes, fruit corner, fruit on bottom,
+    fruit on the bottom, gippsland, glenisk, go gurt, gogurt, icelandic provisions, iogo, jalna, lancashire farm,
+    liberte, liberte greek, light and fit, little yeos, longley farm, m light, meadow fresh yoghurt, muller,
+    muller corner, muller light, mullerlight, nancys, noosa, oikos, onken, petit miam, rachels, siggis, ski, stonyfield,
+    suckies, symbio, tamar valley, the collective, two good, vaalia, wallaby, yobaby, yocrunch, yop, yoplait,
+    yoplait whips, yopro]
   canned peach: [peaches in juice, peaches in syrup]
   canned pineapple: [pineapple in juice, pineapple in syrup]
   canned pear: [pears in juice, pears in syrup]
   hot dog bun: [hd buns]
   swiss cheese: [baby swiss, sliced swiss, swiss sliced]
-  cola: [coca cola, coke, coke zero, diet coke, pepsi, pepsi max]
+  cola: [coca cola, coke, coke classic, coke zero, diet coke, pepsi, pepsi cola, pepsi max, rc cola]
   ginger ale: [canada dry]
-  energy drink: [alani nu, bang energy, celsius, lucozade, monster energy, mother energy, prime energy, red bull,
-    relentless, rockstar, v energy]
-  sports drink: [body armor, gatorade, powerade]
-  sparkling water: [bubly, la croix, lightly sparkling, pellegrino, perrier, perrier water, polar seltzer,
-    san pellegrino, soda stream, sparkling ice, sparkling spring, spindrift, topo chico, waterloo]
-  water: [alkaline water, aquafina, arrowhead, ashbeck, ballygowan, buxton, crystal geyser, dasani, deer park,
-    distilled water, essentia, evian, fiji water, harrogate, highland spring, ice mountain, mount franklin,
-    nestle pure life, ozarka, poland spring, pump water, pure life, smartwater, volvic, zephyrhills]
+  energy drink: [alani nu, bang energy, c four, celsius, full throttle, ghost energy, lucozade, monster energy,
+    monster ultra, mother energy, nos energy, prime energy, red bull, relentless, rockstar, v blue, v energy, v green]
+  sports drink: [body armor, electrolit, gatorade, lucozade sport, maximus, pocari sweat, powerade, prime hydration,
+    propel]
+  sparkling water: [belle vie, bubly, clearly canadian, gerolsteiner, la croix, lightly sparkling, liquid death,
+    montellier, pellegrino, perrier, perrier water, polar seltzer, san pellegrino, soda stream, sparkling ice,
+    sparkling spring, spindrift, topo chico, waterloo]
+  water: [alkaline water, aquafina, arrowhead, ashbeck, ballygowan, buxton, cool ridge, core hydration, crystal geyser,
+    dasani, deer park, distilled water, eska, essentia, evamor, evian, fiji water, harrogate, highland spring,
+    ice mountain, ice river, kiwi blue, lifewtr, mount franklin, nestle pure life, niagara, ozarka, poland spring,
+    pump water, pure life, purifd, riverrock, saskia, smartwater, spritzer, strathmore, volvic, voss, zephyrhills]
   tonic water: [fever tree]
   coconut water: [vita coco]
-  fruit squash: [cottees, double strength, miwadi, quadruple strength, robinsons, sqsh, squash nas]
-  drink mix: [crystal light, kool aid]
-  iced tea: [arizona, gold peak, nestea, pure leaf, snapple]
-  juice: [apple and eve, capri sun, cawston, ceres, copella, cran apple, cran grape, daily juice, floridas natural,
-    fruit shoot, hawaiian punch, hi c, honest kids, juicy juice, jumex, just juice, keri, kerns, minute maid, nudie,
-    rubicon, sunny d, tropicana]
+  fruit squash: [cottees, double strength, miwadi, nas squash, orange nas, quadruple strength, robinsons, squash nas]
+  drink mix: [country time, crystal light, kool aid, liquid iv, tang powder]
+  iced tea: [arizona, brisk, fuze, gold peak, lipton ice, nestea, oi ocha, peace tea, pure leaf, snapple,
+    vita lemon tea, yerba mate]
+  juice: [allens juice, apple and eve, capri sun, cawston, ceres, copella, cran apple, cran grape, daily juice,
+    del monte juice, five alive, floridas natural, fresh up, fruit shoot, hawaiian punch, hi c, honest kids,
+    juicy juice, jumex, just juice, keri, kerns, minute maid, mogu mogu, nudie, ocean spray cocktail, old orchard,
+    peel fresh, rubicon, suja, sunny d, sunny delight, sunrype, tampico, tree top, tropicana]
   smoothie: [bolthouse, innocent, naked juice]
-  coffee: [arabica, breakfast blend, cafe bustelo, carte noire, colombian, dark roast, dunkin, flat white, folgers,
-    french roast, gevalia, house blend, illy, kicking horse, lavazza, maxwell house, medium roast, nabob, peets,
-    seattles best, starbucks, taylors, tim hortons, vittoria, yuban]
+  coffee: [arabica, breakfast blend, cafe bustelo, cafe direct, caribou, carte noire, chock full, colombian,
+    community coffee, dark roast, dunkin, eight oclock, flat white, folgers, french roast, gevalia, house blend, illy,
+    kicking horse, lavazza, maxwell house, mccafe, medium roast, melitta, nabob, peets, pike place, robert harris,
+    robert timms, seattles best, starbucks, tasters choice, taylors, tim hortons, van houtte, vittoria, yuban]
   instant coffee: [azera, douwe egberts, gold blend, kenco, moccona, nescafe]
   coffee pod: [dolce gusto, keurig, nespresso, tassimo]
-  tea: [assam, barrys, bell tea, bigelow, bushells, celestial seasonings, clipper, darjeeling, dilmah, lipton,
-    lyons tea, pg tips, pukka tea, red rose, tazo, tbags, tea bag, teapigs, tetley, twinings, typhoo, yogi tea,
+  tea: [assam, barrys, bell tea, bigelow, boh, bushells, celestial seasonings, chanui, clipper, darjeeling, dilmah,
+    harney, lipton, lyons tea, madura, nerada, pg, pg pyramid, pg tips, pukka tea, red label, red rose, stash, tazo,
+    tbags, tea bag, teapigs, tetley, traditional medicinals, twining, twinings, typhoo, yogi tea, yorkshire gold,
     yorkshire tea]
   hot chocolate: [nesquik, swiss miss]
   malted milk drink: [horlicks, milo, ovaltine]
   protein shake: [core power, ensure, huel, muscle milk, premier protein, slimfast, up and go]
-  beer: [amstel, asahi, becks, blue moon, brewdog, bud light, budweiser, busch, carling, carlsberg, castle lager,
-    coopers, coors, corona, desperados, doom bar, dos equis, fosters, great northern lager, grolsch, heineken,
-    hobgoblin, keystone, kronenbourg, labatt, lagunitas, madri, michelob, miller lite, modelo, molson, moretti,
-    natural light, old speckled hen, pabst, pacifico, peroni, sam adams, san miguel, sierra nevada, speights,
-    steinlager, stella, stella artois, tecate, tennents, tiger beer, tooheys, tsingtao, tuborg, victoria bitter,
+  beer: [amstel, anchor beer, asahi, becks, birra, blue moon, brewdog, bud light, budweiser, busch, camden hells,
+    carling, carlsberg, carlton, castle lager, coopers, coors, corona, corona extra, cruzcampo, deschutes, desperados,
+    doom bar, dos equis, estrella, export gold, fosters, furphy, great northern lager, grolsch, heineken, hobgoblin,
+    hop house, keystone, kokanee, kronenbourg, labatt, lagunitas, lion red, london pride, madri, michelob, miller lite,
+    modelo, molson, monteiths, moosehead, moretti, natural light, new belgium, old speckled hen, pabst, pacifico,
+    peroni, sam adams, san miguel, sapporo, shiner, sierra nevada, sleeman, smithwicks, speights, steinlager, stella,
+    stella artois, tecate, tennents, tiger beer, tooheys, tsingtao, tuborg, victoria bitter, voodoo ranger, xxxx gold,
     yuengling]
   stout: [guinness]
-  cider: [angry orchard, bulmers, kopparberg, magners, rekorderlig, somersby, strongbow, thatchers]
-  hard seltzer: [white claw]
-  wine: [apothic, barefoot, beringer, blossom hill, bota box, brancott, campo viejo, casillero, echo falls, franzia,
-    gallo, hardys, jacobs creek, josh cellars, kendall jackson, la marca, lindemans, mcguigan, oyster bay, sutter home,
-    villa maria, wolf blass, woodbridge, yellow tail]
-  white wine: [sauv blanc, sav blanc]
-  red wine: [bordeaux, cab sauv, cab sav, cotes du rhone]
+  cider: [angry orchard, aspall, bulmers, inchs, kopparberg, magners, old mout, orchard thieves, rekorderlig, somersby,
+    strongbow, thatchers, westons]
+  hard seltzer: [high noon, mikes hard, smirnoff ice, twisted tea, white claw, wkd]
+  wine: [apothic, barefoot, beringer, black box, blossom hill, bogle, bota box, brancott, campo viejo, casillero,
+    charles shaw, cupcake vineyards, dark horse, echo falls, franzia, gallo, hardys, isla negra, jacobs creek,
+    josh cellars, kendall jackson, kim crawford, kumala, la marca, lindemans, mcguigan, meiomi, mondavi, montana wine,
+    mud house, oyster bay, penfolds, stoneleigh, sutter home, trivento, villa maria, wither hills, wolf blass,
+    woodbridge, yellow tail, yellowtail]
+  white wine: [albarino, chablis, gavi, gewurztraminer, picpoul, sancerre, sauv blanc, sav blanc, semillon, soave,
+    viognier]
+  red wine: [beaujolais, bordeaux, cab sauv, cab sav, carmenere, cotes du rhone, garnacha, grenache, montepulciano,
+    pinotage, primitivo, sangiovese, syrah, valpolicella]
   vodka: [absolut, grey goose, smirnoff, titos]
   gin: [bombay sapphire, gordons, hendricks, tanqueray]
   rum: [bacardi, captain morgan, malibu]
-  whisky: [famous grouse, jack daniels, jameson, jim beam, johnnie walker]
+  whisky: [bells whisky, crown royal, famous grouse, fireball, glenfiddich, jack daniels, jameson, jim beam,
+    johnnie walker, makers mark]
   liqueur: [aperol, campari, cointreau, grand marnier, kahlua, pimms]
   cream liqueur: [baileys]
   skimmed milk: [skim, skimmed]
@@ -169,73 +220,96 @@ aliases:
   cream: [elmlea]
   whipped cream: [cool whip, reddi wip]
   greek yogurt: [fage]
-  yogurt drink: [actimel, danimals, yakult]
+  yogurt drink: [actimel, benecol drink, danactive, danimals, vitagen, yakult]
   fromage frais: [munch bunch, petits filous]
   rice pudding: [muller rice]
-  cheddar: [cathedral city, davidstow, dubliner, pilgrims choice, seriously strong]
+  cheddar: [applewood cheese, balderson, cathedral city, charleville, davidstow, dubliner, kilmeaden, old cheddar,
+    pilgrims choice, seriously strong, wyke farms]
   processed cheese: [kraft singles]
-  string cheese: [babybel, cheestrings]
+  string cheese: [babybel, cheese heads, cheestrings, stringers]
   cheese spread: [cheez whiz, dairylea, laughing cow, primula]
   cream cheese: [boursin, philadelphia, philly]
   vegan cheese: [daiya, violife]
-  bread roll: [kings hawaiian, petit pain, slider buns]
+  bread roll: [bread cakes, ficelle, kings hawaiian, morning rolls, pandesal, petit pain, potato rolls, slider buns,
+    stottie, teleras]
   wheat biscuit: [weet bix, weetabix]
   cornflake: [frosties]
   puffed rice: [rice bubbles, rice krispies]
   chocolate cereal: [coco pops, cocoa pebbles, cocoa puffs]
   honey nut cereal: [crunchy nut, honey nut cheerios]
   muesli: [alpen, dorset cereals]
-  oat: [flahavans, oat so simple, ready brek]
+  oat: [cream of wheat, flahavans, oat so simple, oats so simple, quaker, ready brek, scotts porage]
   toaster pastry: [pop tarts]
-  cereal bar: [belvita, brunch bar, carmans, chewy bars, fiber one, fibre one, go ahead, kashi bar, lcms,
-    nature valley, nutri grain, rice krispies squares, rice krispies treats, tracker]
-  protein bar: [clif, clif bar, grenade, quest bar, rxbar]
-  nut bar: [kind bar, larabar, nakd]
+  cereal bar: [bear paws, belvita, belvita bars, brunch bar, carmans, cheerios bars, chewy bars, chewy dipps,
+    choc chip bar, fiber one, fibre one, go ahead, honey bar, kashi bar, lcms, made good, nature valley, nutri grain,
+    nutrigrain bars, one square meal, rice krispies squares, rice krispies treats, special k bars, sunbelt, tracker,
+    yogurt bar, zbar]
+  protein bar: [atkins bar, barebells, built bar, clif, clif bar, fulfil, gomacro, grenade, luna bar, musashi, one bar,
+    perfect bar, power bar, pure protein, quest bar, rxbar, think bar, trek bar]
+  nut bar: [eat natural, kind bar, larabar, nakd, nice and natural]
   cream biscuit: [oreo]
   chocolate chip cookie: [chips ahoy]
   cheese cracker: [cheez it, goldfish, mini cheddars]
   crispbread: [cruskits, ryvita, wasa]
   rice cake: [snack a jacks]
-  tortilla chip: [doritos, fritos, santitas, takis, tostitos]
-  cheese puff: [cheetos, cheezels, funyuns, pirates booty, twisties]
-  popcorn: [butterkist, orville, pop secret, propercorn, skinny pop, smartfood]
+  tortilla chip: [doritos, fritos, juanitas, late july, on the border, paqui, santitas, takis, tostitos]
+  cheese puff: [burger rings, cheetos, cheez doodles, cheezels, cheezies, funyuns, pirates booty, rashuns, super ring,
+    twisties]
+  popcorn: [act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, lesser evil, orville,
+    orville redenbacher, pop secret, propercorn, skinny pop, smartfood]
   beef jerky: [jack links, peperami, slim jim]
   nut: [planters]
   milk chocolate: [dairy milk]
   peanut chocolate: [butterfinger, peanut m and ms, reeses cups, snickers]
-  nut chocolate: [almond joy, ferrero, ferrero rocher, kinder bueno, toblerone]
+  nut chocolate: [almond joy, almond roca, ferrero, ferrero rocher, fruit and nut bar, kinder bueno, raffaello,
+    toblerone, toffifee, topic bar, turtles, walnut whip, whole nut chocolate, wholenut]
   wafer chocolate: [kit kat, tunnocks, twix]
   caramel chocolate: [double decker, mars bar, milky way]
   assorted chocolate: [celebrations, heroes, milk tray, quality street, thorntons]
-  sweet: [airheads, allens, bassetts, bonbons, candy canes, candy corn, chupa chups, dots candy, drumstick lollies,
-    fruitella, hi chew, hot tamales, humbugs, jolly rancher, laffy taffy, life savers, love hearts, maoam,
-    mike and ike, minties, natural confectionery, nerds, pascall, pez, randoms, refreshers, ring pop, sherbet lemons,
-    skittles, squashies, starburst, sweetarts, swizzels, tootsie, werthers]
-  gummy sweet: [haribo, maynards, percy pig, rowntrees, sour patch, starmix, swedish fish, tangfastics, trolli]
+  sweet: [airheads, allens, bassetts, black jacks, bonbons, candy canes, candy corn, candy shoppe, chewits, chupa chups,
+    cola bottles, dolly mixtures, dots candy, drumstick lollies, dum dums, eclairs sweets, fantales, flumps,
+    fruit chews, fruit gums, fruit tella, fruitella, good and plenty, hi chew, hot tamales, humbugs, jelly belly,
+    jelly tots, jet planes, jolly rancher, killer python, laffy taffy, lemonheads, life savers, love hearts, maoam,
+    midget gems, mike and ike, minties, natural confectionery, nerds, nerds clusters, party mix lollies, pascall, peeps,
+    pez, randoms, refreshers, ring pop, rjs, sherbet lemons, skittles, snakes alive, sour worms, squashies, starburst,
+    sugar babies, sweetarts, swizzels, tangy worms, tootsie, werthers, white rabbit, york fruits]
+  gummy sweet: [albanese, black forest gummy, goldbears, gummy worms, haribo, maynards, percy pig, rowntrees,
+    sour patch, starmix, supermix, swedish fish, tangfastics, trolli]
   liquorice: [red vines, twizzlers]
-  chewing gum: [airwaves, dentyne, excel gum, extra gum, extra peppermint, extra spearmint, hubba bubba, juicy fruit,
-    orbit, trident, wrigleys]
-  ice cream: [ben and jerry, ben and jerrys, ben jerrys, blue bell, blue bunny, breyers, carte dor, chapmans,
-    connoisseur, cookies and cream, dreyers, edys, haagen, haagen dazs, halo top, hokey pokey, kellys, mackies,
-    mint choc chip, neapolitan, peters, rocky road, streets, talenti, turkey hill, viennetta]
-  ice cream bar: [cornetto, klondike, magnum]
-  ice lolly: [calippo, outshine, solero, zooper dooper]
+  chewing gum: [airwaves, big red gum, dentyne, doublemint, excel gum, extra gum, extra ice, extra peppermint,
+    extra spearmint, extra white, five gum, hubba, hubba bubba, juicy fruit, orbit, pur gum, stride gum, trident,
+    wrigleys]
+  ice cream: [baskin robbins, ben and jerry, ben and jerrys, ben jerrys, blue bell, blue bunny, breyers, bulla creamy,
+    carte dor, chapmans, coaticook, connoisseur, cookies and cream, cornish dairy, creamy creations, crunch cone,
+    dreyers, edys, gelatelli, giannis, haagen, haagen dazs, halo top, hb hazelbrook, hokey pokey, jenis, judes, kapiti,
+    kawartha, kellys cornish, mackies, mayfield, mint choc chip, moose tracks, much moore, neapolitan, peters,
+    raspberry ripple, rocky road, rum and raisin, soft scoop, streets, talenti, tillamook ic, turkey hill, van leeuwen,
+    viennetta, walls soft scoop]
+  ice cream bar: [cornetto, cornettos, drumstick cones, feast bars, fudge bars, golden gaytime, good humor, klondike,
+    magnum, maxibon, mini milk, nestle drumstick, paddle pop]
+  ice lolly: [bomb pop, calippo, fab lollies, fla vor ice, freeze pops, freezies, frosty fruits, fruju, otter pops,
+    outshine, rocket lollies, solero, zooper dooper]
   fruit loaf: [soreen]
   waffle: [eggo]
-  pizza: [chicago town, digiorno, freschetta, goodfellas, pizza express, red baron, ristorante, tombstone, totinos]
-  pizza roll: [bagel bites, hot pockets]
-  ready meal: [amys bowl, bangers and mash, banquet, hamburger helper, healthy choice, hot pot meal, hungry man,
-    lean cuisine, lunchables, marie callenders, michelinas, on the menu, rendang, roast dinner, rustlers,
-    sausage and mash, smart ones, stouffers, stroganoff, toad in the hole]
+  pizza: [california pizza, chicago town, crosta and mollica, delissio, digiorno, dr oetker pizza, freschetta, giuseppe,
+    goodfellas, jacks pizza, mama cozzi, pizza express, red baron, ristorante, tombstone, tonys pizza, totinos]
+  pizza roll: [bagel bites, hot pockets, pizza pops, totinos rolls]
+  ready meal: [amys bowl, bangers and mash, banquet, bistro meal, blue menu meal, boston market, burrito bowl,
+    chicken and rice, count on us, devour, hamburger helper, healthy choice, hot pot meal, hungry man, kid cuisine,
+    kirstys, lean cuisine, lunchables, mac and beef, marie callenders, michelinas, mug shot, on the menu, pasta roni,
+    pf changs, power bowl, rendang, rice bowl, roast dinner, rustlers, saffron road, sausage and mash, slimming world,
+    smart ones, stouffers, stroganoff, super rice, teriyaki bowl, toad in the hole, voila, youfoodz]
   macaroni cheese: [kraft dinner, mac cheese]
   canned spaghetti: [chef boyardee, spaghettios]
-  instant noodle: [indomie, koka, maruchan, mi goreng, nissin, nongshim, pot noodle, shin ramyun, super noodles]
+  instant noodle: [buldak, cintan, fantastic noodles, indomie, koka, maggi mee, maggi noodles, mama noodles, maruchan,
+    mi goreng, mi sedaap, mr noodles, myojo, neoguri, nissin, nongshim, pot noodle, ramyun, samyang, sapporo ichiban,
+    shin ramyun, soba cup, suimin, super noodles, top ramen, yum yum noodles]
   savoury rice: [rice a roni]
   stock: [better than bouillon, kallo, oxo]
   gravy: [bisto, gravox]
   stuffing: [paxo, stove top]
-  pasta sauce: [classico, dolmio, prego, ragu, raos]
-  mayonnaise: [best foods, dukes, hellmanns, kewpie, miracle whip]
+  pasta sauce: [bertolli sauce, classico, dolmio, francesco rinaldi, prego, ragu, raguletto, raos]
+  mayonnaise: [best foods, dukes, hellmanns, kewpie, ladys choice, miracle whip, vegenaise]
   brown sauce: [hp sauce]
   hot sauce: [cholula, encona, franks red hot, tapatio, valentina]
   peri peri sauce: [nandos]
@@ -245,31 +319,33 @@ aliases:
   sandwich pickle: [branston pickle]
   pickle: [claussen, mt olive, vlasic]
   hummus: [sabra]
-  chocolate spread: [nutella]
-  peanut butter: [jif, pb, pb creamy, skippy, sun pat]
+  peanut butter: [jif, p butter, pb, pb creamy, skippy, sun pat]
   jam: [bonne maman, hartleys, smuckers]
   yeast extract: [bovril, marmite, vegemite]
   sweetener: [canderel, splenda, truvia]
   shortening: [crisco, trex]
-  pancake mix: [bisquick, krusteaz]
+  pancake mix: [bisquick, kodiak cakes, krusteaz]
   puff pastry: [jus rol]
   canned tomato: [rotel]
-  hot dog: [ball park, hebrew national, nathans]
+  hot dog: [ball park, bar s franks, cheerios sausages, cheese dogs, chili dogs, hebrew national, nathans, top dogs,
+    turkey dogs]
   seafood stick: [krab]
   chicken breast: [bsb, chicken supreme]
-  banana: [chiquita]
-  mango: [alphonso, ataulfo, kensington pride]
+  banana: [banane, chiquita, pisang]
+  mango: [alphonso, ataulfo, keitt, kensington pride, mangga, tommy atkins]
   pumpkin: [jap pumpkin, kent pumpkin]
   english muffin: [thomas muffins]
-  fruit snack: [fruit by the foot, fruit roll ups, fruit strings, fruit winders, gushers, welchs fruit snacks, yoyos]
-  cherry tomato: [perino, sugardrop, sungold, sweet solanato]
+  fruit snack: [fruit by the foot, fruit roll ups, fruit strings, fruit strips, fruit winders, gushers, roll ups,
+    sunrype fruit, welchs fruit snacks, yoyos]
+  cherry tomato: [angel sweet, flavor bombs, perino, sugardrop, sweet pops, sweet solanato, vittoria tomatoes]
   grape: [cotton candy grapes, crimson seedless, sable grapes, thompson seedless]
   deli meat: [buddig, land o frost]
-  tofu: [nasoya, tofoo]
+  tofu: [doufu, nasoya, tau kwa, tauhu, tofoo]
   salsa: [pace]
   salad dressing: [briannas, kens, marzetti, praise, wish bone]
-  baby food: [beech nut, ellas kitchen, gerber, organix, rafferty]
-  baby formula: [aptamil, cow and gate, enfamil, karicare, similac]
+  baby food: [beech nut, ellas kitchen, gerber, happy baby, heinz by nature, hipp, little bellies, organix,
+    plum organics, rafferty]
+  baby formula: [aptamil, cow and gate, enfamil, karicare, kendamil, similac, sma]
   jelly: [aeroplane jelly, jell o]
   pudding: [angel delight]
   dessert: [gu, rolo dessert]
@@ -277,67 +353,83 @@ aliases:
   almond: [blue diamond]
   raisin: [sun maid]
   white sauce: [bechamel]
-
-# Brands and words that suggest a food only when the line names no other.
-hints:
-  kebab: [skewers]
-  beef: [angus, bulgogi, chuck, kalbi]
-  pork chop: [chops]
-  sausage: [heck, jimmy dean, johnsonville, links, richmond]
-  beef burger: [patties]
-  chicken tender: [tenders]
-  rapeseed oil: [canola]
-  seasoning: [adobo, masala, rub]
-  ice cream: [bulla]
-  semi-skimmed milk: [semi]
-  milk: [dairyland, gal, gallon, homogenised, neilson, pasteurized, pints, pura]
-  american cheese: [american]
-  sparkling water: [sparkling]
-  egg: [cage free, free range]
-  salad: [baby leaf, caesar, florette, fresh express, leaf mix, leaves]
-  greek yogurt: [greek, greek style]
-  bread: [batch, best of both, farmhouse, grain, half and half loaf, medium white, multigrain, seeded, sliced white,
-    sliders, soft white, sprouted, thick white, white medium, white sliced, white thick, whole wheat, wholemeal,
-    wholemeal medium]
-  bell pepper: [bell]
-  kidney bean: [kidney]
-  pinto bean: [pinto]
-  coffee: [decaf]
-  grape: [seedless]
-  avocado: [hass]
-  cheese: [grated, kraft, mainland, mature, sharp, shredded, swiss, tasty]
-  butter: [anchor, unsalted]
-  biscuit: [creams, shortcake]
-  chocolate: [hersheys, mars, nestle, reeses]
-  pasta: [barilla, de cecco, garofalo, ronzoni, rummo, san remo, shells, twists]
-  bacon: [streaky]
-  deli meat: [deli sliced]
-  baked bean: [branston, heinz]
-  soy milk: [alpro]
-  almond milk: [califia, silk]
-  cereal: [kelloggs]
-  oat: [quaker, uncle tobys]
-  rice: [bens original, mahatma, sunrice, tilda, uncle bens]
-  tortilla: [guerrero, mission]
-  tuna: [bumble bee, chicken of the sea, clover leaf, john west, sirena, starkist]
-  ham: [oscar mayer, primo]
-  turkey: [butterball, jennie o]
-  custard: [ambrosia]
-  sugar: [domino, silver spoon, tate and lyle]
-  flour: [allinson, gold medal, king arthur, mcdougalls, robin hood]
-  salt: [maldon, morton, saxa]
-  olive oil: [bertolli, filippo berio]
-  apple: [fuji, gala, jazz]
-  orange: [navel, valencia]
-  tomato: [campari tomatoes, roma, truss]
-  potato: [russet, yukon]
-  pear: [anjou, bartlett, bosc, conference]
-  soft drink: [beverage, drink, schweppes]
-  energy drink: [energy, monster]
-  cereal bar: [bar]
-  soy sauce: [soy, soya]
-  chicken breast: [breast, breast fillets, breast steaks]
-  chicken thigh: [thighs]
-  ready meal: [meal]
-  egg white: [whites]
-  tea: [brew]
+  peanut butter cup: [pb cups, reese cups]
+  peanut butter cookie: [nutter butter, nutty buddy]
+  fig roll: [fig newtons, newtons]
+  rice cracker: [fantastic crackers, peckish, sakata, senbei, want want]
+  snack mix: [bugles, chex mix, gardettos, munchies mix]
+  snack: [harvest snaps, le snak, mamee]
+  pretzel: [dots pretzels, rold gold, snack factory, snyders]
+  granola: [bear naked, crunchola, harvest crunch, purely elizabeth]
+  fruit bar: [thats it]
+  frozen yogurt: [yasso]
+  kefir: [lifeway]
+  sour cream: [daisy sour]
+  biscuit dough: [grands]
+  crescent roll: [crescents]
+  naan: [stonefire]
+  tortilla: [carb balance, la banderita, xtreme wellness]
+  bacon: [peameal, wright brand]
+  sausage: [aidells, banquet brown, beef snags, bob evans, brown n serve, butchers choice, eckrich, links,
+    precooked sausages, sizzlers, superquinn sausages]
+  cooked turkey: [oven gold, ovengold]
+  salami: [calabrese salami, columbus, hungarian salami, volpi]
+  dumpling: [bibigo mandu, hakao, har gow, ling ling, shumai, siu mai, xiao long bao]
+  curry sauce: [chicken tonight, kan tong]
+  ketchup: [heinz tomato sauce]
+  flavoured water: [hint water, touch of fruit]
+  kombucha: [brew dr, gts, health ade, kevita]
+  shallot: [bawang merah]
+  garlic: [bawang putih]
+  ginger: [halia]
+  chilli: [chilli padi, cili, cili padi]
+  cabbage: [kobis, kubis, repollo]
+  spinach: [bayam, epinard, espinaca, palak, puay leng]
+  tomato: [jitomate, kumato, tomate, tov]
+  bean sprout: [tauge, taugeh]
+  long bean: [kacang panjang]
+  aubergine: [terung]
+  watermelon: [sandia, tembikai]
+  blueberry: [bleuet]
+  raspberry: [framboise]
+  fish: [ikan]
+  mackerel: [kembung, saba, tenggiri]
+  dried anchovy: [ikan bilis]
+  prawn: [camaron, crevette, udang, vannamei]
+  squid: [sotong]
+  salt: [garam halus]
+  flour: [farine, harina, tepung, tepung gandum]
+  oil: [aceite, huile, minyak, minyak masak]
+  soy sauce: [kicap]
+  chilli sauce: [sos cili]
+  oyster sauce: [sos tiram]
+  coconut milk: [santan]
+  noodle: [kuey teow, kway teow, mee, yee mee]
+  rice vermicelli: [bee hoon, bihun, mee hoon]
+  seasoning: [aromat, casserole mix, chilli con carne mix, chilli mix, fajita mix, montreal steak, mrs dash, recipe mix,
+    sausage casserole mix, tajin, tony chacheres]
+  chilli crisp: [lao gan ma]
+  salad: [butter blend, italian blend, lettuce blend, power greens, sweet leaf, tender leaf]
+  salad kit: [chopped kit, sweet kale]
+  veggie burger: [beyond burger, boca, impossible burger]
+  spring onion: [s onions]
+  meat stick: [chomps]
+  battered fish: [chip shop]
+  yorkshire pudding: [yorkshires]
+  green olive: [castelvetrano]
+  msg: [ajinomoto]
+  lemongrass: [serai]
+  curry powder: [serbuk kari]
+  condensed milk: [krimer manis, sweetened creamer]
+  meat pie: [four n twenty]
+  pate: [cretons]
+  curry: [chicken tikka and rice, chicken tikka pilau]
+  baguette: [cheese baton]
+  bagel: [bagel thins, cinnamon raisin bagels, everything thins]
+  cake mix: [mug cake]
+  kiwi: [zespri]
+  apple juice: [simply apple]
+  baking powder: [clabber girl]
+  chocolate spread: [nutella]
+  tuna: [skipjack]
+  sea bream: [gilthead]

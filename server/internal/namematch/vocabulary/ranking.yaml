@@ -5,9 +5,9 @@ ranks:
   2: [Fruit, Leafy greens, Nuts and dried fruit, Vegetables, coconut milk, dulce de leche, golden syrup, honey,
     maple syrup, sugar, sweetcorn, vanilla extract]
   3: [Baking, Cheese, Chocolate and sweets, Dairy, Eggs, Grains and pulses, Jams and spreads, Oils and vinegars,
-    Sauces and condiments, Tins and jars, salad, water]
+    Sauces and condiments, Tins and jars, water]
   4: [Alcohol, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, breaded chicken,
-    chewing gum, chocolate, cocoa powder, cottage cheese, cream cheese, flour, jam, mint sweet, oat, rice, sweet]
+    chewing gum, chocolate, cocoa powder, cottage cheese, cream cheese, flour, jam, mint sweet, oat, rice, salad, sweet]
   5: [Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste, curry sauce,
     instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, seasoning, tortellini]
   6: [Biscuits and crackers, Breakfast cereal, Cakes and pastries, Desserts, Ready meals, Snacks, cake mix,
@@ -30,11 +30,11 @@ commonFoods: [almond, almond milk, apple, apple juice, asparagus, avocado, bacon
 
 # Catalogue names that often mean something else, and so count only when the line names no other food.
 ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, bruschetta, caramel, casserole, chipotle, cocktail, cos,
-  danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, fritters, fruit, gim, greens, herbs,
-  hing, ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, loaf, madeira, margherita, marrow, masa, mash,
-  mince, mocha, nectar, pho, pop, port, pudding, ranch, relish, roe, rose, satay, scotch, seafood, seeds, sesame,
-  shawarma, snack, spices, spread, sprouts, steak, stir fry, sub, syrup, tacos, toast, toastie, vanilla, veg,
-  vegetables, veggies, wedges]
+  danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, fritters, fruit, gim, greens, herbs, hing,
+  ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, madeira, margherita, marrow, masa, mash, mince, mocha,
+  nectar, pho, pop, port, pudding, ranch, relish, roe, rose, satay, scotch, seafood, seeds, sesame, shawarma, snack,
+  spices, spread, sprouts, steak, stir fry, sub, syrup, tacos, toast, toastie, vanilla, veg, vegetables, veggies,
+  wedges]
 
 # Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
-distinctPlurals: [creams, crisps, greens, mints, singles, sweets, thins, whites]
+distinctPlurals: [creams, crisps, grands, greens, mints, polos, singles, sweets, thins, walls, whites, yorkshires]
