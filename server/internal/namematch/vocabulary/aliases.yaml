@@ -50,9 +50,9 @@ aliases:
     jack n jill, keoghs, kettle brand, kettle cooked, kettle foods, kettle sea salt, lays, mccoys, miss vickies,
     mister potato, monster munch, nik naks, old dutch, pom bear, popchips, popcorners, pringles, proper crisps, quavers,
     red rock deli, ridge cut, ringos, ripple chips, ripples, roysters, ruffles, scampi fries, seabrook, sensations,
-    simba, skips, smiths, snackrite, snacktastic, snaktastic, space raiders, squares crisps, stackers, sun chips,
-    sunbites, tayto, terra chips, thins chips, tims cascade, tyrrells, utz, walkers, walkers prawn cocktail,
-    wheat crunchies, wise chips, wotsits, zapps]
+    simba, skips, smiths, snackrite, snacktastic, snaktastic, space raiders, squares crisps, sun chips, sunbites, tayto,
+    terra chips, thins chips, tims cascade, tyrrells, utz, walkers, walkers prawn cocktail, wheat crunchies, wise chips,
+    wotsits, zapps]
   chocolate egg: [kinder joy, kinder surprise]
   cooked chicken: [deli chicken breast, fridge raiders]
   chicken leg: [leg quarters]
@@ -88,7 +88,7 @@ aliases:
     nice creams, nilla, oaties, oatmeal creme, oatmeal pie, parle g, party rings, peek freans, petit beurre, pocky,
     rocky bars, rusks, scotch finger, sondey, squiggles, super wine, tates, teddy grahams, tiny teddy, toffee pops,
     tower gate, vanilla wafers, vanilla wine, viennese, voortman, wagon wheels, yan yan]
-  graham cracker: [grahams]
+  graham cracker: [grahams, honey maid]
   iced coffee: [barista bros, caffe latte, dare iced, frappuccino, ice break, la colombe, stok]
   margarine: [becel, benecol, bertolli spread, blue bonnet, clover, country crock, dairygold, earth balance, flora,
     i cant believe its not butter, icbinb, imperial spread, logicol, low low spread, meadow lea, nuttelex, olivani,
