@@ -29,6 +29,12 @@ function describeFailure(failure: SyncFailure, editor: RecordEditor) {
         title: `Your change to ${describeSubject(failure.mutation, editor)} wasn’t saved`,
         message: describeError(failure.error),
       };
+    case 'stalled':
+      return {
+        title: `Your change to ${describeSubject(failure.mutation, editor)} won’t sync`,
+        message:
+          'We’ll keep trying. Discard it to let your later changes through.',
+      };
     case 'not_stored':
       return {
         title: 'This phone couldn’t store a change',
@@ -43,7 +49,7 @@ function describeFailure(failure: SyncFailure, editor: RecordEditor) {
 }
 
 export function SyncFailureBanner() {
-  const { failures, dismiss } = useSyncFailures();
+  const { failures, dismiss, discardEntry } = useSyncFailures();
   const editor = useRecordEditor();
   const [failure, ...otherFailures] = failures;
   if (!failure) {
@@ -60,6 +66,11 @@ export function SyncFailureBanner() {
           : title
       }
       message={message}
+      action={
+        failure.reason === 'stalled'
+          ? { label: 'Discard', onPress: () => discardEntry(failure.entryId) }
+          : undefined
+      }
       onDismiss={dismiss}
     />
   );

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -31,23 +32,31 @@ export function TitleBar({
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
       {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
-      <View className="flex-1">
-        {caption && (
-          <Typography variant="caption" color="textSecondary">
-            {caption}
-          </Typography>
+      {/* The badge wraps below a title that leaves it no room. */}
+      <View
+        className={clsx(
+          'flex-1 flex-row flex-wrap items-center gap-x-2',
+          !isLarge && 'justify-center',
         )}
-        <Typography
-          role="heading"
-          variant={isLarge ? 'title' : 'cardTitle'}
-          numberOfLines={isLarge ? 1 : 2}
-          className={isLarge ? 'text-left' : 'text-center'}
-        >
-          {title}
-        </Typography>
+      >
+        <View className="max-w-full grow">
+          {caption && (
+            <Typography variant="caption" color="textSecondary">
+              {caption}
+            </Typography>
+          )}
+          <Typography
+            role="heading"
+            variant={isLarge ? 'title' : 'cardTitle'}
+            numberOfLines={isLarge ? 1 : 2}
+            className={isLarge ? 'text-left' : 'text-center'}
+          >
+            {title}
+          </Typography>
+        </View>
+        <OfflineBadge />
       </View>
       <View className="min-w-11 flex-row items-center justify-end gap-2">
-        <OfflineBadge />
         {children}
       </View>
     </View>

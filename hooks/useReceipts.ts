@@ -12,7 +12,7 @@ import {
   type ReceiptSummary,
 } from '../services/api';
 import { useDevice } from '../services/device';
-import { useSynchronize } from './useSync';
+import { useFlushOutbox, useSynchronize } from './useSync';
 
 const PARSE_POLL_INTERVAL_MS = 1_000;
 const PHOTO_GC_TIME_MS = 60_000;
@@ -116,10 +116,11 @@ export function useUndoReceipt(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const synchronize = useSynchronize();
+  const flushOutbox = useFlushOutbox();
   return useMutation({
     mutationFn: async () => {
       // The server keeps the items that were touched, so it needs this device's edits first.
-      await synchronize();
+      await flushOutbox();
       return api.post('/receipts/{id}/undo', { path: { id } });
     },
     onSuccess: () => {

@@ -28,6 +28,17 @@ export function useSynchronize(): () => Promise<void> {
   return useCallback(() => syncScheduler.requestRun(), [syncScheduler]);
 }
 
+/** Returns a function that sends the outbox, and rejects with an ApiError when an edit stays unsent. */
+export function useFlushOutbox(): () => Promise<void> {
+  const { engine, syncScheduler } = useHouseholdServices();
+  return async () => {
+    await syncScheduler.requestRun();
+    if (engine.snapshot.get().unsentCount > 0) {
+      throw syncScheduler.error.get() ?? OFFLINE_ERROR;
+    }
+  };
+}
+
 /** The state of this device's first pull. Once `isLoaded` is true, `error` stays null. */
 export function useInitialSync(): { isLoaded: boolean; error: unknown } {
   const { error } = useHouseholdServices().syncScheduler;
@@ -46,11 +57,16 @@ export function useUnsentCount(): number {
   return editCount + scans.length;
 }
 
-/** Returns the edits that were lost since the last `dismiss`. */
+/** Returns the edits that were lost or stalled since the last `dismiss`. */
 export function useSyncFailures() {
-  const { failures } = useHouseholdServices().engine;
+  const { engine, syncScheduler } = useHouseholdServices();
+  const { failures } = engine;
   return {
     failures: useSyncExternalStore(failures.subscribe, failures.get),
     dismiss: () => failures.set([]),
+    async discardEntry(entryId: string) {
+      await engine.discardEntry(entryId);
+      await syncScheduler.requestRun();
+    },
   };
 }

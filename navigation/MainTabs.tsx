@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { MainTabBar } from '../components/MainTabBar';
+import { useFoodConflictPrefetch } from '../hooks/useFoodConflicts';
 import { usePlannedMealPrefetch } from '../hooks/useMealPlan';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -19,6 +20,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function MainTabs() {
+  useFoodConflictPrefetch();
   usePlannedMealPrefetch();
   return (
     <>

@@ -22,7 +22,7 @@ const conflictsByName = new Map([
 const catalogue = new Catalogue({
   ...INGREDIENT_LIST,
   ingredients: [...conflictsByName.keys()].map(canonicalName => ({
-    ...INGREDIENT_LIST.ingredients[0],
+    ...INGREDIENT_LIST.ingredients[0]!,
     canonicalName,
     displayName: canonicalName,
     synonyms: canonicalName === 'peanut' ? ['groundnuts'] : [],

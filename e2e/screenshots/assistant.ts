@@ -62,6 +62,7 @@ test('assistant waiting and failing', async ({ page, context, capture }) => {
 
   await context.setOffline(true);
   await capture('assistant-offline');
+  await page.unroute('**/api/assistant/messages');
   await context.setOffline(false);
 
   const heldRoutes: Route[] = [];

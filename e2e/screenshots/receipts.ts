@@ -15,6 +15,7 @@ import {
 } from '../support/receipts';
 import { expect, test } from '../support/screenshotTest';
 
+const UPLOAD_URL = '**/api/receipts';
 const RECEIPT_URL = '**/api/receipts/*';
 
 /** Changes the server's response, for states that the sample receipt does not produce. */
@@ -59,6 +60,52 @@ test('scan with the camera denied', async ({ page, capture }) => {
   await openTab(page, 'Scan');
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await capture('scan-denied');
+});
+
+test('scan with a camera that fails', async ({ page, capture }) => {
+  await signInToNewHousehold(page);
+  await openTab(page, 'Scan');
+  await page.getByLabel('Sample receipt').selectOption('camera-failure');
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await capture('scan-camera-failed');
+});
+
+test('refused upload', async ({ page, capture }) => {
+  await signInToNewHousehold(page);
+  await page.route(UPLOAD_URL, route =>
+    route.fulfill({ status: 400, json: { code: 'unsupported_image' } }),
+  );
+  await takeReceiptPhoto(page);
+  await expect(page.getByText(/Use a JPEG or a PNG/)).toBeVisible();
+  await capture('receipt-upload-refused');
+});
+
+test('blocked upload', async ({ page, capture }) => {
+  await signInToNewHousehold(page);
+  await page.route(UPLOAD_URL, route => route.abort());
+  await takeReceiptPhoto(page);
+  await expect(
+    page.getByRole('heading', { name: 'Photo saved' }),
+  ).toBeVisible();
+  await capture('receipt-upload-blocked');
+
+  await pressButton(page, 'Delete this scan');
+  await capture('receipt-upload-delete');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Back');
+  await capture('scan-upload-blocked');
+});
+
+test('receipt that fails to load', async ({ page, capture }) => {
+  await signInToNewHousehold(page);
+  await takeReceiptPhoto(page);
+  await expect(getConfirmButton(page)).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Receipt history');
+  await page.route(RECEIPT_URL, route => route.abort());
+  await pressButton(page, /To review$/);
+  await expect(page.getByText('We couldn’t open this receipt')).toBeVisible();
+  await capture('receipt-load-error');
 });
 
 test('receipt review', async ({ page, capture }) => {

@@ -214,3 +214,13 @@ it('summarises the household’s restrictions', async () => {
   await renderAssistant(server);
   expect(screen.getByText('No peanut, soy +2')).toBeOnTheScreen();
 });
+
+it('sends nothing before the history with its stated allergies has loaded', async () => {
+  const server = new MemoryServer();
+  server.fail('get', '/assistant/messages', 'timeout');
+  await renderScreen('Assistant', AssistantScreen, { server });
+
+  await pressControl('Spicy');
+
+  expect(server.listRequests('post', '/assistant')).toEqual([]);
+});

@@ -27,6 +27,9 @@ export function AssistantScreen() {
     request.isPending || request.isError ? request.variables.text : null;
   const hasThread = exchanges.length > 0 || unansweredText !== null;
 
+  // The history holds the allergies that the user stated, so no message is sent before it loads.
+  const isBusy = request.isPending || history.data === undefined;
+
   function sendMessage(text: string) {
     const previousParams = getPreviousParams(exchanges, today);
     request.mutate({ text, previousParams });
@@ -54,7 +57,7 @@ export function AssistantScreen() {
         <ActionFooter hasSeparator={false}>
           {isOnline && (
             <QuickChips
-              isDisabled={request.isPending}
+              isDisabled={isBusy}
               onSend={sendMessage}
               onClear={
                 exchanges.length > 0 ? () => setIsClearing(true) : undefined
@@ -65,7 +68,7 @@ export function AssistantScreen() {
           <MessageComposer
             text={draft}
             isOffline={!isOnline}
-            isBusy={request.isPending}
+            isBusy={isBusy}
             onChangeText={setDraft}
             onSend={sendDraft}
           />

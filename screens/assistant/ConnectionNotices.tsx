@@ -37,9 +37,7 @@ interface SendFailureProps {
 }
 
 export function SendFailure({ error, onRetry, onEdit }: SendFailureProps) {
-  const wasRefused =
-    hasErrorCode(error, 'rate_limited') ||
-    hasErrorCode(error, 'invalid_request');
+  const wasRefused = hasErrorCode(error, 'rate_limited', 'invalid_request');
   return (
     <AlertCard
       tone={wasRefused ? 'warning' : 'info'}

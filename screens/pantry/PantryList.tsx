@@ -14,6 +14,7 @@ import { ExpiredItemsCard } from './ExpiredItemsCard';
 import { PantryRow } from './PantryRow';
 import { buildListEntries, type PantryListEntry } from './pantrySections';
 import { useItemRemoval } from './useItemRemoval';
+import { useRowCollapse } from './useRowCollapse';
 
 interface PantryListProps {
   items: PantryItem[];
@@ -27,7 +28,8 @@ export function PantryList({ items, selectionKey, onSelect }: PantryListProps) {
   const { currency } = useHousehold();
   const catalogue = useCatalogue();
   const getConflicts = useFoodConflicts();
-  const removal = useItemRemoval();
+  const listRef = useRef<FlashListRef<PantryListEntry>>(null);
+  const removal = useItemRemoval(useRowCollapse(listRef));
   const paddingBottom = useBottomPadding();
   const rowContext = useMemo(
     () => ({ today, currency, catalogue, getConflicts, removal, onSelect }),
@@ -36,7 +38,6 @@ export function PantryList({ items, selectionKey, onSelect }: PantryListProps) {
   const entries = useMemo(() => buildListEntries(items), [items]);
   const expiredItems = items.filter(item => item.expiryDate < today);
 
-  const listRef = useRef<FlashListRef<PantryListEntry>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [selectionKey]);

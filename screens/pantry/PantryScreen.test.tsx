@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { LayoutAnimation } from 'react-native';
 import {
   advanceTime,
   buildPantryItem,
@@ -50,6 +51,30 @@ describe('list', () => {
     await renderPantry();
 
     expect(listNames()).toEqual(['Spinach', 'Milk', 'Eggs', 'Rice']);
+  });
+
+  it('collapses the space of a removed row in 200 ms', async () => {
+    await renderPantry();
+    const configureNext = jest.spyOn(LayoutAnimation, 'configureNext');
+
+    await pressControl('Clear expired items');
+
+    expect(configureNext).toHaveBeenCalledWith(
+      expect.objectContaining({ duration: 200 }),
+    );
+  });
+
+  it('keeps the sheet closed when another phone removes its item and restores it', async () => {
+    const { server } = await renderPantry();
+    await pressControl(/^Eggs,/);
+
+    server.database.putRecords('pantryItems', [{ ...eggs, state: 'used' }]);
+    await advanceTime(3000);
+    server.database.putRecords('pantryItems', [eggs]);
+    await advanceTime(3000);
+
+    expect(listNames()).toContain('Eggs');
+    expect(screen.queryByText('Used it all')).toBeNull();
   });
 
   it('filters by location', async () => {

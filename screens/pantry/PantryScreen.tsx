@@ -45,6 +45,10 @@ export function PantryScreen({ navigation, route }: TabScreenProps<'Pantry'>) {
     [items, filter, query, today],
   );
   const selectedItem = items.find(item => item.id === selectedItemId);
+  // Otherwise the sheet of an item that another phone removed would reopen when that is undone.
+  if (selectedItemId && !selectedItem) {
+    setSelectedItemId(undefined);
+  }
   const hasItems = items.length > 0;
   const isSearching = searchText !== null;
 

@@ -4,13 +4,14 @@ import { usePantryActions } from '../../hooks/usePantry';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import type { PantryItem } from '../../services/api';
 import { useDevice } from '../../services/device';
+import { combineUndos } from '../../utils/combineUndos';
 import { addDecimals } from '../../utils/decimal';
 import { formatQuantity } from '../../utils/quantity';
 
 export type ItemRemoval = ReturnType<typeof useItemRemoval>;
 
 /** The ways in which food leaves the pantry. Each shows a toast with Undo. */
-export function useItemRemoval() {
+export function useItemRemoval(onBeforeRemove?: () => void) {
   const actions = usePantryActions();
   const showUndoToast = useUndoToast();
   const { haptics } = useDevice();
@@ -19,6 +20,7 @@ export function useItemRemoval() {
     () => ({
       markUsed({ id, name, quantity, unit }: PantryItem, amount = quantity) {
         const remainder = addDecimals(quantity, -amount);
+        onBeforeRemove?.();
         haptics.play('success');
         showUndoToast(
           remainder > 0
@@ -29,21 +31,24 @@ export function useItemRemoval() {
       },
 
       discard({ id, name }: PantryItem) {
+        onBeforeRemove?.();
         showUndoToast(`${name} discarded`, actions.discardItem(id));
       },
 
       discardAll(items: PantryItem[]) {
+        onBeforeRemove?.();
         const undos = items.map(item => actions.discardItem(item.id));
         showUndoToast(
           `${pluralize('item', items.length, true)} discarded`,
-          () => undos.forEach(undo => undo()),
+          combineUndos(undos),
         );
       },
 
       delete({ id, name }: PantryItem) {
+        onBeforeRemove?.();
         showUndoToast(`${name} deleted`, actions.deleteItem(id));
       },
     }),
-    [actions, haptics, showUndoToast],
+    [actions, haptics, onBeforeRemove, showUndoToast],
   );
 }

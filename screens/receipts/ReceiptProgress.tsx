@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -16,8 +16,17 @@ import { DURATIONS_MS } from '../../theme/motion';
 import { PhotoThumbnail } from './ReceiptPhotos';
 import { ReceiptLayout } from './ReceiptLayout';
 
+interface ReceiptProgressProps {
+  photo: PhotoSource;
+  /** Shown in the title bar while the upload is blocked. */
+  blockedAction?: ReactNode;
+}
+
 /** Shown while a receipt is uploaded and parsed. */
-export function ReceiptProgress({ photo }: { photo: PhotoSource }) {
+export function ReceiptProgress({
+  photo,
+  blockedAction,
+}: ReceiptProgressProps) {
   const isBlocked = useIsUploadBlocked();
   // With Reduce Motion, Reanimated does not repeat, and the indicators stay still.
   const progress = useSharedValue(0);
@@ -37,6 +46,7 @@ export function ReceiptProgress({ photo }: { photo: PhotoSource }) {
 
   return (
     <ReceiptLayout
+      titleAction={isBlocked && blockedAction}
       footer={<LabelButton label="Confirm" isDisabled onPress={() => {}} />}
     >
       <SurfaceCard className="mb-3 mt-1 flex-row items-center gap-4 p-3.5">
@@ -66,7 +76,7 @@ export function ReceiptProgress({ photo }: { photo: PhotoSource }) {
           )}
         </View>
       </SurfaceCard>
-      <FoodRowsSkeleton label="Reading the lines" />
+      {!isBlocked && <FoodRowsSkeleton label="Reading the lines" />}
     </ReceiptLayout>
   );
 }

@@ -9,10 +9,15 @@ import {
   useUploadQueue,
 } from '../../hooks/useReceiptUploads';
 import type { StackScreenProps } from '../../navigation/types';
-import { describeErrorCode, type Receipt } from '../../services/api';
+import {
+  describeErrorCode,
+  hasErrorCode,
+  type Receipt,
+} from '../../services/api';
 import { isInProgress } from '../../services/sync';
 import { ConfirmedReceipt } from './ConfirmedReceipt';
 import { DeleteReceiptSheet } from './DeleteReceiptSheet';
+import { DeleteScanButton } from './DeleteScanButton';
 import { DuplicateReceipt } from './DuplicateReceipt';
 import { ReceiptEditor } from './ReceiptEditor';
 import { ReceiptProgress } from './ReceiptProgress';
@@ -38,12 +43,13 @@ export function ReceiptReviewScreen({
     isEnabled: !isUploadInProgress && !rejectionCode,
   });
 
-  // The server holds the photos now, and the user has seen the result.
+  // The user has seen the result: the receipt with its photos, or that it was deleted.
+  const hasResult = receipt !== undefined || hasErrorCode(error, 'not_found');
   useEffect(() => {
-    if (receipt) {
+    if (hasResult) {
       uploadQueue.remove(receiptId);
     }
-  }, [receipt, receiptId, uploadQueue]);
+  }, [hasResult, receiptId, uploadQueue]);
 
   // A rejected upload stays queued while this screen explains it.
   useEffect(
@@ -79,7 +85,14 @@ export function ReceiptReviewScreen({
   }
   const [photoId] = upload?.photoIds ?? [];
   return photoId ? (
-    <ReceiptProgress photo={{ photoId }} />
+    <ReceiptProgress
+      photo={{ photoId }}
+      blockedAction={
+        upload?.stage === 'waiting' && (
+          <DeleteScanButton receiptId={receiptId} />
+        )
+      }
+    />
   ) : (
     <ReceiptLayout>
       <FoodRowsSkeleton label="Loading the receipt" />

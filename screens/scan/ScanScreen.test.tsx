@@ -101,6 +101,41 @@ it('explains a photo that the server refuses', async () => {
   expect(screen.getByText(/Use a JPEG or a PNG/)).toBeOnTheScreen();
 });
 
+it('deletes a scan whose upload keeps failing', async () => {
+  const { server, device } = await openScan();
+  server.fail('post', '/receipts', 'internal_error');
+  await pressControl('Take photo');
+  await pressControl('Back');
+  await pressControl('View');
+
+  await pressControl('Delete this scan');
+  await pressControl('Delete scan');
+
+  expect(device.fileStore.urisByPhotoId.size).toBe(0);
+  expect(screen.queryByText('Photo saved')).toBeNull();
+});
+
+it('keeps a section removed while the next photo is prepared', async () => {
+  const { device, listUploadedPhotos } = await openScan();
+  await pressControl('Long receipt', 'checkbox');
+  await pressControl('Take photo');
+  jest
+    .spyOn(device.imageProcessor, 'preparePhoto')
+    .mockImplementation(
+      () =>
+        new Promise(resolve =>
+          setTimeout(() => resolve('memory://second.jpg'), 500),
+        ),
+    );
+  await pressControl('Add another section');
+
+  await pressControl('Remove section 1');
+  await advanceTime(500);
+  await pressControl('Done');
+
+  expect(listUploadedPhotos()).toEqual([['memory://second.jpg']]);
+});
+
 describe('after an offline scan', () => {
   async function scanOffline() {
     const { device } = await openScan();
@@ -117,6 +152,21 @@ describe('after an offline scan', () => {
     await advanceTime(PARSE_TIME_MS);
 
     expect(screen.getByText('Review receipt')).toBeOnTheScreen();
+  });
+
+  it('forgets a scan whose receipt another phone deleted', async () => {
+    const { server, device } = await openScan();
+    await setIsOnline(device, false);
+    await pressControl('Take photo');
+    await pressControl('Pantry', 'tab');
+    await setIsOnline(device, true);
+    await advanceTime(PARSE_TIME_MS);
+    server.database.receipts.clear();
+
+    await pressControl('Review');
+    await pressControl('Back');
+
+    expect(screen.queryByText('Receipt ready to review')).toBeNull();
   });
 
   it('offers Review in a banner on another screen', async () => {

@@ -47,7 +47,7 @@ export function useReceiptScan() {
 
   async function addPhotos(photoUris: string[]) {
     if (isLongReceipt) {
-      setSectionUris([...sectionUris, ...photoUris]);
+      setSectionUris(current => [...current, ...photoUris]);
     } else {
       await submit(photoUris);
     }

@@ -9,6 +9,7 @@ import {
 import { createSignedInDevice } from '../../dev/testing/environment';
 import { flushTasks, startServices } from '../../dev/testing/session';
 import { createDerivedQueryKey } from './queryClient';
+import { SessionManager } from './SessionManager';
 
 const SHOPPING_ROUTE = '/records/shopping_item/{id}';
 
@@ -45,6 +46,20 @@ it('opens offline from the stored account', async () => {
     user: OWNER,
     household: { name: 'The Okafors' },
   });
+});
+
+it('closes after a restore that failed', async () => {
+  const device = await createSignedInDevice(new MemoryServer());
+  jest
+    .spyOn(device.keyValueStore, 'getAllKeys')
+    .mockRejectedValue(new Error('Storage is unreadable'));
+  const manager = new SessionManager(device, {
+    isMet: () => true,
+    subscribe: () => () => {},
+  });
+  await expect(manager.restore()).rejects.toThrow('Storage is unreadable');
+
+  await expect(manager.close()).resolves.toBeUndefined();
 });
 
 // Regression case 19: a lossy connection signed the user out.

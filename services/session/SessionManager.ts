@@ -227,9 +227,10 @@ export class SessionManager {
   }
 
   private async closeScope(): Promise<void> {
-    const { householdServices, queryClient } = this.getState().scope;
-    await householdServices?.close();
-    queryClient.clear();
+    // There is no scope when `restore` failed.
+    const scope = this.state.get()?.scope;
+    await scope?.householdServices?.close();
+    scope?.queryClient.clear();
   }
 
   private createClient(options: Partial<ApiClientOptions>): ApiClient {

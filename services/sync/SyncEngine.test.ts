@@ -266,6 +266,26 @@ describe('failures', () => {
     },
   );
 
+  it('withdraws the report of a stalled edit once the server accepts it', async () => {
+    const { server, editor, engine } = await setUp();
+    const stopFailing = server.fail(
+      'put',
+      '/records/pantry_item/{id}',
+      'internal_error',
+    );
+    editor.update('pantryItems', eggs.id, { name: 'Duck eggs' });
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(engine.failures.get()).toMatchObject([{ reason: 'stalled' }]);
+
+    stopFailing();
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(engine.failures.get()).toEqual([]);
+    expect(server.database.getRecord('pantryItems', eggs.id).name).toBe(
+      'Duck eggs',
+    );
+  });
+
   it('ignores the Undo of a record whose creation was rejected', async () => {
     const { server, editor, engine } = await setUp();
     const item = buildPantryItem();

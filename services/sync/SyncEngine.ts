@@ -3,6 +3,7 @@ import { Observable } from '../../utils/Observable';
 import {
   type ApiClient,
   type ApiError,
+  hasErrorCode,
   type Household,
   isRejection,
   type SyncPage,
@@ -11,6 +12,7 @@ import {
   isCausedBy,
   listRecordIds,
   type Mutation,
+  type OutboxEntry,
   sendEntry,
 } from './mutations';
 import { Outbox } from './Outbox';
@@ -23,9 +25,12 @@ import {
 import { Replica } from './Replica';
 import type { ScopedStorage } from './ScopedStorage';
 
+const STALLED_ATTEMPT_COUNT = 5;
+
 /** An edit that was lost, or may be, and that the user must hear about. */
 export type SyncFailure =
   | { reason: 'rejected'; mutation: Mutation; error: ApiError }
+  | { reason: 'stalled'; mutation: Mutation; entryId: string }
   | { reason: 'not_stored' | 'unreadable' };
 
 export interface SyncSnapshot {
@@ -56,6 +61,8 @@ export class SyncEngine {
   readonly failures = new Observable<SyncFailure[]>([]);
   private readonly replica: Replica;
   private readonly outbox: Outbox;
+  /** The `internal_error` responses to the first unsent entry. */
+  private serverErrorCount = 0;
 
   constructor(private readonly options: SyncEngineOptions) {
     this.replica = new Replica(options.replicaStorage);
@@ -88,6 +95,13 @@ export class SyncEngine {
     return id;
   }
 
+  /** Removes a stalled entry, so that the entries behind it can be sent. */
+  async discardEntry(entryId: string): Promise<void> {
+    await this.outbox.removeWhere(({ id }) => id === entryId);
+    this.clearStall();
+    this.publishSnapshot();
+  }
+
   /** Sends the outbox, then pulls. Rejects when it must be retried. Calls must not overlap. */
   async synchronize(): Promise<void> {
     // The first pull lists no events, so it could not show which entries it already includes.
@@ -110,6 +124,9 @@ export class SyncEngine {
         const revision = await sendEntry(this.options.api, entry);
         await this.outbox.markApplied(entry.id, revision);
       } catch (error) {
+        if (hasErrorCode(error, 'internal_error')) {
+          this.countServerError(entry);
+        }
         if (!isRejection(error)) {
           throw error;
         }
@@ -117,7 +134,26 @@ export class SyncEngine {
         await this.outbox.removeWhere(candidate => candidate.id === id);
         this.reportFailure({ reason: 'rejected', mutation, error });
       }
+      this.clearStall();
       this.publishSnapshot();
+    }
+  }
+
+  /** The entry is never dropped here, because the server's fault may be temporary. A dismissed report is repeated. */
+  private countServerError({ id, mutation }: OutboxEntry): void {
+    this.serverErrorCount += 1;
+    if (this.serverErrorCount >= STALLED_ATTEMPT_COUNT) {
+      this.clearStall();
+      this.reportFailure({ reason: 'stalled', mutation, entryId: id });
+    }
+  }
+
+  private clearStall(): void {
+    this.serverErrorCount = 0;
+    const failures = this.failures.get();
+    const others = failures.filter(({ reason }) => reason !== 'stalled');
+    if (others.length < failures.length) {
+      this.failures.set(others);
     }
   }
 

@@ -16,20 +16,33 @@ const SAMPLES = new Map(
   ]),
 );
 const DEFAULT_SAMPLE_NAME = 'six-items';
+const FAILURE_OPTION = 'camera-failure';
 
-export function SampleCameraPreview({ ref, isActive }: CameraPreviewProps) {
+export function SampleCameraPreview({
+  ref,
+  isActive,
+  onError,
+}: CameraPreviewProps) {
   const [sampleName, setSampleName] = useState(DEFAULT_SAMPLE_NAME);
   const uri = SAMPLES.get(sampleName) ?? '';
   useImperativeHandle(ref, () => ({ capturePhoto: async () => uri }), [uri]);
+
+  function selectOption(name: string) {
+    if (name === FAILURE_OPTION) {
+      onError(new Error(`The ${FAILURE_OPTION} option was selected`));
+    } else {
+      setSampleName(name);
+    }
+  }
 
   const picker = (
     <select
       aria-label="Sample receipt"
       className="sample-camera-picker"
       value={sampleName}
-      onChange={event => setSampleName(event.target.value)}
+      onChange={event => selectOption(event.target.value)}
     >
-      {[...SAMPLES.keys()].map(name => (
+      {[...SAMPLES.keys(), FAILURE_OPTION].map(name => (
         <option key={name}>{name}</option>
       ))}
     </select>
