@@ -42,8 +42,9 @@ test('acceptance check 5: a peanut allergy marks satay in search and removes it 
     body: { ...owner.household, allergens: ['peanut'] },
   });
   await expect(satayTiles).toHaveCount(0);
-  const { cookTonight, closestMatches } = await owner.api.get('/suggestions');
-  const suggestions = [...cookTonight, ...closestMatches];
+  const { cookTonight, forExpiringFood, closestMatches } =
+    await owner.api.get('/suggestions');
+  const suggestions = [...cookTonight, ...forExpiringFood, ...closestMatches];
   expect(suggestions.length).toBeGreaterThan(0);
   expect(suggestions.flatMap(recipe => recipe.allergens)).not.toContain(
     'peanut',

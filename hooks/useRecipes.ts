@@ -131,9 +131,10 @@ export function useSuggestions() {
     queryFn: ({ signal }) => api.get('/suggestions', { signal }),
     meta: { isPersisted: true },
     select: useCallback(
-      ({ cookTonight, closestMatches }: Suggestions): Suggestions => ({
-        cookTonight: omitConflicting(cookTonight),
-        closestMatches: omitConflicting(closestMatches),
+      (suggestions: Suggestions): Suggestions => ({
+        cookTonight: omitConflicting(suggestions.cookTonight),
+        forExpiringFood: omitConflicting(suggestions.forExpiringFood),
+        closestMatches: omitConflicting(suggestions.closestMatches),
       }),
       [omitConflicting],
     ),

@@ -1971,9 +1971,13 @@ components:
         isFavourite: { type: boolean }
     Suggestions:
       type: object
-      required: [cookTonight, closestMatches]
+      required: [cookTonight, forExpiringFood, closestMatches]
       properties:
         cookTonight:
+          type: array
+          items: { $ref: '#/components/schemas/RecipeSummary' }
+        forExpiringFood:
+          description: Dinners for the expiring items that no dinner of cookTonight uses, earliest expiry first.
           type: array
           items: { $ref: '#/components/schemas/RecipeSummary' }
         closestMatches:

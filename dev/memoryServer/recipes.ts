@@ -89,9 +89,15 @@ export function registerRecipeRoutes(router: Router, database: MemoryDatabase) {
         conflicts.length === 0 &&
         ingredients.some(({ availability }) => availability === 'have'),
     );
+    const incomplete = recipes.filter(({ missingCount }) => missingCount > 0);
     return {
       cookTonight: recipes.filter(({ missingCount }) => missingCount === 0),
-      closestMatches: recipes.filter(({ missingCount }) => missingCount > 0),
+      forExpiringFood: incomplete.filter(
+        ({ expiringFoods }) => expiringFoods.length > 0,
+      ),
+      closestMatches: incomplete.filter(
+        ({ expiringFoods }) => expiringFoods.length === 0,
+      ),
     };
   });
 }

@@ -11,7 +11,9 @@ export function ClosestMatchesSection() {
     return null;
   }
   if (data.closestMatches.length === 0) {
-    return data.cookTonight.length === 0 && <SampleSection />;
+    const hasDinners =
+      data.cookTonight.length + data.forExpiringFood.length > 0;
+    return !hasDinners && <SampleSection />;
   }
   return (
     <View>

@@ -116,6 +116,18 @@ describe('expiring items', () => {
   });
 });
 
+it('names only the expired items, and opens the pantry for them', async () => {
+  const server = createServer(
+    { name: 'Ham', expiryDate: addDays(TODAY, -1) },
+    { name: 'Milk', expiryDate: TODAY },
+  );
+  const { onNavigate } = await renderHome({ server });
+  await pressControl('1 expired item to check, Ham');
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Pantry' }),
+  );
+});
+
 describe('suggestions', () => {
   it.each([
     ['Uses spinach, due tomorrow', [SPINACH, RICE]],
@@ -127,9 +139,16 @@ describe('suggestions', () => {
   });
 
   it('shows the closest matches when no dinner can be cooked', async () => {
-    await renderHome({ server: createServer(SPINACH) });
+    const freshSpinach = { ...SPINACH, expiryDate: addDays(TODAY, 5) };
+    await renderHome({ server: createServer(freshSpinach) });
     expect(screen.getByText('Closest matches')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Spinach rice, Missing 1/)).toBeOnTheScreen();
+  });
+
+  it('offers a dinner for expiring food that Cook tonight does not use', async () => {
+    await renderHome({ server: createServer(SPINACH) });
+    expect(screen.getByText('Before it spoils')).toBeOnTheScreen();
+    expect(screen.getByText('Uses spinach, due tomorrow')).toBeOnTheScreen();
   });
 
   it('hides a cached suggestion that a new allergy excludes', async () => {

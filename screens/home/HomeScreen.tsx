@@ -20,6 +20,8 @@ import { SavingsCard } from '../savings/SavingsCard';
 import { ClosestMatchesSection } from './ClosestMatchesSection';
 import { CookTonightSection } from './CookTonightSection';
 import { EmptyPantryCard } from './EmptyPantryCard';
+import { ExpiredItemsRow } from './ExpiredItemsRow';
+import { ExpiringFoodDinnersSection } from './ExpiringFoodDinnersSection';
 import { ExpiringSection } from './ExpiringSection';
 import { HomeSkeleton } from './HomeSkeleton';
 import { PlannedSection } from './PlannedSection';
@@ -102,8 +104,10 @@ function HomeContent() {
       ) : (
         <>
           <ExpiringSection items={items} today={today} />
+          <ExpiredItemsRow items={items} today={today} />
           <PlannedSection today={today} />
           <CookTonightSection today={today} />
+          <ExpiringFoodDinnersSection today={today} />
           {items.some(item => item.sourceLineId !== null) && <StaplesOffer />}
           <ClosestMatchesSection />
         </>

@@ -13,7 +13,11 @@ export function useRecipeChoices(query: string, { date, slot }: MealTime) {
   // Only the server's search matches the breakfast tag.
   const defaultQuery = isBreakfast && isOnline ? slot : undefined;
   const search = useRecipeSearch({ query: query || defaultQuery });
-  const { cookTonight = [], closestMatches = [] } = useSuggestions().data ?? {};
+  const {
+    cookTonight = [],
+    forExpiringFood = [],
+    closestMatches = [],
+  } = useSuggestions().data ?? {};
   const weekDates = listWeekDates(date);
   const plannedRecipeIds = useMealPlanEntries()
     .filter(entry => weekDates.includes(entry.date))
@@ -22,7 +26,7 @@ export function useRecipeChoices(query: string, { date, slot }: MealTime) {
   const suggestions =
     query || isBreakfast
       ? []
-      : [...cookTonight, ...closestMatches].filter(
+      : [...cookTonight, ...forExpiringFood, ...closestMatches].filter(
           ({ id }) => !plannedRecipeIds.includes(id),
         );
   const sections: ListSection<RecipeSummary>[] = [

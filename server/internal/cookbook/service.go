@@ -53,10 +53,11 @@ func (s *Service) GetSuggestions(ctx context.Context, caller auth.Caller) (api.S
 	if err != nil {
 		return api.Suggestions{}, err
 	}
-	cookTonight, closestMatches := s.Engine.SuggestDinners(snapshot.Stock, snapshot.Profile)
+	dinners := s.Engine.SuggestDinners(snapshot.Stock, snapshot.Profile)
 	return api.Suggestions{
-		CookTonight:    snapshot.SummarizeMatches(cookTonight),
-		ClosestMatches: snapshot.SummarizeMatches(closestMatches),
+		CookTonight:     snapshot.SummarizeMatches(dinners.CookTonight),
+		ForExpiringFood: snapshot.SummarizeMatches(dinners.ForExpiringFood),
+		ClosestMatches:  snapshot.SummarizeMatches(dinners.ClosestMatches),
 	}, nil
 }
 

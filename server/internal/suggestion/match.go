@@ -8,11 +8,6 @@ import (
 	"larderly/server/internal/recipe"
 )
 
-const (
-	minCookTonightCoverage = 0.7
-	suggestionCount        = 5
-)
-
 // Match is a recipe compared with a stock and a profile.
 type Match struct {
 	Recipe *recipe.Recipe
@@ -47,7 +42,7 @@ func MatchRecipe(candidate *recipe.Recipe, stock *Stock, profile Profile) *Match
 			match.Urgency += expiryWindowDays + 1 - stock.Today.DaysUntil(item.ExpiryDate)
 		}
 	}
-	slices.SortStableFunc(match.ExpiringItems, func(a, b *StockItem) int { return b.ExpiryDate.DaysUntil(a.ExpiryDate) })
+	slices.SortStableFunc(match.ExpiringItems, compareByExpiry)
 	presentCount := len(candidate.Ingredients) - len(match.MissingFoods)
 	match.Coverage = float64(presentCount) / float64(len(candidate.Ingredients))
 	return match
@@ -63,23 +58,6 @@ func CompareMatches(a, b *Match) int {
 	)
 }
 
-// SuggestDinners returns up to five dinners to cook tonight and, when there are fewer, the closest other matches.
-func (e *Engine) SuggestDinners(stock *Stock, profile Profile) (cookTonight, closestMatches []*Match) {
-	var cookable, others []*Match
-	for _, match := range e.matchDinners(stock, profile) {
-		switch {
-		case match.Coverage >= minCookTonightCoverage && stock.Has(match.Recipe.MainIngredient):
-			cookable = append(cookable, match)
-		case match.StockedCount > 0:
-			others = append(others, match)
-		}
-	}
-	if len(cookable) >= suggestionCount {
-		return selectBestMatches(cookable), nil
-	}
-	return selectBestMatches(cookable), selectBestMatches(others)
-}
-
 // matchDinners returns the mains that have no conflict.
 func (e *Engine) matchDinners(stock *Stock, profile Profile) []*Match {
 	var matches []*Match
@@ -92,9 +70,4 @@ func (e *Engine) matchDinners(stock *Stock, profile Profile) []*Match {
 		}
 	}
 	return matches
-}
-
-func selectBestMatches(matches []*Match) []*Match {
-	slices.SortStableFunc(matches, CompareMatches)
-	return matches[:min(len(matches), suggestionCount)]
 }

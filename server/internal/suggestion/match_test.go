@@ -54,10 +54,10 @@ func TestCookTonightRanksByCoverageThenExpiry(t *testing.T) {
 		newDinner("nothing from the pantry", need("salmon", "1 g"), salt),
 	}, newItem("egg", "6 pcs", 20), newItem("spinach", "200 g", 1))
 
-	cookTonight, closestMatches := engine.SuggestDinners(stock, Profile{})
+	dinners := engine.SuggestDinners(stock, Profile{})
 
-	requireEqual(t, []string{"complete and expiring", "complete", "three quarters"}, listMatchIDs(cookTonight))
-	requireEqual(t, []string{"main ingredient missing", "half"}, listMatchIDs(closestMatches))
+	requireEqual(t, []string{"complete and expiring", "complete", "three quarters"}, listMatchIDs(dinners.CookTonight))
+	requireEqual(t, []string{"half", "main ingredient missing"}, listMatchIDs(dinners.ClosestMatches))
 }
 
 func TestConflictsNameEachBrokenRestriction(t *testing.T) {
@@ -103,10 +103,10 @@ func TestNoSuggestionEverConflicts(t *testing.T) {
 		restrictions, stock := drawRestrictions(t), drawLibraryStock(t, 10, 60)
 		profile := libraryEngine.NewProfile(restrictions)
 
-		cookTonight, closestMatches := libraryEngine.SuggestDinners(stock, profile)
+		dinners := libraryEngine.SuggestDinners(stock, profile)
 		plan := libraryEngine.FindSmartPlan(stock, profile, nil, 7)
 
-		for _, match := range slices.Concat(cookTonight, closestMatches, plan.Dinners) {
+		for _, match := range slices.Concat(dinners.CookTonight, dinners.ForExpiringFood, dinners.ClosestMatches, plan.Dinners) {
 			suggestedCount++
 			if breaksRestrictions(match.Recipe, restrictions) {
 				t.Fatalf("recipe %s breaks %+v", match.Recipe.ID, restrictions)
@@ -122,7 +122,7 @@ func TestFlaggedVarietyDoesNotCoverAnUnflaggedIngredient(t *testing.T) {
 	profile := engine.NewProfile(Restrictions{CustomFlags: []string{"cheddar"}})
 	stock := engine.NewStock([]*StockItem{newItem("cheddar", "200 g", 1)}, []*ingredient.Food{findFood("cheddar")}, profile, today)
 
-	cookTonight, _ := engine.SuggestDinners(stock, profile)
+	dinners := engine.SuggestDinners(stock, profile)
 
-	requireEqual(t, []string{}, listMatchIDs(cookTonight))
+	requireEqual(t, []string{}, listMatchIDs(dinners.CookTonight))
 }

@@ -31,6 +31,11 @@ type StockItem struct {
 	UnitPrice  decimal.Decimal
 }
 
+// compareByExpiry orders the earlier expiry date first.
+func compareByExpiry(a, b *StockItem) int {
+	return b.ExpiryDate.DaysUntil(a.ExpiryDate)
+}
+
 // Stock is what a household can cook with today.
 type Stock struct {
 	Today calendar.Date
@@ -43,8 +48,7 @@ type Stock struct {
 // and no food is a substitute where it would add one of profile's custom flags to a recipe.
 func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, profile Profile, today calendar.Date) *Stock {
 	stock := &Stock{Today: today, itemsByRequiredFood: map[*ingredient.Food][]*StockItem{}, staples: foodSet{}}
-	byExpiry := func(a, b *StockItem) int { return b.ExpiryDate.DaysUntil(a.ExpiryDate) }
-	for _, item := range slices.SortedStableFunc(slices.Values(items), byExpiry) {
+	for _, item := range slices.SortedStableFunc(slices.Values(items), compareByExpiry) {
 		if item.Food.IsPerishable && item.ExpiryDate.Before(today) {
 			continue
 		}
