@@ -33,7 +33,7 @@ it('reminds of an item on its last day and the 3 days before', () => {
   ).toEqual(['15 17:00', '16 17:00', '17 17:00', '18 17:00']);
 });
 
-it('lists the items that are due that day first', () => {
+it('groups the items into today, tomorrow and soon', () => {
   const items = [
     buildItem('Feta', 2),
     buildItem('Milk', 1),
@@ -41,7 +41,7 @@ it('lists the items that are due that day first', () => {
   ];
   expect(buildReminders(items, TODAY, 17)[0]).toMatchObject({
     title: '3 items to use up',
-    body: 'Today: Spinach. Soon: Milk and Feta.',
+    body: 'Today: Spinach. Tomorrow: Milk. Soon: Feta.',
   });
 });
 

@@ -17,13 +17,15 @@ function formatNames(items: PantryItem[]): string {
 }
 
 function describeItems(items: PantryItem[], date: CalendarDate): string {
-  const dueItems = items.filter(({ expiryDate }) => expiryDate === date);
-  const soonItems = items.filter(({ expiryDate }) => expiryDate > date);
-  return [
-    dueItems.length > 0 && `Today: ${formatNames(dueItems)}.`,
-    soonItems.length > 0 && `Soon: ${formatNames(soonItems)}.`,
-  ]
-    .filter(Boolean)
+  const tomorrow = addDays(date, 1);
+  const itemsByLabel = {
+    Today: items.filter(({ expiryDate }) => expiryDate === date),
+    Tomorrow: items.filter(({ expiryDate }) => expiryDate === tomorrow),
+    Soon: items.filter(({ expiryDate }) => expiryDate > tomorrow),
+  };
+  return Object.entries(itemsByLabel)
+    .filter(([, dueItems]) => dueItems.length > 0)
+    .map(([label, dueItems]) => `${label}: ${formatNames(dueItems)}.`)
     .join(' ');
 }
 
