@@ -153,13 +153,13 @@ interface DinnerStripProps {
 }
 
 function DinnerStrip({ recipes, onPress }: DinnerStripProps) {
-  const titles = recipes.map(({ title }) => title).join(', ');
+  const titles = recipes.map(({ title }) => title);
   const imageCount =
     recipes.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : recipes.length;
   return (
     <PressableScale
       role="button"
-      aria-label={`See the dinners: ${titles}`}
+      aria-label={`See the dinners: ${titles.join(', ')}`}
       onPress={onPress}
       className="gap-2"
     >
@@ -186,7 +186,7 @@ function DinnerStrip({ recipes, onPress }: DinnerStripProps) {
           numberOfLines={1}
           className="flex-1"
         >
-          {titles}
+          {titles.join(' · ')}
         </Typography>
         <LineIcon icon={ChevronRight} color="onHighlightSecondary" size={16} />
       </View>
