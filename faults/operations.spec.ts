@@ -17,7 +17,7 @@ import {
 } from '../scripts/database';
 import { test } from './fixtures';
 
-const MEGABYTE = 1 << 20;
+const MEGABYTE = 1024 * 1024;
 const AFTER_RESTORE_SCRIPT = path.resolve(
   __dirname,
   '../server/ops/after_restore.sql',

@@ -7,9 +7,9 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgerrcode"
-	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"larderly/server/internal/problem"
@@ -29,7 +29,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int32) (*DB, e
 	}
 	config.MaxConns = maxConnections
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		pgxdecimal.Register(connection.TypeMap())
+		// decimal.Decimal scans text, so the binary format would be decoded and then formatted again.
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name: "numeric", OID: pgtype.NumericOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.NumericCodec{}},
+		})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -13,11 +13,17 @@ var UnknownFoodShelfLife = ingredient.ShelfLife{FridgeDays: 7, FreezerDays: 90, 
 type Lookup struct {
 	Catalogue *ingredient.Catalogue
 	Matcher   *namematch.Matcher
+	// foodsByName spares stored canonical names the normalisation of Catalogue.Find.
+	foodsByName map[string]*ingredient.Food
 }
 
 // New returns a Lookup for catalogue.
 func New(catalogue *ingredient.Catalogue) *Lookup {
-	return &Lookup{Catalogue: catalogue, Matcher: namematch.New(catalogue)}
+	foodsByName := make(map[string]*ingredient.Food)
+	for _, food := range catalogue.Foods() {
+		foodsByName[food.Name] = food
+	}
+	return &Lookup{Catalogue: catalogue, Matcher: namematch.New(catalogue), foodsByName: foodsByName}
 }
 
 // CanonicalizeName returns the canonical name of the food that a user typed.
@@ -30,6 +36,9 @@ func (l *Lookup) CanonicalizeName(typedName string) string {
 
 // FindFood returns the catalogue's food, or a food with default facts when canonicalName is unknown.
 func (l *Lookup) FindFood(canonicalName string) *ingredient.Food {
+	if food, isCanonical := l.foodsByName[canonicalName]; isCanonical {
+		return food
+	}
 	if food, isKnown := l.Catalogue.Find(canonicalName); isKnown {
 		return food
 	}

@@ -70,16 +70,27 @@ func (s *Server) NewHandler() (http.Handler, error) {
 		Middlewares:      []api.MiddlewareFunc{s.newContractMiddleware(routes)},
 		ErrorHandlerFunc: s.writeDecodingError,
 	})
-	return gzhttp.GzipHandler(omitEmptyQueryParameters(mux)), nil
+	return gzhttp.GzipHandler(disableCaching(omitEmptyQueryParameters(mux))), nil
+}
+
+// disableCaching keeps responses out of a phone's HTTP cache, which outlives a session. A route may override it.
+func disableCaching(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Cache-Control", "no-store")
+		next.ServeHTTP(writer, request)
+	})
 }
 
 // omitEmptyQueryParameters makes "/sync?since=" equivalent to "/sync".
 func omitEmptyQueryParameters(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		query := request.URL.Query()
+		parameterCount := len(query)
 		maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
-		request = request.Clone(request.Context())
-		request.URL.RawQuery = query.Encode()
+		if len(query) < parameterCount {
+			request = request.Clone(request.Context())
+			request.URL.RawQuery = query.Encode()
+		}
 		next.ServeHTTP(writer, request)
 	})
 }

@@ -65,11 +65,12 @@ type planSearch struct {
 
 func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedMeal, openDayCount int) *planSearch {
 	search := &planSearch{engine: e, reserved: usage{}, openDayCount: openDayCount, isVisited: map[basket]bool{}}
+	supply := newSupply(stock)
 	isPlanned := make(map[*recipe.Recipe]bool)
 	for _, meal := range planned {
 		isPlanned[meal.Recipe] = true
 		if meal.IsUpcoming {
-			search.reserved, _ = search.reserved.take(listDemands(meal.Recipe, meal.Servings, stock))
+			search.reserved, _ = search.reserved.take(supply.listDemands(meal.Recipe, meal.Servings))
 		}
 	}
 	matches := slices.DeleteFunc(e.matchDinners(stock, profile), func(match *Match) bool {
@@ -81,7 +82,7 @@ func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedM
 		return cmp.Or(cmp.Compare(b.Urgency, a.Urgency), CompareMatches(a, b))
 	})
 	for _, match := range matches {
-		if candidate, isCovered := newDinnerCandidate(match, stock, search.reserved); isCovered {
+		if candidate, isCovered := supply.newDinnerCandidate(match, search.reserved); isCovered {
 			search.candidates = append(search.candidates, candidate)
 		}
 	}

@@ -3,8 +3,11 @@ package suggestion
 import (
 	"cmp"
 	"maps"
+	"math"
 	"slices"
 
+	"larderly/server/internal/ingredient"
+	"larderly/server/internal/quantity"
 	"larderly/server/internal/recipe"
 )
 
@@ -21,24 +24,56 @@ type demand struct {
 // usage maps an item to the fraction of it that meals have taken.
 type usage map[*StockItem]float64
 
-// listDemands returns what servings of meal need from stock. An ingredient that is held in an
-// unconvertible unit has an unknown amount, and is assumed to suffice.
-func listDemands(meal *recipe.Recipe, servings int, stock *Stock) []demand {
+// supply measures what meals need against one stock.
+type supply struct {
+	stock *Stock
+	// itemAmounts caches the slow decimal conversions, since many dinners need the same food.
+	itemAmounts map[foodInUnit][]float64
+}
+
+type foodInUnit struct {
+	food *ingredient.Food
+	unit quantity.Unit
+}
+
+func newSupply(stock *Stock) supply {
+	return supply{stock: stock, itemAmounts: map[foodInUnit][]float64{}}
+}
+
+// listDemands returns what servings of meal need from the stock.
+func (s supply) listDemands(meal *recipe.Recipe, servings int) []demand {
 	scale := float64(servings) / float64(meal.Servings)
 	var demands []demand
 	for _, required := range meal.Ingredients {
-		items := stock.itemsByRequiredFood[required.Food]
-		if len(items) == 0 || stock.IsStaple(required.Food) {
+		items := s.stock.itemsByRequiredFood[required.Food]
+		if len(items) == 0 || s.stock.IsStaple(required.Food) {
 			continue
 		}
+		needed := scale * required.Quantity.Amount.InexactFloat64()
 		shares := make([]float64, len(items))
-		for index, item := range items {
-			needed, _ := estimateQuantity(required.Quantity, item.Quantity.Unit, item.Food, required.Food)
-			shares[index] = scale * needed.InexactFloat64() / item.Quantity.Amount.InexactFloat64()
+		for index, available := range s.listItemAmounts(foodInUnit{required.Food, required.Quantity.Unit}) {
+			shares[index] = needed / available
 		}
 		demands = append(demands, demand{items: items, shares: shares})
 	}
 	return demands
+}
+
+// listItemAmounts returns the amount of each usable item. An item in an unconvertible unit is assumed to suffice.
+func (s supply) listItemAmounts(required foodInUnit) []float64 {
+	amounts, isCached := s.itemAmounts[required]
+	if isCached {
+		return amounts
+	}
+	for _, item := range s.stock.itemsByRequiredFood[required.food] {
+		amount := math.Inf(1)
+		if converted, isConvertible := estimateQuantity(item.Quantity, required.unit, item.Food, required.food); isConvertible {
+			amount = converted.InexactFloat64()
+		}
+		amounts = append(amounts, amount)
+	}
+	s.itemAmounts[required] = amounts
+	return amounts
 }
 
 // take returns the usage after demands are served, and whether the stock covers them all.
@@ -71,8 +106,8 @@ type dinnerCandidate struct {
 	stockShare float64
 }
 
-func newDinnerCandidate(match *Match, stock *Stock, reserved usage) (*dinnerCandidate, bool) {
-	candidate := &dinnerCandidate{Match: match, demands: listDemands(match.Recipe, match.Recipe.Servings, stock)}
+func (s supply) newDinnerCandidate(match *Match, reserved usage) (*dinnerCandidate, bool) {
+	candidate := &dinnerCandidate{Match: match, demands: s.listDemands(match.Recipe, match.Recipe.Servings)}
 	for _, needed := range candidate.demands {
 		candidate.stockShare += slices.Min(needed.shares)
 	}
