@@ -3,7 +3,7 @@ import { SkeletonBlock } from '../../components/SkeletonBlock';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { useIsOnline } from '../../services/device';
 import { ConnectionPlaceholder } from './ConnectionNotices';
-import { WelcomeView } from './WelcomeView';
+import { ConversationStarters } from './ConversationStarters';
 
 interface EmptyThreadProps {
   history: UseQueryResult<unknown>;
@@ -16,7 +16,7 @@ export function EmptyThread({ history, onSend }: EmptyThreadProps) {
     return <ConnectionPlaceholder />;
   }
   if (history.data) {
-    return <WelcomeView onSend={onSend} />;
+    return <ConversationStarters onSend={onSend} />;
   }
   if (history.isError) {
     return <ConnectionPlaceholder onRetry={history.refetch} />;

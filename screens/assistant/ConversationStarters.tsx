@@ -14,7 +14,11 @@ const EXAMPLES = [
   { emoji: '🍛', text: 'A mild curry the kids will eat' },
 ];
 
-export function WelcomeView({ onSend }: { onSend(text: string): void }) {
+export function ConversationStarters({
+  onSend,
+}: {
+  onSend(text: string): void;
+}) {
   return (
     <>
       <StatusPlaceholder
