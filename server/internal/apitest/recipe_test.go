@@ -171,3 +171,17 @@ func TestSmartPlanCountsTheOpenDinnerDays(t *testing.T) {
 	requireEqual(t, []string{"2027-01-15", "2027-01-17"}, getOpenDates(15))
 	requireEqual(t, []string{"2027-01-18", "2027-01-19", "2027-01-20", "2027-01-21", "2027-01-22", "2027-01-23", "2027-01-24"}, getOpenDates(16))
 }
+
+func TestWeekendSmartPlanDoesNotUseFoodThatExpiresBeforeMonday(t *testing.T) {
+	server := startServer(t)
+	owner := server.createOwner(cupboardStaples)
+	owner.addPantryItem(fields{"name": "Chicken thighs", "quantity": 2, "unit": "kg", "expiryDate": "2027-01-17"})
+	server.clock.set(time.Date(2027, time.January, 16, 12, 0, 0, 0, time.UTC))
+
+	plan := decodeBody[api.SmartPlan](owner.get("/smart-plan"))
+
+	requireEqual(t, true, len(plan.Recipes) > 0)
+	for _, recipe := range plan.Recipes {
+		requireEqual(t, 0, len(decodeBody[api.Recipe](owner.get("/recipes/"+recipe.ID)).ExpiringFoods))
+	}
+}

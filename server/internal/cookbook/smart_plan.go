@@ -38,7 +38,7 @@ func (s *Service) GetSmartPlan(ctx context.Context, caller auth.Caller) (api.Sma
 	}
 	openDates := listOpenDinnerDates(firstDate, lastDate, entries)
 
-	plan := s.Engine.FindSmartPlan(snapshot.Stock, snapshot.Profile, plannedMeals, len(openDates))
+	plan := s.Engine.FindSmartPlan(snapshot.Stock.ProjectTo(firstDate), snapshot.Profile, plannedMeals, len(openDates))
 	result := api.SmartPlan{
 		Ingredients: make([]api.SmartPlanIngredient, len(plan.Purchases)),
 		Recipes:     snapshot.SummarizeMatches(plan.Dinners),

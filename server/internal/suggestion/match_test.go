@@ -43,6 +43,13 @@ func TestHouseholdStapleCountsAsPresent(t *testing.T) {
 	requireEqual(t, true, stock.Has(findFood("garlic")))
 }
 
+func TestProjectedStockLacksPerishablesThatExpireBeforeTheDate(t *testing.T) {
+	stock := libraryEngine.NewStock([]*StockItem{newItem("spinach", "200 g", 1)}, nil, Profile{}, today)
+
+	requireEqual(t, true, stock.ProjectTo(today.AddDays(1)).Has(findFood("spinach")))
+	requireEqual(t, false, stock.ProjectTo(today.AddDays(2)).Has(findFood("spinach")))
+}
+
 func TestCookTonightRanksByCoverageThenExpiry(t *testing.T) {
 	salt, oil := need("salt", "1 g"), need("olive oil", "1 ml")
 	engine, stock := newTestStock([]*recipe.Recipe{

@@ -36,6 +36,10 @@ func compareByExpiry(a, b *StockItem) int {
 	return b.ExpiryDate.DaysUntil(a.ExpiryDate)
 }
 
+func (i *StockItem) isSpoiledOn(date calendar.Date) bool {
+	return i.Food.IsPerishable && i.ExpiryDate.Before(date)
+}
+
 // Stock is what a household can cook with today.
 type Stock struct {
 	Today calendar.Date
@@ -49,7 +53,7 @@ type Stock struct {
 func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, profile Profile, today calendar.Date) *Stock {
 	stock := &Stock{Today: today, itemsByRequiredFood: map[*ingredient.Food][]*StockItem{}, staples: foodSet{}}
 	for _, item := range slices.SortedStableFunc(slices.Values(items), compareByExpiry) {
-		if item.Food.IsPerishable && item.ExpiryDate.Before(today) {
+		if item.isSpoiledOn(today) {
 			continue
 		}
 		for _, required := range e.satisfiedFoods[item.Food] {
@@ -66,6 +70,15 @@ func (e *Engine) NewStock(items []*StockItem, staples []*ingredient.Food, profil
 		}
 	}
 	return stock
+}
+
+// ProjectTo returns the stock on a later date, without the perishables that expire before it.
+func (s *Stock) ProjectTo(date calendar.Date) *Stock {
+	projected := &Stock{Today: date, itemsByRequiredFood: map[*ingredient.Food][]*StockItem{}, staples: s.staples}
+	for required, items := range s.itemsByRequiredFood {
+		projected.itemsByRequiredFood[required] = slices.DeleteFunc(slices.Clone(items), func(item *StockItem) bool { return item.isSpoiledOn(date) })
+	}
+	return projected
 }
 
 // IsStaple reports whether required counts as present without a pantry item.
