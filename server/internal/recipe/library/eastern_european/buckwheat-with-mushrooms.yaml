@@ -4,7 +4,7 @@ aliases: [kasha, grechka]
 course: main
 servings: 3
 readyMinutes: 30
-mainIngredient: mushroom
+mainIngredient: buckwheat
 tags: [hearty, mild]
 ingredients:
   - { food: mushroom, amount: 400 g, note: sliced }
