@@ -1,5 +1,9 @@
 import pluralize from 'pluralize';
-import type { RecipeIngredient } from '../services/api';
+import type {
+  CalendarDate,
+  PantryItem,
+  RecipeIngredient,
+} from '../services/api';
 import { addDecimals, multiplyDecimals, roundDecimal } from './decimal';
 import { formatQuantity, QUANTITY_DECIMAL_PLACES } from './quantity';
 
@@ -38,6 +42,23 @@ export function getShortfall(
   return availableAmount === null
     ? 0
     : Math.max(addDecimals(requiredAmount, -availableAmount), 0);
+}
+
+/** Whether all of the unexpired stock of an ingredient is in the freezer. */
+export function isStockFrozen(
+  { availability, stockFoodNames }: RecipeIngredient,
+  pantryItems: PantryItem[],
+  today: CalendarDate,
+): boolean {
+  const stock = pantryItems.filter(
+    ({ canonicalName, expiryDate }) =>
+      stockFoodNames.includes(canonicalName) && expiryDate >= today,
+  );
+  return (
+    availability === 'have' &&
+    stock.length > 0 &&
+    stock.every(({ location }) => location === 'freezer')
+  );
 }
 
 /** Rounds to the nearest kitchen fraction, and never to zero. */

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import { View } from 'react-native';
 import { FoodIcon } from '../../components/FoodIcon';
 import { RowGroup } from '../../components/RowGroup';
@@ -7,11 +8,14 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Typography } from '../../components/Typography';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFoodConflicts } from '../../hooks/useFoodConflicts';
+import { usePantryItems } from '../../hooks/usePantry';
+import { useToday } from '../../hooks/useToday';
 import type { Conflict, Recipe, RecipeIngredient } from '../../services/api';
 import { describeConflicts, hasAllergyConflict } from '../../utils/conflicts';
 import {
   formatIngredientAmount,
   getShortfall,
+  isStockFrozen,
 } from '../../utils/recipeIngredient';
 
 interface IngredientSectionProps {
@@ -25,6 +29,8 @@ export function IngredientSection({
 }: IngredientSectionProps) {
   const catalogue = useCatalogue();
   const getFoodConflicts = useFoodConflicts();
+  const pantryItems = usePantryItems();
+  const today = useToday();
   const { ingredientCount, missingCount, diets } = recipe;
   const needsCertifiedMeat =
     diets.includes('halal') && !diets.includes('vegetarian');
@@ -40,6 +46,7 @@ export function IngredientSection({
             key={ingredient.canonicalName}
             ingredient={ingredient}
             scale={servings / recipe.servings}
+            isFrozen={isStockFrozen(ingredient, pantryItems, today)}
             emoji={catalogue.get(ingredient.canonicalName)?.icon}
             conflicts={getFoodConflicts(ingredient)}
           />
@@ -56,11 +63,13 @@ export function IngredientSection({
 interface AvailabilityProps {
   ingredient: RecipeIngredient;
   scale: number;
+  isFrozen: boolean;
 }
 
 function IngredientRow({
   ingredient,
   scale,
+  isFrozen,
   emoji,
   conflicts,
 }: AvailabilityProps & { emoji?: string; conflicts: Conflict[] }) {
@@ -94,12 +103,16 @@ function IngredientRow({
           </Typography>
         )}
       </View>
-      <AvailabilityBadge ingredient={ingredient} scale={scale} />
+      <AvailabilityBadge
+        ingredient={ingredient}
+        scale={scale}
+        isFrozen={isFrozen}
+      />
     </View>
   );
 }
 
-function AvailabilityBadge({ ingredient, scale }: AvailabilityProps) {
+function AvailabilityBadge({ ingredient, scale, isFrozen }: AvailabilityProps) {
   const { availability, unit } = ingredient;
   if (availability === 'missing') {
     return <StatusBadge label="Missing" />;
@@ -113,6 +126,9 @@ function AvailabilityBadge({ ingredient, scale }: AvailabilityProps) {
         label={`${formatIngredientAmount(amount)} short`}
       />
     );
+  }
+  if (isFrozen) {
+    return <StatusBadge tone="info" icon={Snowflake} label="In freezer" />;
   }
   return (
     <StatusBadge

@@ -45,6 +45,21 @@ describe('ingredients', () => {
     ]);
   });
 
+  it.each([
+    ['In freezer', ['freezer']],
+    ['Have', ['freezer', 'fridge']],
+  ] as const)('shows "%s" for stock in %j', async (label, locations) => {
+    const server = new MemoryServer();
+    server.database.putRecords(
+      'pantryItems',
+      locations.map(location =>
+        buildPantryItem({ name: 'Eggs', quantity: 5, location }),
+      ),
+    );
+    await renderDetail(FRIED_RICE, { server });
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
   it('scales the amounts with the servings', async () => {
     await renderDetail(FRIED_RICE);
     await pressControl('Increase servings');
