@@ -1,6 +1,6 @@
 import { INGREDIENT_LIST } from '../dev/memoryServer/ingredients';
 import { Catalogue } from './Catalogue';
-import { parseShoppingEntry } from './shoppingEntry';
+import { parseShoppingEntries, parseShoppingEntry } from './shoppingEntry';
 
 const catalogue = new Catalogue(INGREDIENT_LIST);
 
@@ -37,4 +37,13 @@ test('keeps the number of a catalogue name', () => {
   const spiceCatalogue = new Catalogue({ ...INGREDIENT_LIST, ingredients });
 
   expect(parseShoppingEntry('5 spice', spiceCatalogue).amount).toBeNull();
+});
+
+test.each([
+  ['eggs, 1,5 l milk,rice,', ['Eggs', 'Milk', 'Rice']],
+  ['rice, 1 kg', ['Rice']],
+  ['spinach, washed', ['Spinach, washed']],
+])('reads "%s" as the entries %j', (text, names) => {
+  const entries = parseShoppingEntries(text, catalogue);
+  expect(entries.map(({ name }) => name)).toEqual(names);
 });

@@ -31,6 +31,8 @@ const NUMBER = String.raw`(\d+/[1-9]\d*|\d*[.,]?\d+)`;
 const UNIT = `(${UNIT_WORDS.map(({ pattern }) => pattern).join('|')})`;
 const LEADING_AMOUNT = new RegExp(`^${NUMBER} ?${UNIT}?(?: of | |$)`, 'i');
 const TRAILING_AMOUNT = new RegExp(`,? (?:[x×] ?)?${NUMBER} ?${UNIT}?$`, 'i');
+/** A comma before a digit is a decimal comma. */
+const ENTRY_SEPARATOR = /,(?!\d)/;
 
 function parseNumber(text: string): number {
   const [numerator = '', denominator = '1'] = text.split('/');
@@ -62,4 +64,19 @@ export function parseShoppingEntry(
     match && !catalogue.find(words) ? parseAmount(match[1], match[2]) : null;
   const name = match && amount ? words.replace(match[0], '') : words;
   return { name: capitalize(name), amount };
+}
+
+/** Splits "eggs, 2 l milk" at its commas when every part is a catalogue food. "Tomatoes, chopped" stays one entry. */
+export function parseShoppingEntries(
+  text: string,
+  catalogue: Catalogue,
+): ShoppingEntry[] {
+  const entries = text
+    .split(ENTRY_SEPARATOR)
+    .filter(part => part.trim() !== '')
+    .map(part => parseShoppingEntry(part, catalogue));
+  const isFoodList =
+    entries.length > 1 &&
+    entries.every(({ name }) => catalogue.findSimilar(name));
+  return isFoodList ? entries : [parseShoppingEntry(text, catalogue)];
 }

@@ -15,10 +15,12 @@ import { combineUndos } from '../../../utils/combineUndos';
 import { MAX_FOOD_NAME_LENGTH } from '../../../utils/foodName';
 import { MAX_QUANTITY } from '../../../utils/quantity';
 import {
+  parseShoppingEntries,
   parseShoppingEntry,
   type ShoppingEntry,
 } from '../../../utils/shoppingEntry';
 import { formatAmounts, type ShoppingRow } from '../../../utils/shoppingRows';
+import { joinNames } from '../../../utils/text';
 
 function findEntryError({ name, amount }: ShoppingEntry): string | undefined {
   if (name === '') {
@@ -39,30 +41,46 @@ export function AddItemField({ rows }: { rows: ShoppingRow[] }) {
   const typedEntry = parseShoppingEntry(text, catalogue);
   const hasText = text.trim() !== '';
 
-  function submitEntry(entry: ShoppingEntry) {
-    const entryError = findEntryError(entry);
+  function listFoodRows({ name }: ShoppingEntry, isChecked: boolean) {
+    const canonicalName = catalogue.getCanonicalName(name);
+    return rows.filter(
+      row => row.canonicalName === canonicalName && row.isChecked === isChecked,
+    );
+  }
+
+  function submitEntries(entries: ShoppingEntry[]) {
+    const entryError = entries.map(findEntryError).find(Boolean);
     setError(entryError);
     if (entryError) {
       return;
     }
     setText('');
-    const canonicalName = catalogue.getCanonicalName(entry.name);
-    const foodRows = rows.filter(row => row.canonicalName === canonicalName);
-    const listedRow = foodRows.find(({ isChecked }) => !isChecked);
-    if (listedRow && !entry.amount) {
-      showToast({ title: 'Already on your list', message: listedRow.name });
+    const newEntries = entries.filter(
+      entry => entry.amount || listFoodRows(entry, false).length === 0,
+    );
+    if (newEntries.length === 0) {
+      const listedRows = entries.flatMap(entry => listFoodRows(entry, false));
+      showToast({
+        title: 'Already on your list',
+        message: joinNames(listedRows.map(({ name }) => name)),
+      });
       return;
     }
     // A ticked row of the same food is from an earlier shop.
     const undo = combineUndos([
-      deleteRows(foodRows.filter(({ isChecked }) => isChecked)),
-      addEntry(entry),
+      deleteRows(newEntries.flatMap(entry => listFoodRows(entry, true))),
+      ...newEntries.map(addEntry),
     ]);
+    const amount = newEntries.length === 1 && newEntries[0]?.amount;
     showUndoToast(
-      `${entry.name} added`,
+      `${joinNames(newEntries.map(({ name }) => name))} added`,
       undo,
-      entry.amount ? formatAmounts([entry.amount]) : undefined,
+      amount ? formatAmounts([amount]) : undefined,
     );
+  }
+
+  function submitText() {
+    submitEntries(parseShoppingEntries(text, catalogue));
   }
 
   return (
@@ -84,21 +102,21 @@ export function AddItemField({ rows }: { rows: ShoppingRow[] }) {
             setText(newText);
             setError(undefined);
           }}
-          onSubmitEditing={() => hasText && submitEntry(typedEntry)}
+          onSubmitEditing={() => hasText && submitText()}
         />
         {hasText && (
           <IconButton
             variant="accent"
             icon={ArrowUp}
             label="Add to list"
-            onPress={() => submitEntry(typedEntry)}
+            onPress={submitText}
           />
         )}
       </View>
       {error && <FieldError message={error} />}
       <FoodSuggestions
         query={typedEntry.name}
-        onSelect={({ name }) => submitEntry({ ...typedEntry, name })}
+        onSelect={({ name }) => submitEntries([{ ...typedEntry, name }])}
       />
     </View>
   );

@@ -60,6 +60,14 @@ describe('adding', () => {
     ]);
   });
 
+  test('foods that are separated by commas get a row each', async () => {
+    await renderList();
+
+    await addItem('eggs, 2 l milk');
+
+    expect(listRowNames().sort()).toEqual(['Eggs', 'Milk']);
+  });
+
   test('a suggestion keeps the typed amount', async () => {
     await renderList();
 
