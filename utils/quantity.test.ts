@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { amountArbitrary, assertProperty } from '../dev/testing/properties';
-import { convertQuantity, formatQuantity } from './quantity';
+import { convertQuantity, describeQuantity, formatQuantity } from './quantity';
 
 it('converts to a larger unit and back without loss', () => {
   assertProperty(
@@ -24,4 +24,13 @@ it.each([
   [1200, 'pcs', '1200 pcs'],
 ] as const)('formats %d %s as "%s"', (amount, unit, expected) => {
   expect(formatQuantity(amount, unit)).toBe(expected);
+});
+
+it.each([
+  ['Stew leftovers', 'pcs', '2 portions'],
+  ['Stew leftovers', 'kg', '2 kg'],
+  ['Lemons', 'pcs', '2 pcs'],
+] as const)('describes %s in %s as "%s"', (name, unit, expected) => {
+  const food = { name, quantity: 2, unit, isQuantityEstimated: false };
+  expect(describeQuantity(food)).toBe(expected);
 });

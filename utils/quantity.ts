@@ -1,5 +1,7 @@
+import pluralize from 'pluralize';
 import type { Unit } from '../services/api';
 import { divideDecimals, formatDecimal, multiplyDecimals } from './decimal';
+import { isLeftoversName } from './leftovers';
 
 export const UNITS: Unit[] = ['pcs', 'g', 'kg', 'ml', 'l'];
 
@@ -51,12 +53,16 @@ export function formatQuantity(amount: number, unit: Unit): string {
   return `${text} ${baseUnit === 'pcs' && text === '1' ? 'pc' : baseUnit}`;
 }
 
-/** Adds "about" to a quantity that comes from the catalogue's usual pack. */
+/** Adds "about" to a quantity that comes from the catalogue's usual pack. Leftovers count in portions. */
 export function describeQuantity(food: {
+  name: string;
   quantity: number;
   unit: Unit;
   isQuantityEstimated: boolean;
 }): string {
-  const text = formatQuantity(food.quantity, food.unit);
+  const text =
+    food.unit === 'pcs' && isLeftoversName(food.name)
+      ? pluralize('portion', food.quantity, true)
+      : formatQuantity(food.quantity, food.unit);
   return food.isQuantityEstimated ? `about ${text}` : text;
 }

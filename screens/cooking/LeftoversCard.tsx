@@ -6,6 +6,7 @@ import { ToggleSwitch } from '../../components/ToggleSwitch';
 import { Typography } from '../../components/Typography';
 import type { CalendarDate } from '../../services/api';
 import { addDays, formatDate } from '../../utils/calendarDate';
+import { formatLeftoversName } from '../../utils/leftovers';
 import type { FoodDetails } from '../../utils/pantryItem';
 
 const LEFTOVER_DAY_COUNT = 3;
@@ -17,7 +18,7 @@ export function buildLeftovers(
   today: CalendarDate,
 ): FoodDetails {
   return {
-    name: `${recipeTitle} leftovers`,
+    name: formatLeftoversName(recipeTitle),
     quantity: portionCount,
     unit: 'pcs',
     location: 'fridge',
