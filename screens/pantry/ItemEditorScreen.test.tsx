@@ -5,13 +5,14 @@ import {
   pressControl,
   setIsOnline,
 } from '../../dev/testing/controls';
+import type { PantryItem } from '../../services/api';
 import { ItemEditorScreen } from './ItemEditorScreen';
 
 const eggs = buildPantryItem({ name: 'Eggs', quantity: 6, price: 1.95 });
 
-async function renderEditorForEggs() {
+async function renderEditor(item: PantryItem) {
   const server = new MemoryServer();
-  server.database.putRecords('pantryItems', [eggs]);
+  server.database.putRecords('pantryItems', [item]);
   const { device } = await renderScreen('ItemEditor', ItemEditorScreen, {
     server,
   });
@@ -19,7 +20,7 @@ async function renderEditorForEggs() {
   return renderScreen('ItemEditor', ItemEditorScreen, {
     server,
     device,
-    params: { itemId: eggs.id },
+    params: { itemId: item.id },
   });
 }
 
@@ -130,8 +131,24 @@ describe('a new item', () => {
 });
 
 describe('an existing item', () => {
+  it.each([
+    ['replaces an estimated quantity', { isQuantityEstimated: true }, '5'],
+    ['keeps a printed quantity', { isQuantityEstimated: false }, '6'],
+    [
+      'keeps a partly used estimate',
+      { isQuantityEstimated: true, quantity: 2 },
+      '2',
+    ],
+  ])('%s when the name changes', async (_behaviour, fields, expected) => {
+    await renderEditor({ ...eggs, ...fields });
+
+    await fillFields({ Name: 'Banana' });
+
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(expected);
+  });
+
   it('keeps what another phone used while the editor was open', async () => {
-    const { server, device } = await renderEditorForEggs();
+    const { server, device } = await renderEditor(eggs);
     await fillFields({ Name: 'Duck eggs' });
     server.database.putRecords('pantryItems', [{ ...eggs, quantity: 2 }]);
     await setIsOnline(device, true);
@@ -145,7 +162,7 @@ describe('an existing item', () => {
   });
 
   it('says so when another phone removes it', async () => {
-    const { server, device } = await renderEditorForEggs();
+    const { server, device } = await renderEditor(eggs);
 
     server.database.putRecords('pantryItems', [
       { ...eggs, quantity: 0, state: 'used' },
@@ -156,7 +173,7 @@ describe('an existing item', () => {
   });
 
   it('asks before closing loses an edit', async () => {
-    await renderEditorForEggs();
+    await renderEditor(eggs);
     await fillFields({ Quantity: '4' });
 
     await pressControl('Close');
@@ -165,7 +182,7 @@ describe('an existing item', () => {
   });
 
   it('deletes it without asking about edits', async () => {
-    const { server } = await renderEditorForEggs();
+    const { server } = await renderEditor(eggs);
     await fillFields({ Quantity: '4' });
 
     await pressControl('Delete item');

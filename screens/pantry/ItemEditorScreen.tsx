@@ -56,7 +56,10 @@ export function ItemEditorScreen({
 
   const form = useFoodForm({
     food: openedItem,
-    fixedFields: openedItem && { quantity: true, location: true },
+    fixedFields: openedItem && {
+      quantity: !hasUntouchedEstimate(openedItem),
+      location: true,
+    },
     estimateExpiry: (shelfLife, location) =>
       openedItem
         ? estimateExpiryAfterMove(openedItem, shelfLife, location, today)
@@ -132,4 +135,9 @@ export function ItemEditorScreen({
       <UnsavedChangesGuard hasChanges={form.dirty && !isDone} />
     </ScreenContainer>
   );
+}
+
+/** Whether the quantity is still the estimate from the receipt, which a corrected name may replace. */
+function hasUntouchedEstimate(item: PantryItem): boolean {
+  return item.isQuantityEstimated && item.quantity === item.purchasedQuantity;
 }
