@@ -86,7 +86,7 @@ func convertForItem(amount quantity.Quantity, required recipe.Ingredient, item *
 	if converted, isSameFamily := amount.ConvertTo(unit); isSameFamily {
 		return converted.Amount.Round(exactDecimalPlaces), Exact
 	}
-	if estimate, isConvertible := estimateQuantity(amount, unit, item.Food, required.Food); isConvertible {
+	if estimate, isConvertible := estimateQuantity(amount, unit, required.Food, item.Food); isConvertible {
 		places := estimatedDecimalPlaces[unit]
 		return decimal.Max(estimate.Round(places), decimal.New(1, -places)), Estimated
 	}

@@ -27,6 +27,8 @@ func TestProposeDeductions(t *testing.T) {
 			[]*StockItem{newItem("rice", "1 kg", 90)}, []string{"rice: 0.075 kg exact"}},
 		{"a piece weight gives an estimate", []recipe.Ingredient{need("egg", "2 pcs")}, 4,
 			[]*StockItem{newItem("egg", "1000 g", 9)}, []string{fmt.Sprintf("egg: %s g estimated", findFood("egg").PieceGrams.Add(findFood("egg").PieceGrams))}},
+		{"pieces weigh as the recipe's food, not as the stocked variety", []recipe.Ingredient{need("tomato", "1 pcs")}, 4,
+			[]*StockItem{newItem("cherry tomato", "330 g", 9)}, []string{fmt.Sprintf("cherry tomato: %s g estimated", findFood("tomato").PieceGrams)}},
 		{"the earliest expiry goes first", []recipe.Ingredient{need("egg", "4 pcs")}, 4,
 			[]*StockItem{newItem("egg", "6 pcs", 20), newItem("egg", "1 pcs", 2)}, []string{"egg: 1 pcs exact", "egg: 3 pcs exact"}},
 		{"a shortfall is clamped", []recipe.Ingredient{need("egg", "4 pcs")}, 4,

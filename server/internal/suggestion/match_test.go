@@ -43,6 +43,15 @@ func TestHouseholdStapleCountsAsPresent(t *testing.T) {
 	requireEqual(t, true, stock.Has(findFood("garlic")))
 }
 
+func TestAvailableStockIsCountedInPiecesOfTheRequiredFood(t *testing.T) {
+	oneTomatoWeight := findFood("tomato").PieceGrams.String() + " g"
+	stock := libraryEngine.NewStock([]*StockItem{newItem("cherry tomato", oneTomatoWeight, 5)}, nil, Profile{}, today)
+
+	available, _ := stock.SumAvailable(need("tomato", "2 pcs"))
+
+	requireEqual(t, "1", available.String())
+}
+
 func TestProjectedStockLacksPerishablesThatExpireBeforeTheDate(t *testing.T) {
 	stock := libraryEngine.NewStock([]*StockItem{newItem("spinach", "200 g", 1)}, nil, Profile{}, today)
 

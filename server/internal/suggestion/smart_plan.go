@@ -194,7 +194,7 @@ func (s *planSearch) buildPlan() SmartPlan {
 // add counts required in the unit in which shops sell the food, where the catalogue can convert to it.
 func (p *Purchase) add(required recipe.Ingredient) {
 	unit := cmp.Or(p.Quantity.Unit, p.Food.Pack.Unit.BaseUnit())
-	amount, isConvertible := estimateQuantity(required.Quantity, unit, p.Food, required.Food)
+	amount, isConvertible := estimateQuantity(required.Quantity, unit, required.Food, p.Food)
 	if !isConvertible && p.Quantity.Unit == "" {
 		unit, amount = required.Quantity.Unit, required.Quantity.Amount
 	}

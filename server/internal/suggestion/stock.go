@@ -114,8 +114,13 @@ func (s *Stock) SumAvailable(required recipe.Ingredient) (decimal.Decimal, bool)
 	return total, true
 }
 
-// estimateQuantity converts amount to unit with the piece weight or density of the first food that has one.
-func estimateQuantity(amount quantity.Quantity, unit quantity.Unit, foods ...*ingredient.Food) (decimal.Decimal, bool) {
+// estimateQuantity converts an amount of source to an amount of target in unit, by piece weight or density.
+// It prefers the figure of the food that is counted in pieces: a tomato does not weigh what a cherry tomato does.
+func estimateQuantity(amount quantity.Quantity, unit quantity.Unit, source, target *ingredient.Food) (decimal.Decimal, bool) {
+	foods := []*ingredient.Food{source, target}
+	if unit == quantity.Pieces {
+		slices.Reverse(foods)
+	}
 	for _, food := range foods {
 		if converted, isConvertible := food.EstimateQuantity(amount, unit); isConvertible {
 			return converted.Amount, true
