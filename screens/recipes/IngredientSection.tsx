@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Snowflake from 'lucide-react-native/icons/snowflake';
 import { View } from 'react-native';
 import { FoodIcon } from '../../components/FoodIcon';
 import { RowGroup } from '../../components/RowGroup';
@@ -63,7 +62,6 @@ export function IngredientSection({
 interface AvailabilityProps {
   ingredient: RecipeIngredient;
   scale: number;
-  isFrozen: boolean;
 }
 
 function IngredientRow({
@@ -72,7 +70,11 @@ function IngredientRow({
   isFrozen,
   emoji,
   conflicts,
-}: AvailabilityProps & { emoji?: string; conflicts: Conflict[] }) {
+}: AvailabilityProps & {
+  isFrozen: boolean;
+  emoji?: string;
+  conflicts: Conflict[];
+}) {
   const conflictText = describeConflicts(conflicts);
   return (
     <View
@@ -94,6 +96,11 @@ function IngredientRow({
             {ingredient.note}
           </Typography>
         )}
+        {isFrozen && (
+          <Typography variant="label" color="info">
+            In the freezer
+          </Typography>
+        )}
         {conflictText && (
           <Typography
             variant="label"
@@ -103,16 +110,12 @@ function IngredientRow({
           </Typography>
         )}
       </View>
-      <AvailabilityBadge
-        ingredient={ingredient}
-        scale={scale}
-        isFrozen={isFrozen}
-      />
+      <AvailabilityBadge ingredient={ingredient} scale={scale} />
     </View>
   );
 }
 
-function AvailabilityBadge({ ingredient, scale, isFrozen }: AvailabilityProps) {
+function AvailabilityBadge({ ingredient, scale }: AvailabilityProps) {
   const { availability, unit } = ingredient;
   if (availability === 'missing') {
     return <StatusBadge label="Missing" />;
@@ -126,9 +129,6 @@ function AvailabilityBadge({ ingredient, scale, isFrozen }: AvailabilityProps) {
         label={`${formatIngredientAmount(amount)} short`}
       />
     );
-  }
-  if (isFrozen) {
-    return <StatusBadge tone="info" icon={Snowflake} label="In freezer" />;
   }
   return (
     <StatusBadge
