@@ -59,6 +59,17 @@ func New(catalogue *ingredient.Catalogue) *Matcher {
 // MatchReceiptText reads a receipt description. A description that names nothing known
 // is an unknown food that needs review.
 func (m *Matcher) MatchReceiptText(description string) Match {
+	match := m.matchWords(description)
+	noun := findImpliedProduct(match.Food, description)
+	if noun == "" {
+		return match
+	}
+	implied := m.matchWords(match.Food.Name + " " + noun)
+	implied.NeedsReview, implied.Alternatives = true, []*ingredient.Food{match.Food}
+	return implied
+}
+
+func (m *Matcher) matchWords(description string) Match {
 	text := parseLine(description)
 	segments := m.lexicon.listSegments(text)
 	path := findProductPath(segments)
@@ -68,7 +79,8 @@ func (m *Matcher) MatchReceiptText(description string) Match {
 	if food := m.findFoodByCode(description); food != nil && (!isConfident || path[headIndex].hasRole(roleNonFoodHint)) {
 		return Match{Food: food, Name: food.DisplayName, IsFood: true}
 	}
-	if headIndex < 0 {
+	// Most lines are food, so a doubtful reading of a weak hint is no evidence of a non-food.
+	if headIndex < 0 || !isConfident && path[headIndex].hasRole(roleNonFoodHint) {
 		return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
 	}
 	if path[headIndex].getFood() == nil {
@@ -146,7 +158,7 @@ func listDietaryWords(path []segment, headIndex int, product *phrase) []string {
 
 // listNamedAllergens returns the allergens of the food that named names, or the allergen that it is ("wheat").
 func listNamedAllergens(named *phrase) []ingredient.Allergen {
-	if named.role == roleFood && !named.isAlias {
+	if named.food != nil && !named.isAlias {
 		return named.food.Allergens
 	}
 	if allergen := ingredient.Allergen(named.text); slices.Contains(ingredient.Allergens, allergen) {

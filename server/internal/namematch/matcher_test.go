@@ -41,9 +41,12 @@ func TestMatchReceiptTextFindsFood(t *testing.T) {
 		"brand and flavour": {
 			"FANTA ORANGE": "soft drink", "PRINGLES SOUR CREAM": "crisp", "TROPICANA ORANGE": "orange juice",
 		},
-		"produce code":  {"4011": "banana", "ITEM 94065": "green bell pepper", "4011 LEMONS": "lemon"},
-		"OCR confusion": {"T0MAT0ES": "tomato", "5PINACH": "spinach", "HILK": "milk", "CHEDOAR": "cheddar"},
-		"misspelling":   {"AVACADO": "avocado"},
+		"produce code":         {"4011": "banana", "ITEM 94065": "green bell pepper", "4011 LEMONS": "lemon"},
+		"OCR confusion":        {"T0MAT0ES": "tomato", "5PINACH": "spinach", "HILK": "milk", "CHEDOAR": "cheddar"},
+		"misspelling":          {"AVACADO": "avocado", "SPINCAH": "spinach"},
+		"flavour alone":        {"PEACH 0% 6PK": "peach yogurt", "NAS CHERRY": "fruit squash", "GRAPE 330ML": "grape juice"},
+		"fruit sold by volume": {"PEACHES 3L": "peach", "BLUEBERRIES 1 PINT": "blueberry"},
+		"filling or mixture":   {"EGG & CRESS": "sandwich", "PEAS & CARROTS": "mixed vegetable", "HAM & CHEESE PIZZA": "pizza"},
 		"head noun": {
 			"CHOC MILK": "chocolate milk", "ONION BAGEL": "bagel", "YOGURT LEMON": "yogurt",
 			"TUNA IN SPRING WATER": "tuna", "SWEET GARLIC PRAWNS": "prawn",
@@ -116,7 +119,9 @@ func TestUnknownFoodKeepsAReadableName(t *testing.T) {
 }
 
 func TestWordThatChangesAllergensStaysInTheNameForReview(t *testing.T) {
-	for description, expected := range map[string]string{"WALNUT BREAD": "Walnut bread", "VEGAN PIZZA": "Vegan pizza"} {
+	for description, expected := range map[string]string{
+		"WALNUT BREAD": "Walnut bread", "VEGAN PIZZA": "Vegan pizza", "SATAY STIR FRY SAUCE": "Satay stir-fry sauce",
+	} {
 		if match := getMatcher().MatchReceiptText(description); match.Name != expected || !match.NeedsReview {
 			t.Errorf("%q = %q (NeedsReview %t); expected %q", description, match.Name, match.NeedsReview, expected)
 		}

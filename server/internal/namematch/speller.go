@@ -190,7 +190,7 @@ func (s *speller) listContractedWords(text line, initials string, tailStart int)
 	return readings
 }
 
-// listMisspelledWords returns the words that are one inserted, deleted or replaced letter away from token.
+// listMisspelledWords returns the words that are one insertion, deletion, replacement or transposition away from token.
 func (s *speller) listMisspelledWords(token string, tokenEnd int) []wordReading {
 	if len(token) < minMisspelledLength {
 		return nil
@@ -222,5 +222,6 @@ func isOneEditApart(a, b string) bool {
 	if len(a) > len(b) {
 		return a[index+1:] == b[index:]
 	}
-	return index < len(a) && a[index+1:] == b[index+1:]
+	isTransposed := index+1 < len(a) && a[index] == b[index+1] && a[index+1] == b[index] && a[index+2:] == b[index+2:]
+	return isTransposed || index < len(a) && a[index+1:] == b[index+1:]
 }

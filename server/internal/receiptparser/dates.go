@@ -43,9 +43,14 @@ func findPurchaseDate(rows []row, options Options) (date *time.Time, clockTime s
 	scores := make(map[time.Time]int)
 	times := make(map[time.Time]string)
 	for index, r := range rows {
-		readings := listDateReadings(r.text, options.Currency)
+		text := r.text
+		// The moment of purchase can share its row with a labelled date, such as the last day for returns.
+		if label := otherDateLabel.FindStringIndex(text); label != nil && timeOfDay.MatchString(text[:label[0]]) {
+			text = text[:label[0]]
+		}
+		readings := listDateReadings(text, options.Currency)
 		readingIndex := slices.IndexFunc(readings, isPast)
-		if readingIndex < 0 || otherDateLabel.MatchString(r.text) || expiryLabel.MatchString(r.text) {
+		if readingIndex < 0 || otherDateLabel.MatchString(text) || expiryLabel.MatchString(text) {
 			continue
 		}
 		candidate := readings[readingIndex]

@@ -26,6 +26,8 @@ func TestParseFindsThePurchaseDate(t *testing.T) {
 		{"GBP", "31/02/21", "none"},
 		{"GBP", "Return before 03/04/21", "none"},
 		{"USD", "POINTS EXPIRE 03/04/21", "none"},
+		{"USD", "04/20/2021 10:15 AM RETURN BY 07/19/21", "2021-04-20"},
+		{"USD", "04/20/21 through 04/27/21", "none"},
 		{"USD", "Call 509-962-0500", "none"},
 	}
 	for _, testCase := range cases {

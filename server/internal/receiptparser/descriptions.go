@@ -17,9 +17,9 @@ var (
 	// leadingMarks matches symbols, a sale mark, the weighed-item mark, a short code and one-letter flag cells.
 	leadingMarks = regexp.MustCompile(`^(?:\(SALE\)|[^\p{L}\d(]+|[A-Z]?WT\s|(?:[A-Z]|SC)\s\s|\d{4}\s|[A-Z]-\b|K\+|PC\s)+`)
 	// trailingMarks matches symbols, a short code and flag cells.
-	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|[A-Z]?F|\d{4})|\s+(?:[HG]?P?MRJ|[HG]?P?RQ|[NT]F)|\s\sPC)+$`)
+	trailingMarks = regexp.MustCompile(`(?:[^\p{L}\d%)#]+|\s\s(?:[A-Za-z]|[A-Z]?F|[BFNT][CST]|\d{4})|\s+(?:[HG]?P?MRJ|[HG]?P?RQ|[NT]F)|\s\sPC)+$`)
 	// digitsInWord matches a word in which a 0 or a 1 stands for a letter.
-	digitsInWord = regexp.MustCompile(`\b(?:[A-Za-z]+[01]{1,2}(?:[A-Za-z]{2,}|[a-fh-kmn-z])(?:[01][A-Za-z]+)?|0[A-Ya-y][A-Za-z]+|[A-Za-z]{3,}0)\b`)
+	digitsInWord = regexp.MustCompile(`\b(?:[A-Za-z]+[01]{1,2}(?:[A-Za-z]{2,}|[a-fh-kmn-z])(?:[01][A-Za-z]+)?|0[A-Ya-y][A-Za-z]+|[A-Za-z]{2,}0)\b`)
 	// letterInSize matches a pack size in which an O stands for a zero.
 	letterInSize = regexp.MustCompile(`(?i)\d[\dO]*O[\dO]*(?:ML|GRAMS?|GM?|KG)\b`)
 

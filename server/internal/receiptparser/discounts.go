@@ -29,6 +29,8 @@ type discount struct {
 	class  discountClass
 	// target is nil for a discount on the whole basket.
 	target *item
+	// detachedText is the text of a discount whose position says nothing about its items, and "" otherwise.
+	detachedText string
 }
 
 // offerWords are the words of an offer that name no product.
@@ -96,7 +98,9 @@ func collectItemDiscounts(purchases []entry, priced []*item) []discount {
 			continue
 		}
 		found := discount{amount: e.amount.abs(), class: classifyDiscount(e, purchases), target: findNamedItem(e, priced, above)}
-		if found.target == nil && !areListedAtEnd && !basketLabel.MatchString(createLabel(e.body)) {
+		if areListedAtEnd {
+			found.detachedText = e.body
+		} else if found.target == nil && !basketLabel.MatchString(createLabel(e.body)) {
 			found.target = above
 		}
 		discounts = append(discounts, found)
@@ -125,13 +129,18 @@ func areDiscountsListedAtEnd(purchases []entry, priced []*item) bool {
 
 func collectSummaryDiscounts(summary []entry, priced []*item) []discount {
 	var discounts []discount
-	for _, e := range summary {
-		if isTender(e) {
-			break
+	if tenderIndex := slices.IndexFunc(summary, isTender); tenderIndex >= 0 {
+		summary = summary[:tenderIndex]
+	}
+	isTotal := func(e entry) bool { return e.kind == kindTotal }
+	for index, e := range summary {
+		// An unsigned coupon after the final total is a means of payment.
+		if e.amount > 0 && slices.ContainsFunc(summary[:index], isTotal) && !slices.ContainsFunc(summary[index:], isTotal) {
+			continue
 		}
 		isRepeated := slices.ContainsFunc(discounts, func(d discount) bool { return d.target == nil && d.amount == e.amount.abs() })
 		if e.kind == kindDiscount && e.amount != 0 && !isRepeated {
-			discounts = append(discounts, discount{amount: e.amount.abs(), class: classSummary, target: findNamedItem(e, priced, nil)})
+			discounts = append(discounts, discount{amount: e.amount.abs(), class: classSummary, target: findNamedItem(e, priced, nil), detachedText: e.body})
 		}
 	}
 	return discounts
@@ -152,9 +161,7 @@ func classifyDiscount(e entry, entries []entry) discountClass {
 
 // findNamedItem returns the item whose code or name the discount repeats, or nil. A tie goes to above.
 func findNamedItem(e entry, items []*item, above *item) *item {
-	words := slices.DeleteFunc(listWords(e.description), func(word string) bool {
-		return len(word) < 3 || offerWords[word] || matchLabelRules(correctWord(word)) != kindText
-	})
+	words := listProductWords(e.description)
 	codes := codeDigits.FindAllString(e.body, -1)
 	var best *item
 	bestScore := 0
@@ -175,6 +182,13 @@ func findNamedItem(e entry, items []*item, above *item) *item {
 		return above
 	}
 	return best
+}
+
+// listProductWords returns the words of a discount's text that can name a product.
+func listProductWords(text string) []string {
+	return slices.DeleteFunc(listWords(text), func(word string) bool {
+		return len(word) < 3 || offerWords[word] || matchLabelRules(correctWord(word)) != kindText
+	})
 }
 
 func countSharedWords(words []string, description string) int {

@@ -86,13 +86,58 @@ func TestParseSubtractsDiscounts(t *testing.T) {
 				"SUB-TOTAL|7.20", "MULTIBUY SAVINGS", "PIZZA 2 FOR £5|-1.00",
 				"TOTAL SAVINGS|-1.00", "TOTAL TO PAY|6.20",
 			},
-			expected: []string{"PIZZA 3.00", "PIZZA 2.00", "MILK 1.20"},
+			expected: []string{"PIZZA 2.50", "PIZZA 2.50", "MILK 1.20"},
+		},
+		{
+			name: "percentage with no sign", currency: "GBP",
+			rows:     []string{"HAM|2.00", "25% OFF|0.50", "MILK|1.20", "TOTAL|2.70"},
+			expected: []string{"HAM 1.50", "MILK 1.20"},
+		},
+		{
+			name: "saving with its own count, and the net price of all packs", currency: "USD",
+			rows:     []string{"3 @ 2.00", "RICE|6.00", "3 @ .50", "CARD SAVINGS|1.50-", "Price for 3|4.50", "MILK|3.10"},
+			expected: []string{"RICE x3 4.50", "MILK 3.10"},
+		},
+	})
+}
+
+func TestParseSpreadsDetachedMultibuys(t *testing.T) {
+	runLayoutCases(t, []layoutCase{
+		{
+			name: "price of a set, with a remainder", currency: "GBP",
+			rows:     []string{"LEEKS|0.90", "MILK|1.20", "KALE|0.90", "PEAS|0.90", "SUBTOTAL|3.90", "VEG 3 FOR £2|-0.70", "TOTAL|3.20"},
+			expected: []string{"LEEKS 0.67", "MILK 1.20", "KALE 0.67", "PEAS 0.66"},
+		},
+		{
+			name: "price in pence, for two sets", currency: "GBP",
+			rows:     []string{"LIME|0.30", "LIME|0.30", "LEMON|0.30", "LEMON|0.30", "SUBTOTAL|1.20", "CITRUS 2 FOR 50p|-0.20", "TOTAL|1.00"},
+			expected: []string{"LIME 0.25", "LIME 0.25", "LEMON 0.25", "LEMON 0.25"},
+		},
+		{
+			name: "one pack free, beside a non-food of the same price", currency: "GBP",
+			rows:     []string{"HAM|2.40", "BLEACH|2.40", "SALAMI|2.40", "SUBTOTAL|7.20", "DELI 2 FOR 1|-2.40", "TOTAL|4.80"},
+			expected: []string{"HAM 1.20", "BLEACH 2.40", "SALAMI 1.20"},
+		},
+		{
+			name: "too many items fit", currency: "GBP",
+			rows:     []string{"HAM|2.40", "BRIE|2.40", "SALAMI|2.40", "SUBTOTAL|7.20", "DELI 2 FOR £4|-0.80", "TOTAL|6.40"},
+			expected: []string{"HAM 2.40", "BRIE 2.40", "SALAMI 2.40"},
 		},
 	})
 }
 
 func TestParseLeavesIncludedSavings(t *testing.T) {
 	runLayoutCases(t, []layoutCase{
+		{
+			name: "percentage off a former price", currency: "USD",
+			rows:     []string{"MILK|2.70", "|App deal 10% off $3.00", "BREAD|2.00"},
+			expected: []string{"MILK 2.70", "BREAD 2.00"},
+		},
+		{
+			name: "bracketed discount before the amount", currency: "MYR",
+			rows:     []string{"RICE 5KG", "2 x 6.00 (Disc: 1.00)|10.00", "MILK 1L", "1 x 4.00|4.00"},
+			expected: []string{"RICE 5KG x2 10.00", "MILK 1L 4.00"},
+		},
 		{
 			name: "notices", currency: "USD",
 			rows:     []string{"MILK|3.00", "YOU SAVED|0.50", "BREAD|2.00", "WAS|3.00", "EGGS|4.00", "(Disc: 0.50)"},

@@ -60,6 +60,12 @@ var (
 	// couponCodes matches a coupon that refers to its item, as in "340761 /662821" and "TPD/BUTTER".
 	couponCodes  = regexp.MustCompile(`^\D{0,3}(?:\d{5,} *[A-Z]{0,3} */ *\d{4,}$|\d* *[TI]P[DO0] */)`)
 	pointsSuffix = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
+	// priceBeforeOffer matches the former price in "15% off $3.00" and "Saved $0.50 off $3.00".
+	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *off ?[$£€]\d*[.,]\d\d$`)
+	// taxOnBase matches a tax row that states its rate and the amount taxed, whatever names the region.
+	taxOnBase = regexp.MustCompile(`(?i)\b(?:` + taxWords + `)[ \d.,@]*% *(?:on|of)\b`)
+	// discountedCount matches "2 x 3.00 (Disc: 0.50)" before an amount. The amount is net, so only the count is kept.
+	discountedCount = regexp.MustCompile(`(?i)\b(\d{1,2}) *[x@] *\D?[\d.,]+ *\((?:disc|save)[a-z]*[ :.]*\D?[\d.,]+\)( +\D?\d)`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
 	taxRate = regexp.MustCompile(`\d *%`)
 )
@@ -96,7 +102,7 @@ func repeatsName(earlier []entry, e entry) bool {
 }
 
 func (f moneyFormat) parseEntry(r row) entry {
-	r.text = f.repairNumbers(r.text)
+	r.text = discountedCount.ReplaceAllString(f.repairNumbers(r.text), "Qty $1$2")
 	body, printed, hasAmount := f.splitAmount(r.text)
 	parsed := entry{row: r, kind: classifyRow(r.text, body, hasAmount), body: body, amount: printed.value, flags: printed.flags}
 	if parsed.kind != kindText {
@@ -134,6 +140,10 @@ func classifyRow(text, body string, hasAmount bool) entryKind {
 		return kindExpiry
 	case pointsSuffix.MatchString(text):
 		return kindNote
+	case hasAmount && priceBeforeOffer.MatchString(text):
+		return kindRegularPrice
+	case hasAmount && taxOnBase.MatchString(body):
+		return kindTax
 	case hasAmount && couponCodes.MatchString(body):
 		return kindDiscount
 	case hasAmount && kind == kindHeader:

@@ -19,6 +19,8 @@ type item struct {
 	isPriceUncertain bool
 	// isUnknown is true when the description names no known product.
 	isUnknown bool
+	// isNonFood is true when the description names a fee or a product that is not food.
+	isNonFood bool
 }
 
 // assembleItems folds the purchase entries into products. A row of text that belongs to no priced product
@@ -77,8 +79,11 @@ func attachMeasures(entries []entry, owners, items []*item) {
 		if e.kind != kindDetail || e.measure == nil || owners[index] != nil {
 			continue
 		}
-		indexes = append(indexes, index)
 		above, below := findNeighbours(items, index)
+		if !explains(e, above) && measuresNextDiscount(entries, index) {
+			continue
+		}
+		indexes = append(indexes, index)
 		if explains(e, below) {
 			belowExcess++
 		}
@@ -99,6 +104,12 @@ func attachMeasures(entries []entry, owners, items []*item) {
 			owner.measure = e.measure
 		}
 	}
+}
+
+// measuresNextDiscount reports whether the measure at index multiplies out to a discount on the next row.
+func measuresNextDiscount(entries []entry, index int) bool {
+	next := index + 1
+	return next < len(entries) && entries[next].kind == kindDiscount && entries[index].measure.explainsAmount(entries[next].amount.abs())
 }
 
 // attachAnnotations gives regular prices, use-by dates and produce codes to the item above them.

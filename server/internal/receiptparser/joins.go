@@ -62,8 +62,8 @@ func (a assembly) joinDetachedAmounts() {
 			a.joinAmount(index, below)
 		case a.isFreeText(above):
 			a.joinAmount(index, above)
-		case e.measure == nil && countLetters(e.description) >= 2:
-			// A name as short as "OJ" looks like a flag until nothing else claims its amount.
+		case e.measure == nil && countLetters(e.description) > 0 && len(keepAlphanumerics(e.description)) >= 2:
+			// A name as short as "OJ" or "A1" looks like a flag until nothing else claims its amount.
 			a.owners[index] = newItem(e, index)
 		}
 	}

@@ -31,10 +31,10 @@ const (
 // labelRules is in order of precedence.
 var labelRules = []labelRule{
 	{kindVoid, regexp.MustCompile(`^(?:item|line|entry)?void|itemiscancel|cancel+editem|itemcancel|^cancel+ed$|errorcorrect|^storno`)},
-	{kindNetPrice, matchWhole(`priceyoupay|youpay|youpaid|yourprice|netprice|now`, `sale|member|was|only`)},
+	{kindNetPrice, matchWhole(`priceyoupay|youpay|youpaid|yourprice|netprice|pricefor|now`, `sale|member|was|only`)},
 	{kindRegularPrice, matchWhole(`regular|reg|was|original|orig|normal|usual|rrp|retail`, `price|prc|ea|each|lb|kg`)},
 	{kindNote, regexp.MustCompile(`total(?:savings?|saved|discounts?|coupons?|spent|points|number|qty|quantity)|savings?(?:total|today|summary)|` +
-		`missedout|couldhave|wouldhave|(?:card|points?|remaining|previous|new|opening|closing|account|beginning|ending|begin)bal(?:ance|$)|` +
+		`chan[cg]etowin|couldwin|survey|feedback|missedout|couldhave|wouldhave|(?:card|points?|remaining|previous|new|opening|closing|account|beginning|ending|begin)bal(?:ance|$)|` +
 		`points?(?:earned|today|this|redeemed)|(?:bonus|base|fuel|reward|loyalty|clubcard|nectar)(?:points|pts)|^points|` +
 		`itemssold|numberofitems|^itemcount|cashier|supervisor|operator|agecheck|ageverif|dateofbirth|challenge$|` +
 		`(?:rewards?|loyalty|plus|club)(?:card|customer|member)(?:number|no)?x*$|^member(?:ship)?(?:number|no)?x*$|` +
@@ -54,9 +54,11 @@ var labelRules = []labelRule{
 	{kindSavingNotice, regexp.MustCompile(`you(?:have|just)?save|^saved|saved$|reducedby`)},
 	{kindDiscount, regexp.MustCompile(`savings?|discount|coupon|ecpn|^(?:mfr|mfg|store|sc)?cpn|promotion|markdown|pricecut|pricereduction|` +
 		`rabatt|preisvorteil|korting|remise|descuento|sconto|diskon`)},
-	{kindDiscount, matchWhole(`offer|promo|multibuy|multisave|mealdeal|disc|save|reduced|reduction|tpd|voucher|cc`, `special|item|price|any|for|buy|less|member|staff|x`)},
+	{kindDiscount, matchWhole(`offer|off|promo|multibuy|multisave|mealdeal|disc|save|reduced|reduction|tpd|voucher|cc`, `special|item|price|any|for|buy|less|member|staff|x`)},
 	{kindHeader, matchWhole(`grocery|groceries|produce|dairy|meat|meats|seafood|deli|bakery|bakeshop|frozen|refrig|refrigerated|chilled|`+
-		`ambient|beverages|liquor|household|pantry|bulk|natural|general|gen|miscellaneous|misc|hba|hbc|nonfood|home|apparel|clothing|kitchen|cleaning|pets?|pharmacy|drugstore|toys|stationery|personalcare|healthandbeauty|snacks|fruitveg|fruitandveg|healthbeauty|bakedgoods|fridge|freezer|cupboard`,
+		`ambient|beverages|liquor|household|pantry|bulk|natural|general|gen|miscellaneous|misc|hba|hbc|nonfood|home|apparel|clothing|kitchen|cleaning|pets?|`+
+		`pharmacy|drugstore|toys|stationery|personalcare|healthandbeauty|snacks|fruitveg|fruitandveg|healthbeauty|bakedgoods|fridge|freezer|cupboard|`+
+		`health|beauty|cosmetics|toiletries|laundry|electronics|hardware`,
 		`foods?|dept|department|merchandise|fresh|commercial|instore|service|and|items|your|supplies|care|essentials`)},
 }
 

@@ -30,6 +30,21 @@ func TestParseReadsAmounts(t *testing.T) {
 			expected: []string{"MILK 1.20", "BREAD 0.95", "BUTTER 0.66"},
 		},
 		{
+			name: "one read as a letter", currency: "USD",
+			rows:     []string{"MILK|I.49", "BREAD|T.75 F", "BUTTER|4.10"},
+			expected: []string{"MILK 1.49", "BREAD 1.75", "BUTTER 4.10"},
+		},
+		{
+			name: "two-letter flag and a name of two characters", currency: "USD",
+			rows:     []string{"MILK  FT|3.49", "1234567  A1  FT|4.29", "BUTTER  FT|4.10"},
+			expected: []string{"MILK 3.49", "A1 4.29", "BUTTER 4.10"},
+		},
+		{
+			name: "prize in an advertisement", currency: "USD",
+			rows:     []string{"Your chance to win|$500.00", "MILK|3.49", "BUTTER|4.10"},
+			expected: []string{"MILK 3.49", "BUTTER 4.10"},
+		},
+		{
 			name: "faint decimal point", currency: "USD",
 			rows:     []string{"MILK|3 49", "BREAD|2:49", "BUTTER|4. 10", "EGGS|2.00", "RICE|1.00"},
 			expected: []string{"MILK 3.49", "BREAD 2.49", "BUTTER 4.10", "EGGS 2.00", "RICE 1.00"},

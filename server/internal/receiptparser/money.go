@@ -54,6 +54,8 @@ var (
 	spacedNumber = regexp.MustCompile(`(\d) {0,2}([.,]) {0,2}(\d{2,3}(?:$|[^\d.,]))`)
 	// lettersInNumber matches an amount in which a zero may have been read as a letter.
 	lettersInNumber = regexp.MustCompile(`(?:^|[^A-Za-z]|\b[EfFC])[\dOo]{1,3}[.,][\dOo]{2}`)
+	// letterForOne matches an amount whose only whole digit, a 1, was read as a letter.
+	letterForOne = regexp.MustCompile(`([ $£])[IlT]([.,]\d\d\b)`)
 	// missingSeparator matches a last cell that is an amount whose decimal point is too faint to read.
 	missingSeparator = regexp.MustCompile(`(  [-$£]{0,2}\d{1,3})(?: {1,2}|['·:;-])(\d\d-?(?: {0,2}[A-Z*]{1,2})?)$`)
 	zeroLookalikes   = strings.NewReplacer("O", "0", "o", "0")
@@ -100,6 +102,7 @@ func (f moneyFormat) repairNumbers(text string) string {
 		}
 		return zeroLookalikes.Replace(number)
 	})
+	text = letterForOne.ReplaceAllString(text, "${1}1$2")
 	text = spacedNumber.ReplaceAllString(text, "$1$2$3")
 	if f.decimalPlaces == 2 {
 		text = missingSeparator.ReplaceAllString(text, "$1.$2")

@@ -53,6 +53,28 @@ func TestParseDecidesUnknownNamesByTheirContext(t *testing.T) {
 	}
 }
 
+func TestParseDecidesDoubtfulFoodsByTheirContext(t *testing.T) {
+	cases := map[string]struct {
+		rows   []string
+		isFood bool
+	}{
+		"tax flag of two non-foods":  {[]string{"MILK|3.00 N", "SHAMPOO|4.00 X", "BLEACH|1.00 X", "PARS|2.00 X"}, false},
+		"tax flag of one non-food":   {[]string{"MILK|3.00 N", "BUTTER|4.00 N", "BLEACH|1.00 X", "PARS|2.00 X"}, true},
+		"food that is usually taxed": {[]string{"MILK|3.00 N", "SHAMPOO|4.00 X", "BLEACH|1.00 X", "SCHWEPPES|2.00 X"}, true},
+		"non-food department":        {[]string{"MILK|3.00", "BUTTER|4.00", "BEAUTY & COSMETICS", "SHAMPOO|1.00", "PARS|2.00"}, false},
+		"food since the last header": {[]string{"MILK|3.00", "HOUSEHOLD", "BLEACH|1.00", "BUTTER|4.00", "PARS|2.00"}, true},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			line := parseRows(t, "USD", testCase.rows...).Lines[3]
+
+			if line.Match.IsFood != testCase.isFood || !line.NeedsReview {
+				t.Errorf("IsFood = %t, NeedsReview = %t, expected %t, true", line.Match.IsFood, line.NeedsReview, testCase.isFood)
+			}
+		})
+	}
+}
+
 func TestParseIdentifiesProduceByItsCode(t *testing.T) {
 	line := parseRows(t, "USD", "XQ YLW  000000004011KF|1.20", "TOTAL|1.20").Lines[0]
 
@@ -63,6 +85,14 @@ func TestParseIdentifiesProduceByItsCode(t *testing.T) {
 
 func TestParseFindsTheStoreName(t *testing.T) {
 	receipt := parsePages(t, createOptions("GBP"), layOutPage("Welcome to Fernwick's", "14 Orchard Row", "MILK|1.20", "TOTAL|1.20"))
+
+	if receipt.StoreName != "Fernwick's" {
+		t.Errorf("StoreName = %q, expected Fernwick's", receipt.StoreName)
+	}
+}
+
+func TestParseDoesNotTakeAnAddressForTheStoreName(t *testing.T) {
+	receipt := parsePages(t, createOptions("GBP"), layOutPage("14 Orchard Row", "Fernwick's", "MILK|1.20", "TOTAL|1.20"))
 
 	if receipt.StoreName != "Fernwick's" {
 		t.Errorf("StoreName = %q, expected Fernwick's", receipt.StoreName)

@@ -28,8 +28,9 @@ func (r receiptReader) readRows(rows []row) Receipt {
 	items = slices.DeleteFunc(items, func(candidate *item) bool { return !r.isProduct(candidate, parts.purchases) })
 	for _, candidate := range items {
 		match := r.matchItem(candidate)
-		candidate.isUnknown = match.Food == nil && match.IsFood
+		candidate.isUnknown, candidate.isNonFood = match.Food == nil && match.IsFood, !match.IsFood
 	}
+	discounts = r.format.spreadMultibuys(discounts, items)
 	printed := readTotals(parts)
 	purchases := reconcileBasket(items, discounts, printed)
 	total := printed.chooseTotal(purchases.computeSum())

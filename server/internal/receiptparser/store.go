@@ -9,6 +9,8 @@ var (
 	greeting = regexp.MustCompile(`(?i)^\W*welcome to\s+`)
 	// notStoreName matches the other things that head a receipt.
 	notStoreName = regexp.MustCompile(`(?i)\d{3}|[:?!]|www|\.com|receipt|invoice|^copy$|welcome|thank|member|survey|feedback|served by`)
+	// streetAddress matches a house number and a street.
+	streetAddress = regexp.MustCompile(`(?i)^\d+[a-z]?[ ,-].*\b(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|way|row|place|square|parade|blvd|hwy)\b`)
 	// transactionNumber captures the number that the till gives to a purchase.
 	transactionNumber = regexp.MustCompile(`(?i)\b(?:trans(?:action)?|trn|trs|trx|txn|tr|receipt|rcpt|invoice|inv|bon)\.? ?(?:no|number|id)?[ .#:]+(\d{2,})`)
 )
@@ -25,7 +27,8 @@ func findStoreName(header []entry) string {
 		firstCell, _, _ := strings.Cut(e.text, cellSeparator)
 		candidate := cleanDescription(greeting.ReplaceAllString(firstCell, ""))
 		score := e.height - rowPenalty*float64(index)
-		if e.kind == kindText && countLetters(candidate) >= 3 && !notStoreName.MatchString(candidate) && score > bestScore {
+		isName := countLetters(candidate) >= 3 && !notStoreName.MatchString(candidate) && !streetAddress.MatchString(candidate)
+		if e.kind == kindText && isName && score > bestScore {
 			name, bestScore = candidate, score
 		}
 	}

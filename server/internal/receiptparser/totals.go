@@ -110,12 +110,17 @@ func (t totals) chooseTotal(lineSum money) money {
 	for _, amount := range t.unlabelled {
 		votes[amount]++
 	}
+	computed := t.subtotal + t.tax + t.rounding
+	// The savings are either a recap or a further deduction. A printed amount shows which.
+	if slices.Contains(slices.Concat(t.labelled, t.paid), computed-t.savings) {
+		computed -= t.savings
+	}
 	if t.subtotal > 0 {
-		votes[t.subtotal+t.tax+t.rounding]++
+		votes[computed]++
 	}
 	var best money
 	bestScore := 0
-	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{t.subtotal + t.tax + t.rounding}, t.unlabelled) {
+	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{computed}, t.unlabelled) {
 		score := votes[candidate]
 		if candidate == lineSum+t.tax+t.rounding || (candidate == lineSum+t.rounding && t.subtotal == 0) {
 			score += 3

@@ -22,6 +22,9 @@ func TestParseFindsTheTotal(t *testing.T) {
 		"misread total":                {[]string{"TOTAL|6.00", "VISA|5.00"}, "5.00"},
 		"label in an unknown language": {[]string{"YHTEENSA|5.00", "KORTTI|5.00"}, "5.00"},
 		"payment above the total":      {[]string{"Debit|5.15", "SUBTOTAL|5.00", "B-Taxable @3.000%|0.15", "AMOUNT DUE|5.15"}, "5.15"},
+		"coupon as a payment":          {[]string{"TOTAL TO PAY|5.00", "COUPON|1.00", "VISA|4.00"}, "5.00"},
+		"saving before the tax":        {[]string{"SUBTOTAL|5.00", "Card Savings|0.25-", "TAX|0.40", "TOTAL|5.15"}, "5.15"},
+		"tax with a region and a base": {[]string{"A = OH TAX 8.00% on $5.00|$0.40", "TOTAL|5.40"}, "5.40"},
 		"none":                         {nil, "none"},
 	}
 	for name, testCase := range cases {

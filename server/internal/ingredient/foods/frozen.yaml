@@ -17,6 +17,8 @@ foods:
   - { name: roast potatoes, contains: [wheat], icon: 🥔, days: { freezer: 360 }, pack: 800 g }
   - { name: potato waffles, contains: [wheat, milk], icon: 🥔, days: { freezer: 360 }, synonyms: [croquettes, potato smiles] }
   - { name: potato croquettes, parent: potato waffles }
+  - { name: potato skins, contains: [milk, pork], icon: 🥔, pack: 250 g, synonyms: [loaded skins, loaded potato skins] }
+  - { name: breaded mushrooms, contains: [wheat, milk], pack: 250 g }
   - { name: onion rings, contains: [wheat], icon: 🧅, carb: 32 }
   - { name: yorkshire puddings, contains: [wheat, egg, milk], pack: 12 pcs, piece: 20, carb: 35 }
   - { name: chicken nuggets, contains: [poultry, wheat, milk, soy, egg], icon: 🍗, days: { freezer: 90 }, piece: 18, carb: 16,

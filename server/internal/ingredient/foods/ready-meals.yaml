@@ -8,7 +8,9 @@ defaults:
   carb: 14
 foods:
   - { name: ready meal, contains: [wheat, milk, egg, soy, celery, meat],
-      synonyms: [frozen meal, frozen dinner, tv dinner, microwave meal, entree, dinner kit, frozen entree] }
+      synonyms: [microwave meal, entree, dinner kit] }
+  - { name: frozen ready meal, parent: ready meal, aisle: Frozen, location: freezer, days: { fridge: 2, freezer: 120 },
+      synonyms: [frozen meal, frozen dinner, tv dinner, frozen entree] }
   - { name: meal kit, parent: ready meal }
   - { name: pizza, contains: [wheat, milk, pork], icon: 🍕, days: { freezer: 360 }, pack: 1 pcs, piece: 380, carb: 28 }
   - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat], synonyms: [margherita, four cheese pizza, veggie pizza] }

@@ -23,7 +23,7 @@ foods:
   - { name: lingonberry jam, parent: jam, distinct: true, carb: 42 }
   - { name: redcurrant jelly, parent: jam, distinct: true }
   - { name: fig jam, parent: jam, distinct: true, synonyms: [membrillo] }
-  - { name: quince paste, parent: fig jam }
+  - { name: quince paste, parent: fig jam, synonyms: [fruit paste, quince cheese] }
   - { name: guava paste, parent: fig jam }
   - { name: marmalade, icon: 🍊, days: { opened: 180 }, carb: 64, synonyms: [orange marmalade] }
   - { name: lemon curd, contains: [egg, milk], icon: 🍋, days: { opened: 42 }, carb: 60 }

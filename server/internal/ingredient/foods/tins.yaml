@@ -22,7 +22,7 @@ foods:
   - { name: pinto beans, parent: beans }
   - { name: borlotti beans, parent: beans, synonyms: [cranberry beans] }
   - { name: white beans, parent: beans }
-  - { name: cannellini beans, parent: white beans, synonyms: [cannellini] }
+  - { name: cannellini beans, parent: white beans, synonyms: [cannellini, white kidney beans] }
   - { name: haricot beans, parent: white beans }
   - { name: navy beans, parent: haricot beans }
   - { name: butter beans, parent: white beans, carb: 12, synonyms: [gigantes] }

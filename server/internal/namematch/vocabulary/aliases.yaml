@@ -5,11 +5,12 @@ aliases:
     tastykake, twinkies, vachon, zebra cakes]
   doughnut: [donettes, krispy kreme, timbits, yum yums]
   chocolate biscuit: [breakaway, cadbury fingers, choco leibniz, penguin, tim tam, viscount]
-  cracker: [arnotts shapes, breton, carrs, cheds, cheese nips, chicken in a biskit, club crackers, cornish wafers,
-    crackerbread, crispers, crunchmaster, good thins, hovis crackers, huntley and palmers, in a biskit, jacobs, jatz,
-    meal mates, nut thins, premium plus, ritz, salada, savoritz, savoy crackers, sky flakes, snack crackers, snax,
-    stoned wheat, town house, triscuit, tuc, twiglets, vegetable thins, vinta, vita weat, wheat thins, wheatables,
-    zesta]
+  cracker: [arnotts shapes, back to nature, blue diamond thins, breton, carrs, cheds, cheese nips, chicken in a biskit,
+    club crackers, cornish wafers, crackerbread, crispers, crunchmaster, good thins, hovis crackers,
+    huntley and palmers, in a biskit, jacobs, jatz, keebler club, la panzanella, lesley stowe, marys gone, meal mates,
+    miltons, nut thins, peters yard, premium plus, raincoast crisps, ritz, salada, savoritz, savoy crackers, shapes bbq,
+    shapes chicken, shapes pizza, sky flakes, snack crackers, snax, stoned wheat, toasteds, toppables, town house,
+    triscuit, tuc, twiglets, vegetable thins, vinta, vita weat, wheat thins, wheatables, zesta]
   cocktail sausage: [lil smokies]
   sauce: [manwich, meal base, recipe base, sloppy joe sauce]
   bombay mix: [bhujia, haldirams, murukku, namkeen, sev]
@@ -24,15 +25,16 @@ aliases:
   mycoprotein: [quorn, quorn chicken, quorn chicken nuggets, quorn chicken pieces, quorn mince, quorn nuggets,
     quorn pieces]
   vegetarian sausage: [field roast, linda mccartney sausages, quorn sausages, soy chorizo, soyrizo]
-  bread: [abbotts, arnold, artesano, batard, bimbo, brennans, brownberry, burgen, burgen soy, cob loaf, cobs bread,
-    country harvest, country loaf, danish white, daves killer, dempsters, ditaliano, dkb, enriched bread, ezekiel,
-    freyas, gardenia, helgas, high fibre white, home pride bread, honey wheat, hovis, hovis granary, irwins, jacksons,
-    johnston mooney, kingsmill, levain, massimo, mighty soft, molenberg, mrs bairds, multigrain sandwich,
-    multigrain toast, natures fresh, natures harvest, natures own, nine grain, old mill, oroweat, pain de campagne,
-    pain rustique, pan blanco, pane di casa, pat the baker, ploughmans bakery, roberts bakery, sandwich white, schar,
-    schmidt, silver hills, sliced pan, stonemill, stroehmann, sunbeam, sunblest, sunshine bread, super soft, tiptop,
-    toast bread, toast white, twelve grain, vienna, villaggio, vogels, warbs, warburtons, wheat sandwich,
-    white enriched, white sandwich, white toast, wholemeal sandwich, wholemeal toast, wonder, wonder bread]
+  bread: [abbotts, alpine bread, arnold, artesano, batard, bimbo, brennans, brownberry, burgen, burgen soy, cob loaf,
+    cobs bread, country harvest, country loaf, danish white, daves killer, dempsters, ditaliano, dkb, enriched bread,
+    ezekiel, freyas, gardenia, helgas, high fibre white, home pride bread, honey wheat, hovis, hovis granary, irwins,
+    jacksons, johnston mooney, kingsmill, lawsons, levain, massimo, mighty soft, molenberg, mrs bairds,
+    multigrain sandwich, multigrain toast, natures fresh, natures harvest, natures own, nine grain, old mill, oroweat,
+    pain de campagne, pain rustique, pan blanco, pane di casa, pat the baker, ploughmans bakery, roberts bakery,
+    sandwich white, schar, schmidt, silver hills, sliced pan, soft wholemeal, stonemill, stroehmann, sunbeam, sunblest,
+    sunshine bread, super soft, tip top the one, tiptop, toast bread, toast white, twelve grain, vienna, villaggio,
+    vogels, warbs, warburtons, wheat sandwich, white enriched, white sandwich, white toast, wholemeal sandwich,
+    wholemeal toast, wonder, wonder bread, wonder white]
   smoked sausage: [cabanossi, kransky]
   ravioli: [agnolotti, cappelletti, girasoli]
   cereal: [all bran, apple jacks, cap n crunch, capn crunch, cheerios, chex, choco hoops, choco snaps, cinnamon toast,
@@ -54,7 +56,7 @@ aliases:
     terra chips, thins chips, tims cascade, tyrrells, utz, walkers, walkers prawn cocktail, wheat crunchies, wise chips,
     wotsits, zapps]
   chocolate egg: [kinder joy, kinder surprise]
-  cooked chicken: [deli chicken breast, fridge raiders]
+  cooked chicken: [chicken roll, deli chicken breast, fridge raiders]
   chicken leg: [leg quarters]
   almond milk: [almond breeze, alpro almond, silk almond, so good almond]
   soy milk: [alpro soya, silk soy, so good soy, vitasoy]
@@ -63,9 +65,10 @@ aliases:
   green bean: [beans round, round beans]
   cooking spray: [canola spray, frylight, pam original, pam spray]
   pasty: [cheese and onion roll, cheese and onion slice, steak slice]
-  sandwich: [cheese sub, chicken sub, ham sub, jimmy dean biscuit, sausage biscuit, triple sandwich, uncrustables,
-    wedge sandwich]
-  pasta: [catelli, creamette, latina fresh, muellers, pasta n sauce, vetta]
+  sandwich: [all day breakfast, cheese and pickle, cheese ploughmans, cheese sub, chicken and stuffing, chicken sub,
+    egg and cress, ham and cheese, ham and mustard, ham sub, jimmy dean biscuit, ploughmans, prawn mayo,
+    salmon and cucumber, sausage biscuit, triple sandwich, tuna and cucumber, uncrustables, wedge sandwich]
+  pasta: [catelli, creamette, latina fresh, muellers, pasta n sauce, pasta sides, sidekicks, vetta]
   orange juice: [simply orange]
   chocolate: [aero, after eight, barkthins, boost bar, boost duo, bounty, bournville, brookside, cadbury,
     cadbury buttons, caramello, caramilk, cdm, cherry ripe, choceur, chocolate orange, chokito, chomp, chunky bar,
@@ -89,12 +92,12 @@ aliases:
     rocky bars, rusks, scotch finger, sondey, squiggles, super wine, tates, teddy grahams, tiny teddy, toffee pops,
     tower gate, vanilla wafers, vanilla wine, viennese, voortman, wagon wheels, yan yan]
   graham cracker: [grahams, honey maid]
-  iced coffee: [barista bros, caffe latte, dare iced, frappuccino, ice break, la colombe, stok]
-  margarine: [becel, benecol, bertolli spread, blue bonnet, clover, country crock, dairygold, earth balance, flora,
-    i cant believe its not butter, icbinb, imperial spread, logicol, low low spread, meadow lea, nuttelex, olivani,
-    olivio, parkay, planta, proactiv, smart balance, stork, utterly butterly, vitalite]
+  iced coffee: [barista bros, caffe latte, dare iced, frappuccino, ice break]
+  margarine: [becel, benecol, bertolli spread, blue bonnet, clover spread, country crock, dairygold, earth balance,
+    flora, i cant believe its not butter, icbinb, imperial spread, logicol, low low spread, meadow lea, nuttelex,
+    olivani, olivio, parkay, planta, proactiv, smart balance, stork, utterly butterly, vitalite]
   chilli con carne: [hormel chili]
-  coffee creamer: [coffee mate, int delight, international delight, natural bliss, nutpods]
+  coffee creamer: [coffee mate, int delight, international delight, intl delight, natural bliss, nutpods]
   milk: [a milk, anchor blue, avonmore, beatrice, blue milk, blue top, calci trim, calci yum, cravendale, dairy pure,
     dutch lady, fairlife, farmhouse milk, full cream, green top, half gallon milk, lactaid, lactantia, lait, leche,
     magnolia milk, marigold hl, milk pints, natrel, natrel fine, prairie farms, purfiltre, red top, sealtest,
@@ -106,7 +109,7 @@ aliases:
   chicken: [ayam bersih, ayam segar, chicken frames, daging ayam, pollo, poulet]
   beef: [boeuf, carne de res, daging lembu]
   pork: [cerdo, porc, puerco]
-  ham: [billy bear, champagne ham, jambon, virginia ham]
+  ham: [billy bear, champagne ham, crumbed ham, ham wafer, jambon, virginia ham, wafer ham]
   egg: [blacktail, burford brown, clarence court, eb eggs, egglands, egglands best, happy egg, huevos, nellies eggs,
     oeufs, telur]
   butter: [anchor spreadable, beurre, challenge butter, connacht gold, country life, kerrygold, lewis road, lurpak,
@@ -216,7 +219,7 @@ aliases:
   skimmed milk: [skim, skimmed]
   milkshake: [frijj, shake, yazoo]
   oat milk: [alpro oat, minor figures, oat barista, oatly, planet oat, silk oat]
-  half and half: [half half, hlf hlf]
+  half and half: [h and h, half half, hlf hlf, hnh]
   cream: [elmlea]
   whipped cream: [cool whip, reddi wip]
   greek yogurt: [fage]
@@ -252,7 +255,8 @@ aliases:
   cheese cracker: [cheez it, goldfish, mini cheddars]
   crispbread: [cruskits, ryvita, wasa]
   rice cake: [snack a jacks]
-  tortilla chip: [doritos, fritos, juanitas, late july, on the border, paqui, santitas, takis, tostitos]
+  tortilla chip: [doritos, fritos, juanitas, late july, on the border, paqui, santitas, takis, tostitos,
+    tostitos scoops]
   cheese puff: [burger rings, cheetos, cheez doodles, cheezels, cheezies, funyuns, pirates booty, rashuns, super ring,
     twisties]
   popcorn: [act ii, angies, boom chicka pop, butterkist, cobs popcorn, cracker jack, lesser evil, orville,
@@ -292,19 +296,19 @@ aliases:
   fruit loaf: [soreen]
   waffle: [eggo]
   pizza: [california pizza, chicago town, crosta and mollica, delissio, digiorno, dr oetker pizza, freschetta, giuseppe,
-    goodfellas, jacks pizza, mama cozzi, pizza express, red baron, ristorante, tombstone, tonys pizza, totinos]
+    goodfellas, home run inn, jacks pizza, mama cozzi, pizza express, red baron, rising crust, ristorante,
+    screamin sicilian, stuffed crust, thin and crispy, tombstone, tonys pizza, totinos]
   pizza roll: [bagel bites, hot pockets, pizza pops, totinos rolls]
-  ready meal: [amys bowl, bangers and mash, banquet, bistro meal, blue menu meal, boston market, burrito bowl,
-    chicken and rice, count on us, devour, hamburger helper, healthy choice, hot pot meal, hungry man, kid cuisine,
-    kirstys, lean cuisine, lunchables, mac and beef, marie callenders, michelinas, mug shot, on the menu, pasta roni,
-    pf changs, power bowl, rendang, rice bowl, roast dinner, rustlers, saffron road, sausage and mash, slimming world,
-    smart ones, stouffers, stroganoff, super rice, teriyaki bowl, toad in the hole, voila, youfoodz]
-  macaroni cheese: [kraft dinner, mac cheese]
+  ready meal: [bangers and mash, bistro meal, blue menu meal, burrito bowl, chicken and rice, count on us,
+    hamburger helper, hot pot meal, kirstys, lunchables, mac and beef, mug shot, pasta roni, rendang, rice bowl,
+    roast dinner, rustlers, sausage and mash, slimming world, stroganoff, super rice, teriyaki bowl, toad in the hole,
+    youfoodz]
+  macaroni cheese: [easy mac, kd original, kraft dinner, mac cheese, shells and cheese, velveeta shells]
   canned spaghetti: [chef boyardee, spaghettios]
   instant noodle: [buldak, cintan, fantastic noodles, indomie, koka, maggi mee, maggi noodles, mama noodles, maruchan,
     mi goreng, mi sedaap, mr noodles, myojo, neoguri, nissin, nongshim, pot noodle, ramyun, samyang, sapporo ichiban,
     shin ramyun, soba cup, suimin, super noodles, top ramen, yum yum noodles]
-  savoury rice: [rice a roni]
+  savoury rice: [knorr sides, near east pilaf, rice a roni, rice sides]
   stock: [better than bouillon, kallo, oxo]
   gravy: [bisto, gravox]
   stuffing: [paxo, stove top]
@@ -313,11 +317,11 @@ aliases:
   brown sauce: [hp sauce]
   hot sauce: [cholula, encona, franks red hot, tapatio, valentina]
   peri peri sauce: [nandos]
-  barbecue sauce: [sweet baby rays]
+  barbecue sauce: [bulls eye, diana sauce, kc masterpiece, kinders, stubbs, sweet baby rays]
   worcestershire sauce: [lea and perrins, worcestershire]
   ranch dressing: [hidden valley]
   sandwich pickle: [branston pickle]
-  pickle: [claussen, mt olive, vlasic]
+  pickle: [baby dills, claussen, dill chips, dill spears, kosher dills, mt olive, vlasic]
   hummus: [sabra]
   peanut butter: [jif, p butter, pb, pb creamy, skippy, sun pat]
   jam: [bonne maman, hartleys, smuckers]
@@ -369,7 +373,7 @@ aliases:
   crescent roll: [crescents]
   naan: [stonefire]
   tortilla: [carb balance, la banderita, xtreme wellness]
-  bacon: [peameal, wright brand]
+  bacon: [back rashers, middle rashers, peameal, smoked back, unsmoked back, wright brand]
   sausage: [aidells, banquet brown, beef snags, bob evans, brown n serve, butchers choice, eckrich, links,
     precooked sausages, sizzlers, superquinn sausages]
   cooked turkey: [oven gold, ovengold]
@@ -433,3 +437,24 @@ aliases:
   chocolate spread: [nutella]
   tuna: [skipjack]
   sea bream: [gilthead]
+  frozen ready meal: [amys bowl, banquet, boston market, cafe steamers, devour, evol, healthy choice, hungry man,
+    hungry man dinner, innovasian, kid cuisine, lean cuis, lean cuisine, marie callenders, mccain meal, michelinas,
+    night hawk, on the menu, pf changs, power bowl, saffron road, smart ones, stouffers, tai pei, tattooed chef, voila]
+  cold brew coffee: [chameleon, high brew, la colombe, stok, wandering bear]
+  olive oil: [ev olive, evo, evoo, xv olive]
+  rotisserie chicken: [chook, hot chicken, hot roast chicken, roti chicken]
+  egg white: [all whites, egg beaters, liquid whites]
+  pasta salad: [suddenly salad]
+  microwave rice: [bens ready rice, micro rice, ready rice, tilda steamed]
+  mixed vegetables: [broccoli and cauliflower, broccoli medley, california blend, carrot and swede, carrots and peas,
+    normandy blend, onions and peppers, peas and carrots, peas and corn, peppers and onions, stir fry blend,
+    winter blend]
+  fruit salad: [apple and grape, fruit medley, melon and grape, melon medley, pineapple and melon, rainbow fruit]
+  beef mince: [extra lean ground, lean ground]
+  instant mashed potato: [deb instant, idahoan, smash]
+  chicken soup: [campbells chicken, campbells chicken noodle, progresso chicken]
+  flour tortilla: [guerrero flour, mission flour]
+  tortellini: [spinach and ricotta tortelloni]
+  margherita pizza: [stonebaked margherita, thin margherita]
+  pepperoni pizza: [deep pan pepperoni, rising crust pepperoni, stonebaked pepperoni, thin pepperoni]
+  orange chicken: [mandarin orange chicken]

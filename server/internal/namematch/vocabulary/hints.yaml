@@ -17,17 +17,18 @@ hints:
   egg: [barn laid, cage free, dozen large, free range, grade a, large brown, large white]
   salad: [baby leaf, caesar, florette, fresh express, leaf mix, leaves]
   greek yogurt: [greek, greek style]
-  bread: [batch, best of both, farmhouse, french loaf, grain, half and half loaf, italian loaf, medium white,
-    multigrain, pan loaf, seeded, sliced white, soft white, split top, sprouted, thick white, white medium,
-    white sliced, white thick, whole wheat, wholemeal, wholemeal medium]
+  bread: [batch, best of both, farmhouse, french loaf, grain, half and half loaf, italian loaf, medium sliced,
+    medium white, multigrain, pan loaf, seeded, sliced white, soft white, split top, sprouted, thick sliced,
+    thick white, thin sliced white, white medium, white sliced, white thick, whole wheat, wholemeal, wholemeal medium]
   bell pepper: [bell]
   kidney bean: [kidney]
   pinto bean: [pinto]
   coffee: [costa, decaf, ground roast, kopi, whole bean]
   grape: [concord, muscat, red globe, seedless]
   avocado: [hass]
-  cheese: [deli sliced cheese, fontal, grated, italian style blend, kraft, mainland, marble, mature, mexican blend,
-    sharp, shredded, swiss, tasty, tillamook, tomme, triple creme]
+  cheese: [deli sliced cheese, fiesta blend, fontal, grated, italian blend shredded, italian style blend, kraft,
+    mainland, marble, mature, mexican blend, pizza blend, sharp, shredded, swiss, taco blend, tasty, tillamook, tomme,
+    triple creme]
   butter: [anchor, buttersoft, dairy soft, quarters salted, unsalted]
   biscuit: [creams, shortcake]
   chocolate: [hersheys, kisses, mars, merci, moro, nestle, reeses]
@@ -39,11 +40,11 @@ hints:
   almond milk: [califia, silk]
   cereal: [general mills, kelloggs, millville, post]
   oat: [uncle tobys]
-  rice: [bens original, mahatma, sunrice, tilda, uncle bens]
+  rice: [bens, bens original, mahatma, sunrice, tilda, uncle bens]
   tortilla: [guerrero, mission]
   tuna: [bumble bee, chicken of the sea, clover leaf, john west, sirena, starkist]
   ham: [black forest, oscar mayer, primo]
-  turkey: [butterball, jennie o]
+  turkey: [butterball, honeysuckle white, jennie, jennie o, shady brook]
   custard: [ambrosia]
   sugar: [domino, granulated, pure cane, silver spoon, tate and lyle]
   flour: [allinson, gold medal, king arthur, mcdougalls, robin hood]
@@ -60,7 +61,7 @@ hints:
   soy sauce: [soy, soya]
   chicken breast: [boneless skinless, breast, breast fillets, breast steaks, mini fillets]
   chicken thigh: [thighs]
-  ready meal: [evol, meal, tasty bite]
+  ready meal: [meal, tasty bite]
   egg white: [whites]
   tea: [brew]
   cranberry juice: [ocean spray]
@@ -74,7 +75,7 @@ hints:
   soup: [baxters, cream of, progresso]
   beef steak: [eye of round, flat iron, top round]
   pork: [butt, hock, picnic shoulder]
-  juice: [berri, charlies, prima]
+  juice: [berri, charlies, naked, odwalla, prima]
   wine: [blanc, chateau, doc, vino]
   beer: [brewing, miller]
   kombucha: [remedy]
@@ -102,6 +103,14 @@ hints:
   burrito: [el monterey]
   blueberry: [wymans]
   cherry tomato: [sungold]
+  margarine: [clover]
+  potato skin: [skins]
+  savoy cabbage: [savoy]
+  melon: [galia, piel de sapo]
+  chilli: [anaheim, fresno, serrano]
+  mixed vegetables: [steamfresh]
+  macaroni cheese: [kd]
+  fruit squash: [high juice]
 
 # Words that make a line non-food only when it names no food: "bag", but not "salad bag".
 nonFoodHints: [aa, adult, aerosol, air fryer, aloe, always, amazon, auto, bag, bags, ball, band, bands, barbie, barrier,
@@ -124,7 +133,7 @@ nonFoodHints: [aa, adult, aerosol, air fryer, aloe, always, amazon, auto, bag, b
   pump, purse, rack, rain, rash, reader, refill, refills, relief, remote, renew, rental, repair, restore, ribbon, rinse,
   rod, roll on, roller, rope, roses, royale, rubber, sandal, saucer, savings, saxon, scale, scent, school, scope, scott,
   screen, scrunch, seasonal, seat, secret, sensitive, set, shade, sheets, shelf, shield, shine, shoe, shorts, sign,
-  sink, skillet, skin, skirt, sleep, slime, slipper, slow cooker, smoothing, soak, soil, solution, soothing, sparkle,
+  sink, skillet, skirt, sleep, slime, slipper, slow cooker, smoothing, soak, soil, solution, soothing, sparkle,
   spiral bound, sponge, sponges, spoon, spoons, sport, spray, stand, staples, steel, stocking, stool, storage, strap,
   straws, stretch, stripe, striped, suit, sunflowers, supplies, sure, swab, tablets, tank, tax, tech, tee, therapy,
   thermal, thread, throw, ticket, tie, ties, tile, timer, times, tin opener, tire, toaster, toddler, tool, tools, top,

@@ -11,7 +11,7 @@ ranks:
   5: [Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste, curry sauce,
     instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, seasoning, tortellini]
   6: [Biscuits and crackers, Breakfast cereal, Cakes and pastries, Desserts, Ready meals, Snacks, cake mix,
-    coffee creamer, energy drink, flavoured water, fruit squash, fruit yogurt, iced tea, icing, milkshake,
+    coffee creamer, energy drink, flavoured water, fruit squash, fruit yogurt, iced tea, icing, kefir, milkshake,
     protein powder, protein shake, sandwich, soup, sparkling water, sports drink, tea, yogurt, yogurt drink]
   7: [baby food, cereal bar, crisp, ice cream, protein bar]
 
