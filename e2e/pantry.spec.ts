@@ -1,6 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { fillField, openTab, pressButton } from './support/controls';
-import { signInToNewHousehold } from './support/household';
+import {
+  createHousehold,
+  signIn,
+  signInToNewHousehold,
+} from './support/household';
+import { stockFoods } from './support/kitchen';
 import { openDemoPantry, swipeLeft } from './support/pantry';
 import { getPantryRows } from './support/receipts';
 
@@ -37,4 +42,21 @@ test('an item that is added offline reaches the server on reconnect', async ({
     .toMatchObject([
       { canonicalName: 'potato', quantity: 1.5, unit: 'kg', price: 2.49 },
     ]);
+});
+
+test('clearing expired items throws no error in the list', async ({ page }) => {
+  const owner = await createHousehold();
+  await stockFoods(owner, [
+    ['Milk', 1, 'l', -3],
+    ['Spinach', 200, 'g', -2],
+    ['Chicken thighs', 500, 'g', -1],
+    ['Eggs', 6, 'pcs', 10],
+  ]);
+  await signIn(page, owner);
+  await openTab(page, 'Pantry');
+
+  await pressButton(page, 'Clear expired items');
+
+  await expect(getPantryRows(page)).toHaveCount(1);
+  expect(await page.pageErrors()).toEqual([]);
 });
