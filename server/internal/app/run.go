@@ -5,19 +5,28 @@ import (
 	"fmt"
 	"log/slog"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
 	"larderly/server/internal/mail"
 )
 
-const shutdownTimeout = 25 * time.Second
+const (
+	shutdownTimeout = 25 * time.Second
+	// The live heap is small, so Go's default would collect many times a second under load.
+	// The soft limit keeps the heap and ONNX Runtime together below 600 MB.
+	gcPercent        = 400
+	heapLimitInBytes = 150 << 20
+)
 
 // Run serves with the real clock and OCR engine until SIGINT or SIGTERM, and then shuts down gracefully.
 func Run(config Config, sender mail.Sender, logger *slog.Logger) error {
 	ctx, stopSignals := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
 	defer stopSignals()
 
+	debug.SetGCPercent(gcPercent)
+	debug.SetMemoryLimit(heapLimitInBytes)
 	adapters := Adapters{Mail: sender, Clock: time.Now, Logger: logger}
 	if config.Role != RoleAPI {
 		engine, err := config.OCR.NewEngine()

@@ -64,7 +64,8 @@ func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, er
 		options.SetInterOpNumThreads(1),
 		// Input shapes differ on every run, so a cached allocation plan is never reused.
 		options.SetMemPattern(false),
-		options.AddSessionConfigEntry("session.intra_op.allow_spinning", "0"),
+		// Threads spin between the operations of a run, and stop with it so that they leave the cores free.
+		options.AddSessionConfigEntry("session.force_spinning_stop", "1"),
 	)
 	if err != nil {
 		return nil, err
