@@ -40,7 +40,7 @@ func (s *Service) SearchRecipes(ctx context.Context, caller auth.Caller, params 
 			matches = append(matches, match)
 		}
 	}
-	slices.SortStableFunc(matches, func(a, b *suggestion.Match) int {
+	slices.SortFunc(matches, func(a, b *suggestion.Match) int {
 		return cmp.Or(
 			cmp.Compare(relevance[b.Recipe], relevance[a.Recipe]),
 			cmp.Compare(min(len(a.Conflicts), 1), min(len(b.Conflicts), 1)),

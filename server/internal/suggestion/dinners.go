@@ -27,14 +27,14 @@ func (e *Engine) SuggestDinners(stock *Stock, profile Profile) Dinners {
 			withoutMainIngredient = append(withoutMainIngredient, match)
 		}
 	}
-	slices.SortStableFunc(withMainIngredient, CompareMatches)
+	slices.SortFunc(withMainIngredient, CompareMatches)
 
 	var dinners Dinners
 	dinners.CookTonight = selectFirstMatches(withMainIngredient, func(match *Match) bool { return match.Coverage >= minCookTonightCoverage })
 	remaining := withMainIngredient[len(dinners.CookTonight):]
 	dinners.ForExpiringFood = selectForExpiringFood(remaining, dinners.CookTonight)
 	if len(dinners.CookTonight) < suggestionCount {
-		slices.SortStableFunc(withoutMainIngredient, CompareMatches)
+		slices.SortFunc(withoutMainIngredient, CompareMatches)
 		dinners.ClosestMatches = selectFirstMatches(slices.Concat(remaining, withoutMainIngredient), func(match *Match) bool {
 			return match.StockedCount > 0 && !slices.Contains(dinners.ForExpiringFood, match)
 		})

@@ -50,12 +50,16 @@ func MatchRecipe(candidate *recipe.Recipe, stock *Stock, profile Profile) *Match
 
 // CompareMatches orders the better match first: by coverage, then by expiring food, then by pantry items used.
 func CompareMatches(a, b *Match) int {
-	return cmp.Or(
+	order := cmp.Or(
 		cmp.Compare(b.Coverage, a.Coverage),
 		cmp.Compare(b.Urgency, a.Urgency),
 		cmp.Compare(b.StockedCount, a.StockedCount),
 		cmp.Compare(a.Recipe.ReadyMinutes, b.Recipe.ReadyMinutes),
 	)
+	if order == 0 {
+		return cmp.Compare(a.Recipe.ID, b.Recipe.ID)
+	}
+	return order
 }
 
 // matchDinners returns the mains that have no conflict.
