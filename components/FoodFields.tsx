@@ -13,7 +13,6 @@ import { LOCATION_OPTIONS } from './locationOptions';
 import { SegmentedControl } from './SegmentedControl';
 import { UNIT_SEGMENTS } from './unitSegments';
 
-
 const LOCATION_SEGMENTS = LOCATIONS.map(location => ({
   value: location,
   ...LOCATION_OPTIONS[location],
