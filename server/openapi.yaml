@@ -705,6 +705,7 @@ paths:
     post:
       operationId: confirmCookSession
       summary: Deduct a cook session's ingredients, once
+      description: A deduction is skipped when its item is deleted or is in another unit family.
       requestBody:
         content:
           application/json:
@@ -722,6 +723,7 @@ paths:
     post:
       operationId: undoCookSession
       summary: Reverse a cook session's deductions and mark it abandoned
+      description: An item whose unit family has changed since the deduction is skipped.
       responses:
         '200':
           description: Success.

@@ -171,3 +171,38 @@ func TestFlaggedFoodIsNotDeductedAsASubstitute(t *testing.T) {
 
 	requireEqual(t, []uuid.UUID{cheddar.ID}, mapValues(proposal.Deductions, func(row api.ProposedDeduction) uuid.UUID { return row.PantryItemID }))
 }
+
+var eggsByWeight = fields{"quantity": 300, "unit": "g", "unitPrice": 0.01}
+
+func newEggAndButterDeductions(eggsID, butterID uuid.UUID) fields {
+	return fields{"deductions": []fields{
+		{"pantryItemId": eggsID, "quantity": 4, "unit": "pcs"},
+		{"pantryItemId": butterID, "quantity": 250, "unit": "g"},
+	}}
+}
+
+func TestConfirmSkipsOnlyTheItemWhoseUnitFamilyChanged(t *testing.T) {
+	owner := startServer(t).createOwner()
+	eggs, butter := owner.addPantryItem(sixEggs), owner.addPantryItem(expiringButter)
+	owner.putPantryItem(eggs.ID, sixEggs, eggsByWeight)
+
+	result := decodeBody[api.CookResult](owner.send("POST", owner.startCooking()+"/confirm", newEggAndButterDeductions(eggs.ID, butter.ID)))
+
+	requireEqual(t, api.CookStateDone, result.CookSession.State)
+	requireDecimal(t, "3", result.ValueRescued)
+	requireDecimal(t, "250", owner.getPantryItem(butter.ID).Quantity)
+	requireDecimal(t, "300", owner.getPantryItem(eggs.ID).Quantity)
+}
+
+func TestUndoSkipsOnlyTheItemWhoseUnitFamilyChanged(t *testing.T) {
+	owner := startServer(t).createOwner()
+	eggs, butter := owner.addPantryItem(sixEggs), owner.addPantryItem(expiringButter)
+	cookPath := owner.startCooking()
+	owner.send("POST", cookPath+"/confirm", newEggAndButterDeductions(eggs.ID, butter.ID)).requireSuccess()
+	owner.putPantryItem(eggs.ID, sixEggs, eggsByWeight)
+
+	owner.send("POST", cookPath+"/undo", nil).requireSuccess()
+
+	requireDecimal(t, "500", owner.getPantryItem(butter.ID).Quantity)
+	requireDecimal(t, "300", owner.getPantryItem(eggs.ID).Quantity)
+}

@@ -2,6 +2,7 @@ package cooking
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -61,7 +62,7 @@ func (s *Service) Undo(ctx context.Context, caller auth.Caller, id uuid.UUID) (a
 			if event.ReversesEventID != nil {
 				continue
 			}
-			if _, err := pantry.ReverseEvent(ctx, tx, event, uuid.New()); err != nil {
+			if _, err := pantry.ReverseEvent(ctx, tx, event, uuid.New()); ignoreUnitMismatch(err) != nil {
 				return err
 			}
 		}
@@ -120,5 +121,14 @@ func applyDeduction(ctx context.Context, tx *database.HouseholdTx, sessionID uui
 		At:            at,
 		CookSessionID: &sessionID,
 	})
+	return ignoreUnitMismatch(err)
+}
+
+// ignoreUnitMismatch drops the error for an item whose unit family has changed, so that the session's
+// other items still apply. That item keeps its quantity, because no exact conversion exists.
+func ignoreUnitMismatch(err error) error {
+	if refusal, isProblem := errors.AsType[*problem.Error](err); isProblem && refusal.Code == problem.UnitMismatch {
+		return nil
+	}
 	return err
 }
