@@ -2004,10 +2004,11 @@ components:
           items: { $ref: '#/components/schemas/SmartPlanIngredient' }
         recipes:
           type: array
+          description: Each recipe is for the date with the same index in `openDates`. Its ingredients may expire after that.
           items: { $ref: '#/components/schemas/RecipeSummary' }
         openDates:
           type: array
-          description: The coming days of the planned week that have no dinner.
+          description: The coming days of the planned week that have no planned or cooked dinner.
           items: { $ref: '#/components/schemas/CalendarDate' }
     DeductionPrecision:
       type: string

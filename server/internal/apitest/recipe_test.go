@@ -8,6 +8,11 @@ import (
 	"larderly/server/internal/api"
 )
 
+const (
+	mainRecipeID    = "egg-fried-rice"
+	dessertRecipeID = "apple-crumble"
+)
+
 var cupboardStaples = fields{"staples": []string{"flour", "sugar", "rice", "pasta", "garlic", "onion", "butter", "soy sauce"}}
 
 func (c *client) searchRecipes(queryString string) api.RecipePage {
@@ -183,5 +188,75 @@ func TestWeekendSmartPlanDoesNotUseFoodThatExpiresBeforeMonday(t *testing.T) {
 	requireEqual(t, true, len(plan.Recipes) > 0)
 	for _, recipe := range plan.Recipes {
 		requireEqual(t, 0, len(decodeBody[api.Recipe](owner.get("/recipes/"+recipe.ID)).ExpiringFoods))
+	}
+}
+
+func (c *client) isOpenDinnerDate(date api.CalendarDate) bool {
+	c.t.Helper()
+	return slices.Contains(decodeBody[api.SmartPlan](c.get("/smart-plan")).OpenDates, date)
+}
+
+func TestTodayIsOpenUntilADinnerIsCooked(t *testing.T) {
+	for _, testCase := range []struct {
+		name           string
+		recipeID       string
+		plannedMeal    fields
+		finishedAt     time.Time
+		expectedIsOpen bool
+	}{
+		{"an unplanned main", mainRecipeID, nil, startTime, false},
+		{"tomorrow's dinner", mainRecipeID, fields{"date": today.AddDays(1)}, startTime, false},
+		{"a planned lunch", mainRecipeID, fields{"slot": "lunch"}, startTime, true},
+		{"a dessert", dessertRecipeID, nil, startTime, true},
+		{"a main cooked yesterday", mainRecipeID, nil, startTime.AddDate(0, 0, -1), true},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			owner := startServer(t).createOwner()
+			session := fields{"recipeId": testCase.recipeID}
+			if testCase.plannedMeal != nil {
+				session["mealPlanEntryId"] = owner.planMeal(session, testCase.plannedMeal).ID
+			}
+
+			owner.send("POST", owner.startCooking(session)+"/confirm", fields{"at": testCase.finishedAt}).requireSuccess()
+
+			requireEqual(t, testCase.expectedIsOpen, owner.isOpenDinnerDate(today))
+		})
+	}
+}
+
+func TestUndoingTheCookedDinnerReopensToday(t *testing.T) {
+	owner := startServer(t).createOwner()
+	cookPath := owner.startCooking(fields{"recipeId": mainRecipeID})
+	owner.send("POST", cookPath+"/confirm", nil).requireSuccess()
+
+	owner.send("POST", cookPath+"/undo", nil).requireSuccess()
+
+	requireEqual(t, true, owner.isOpenDinnerDate(today))
+}
+
+func TestCookedDinnerIsDatedInTheHouseholdTimeZone(t *testing.T) {
+	owner := startServer(t).createOwner(fields{"timeZone": "America/Los_Angeles"})
+	yesterdayEvening := time.Date(2027, time.January, 12, 3, 0, 0, 0, time.UTC)
+
+	owner.send("POST", owner.startCooking(fields{"recipeId": mainRecipeID})+"/confirm", fields{"at": yesterdayEvening}).requireSuccess()
+
+	requireEqual(t, true, owner.isOpenDinnerDate(today))
+}
+
+func TestSmartPlanDinnersUseNoFoodAfterItsExpiryDate(t *testing.T) {
+	owner := startServer(t).createOwner(cupboardStaples)
+	for _, name := range []string{"Eggs", "Chicken thighs", "Spinach", "Tomatoes"} {
+		owner.addPantryItem(fields{"name": name, "quantity": 5, "unit": "kg", "expiryDate": today.AddDays(1)})
+	}
+
+	plan := decodeBody[api.SmartPlan](owner.get("/smart-plan"))
+
+	requireEqual(t, true, len(plan.Recipes) >= 2)
+	for index, recipe := range plan.Recipes {
+		for _, food := range recipe.ExpiringFoods {
+			if date := plan.OpenDates[index]; food.ExpiryDate.Before(date) {
+				t.Errorf("%s on %s uses %s, which expires on %s", recipe.ID, date, food.CanonicalName, food.ExpiryDate)
+			}
+		}
 	}
 }

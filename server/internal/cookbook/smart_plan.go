@@ -3,11 +3,13 @@ package cookbook
 import (
 	"context"
 	"slices"
+	"time"
 
 	"larderly/server/internal/api"
 	"larderly/server/internal/auth"
 	"larderly/server/internal/calendar"
 	"larderly/server/internal/database"
+	"larderly/server/internal/recipe"
 	"larderly/server/internal/suggestion"
 )
 
@@ -33,12 +35,21 @@ func (s *Service) GetSmartPlan(ctx context.Context, caller auth.Caller) (api.Sma
 	for _, entry := range entries {
 		if plannedRecipe, isFound := s.Library.Find(entry.RecipeID); isFound {
 			isUpcoming := !entry.IsCooked && !entry.Date.Before(today)
-			plannedMeals = append(plannedMeals, suggestion.PlannedMeal{Recipe: plannedRecipe, Servings: entry.Servings, IsUpcoming: isUpcoming})
+			plannedMeals = append(plannedMeals, suggestion.PlannedMeal{
+				Recipe: plannedRecipe, Servings: entry.Servings, Date: entry.Date, IsUpcoming: isUpcoming,
+			})
 		}
+	}
+	isDinnerCooked, err := s.isDinnerCookedOn(ctx, caller, firstDate, snapshot.timeZone)
+	if err != nil {
+		return api.SmartPlan{}, err
+	}
+	if isDinnerCooked {
+		firstDate = firstDate.AddDays(1)
 	}
 	openDates := listOpenDinnerDates(firstDate, lastDate, entries)
 
-	plan := s.Engine.FindSmartPlan(snapshot.Stock.ProjectTo(firstDate), snapshot.Profile, plannedMeals, len(openDates))
+	plan := s.Engine.FindSmartPlan(snapshot.Stock, snapshot.Profile, plannedMeals, openDates)
 	result := api.SmartPlan{
 		Ingredients: make([]api.SmartPlanIngredient, len(plan.Purchases)),
 		Recipes:     snapshot.SummarizeMatches(plan.Dinners),
@@ -53,6 +64,21 @@ func (s *Service) GetSmartPlan(ctx context.Context, caller auth.Caller) (api.Sma
 		}
 	}
 	return result, nil
+}
+
+// isDinnerCookedOn reports whether a main was confirmed on date, other than for a planned breakfast or lunch.
+func (s *Service) isDinnerCookedOn(ctx context.Context, caller auth.Caller, date calendar.Date, timeZone string) (bool, error) {
+	location, err := calendar.LoadTimeZone(timeZone)
+	if err != nil {
+		return false, err
+	}
+	year, month, day := date.Time().Date()
+	dayStart := time.Date(year, month, day, 0, 0, 0, 0, location)
+	recipeIDs, err := s.DB.ListRecipeIDsCookedForDinner(ctx, caller.HouseholdID, dayStart, dayStart.AddDate(0, 0, 1))
+	return slices.ContainsFunc(recipeIDs, func(recipeID string) bool {
+		cookedRecipe, isFound := s.Library.Find(recipeID)
+		return isFound && cookedRecipe.Course == recipe.CourseMain
+	}), err
 }
 
 func getPlanningPeriod(today calendar.Date) (firstDate, lastDate calendar.Date) {

@@ -19,6 +19,7 @@ type Snapshot struct {
 	Stock        *suggestion.Stock
 	Profile      suggestion.Profile
 	favouriteIDs []string
+	timeZone     string
 }
 
 // LoadSnapshot reads the caller's stock, dietary profile and favourites.
@@ -35,7 +36,7 @@ func (s *Service) LoadSnapshot(ctx context.Context, caller auth.Caller) (*Snapsh
 	if err != nil {
 		return nil, err
 	}
-	return &Snapshot{Stock: stock, Profile: s.newProfile(household), favouriteIDs: favouriteIDs}, nil
+	return &Snapshot{Stock: stock, Profile: s.newProfile(household), favouriteIDs: favouriteIDs, timeZone: household.TimeZone}, nil
 }
 
 // LoadStock reads the household's active items through queries, which may belong to a transaction.

@@ -120,7 +120,7 @@ func TestNoSuggestionEverConflicts(t *testing.T) {
 		profile := libraryEngine.NewProfile(restrictions)
 
 		dinners := libraryEngine.SuggestDinners(stock, profile)
-		plan := libraryEngine.FindSmartPlan(stock, profile, nil, 7)
+		plan := libraryEngine.FindSmartPlan(stock, profile, nil, listOpenDates(7))
 
 		for _, match := range slices.Concat(dinners.CookTonight, dinners.ForExpiringFood, dinners.ClosestMatches, plan.Dinners) {
 			suggestedCount++

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 
+	"larderly/server/internal/calendar"
 	"larderly/server/internal/ingredient"
 	"larderly/server/internal/quantity"
 	"larderly/server/internal/recipe"
@@ -19,6 +20,7 @@ const (
 type PlannedMeal struct {
 	Recipe   *recipe.Recipe
 	Servings int
+	Date     calendar.Date
 	// IsUpcoming is true while the meal still needs its ingredients.
 	IsUpcoming bool
 }
@@ -32,13 +34,17 @@ type Purchase struct {
 // SmartPlan is a few purchases and the dinners that they unlock. The zero value is no plan.
 type SmartPlan struct {
 	Purchases []Purchase
-	Dinners   []*Match
+	// Dinners holds one dinner for each of the first open dates, in date order.
+	Dinners []*Match
 }
 
-// FindSmartPlan searches for up to three foods that complete the most dinners, at most openDayCount.
-// The dinners repeat no planned meal, and stock supplies them together after the upcoming meals.
-func (e *Engine) FindSmartPlan(stock *Stock, profile Profile, planned []PlannedMeal, openDayCount int) SmartPlan {
-	search := e.newPlanSearch(stock, profile, planned, openDayCount)
+// FindSmartPlan searches for up to three foods that complete the most dinners, one for each of the ascending openDates at most.
+// The dinners repeat no planned meal, and stock supplies them together on their dates, after the upcoming meals.
+func (e *Engine) FindSmartPlan(stock *Stock, profile Profile, planned []PlannedMeal, openDates []calendar.Date) SmartPlan {
+	if len(openDates) < minUnlockedDinners {
+		return SmartPlan{}
+	}
+	search := e.newPlanSearch(stock, profile, planned, openDates)
 	// The greedy search restarts from each dinner's missing foods, so that it finds foods that pay off only together.
 	for _, candidate := range search.candidates {
 		search.extendBasket(candidate.MissingFoods)
@@ -53,27 +59,29 @@ func (e *Engine) FindSmartPlan(stock *Stock, profile Profile, planned []PlannedM
 type basket [maxPurchases]*ingredient.Food
 
 type planSearch struct {
-	engine       *Engine
-	candidates   []*dinnerCandidate
-	reserved     usage
-	openDayCount int
+	engine     *Engine
+	candidates []*dinnerCandidate
+	reserved   usage
+	openDates  []calendar.Date
 
 	isVisited   map[basket]bool
 	bestFoods   []*ingredient.Food
 	bestDinners []*dinnerCandidate
 }
 
-func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedMeal, openDayCount int) *planSearch {
-	search := &planSearch{engine: e, reserved: usage{}, openDayCount: openDayCount, isVisited: map[basket]bool{}}
-	supply := newSupply(stock)
+func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedMeal, openDates []calendar.Date) *planSearch {
+	search := &planSearch{engine: e, reserved: usage{}, openDates: openDates, isVisited: map[basket]bool{}}
+	currentSupply := newSupply(stock)
 	isPlanned := make(map[*recipe.Recipe]bool)
 	for _, meal := range planned {
 		isPlanned[meal.Recipe] = true
 		if meal.IsUpcoming {
-			search.reserved, _ = search.reserved.take(supply.listDemands(meal.Recipe, meal.Servings))
+			search.reserved, _ = search.reserved.take(currentSupply.listDemands(meal.Recipe, meal.Servings), meal.Date)
 		}
 	}
-	matches := slices.DeleteFunc(e.matchDinners(stock, profile), func(match *Match) bool {
+	// Food that spoils before the first open date counts as missing, so that the plan can buy it.
+	projectedSupply := newSupply(stock.ProjectTo(openDates[0]))
+	matches := slices.DeleteFunc(e.matchDinners(projectedSupply.stock, profile), func(match *Match) bool {
 		missingCount := len(match.MissingFoods)
 		return isPlanned[match.Recipe] || match.Coverage < minSmartPlanCoverage || missingCount == 0 || missingCount > maxPurchases
 	})
@@ -82,7 +90,7 @@ func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedM
 		return cmp.Or(cmp.Compare(b.Urgency, a.Urgency), CompareMatches(a, b))
 	})
 	for _, match := range matches {
-		if candidate, isCovered := supply.newDinnerCandidate(match, search.reserved); isCovered {
+		if candidate, isCovered := projectedSupply.newDinnerCandidate(match, search.reserved, openDates); isCovered {
 			search.candidates = append(search.candidates, candidate)
 		}
 	}
@@ -93,14 +101,14 @@ func (e *Engine) newPlanSearch(stock *Stock, profile Profile, planned []PlannedM
 func (s *planSearch) extendBasket(foods []*ingredient.Food) {
 	var key basket
 	copy(key[:], slices.SortedFunc(slices.Values(foods), func(a, b *ingredient.Food) int { return cmp.Compare(a.Name, b.Name) }))
-	if s.isVisited[key] || !s.isBetter(s.openDayCount, len(foods)) {
+	if s.isVisited[key] || !s.isBetter(len(s.openDates), len(foods)) {
 		return
 	}
 	s.isVisited[key] = true
 
 	unlocked, completingFoods := s.findUnlockedDinners(foods)
 	if s.isBetter(len(unlocked), len(foods)) {
-		if dinners := selectSupplyableDinners(unlocked, s.reserved, s.openDayCount); s.isBetter(len(dinners), len(foods)) {
+		if dinners := scheduleDinners(unlocked, s.reserved, s.openDates); s.isBetter(len(dinners), len(foods)) {
 			s.bestFoods, s.bestDinners = foods, dinners
 		}
 	}
@@ -117,7 +125,7 @@ func (s *planSearch) extendBasket(foods []*ingredient.Food) {
 
 // isBetter compares with the best plan so far: more dinners win, and then fewer purchases.
 func (s *planSearch) isBetter(dinnerCount, purchaseCount int) bool {
-	dinnerCount = min(dinnerCount, s.openDayCount)
+	dinnerCount = min(dinnerCount, len(s.openDates))
 	return dinnerCount > len(s.bestDinners) || dinnerCount == len(s.bestDinners) && purchaseCount < len(s.bestFoods)
 }
 
@@ -182,7 +190,6 @@ func (s *planSearch) buildPlan() SmartPlan {
 			}
 		}
 	}
-	slices.SortStableFunc(plan.Dinners, func(a, b *Match) int { return cmp.Compare(b.Urgency, a.Urgency) })
 	// A food is unused when the stock could not supply the dinners that needed it.
 	plan.Purchases = slices.DeleteFunc(purchases, func(purchase Purchase) bool { return purchase.Quantity.Amount.IsZero() })
 	for index := range plan.Purchases {

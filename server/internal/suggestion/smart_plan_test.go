@@ -6,6 +6,7 @@ import (
 
 	"pgregory.net/rapid"
 
+	"larderly/server/internal/calendar"
 	"larderly/server/internal/ingredient"
 	"larderly/server/internal/recipe"
 )
@@ -27,6 +28,14 @@ func describePurchases(plan SmartPlan) []string {
 	return slices.Sorted(slices.Values(descriptions))
 }
 
+func listOpenDates(dayCount int) []calendar.Date {
+	dates := make([]calendar.Date, dayCount)
+	for offset := range dates {
+		dates[offset] = today.AddDays(offset)
+	}
+	return dates
+}
+
 var spinachDinners = []*recipe.Recipe{newEggDinner("a", "spinach"), newEggDinner("b", "spinach"), newEggDinner("c", "spinach")}
 
 func TestSmartPlanFindsFoodsThatPayOffOnlyTogether(t *testing.T) {
@@ -36,7 +45,7 @@ func TestSmartPlanFindsFoodsThatPayOffOnlyTogether(t *testing.T) {
 		newEggDinner("pair 1", "feta", "spinach"), newEggDinner("pair 2", "rice", "spinach"),
 	}, newItem("egg", "24 pcs", 20))
 
-	requireEqual(t, []string{"300 g feta", "300 g rice", "400 g spinach"}, describePurchases(engine.FindSmartPlan(stock, Profile{}, nil, 7)))
+	requireEqual(t, []string{"300 g feta", "300 g rice", "400 g spinach"}, describePurchases(engine.FindSmartPlan(stock, Profile{}, nil, listOpenDates(7))))
 }
 
 func TestSmartPlanLimits(t *testing.T) {
@@ -51,34 +60,89 @@ func TestSmartPlanLimits(t *testing.T) {
 		{"enough stock and days", "12 pcs", nil, 7, []string{"a", "b", "c"}},
 		{"the open days", "12 pcs", nil, 2, []string{"a", "b"}},
 		{"the stock that the dinners share", "5 pcs", nil, 7, []string{"a", "b"}},
-		{"the stock that planned meals reserve", "6 pcs", []PlannedMeal{{otherMeal, 4, true}}, 7, []string{"a", "b"}},
-		{"no repeat of a planned meal", "12 pcs", []PlannedMeal{{spinachDinners[0], 4, false}}, 7, []string{"b", "c"}},
+		{"the stock that planned meals reserve", "6 pcs", []PlannedMeal{{otherMeal, 4, today, true}}, 7, []string{"a", "b"}},
+		{"no repeat of a planned meal", "12 pcs", []PlannedMeal{{spinachDinners[0], 4, today, false}}, 7, []string{"b", "c"}},
+		{"no plan without an open day", "12 pcs", nil, 0, []string{}},
 		{"no plan for one dinner", "2 pcs", nil, 7, []string{}},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
 			engine, stock := newTestStock(append([]*recipe.Recipe{otherMeal}, spinachDinners...), newItem("egg", testCase.eggs, 20))
 
-			requireEqual(t, testCase.expected, listMatchIDs(engine.FindSmartPlan(stock, Profile{}, testCase.planned, testCase.openDayCount).Dinners))
+			requireEqual(t, testCase.expected, listMatchIDs(engine.FindSmartPlan(stock, Profile{}, testCase.planned, listOpenDates(testCase.openDayCount)).Dinners))
 		})
 	}
 }
 
-// countSupplyableExactly tries every subset of dinners.
-func countSupplyableExactly(dinners []*dinnerCandidate, used usage, limit int) (bestCount int) {
+func TestSmartPlanUsesNoItemAfterItsExpiryDate(t *testing.T) {
+	otherMeal := newEggDinner("planned")
+	for _, testCase := range []struct {
+		name      string
+		items     []*StockItem
+		planned   []PlannedMeal
+		openDates []calendar.Date
+		expected  []string
+	}{
+		{"the only item", []*StockItem{newItem("egg", "12 pcs", 1)}, nil, listOpenDates(7), []string{"a", "b"}},
+		{
+			"open dates with a gap", []*StockItem{newItem("egg", "12 pcs", 2)}, nil,
+			[]calendar.Date{today, today.AddDays(2), today.AddDays(3)}, []string{"a", "b"},
+		},
+		{
+			"a fresh item that covers one dinner", []*StockItem{newItem("egg", "12 pcs", 0), newItem("egg", "2 pcs", 20)}, nil,
+			listOpenDates(7), []string{"a", "b"},
+		},
+		{
+			"a later planned meal reserves the fresh item", []*StockItem{newItem("egg", "12 pcs", 1), newItem("egg", "2 pcs", 20)},
+			[]PlannedMeal{{otherMeal, 4, today.AddDays(5), true}}, listOpenDates(4), []string{"a", "b"},
+		},
+		{
+			"an earlier planned meal takes the expiring item", []*StockItem{newItem("egg", "2 pcs", 0), newItem("egg", "4 pcs", 20)},
+			[]PlannedMeal{{otherMeal, 4, today, true}}, listOpenDates(7)[1:], []string{"a", "b"},
+		},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			engine, stock := newTestStock(spinachDinners, testCase.items...)
+
+			requireEqual(t, testCase.expected, listMatchIDs(engine.FindSmartPlan(stock, Profile{}, testCase.planned, testCase.openDates).Dinners))
+		})
+	}
+}
+
+func TestSmartPlanSchedulesTheDinnerWhoseFoodExpiresFirst(t *testing.T) {
+	engine, stock := newTestStock(
+		[]*recipe.Recipe{newEggDinner("tomorrow", "spinach", "salmon", "feta"), newEggDinner("today", "spinach", "tofu"), newEggDinner("any day", "spinach")},
+		newItem("egg", "12 pcs", 20), newItem("salmon", "100 g", 1), newItem("feta", "100 g", 1), newItem("tofu", "100 g", 0),
+	)
+
+	requireEqual(t, []string{"today", "tomorrow", "any day"}, listMatchIDs(engine.FindSmartPlan(stock, Profile{}, nil, listOpenDates(7)).Dinners))
+}
+
+func TestSmartPlanUsesAnExpiringItemEarlyDespiteAFreshOne(t *testing.T) {
+	engine, stock := newTestStock(
+		[]*recipe.Recipe{newEggDinner("plain", "spinach"), newEggDinner("tofu", "spinach", "tofu")},
+		newItem("egg", "12 pcs", 20), newItem("tofu", "100 g", 0), newItem("tofu", "100 g", 20),
+	)
+
+	requireEqual(t, []string{"tofu", "plain"}, listMatchIDs(engine.FindSmartPlan(stock, Profile{}, nil, listOpenDates(7)).Dinners))
+}
+
+// countSupplyableExactly tries every sequence of dinners on openDates.
+func countSupplyableExactly(dinners []*dinnerCandidate, used usage, openDates []calendar.Date) (bestCount int) {
 	for index, dinner := range dinners {
-		if bestCount == limit || len(dinners)-index <= bestCount {
+		if bestCount == min(len(dinners), len(openDates)) {
 			break
 		}
-		if after, isCovered := used.take(dinner.demands); isCovered {
-			bestCount = max(bestCount, 1+countSupplyableExactly(dinners[index+1:], after, limit-1))
+		if after, isCovered := used.take(dinner.demands, openDates[0]); isCovered {
+			others := slices.Delete(slices.Clone(dinners), index, index+1)
+			bestCount = max(bestCount, 1+countSupplyableExactly(others, after, openDates[1:]))
 		}
 	}
 	return bestCount
 }
 
 // findOptimalDinnerCount tries every basket of up to three missing foods.
-func findOptimalDinnerCount(stock *Stock, openDayCount int) (bestCount int) {
-	search := libraryEngine.newPlanSearch(stock, Profile{}, nil, openDayCount)
+func findOptimalDinnerCount(stock *Stock, openDates []calendar.Date) (bestCount int) {
+	search := libraryEngine.newPlanSearch(stock, Profile{}, nil, openDates)
 	var foods []*ingredient.Food
 	for _, candidate := range search.candidates {
 		for _, food := range candidate.MissingFoods {
@@ -89,10 +153,10 @@ func findOptimalDinnerCount(stock *Stock, openDayCount int) (bestCount int) {
 	}
 	for first := range foods {
 		for second := first; second < len(foods); second++ {
-			for third := second; third < len(foods) && bestCount < openDayCount; third++ {
+			for third := second; third < len(foods) && bestCount < len(openDates); third++ {
 				unlocked, _ := search.findUnlockedDinners([]*ingredient.Food{foods[first], foods[second], foods[third]})
 				if len(unlocked) > bestCount {
-					bestCount = max(bestCount, countSupplyableExactly(unlocked, usage{}, openDayCount))
+					bestCount = max(bestCount, countSupplyableExactly(unlocked, usage{}, openDates))
 				}
 			}
 		}
@@ -101,13 +165,14 @@ func findOptimalDinnerCount(stock *Stock, openDayCount int) (bestCount int) {
 }
 
 func TestSmartPlanIsCloseToTheBruteForceOptimum(t *testing.T) {
-	const pantryCount, openDayCount = 20, 7
+	const pantryCount = 20
+	openDates := listOpenDates(7)
 	stocks := rapid.Custom(func(t *rapid.T) *Stock { return drawLibraryStock(t, 10, 25) })
 	foundCount, optimalCount := 0, 0
 	for seed := range pantryCount {
 		stock := stocks.Example(seed)
-		if optimum := findOptimalDinnerCount(stock, openDayCount); optimum >= minUnlockedDinners {
-			foundCount += len(libraryEngine.FindSmartPlan(stock, Profile{}, nil, openDayCount).Dinners)
+		if optimum := findOptimalDinnerCount(stock, openDates); optimum >= minUnlockedDinners {
+			foundCount += len(libraryEngine.FindSmartPlan(stock, Profile{}, nil, openDates).Dinners)
 			optimalCount += optimum
 		}
 	}

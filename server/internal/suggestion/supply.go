@@ -6,6 +6,7 @@ import (
 	"math"
 	"slices"
 
+	"larderly/server/internal/calendar"
 	"larderly/server/internal/ingredient"
 	"larderly/server/internal/quantity"
 	"larderly/server/internal/recipe"
@@ -76,14 +77,17 @@ func (s supply) listItemAmounts(required foodInUnit) []float64 {
 	return amounts
 }
 
-// take returns the usage after demands are served, and whether the stock covers them all.
-func (u usage) take(demands []demand) (usage, bool) {
+// take returns the usage after demands are served on date, and whether the unspoiled stock covers them all.
+func (u usage) take(demands []demand, date calendar.Date) (usage, bool) {
 	after := make(usage, len(u)+len(demands))
 	maps.Copy(after, u)
 	isCovered := true
 	for _, needed := range demands {
 		outstanding := 1.0
 		for index, item := range needed.items {
+			if item.isSpoiledOn(date) {
+				continue
+			}
 			available, requested := 1-after[item], outstanding*needed.shares[index]
 			if requested <= available+shareTolerance {
 				after[item] += requested
@@ -104,30 +108,43 @@ type dinnerCandidate struct {
 	demands []demand
 	// stockShare is the sum of the fractions of items that the dinner takes.
 	stockShare float64
+	// usableDateCount is the number of open dates on which every demand has an unspoiled item.
+	usableDateCount int
 }
 
-func (s supply) newDinnerCandidate(match *Match, reserved usage) (*dinnerCandidate, bool) {
-	candidate := &dinnerCandidate{Match: match, demands: s.listDemands(match.Recipe, match.Recipe.Servings)}
+func (s supply) newDinnerCandidate(match *Match, reserved usage, openDates []calendar.Date) (*dinnerCandidate, bool) {
+	candidate := &dinnerCandidate{Match: match, demands: s.listDemands(match.Recipe, match.Recipe.Servings), usableDateCount: len(openDates)}
 	for _, needed := range candidate.demands {
 		candidate.stockShare += slices.Min(needed.shares)
+		lastItem := needed.items[len(needed.items)-1]
+		if index := slices.IndexFunc(openDates, lastItem.isSpoiledOn); index >= 0 {
+			candidate.usableDateCount = min(candidate.usableDateCount, index)
+		}
 	}
-	_, isCovered := reserved.take(candidate.demands)
+	_, isCovered := reserved.take(candidate.demands, openDates[0])
 	return candidate, isCovered
 }
 
-// selectSupplyableDinners returns up to limit dinners that the stock can supply together.
-// It tries the dinners that take the least stock first.
-func selectSupplyableDinners(dinners []*dinnerCandidate, reserved usage, limit int) []*dinnerCandidate {
-	slices.SortStableFunc(dinners, func(a, b *dinnerCandidate) int { return cmp.Compare(a.stockShare, b.stockShare) })
-	var selected []*dinnerCandidate
+// scheduleDinners returns dinners that the stock can supply together, each on the open date with the same index.
+// It tries first the dinners whose food spoils first, then the most urgent, and then those that take the least stock.
+func scheduleDinners(dinners []*dinnerCandidate, reserved usage, openDates []calendar.Date) []*dinnerCandidate {
+	slices.SortStableFunc(dinners, func(a, b *dinnerCandidate) int {
+		return cmp.Or(
+			cmp.Compare(a.usableDateCount, b.usableDateCount),
+			cmp.Compare(b.Urgency, a.Urgency),
+			cmp.Compare(a.stockShare, b.stockShare),
+		)
+	})
+	var scheduled []*dinnerCandidate
 	used := reserved
 	for _, dinner := range dinners {
-		if len(selected) == limit {
-			break
+		dateIndex := len(scheduled)
+		if dateIndex >= dinner.usableDateCount {
+			continue
 		}
-		if after, isCovered := used.take(dinner.demands); isCovered {
-			selected, used = append(selected, dinner), after
+		if after, isCovered := used.take(dinner.demands, openDates[dateIndex]); isCovered {
+			scheduled, used = append(scheduled, dinner), after
 		}
 	}
-	return selected
+	return scheduled
 }

@@ -26,3 +26,13 @@ INSERT INTO cook_deductions (cook_session_id) VALUES ($1) ON CONFLICT DO NOTHING
 
 -- name: HasCookDeduction :one
 SELECT EXISTS (SELECT FROM cook_deductions WHERE cook_session_id = $1);
+
+-- name: ListRecipeIDsCookedForDinner :many
+-- A cook session that has no planned meal counts as a dinner.
+SELECT session.recipe_id
+FROM cook_sessions AS session
+LEFT JOIN meal_plan_entries AS entry
+  ON entry.household_id = session.household_id AND entry.id = session.meal_plan_entry_id
+WHERE session.household_id = @household_id AND session.state = 'done'
+  AND session.finished_at >= @period_start::timestamptz AND session.finished_at < @period_end::timestamptz
+  AND (entry.slot IS NULL OR entry.slot = 'dinner');
