@@ -6,6 +6,7 @@ import { hasMealAt } from '../utils/mealPlan';
 import { listRecipeConflicts } from '../utils/recipeConflicts';
 import { useHousehold } from './useHousehold';
 import { useMealPlanEntries } from './useMealPlan';
+import { useSyncSnapshot } from './useSync';
 import { useToday } from './useToday';
 
 export interface SmartPlanOffer {
@@ -15,7 +16,7 @@ export interface SmartPlanOffer {
   firstDate: CalendarDate;
 }
 
-/** Returns null when there is no plan, or when a cached plan no longer fits the open dates or the dietary profile. */
+/** Returns null when there is no plan, or when a cached plan predates a cook or no longer fits the open dates or the dietary profile. */
 export function useSmartPlan(): SmartPlanOffer | null {
   const api = useApi();
   const entries = useMealPlanEntries();
@@ -26,24 +27,27 @@ export function useSmartPlan(): SmartPlanOffer | null {
     queryFn: ({ signal }) => api.get('/smart-plan', { signal }),
     meta: { isPersisted: true },
   });
+  const hasUnsentCookConfirmation = useSyncSnapshot(
+    snapshot => snapshot.hasUnsentCookConfirmation,
+  );
   const hasConflict = (recipe: RecipeSummary) =>
     listRecipeConflicts(recipe, household).length > 0;
-  if (!plan || plan.recipes.length === 0 || plan.recipes.some(hasConflict)) {
+  if (!plan || hasUnsentCookConfirmation || plan.recipes.some(hasConflict)) {
     return null;
   }
-  const openDates = plan.openDates.filter(
-    date => date >= today && !hasMealAt(entries, { date, slot: 'dinner' }),
-  );
+  const isOpen = (date: CalendarDate) =>
+    date >= today && !hasMealAt(entries, { date, slot: 'dinner' });
   const dinners = plan.recipes.flatMap((recipe, index) => {
-    const date = openDates[index];
+    // A dinner never moves to a later date, because its ingredients may expire first.
+    const date = plan.openDates[index];
     const isPlanned = entries.some(
       entry =>
         entry.recipeId === recipe.id && plan.openDates.includes(entry.date),
     );
-    return date && !isPlanned ? [{ recipe, date }] : [];
+    return date && isOpen(date) && !isPlanned ? [{ recipe, date }] : [];
   });
-  const [firstDate] = openDates;
-  return firstDate && dinners.length === plan.recipes.length
-    ? { plan, dinners, firstDate }
+  const [firstDinner] = dinners;
+  return firstDinner && dinners.length === plan.recipes.length
+    ? { plan, dinners, firstDate: firstDinner.date }
     : null;
 }

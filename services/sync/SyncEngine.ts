@@ -37,6 +37,7 @@ export interface SyncSnapshot {
   /** The server's records with the pending edits applied. Never mutate them. */
   records: Collections;
   unsentCount: number;
+  hasUnsentCookConfirmation: boolean;
   /** False until this device has pulled the household's records once. */
   isLoaded: boolean;
 }
@@ -56,6 +57,7 @@ export class SyncEngine {
   readonly snapshot = new Observable<SyncSnapshot>({
     records: createCollections(),
     unsentCount: 0,
+    hasUnsentCookConfirmation: false,
     isLoaded: false,
   });
   readonly failures = new Observable<SyncFailure[]>([]);
@@ -216,9 +218,13 @@ export class SyncEngine {
       this.replica.records,
       this.outbox.listEntries(),
     );
+    const unsentEntries = this.outbox.listUnsent();
     this.snapshot.set({
       records: shareUnchanged(this.snapshot.get().records, records),
-      unsentCount: this.outbox.listUnsent().length,
+      unsentCount: unsentEntries.length,
+      hasUnsentCookConfirmation: unsentEntries.some(
+        ({ mutation }) => mutation.type === 'cookConfirmation',
+      ),
       isLoaded: this.replica.cursor !== null,
     });
   }

@@ -3,15 +3,14 @@ import {
   advanceTime,
   MemoryServer,
   RECIPES,
+  renderApp,
   renderScreen,
 } from '../../../dev/testing';
-import { pressControl } from '../../../dev/testing/controls';
+import { pressControl, setIsOnline } from '../../../dev/testing/controls';
+import { createCookingServer, resumeCook } from '../../../dev/testing/cooking';
 import { ListsScreen } from '../ListsScreen';
 
-async function renderCard(
-  openDates = ['2027-01-13', '2027-01-15', '2027-01-16'],
-) {
-  const server = new MemoryServer();
+function serveSmartPlan(server: MemoryServer, openDates: string[]) {
   server.on('get', '/smart-plan', () => ({
     ingredients: [
       {
@@ -24,6 +23,13 @@ async function renderCard(
     recipes: RECIPES.filter(({ id }) => id.endsWith('rice')),
     openDates,
   }));
+}
+
+async function renderCard(
+  openDates = ['2027-01-13', '2027-01-15', '2027-01-16'],
+) {
+  const server = new MemoryServer();
+  serveSmartPlan(server, openDates);
   return renderScreen('Lists', ListsScreen, {
     server,
     params: { section: 'shopping' },
@@ -55,12 +61,35 @@ test('is hidden when too few of a cached plan’s dates remain', async () => {
   expect(screen.queryByText('Smart plan')).toBeNull();
 });
 
+test('is hidden when the date of a cached plan’s first dinner has passed', async () => {
+  await renderCard(['2027-01-11', '2027-01-12', '2027-01-13']);
+
+  expect(screen.queryByText('Smart plan')).toBeNull();
+});
+
 test('is hidden when a new allergy excludes a dinner of a cached plan', async () => {
   const { server } = await renderCard();
   server.fail('get', '/smart-plan', 'network');
 
   server.database.updateHousehold({ allergens: ['egg'] });
   await advanceTime(3000);
+
+  expect(screen.queryByText('Smart plan')).toBeNull();
+});
+
+test('is hidden after a cook is confirmed offline', async () => {
+  const server = createCookingServer({ state: 'deducting' });
+  serveSmartPlan(server, ['2027-01-12', '2027-01-13']);
+  const { device } = await renderApp({ server });
+  await pressControl(/^Lists/, 'tab');
+  await pressControl('Shopping', 'radio');
+  expect(screen.getByText('Smart plan')).toBeOnTheScreen();
+  await setIsOnline(device, false);
+
+  await pressControl(/^Home/, 'tab');
+  await resumeCook();
+  await pressControl('Confirm');
+  await pressControl(/^Lists/, 'tab');
 
   expect(screen.queryByText('Smart plan')).toBeNull();
 });
