@@ -51,7 +51,7 @@ func cleanDescription(text string) string {
 	}
 	text = leadingMarks.ReplaceAllString(removeCodes(text), "")
 	text = trailingMarks.ReplaceAllString(text, "")
-	text = letterInSize.ReplaceAllStringFunc(text, zeroLookalikes.Replace)
+	text = letterInSize.ReplaceAllStringFunc(text, digitLookalikes.Replace)
 	text = digitsInWord.ReplaceAllStringFunc(text, func(word string) string {
 		if word == strings.ToUpper(word) {
 			return upperCaseLookalikes.Replace(word)

@@ -1,7 +1,7 @@
 package receiptparser
 
 import (
-	"regexp"
+	"cmp"
 	"slices"
 	"strings"
 )
@@ -12,9 +12,11 @@ type discountClass int
 const (
 	// classSigned has a minus sign.
 	classSigned discountClass = iota
-	// classUnsigned has a discount's label and no sign.
-	classUnsigned
-	// classNotice says "you saved".
+	// classCoupon has no sign and the label of a deduction, such as "coupon" or "offer".
+	classCoupon
+	// classSaving has no sign and the label "saving", which many tills print for information.
+	classSaving
+	// classNotice says "you saved", or has a label that the receipt shows to be for information.
 	classNotice
 	// classSummary stands among the totals, where it may only repeat the discounts above.
 	classSummary
@@ -25,49 +27,38 @@ const (
 
 // discount is an amount that may have to be subtracted.
 type discount struct {
+	// amount is 0 when it is not legible.
 	amount money
 	class  discountClass
 	// target is nil for a discount on the whole basket.
 	target *item
-	// detachedText is the text of a discount whose position says nothing about its items, and "" otherwise.
-	detachedText string
+	// text is the row without its amount.
+	text string
+	// isDetached is true when the discount's position says nothing about its items.
+	isDetached bool
 }
 
-// offerWords are the words of an offer that name no product.
-var offerWords = createSet("for any buy get price each")
-
-var codeDigits = regexp.MustCompile(`\d{4,}`)
-
-// basketLabel matches a discount that is shared by several different products.
-var basketLabel = regexp.MustCompile(`mealdeal|basket|order|spend|staff|colleague|employee|senior|voucher|transaction|entire`)
-
-// removeVoidedItems removes each item that a later row cancels, and marks that row as a note.
-func removeVoidedItems(entries []entry, items []*item) []*item {
-	const minSimilarity = 0.75
-	for index, e := range entries {
-		isAnnounced := e.kind == kindVoid || (index > 0 && entries[index-1].kind == kindVoid && entries[index-1].amount == 0)
-		if e.amount == 0 || (!isAnnounced && e.amount > 0) {
-			continue
-		}
-		for _, original := range slices.Backward(items) {
-			isSameProduct := computeSimilarity(original.description, e.description) >= minSimilarity
-			if original.last < index && original.price == e.amount.abs() && (isSameProduct || (isAnnounced && e.kind != kindItem)) {
-				items = slices.DeleteFunc(items, func(candidate *item) bool { return candidate == original || candidate.first == index })
-				entries[index].kind = kindNote
-				break
-			}
-		}
-	}
-	return items
-}
+var (
+	// isBasketLabel matches a discount that is shared by several different products.
+	isBasketLabel = matchPart(`mealdeal basket order spend staff colleague employee senior voucher transaction entire
+		bag(refund|credit|reuse) (own|reusable)bag deposit (bottle|container|can)(return|refund) redeem redemption`)
+	isSavingLabel = matchPart(`saving save`)
+)
 
 // collectDiscounts returns the discounts among the purchases and those before the payment.
 func collectDiscounts(parts sections, items []*item) []discount {
-	priced := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool { return isUnpriced(candidate) || isFee(candidate) })
-	itemDiscounts, summaryDiscounts := collectItemDiscounts(parts.purchases, priced), collectSummaryDiscounts(parts.summary, priced)
+	products := slices.DeleteFunc(slices.Clone(items), isFee)
+	itemDiscounts, summaryDiscounts := collectItemDiscounts(parts, products), collectSummaryDiscounts(parts.summary, products)
+	markIncludedSavings(itemDiscounts)
 	discounts := slices.Concat(itemDiscounts, summaryDiscounts)
 	signedSum := sumDiscounts(slices.DeleteFunc(itemDiscounts, func(d discount) bool { return d.class != classSigned }))
-	if remainder := sumDiscounts(summaryDiscounts) - signedSum; signedSum > 0 && remainder > 0 {
+	savings := sumDiscounts(summaryDiscounts)
+	if index := slices.IndexFunc(parts.purchases, func(e entry) bool { return e.kind == kindSavingsTotal }); index >= 0 && savings == 0 {
+		savings = parts.purchases[index].amount.abs()
+	} else if signedSum == 0 {
+		return discounts
+	}
+	if remainder := savings - signedSum; remainder > 0 {
 		discounts = append(discounts, discount{amount: remainder, class: classRemainder})
 	}
 	return discounts
@@ -81,125 +72,136 @@ func sumDiscounts(discounts []discount) money {
 	return sum
 }
 
-func collectItemDiscounts(purchases []entry, priced []*item) []discount {
-	areListedAtEnd := areDiscountsListedAtEnd(purchases, priced)
+func collectItemDiscounts(parts sections, items []*item) []discount {
+	purchases, schemeWords := parts.purchases, findSchemeWords(parts, items)
+	listStart := findDiscountList(purchases, items)
 	var discounts []discount
 	for index, e := range purchases {
-		above, _ := findNeighbours(priced, index)
+		above, _ := findNeighbours(items, index)
 		if e.kind == kindNetPrice && above != nil && e.amount > 0 && e.amount < above.price {
 			// The restated price replaces the item's discount rows, one of which may be misread.
 			discounts = slices.DeleteFunc(discounts, func(d discount) bool { return d.target == above })
 			discounts = append(discounts, discount{amount: above.price - e.amount, class: classSigned, target: above})
 		}
-		if (e.kind != kindDiscount && e.kind != kindSavingNotice) || e.amount == 0 {
+		if (e.kind != kindDiscount && e.kind != kindSavingNotice) || (above == nil && e.amount >= 0) {
 			continue
 		}
-		if above != nil && above.regularPrice-e.amount.abs() == above.price {
-			continue
+		found := discount{amount: e.amount.abs(), text: e.body, isDetached: index >= listStart}
+		if found.isDetached {
+			above = nil
 		}
-		found := discount{amount: e.amount.abs(), class: classifyDiscount(e, purchases), target: findNamedItem(e, priced, above)}
-		if areListedAtEnd {
-			found.detachedText = e.body
-		} else if found.target == nil && !basketLabel.MatchString(createLabel(e.body)) {
-			found.target = above
+		if !isForBasket(purchases, index) {
+			e.description = strings.Join(slices.DeleteFunc(listWords(e.description), func(word string) bool { return schemeWords[word] }), " ")
+			found.target = cmp.Or(findDiscountedItem(e, items, above), above)
+		}
+		found.class = classifyDiscount(e, found.target, purchases)
+		if found.isDetached && slices.ContainsFunc(discounts, func(d discount) bool { return !d.isDetached && d.amount > 0 }) && found.target == nil {
+			found.class = classSummary
 		}
 		discounts = append(discounts, found)
 	}
 	return discounts
 }
 
-// areDiscountsListedAtEnd reports whether the till prints its discounts together after the last item,
-// where their position says nothing about the item that they belong to.
-func areDiscountsListedAtEnd(purchases []entry, priced []*item) bool {
-	const minItemCount, minRowCount = 3, 2
-	if len(priced) < minItemCount {
-		return false
+// isForBasket reports whether the discount at index belongs to no single product. One that has no words
+// takes those of the row above it.
+func isForBasket(purchases []entry, index int) bool {
+	label := purchases[index].body
+	if !hasDescription(label) && index > 0 && purchases[index-1].amount == 0 {
+		label = purchases[index-1].body
 	}
-	rowCount := 0
-	for index, e := range purchases {
-		if e.kind == kindDiscount && index < priced[len(priced)-1].first {
-			return false
-		}
-		if e.kind == kindDiscount {
-			rowCount++
-		}
-	}
-	return rowCount >= minRowCount
+	return isBasketLabel(createLabel(label))
 }
 
-func collectSummaryDiscounts(summary []entry, priced []*item) []discount {
+// findDiscountList returns the index from which discounts are listed together after the last item, where
+// their position says nothing about the item that they belong to, or len(purchases). Such a list has a
+// heading, or holds all the discounts of the receipt, or repeats the sum of the others.
+func findDiscountList(purchases []entry, items []*item) int {
+	const minItemCount, minRowCount = 3, 2
+	if len(items) < minItemCount {
+		return len(purchases)
+	}
+	isDiscount := func(e entry) bool { return e.kind == kindDiscount }
+	end := items[len(items)-1].last + 1
+	var sum money
+	count := 0
+	for index, e := range purchases {
+		if !isDiscount(e) {
+			continue
+		}
+		isHeading := e.amount == 0 && slices.ContainsFunc(purchases[index+1:], isDiscount)
+		isWholeList := count == 0 && countMatches(purchases[index:], isDiscount) >= minRowCount
+		if index >= end && (isHeading || isWholeList || (count >= minRowCount && e.amount.abs() == sum)) {
+			return index
+		}
+		sum, count = sum+e.amount.abs(), count+1
+	}
+	return len(purchases)
+}
+
+func collectSummaryDiscounts(summary []entry, items []*item) []discount {
 	var discounts []discount
 	if tenderIndex := slices.IndexFunc(summary, isTender); tenderIndex >= 0 {
 		summary = summary[:tenderIndex]
 	}
-	isTotal := func(e entry) bool { return e.kind == kindTotal }
 	for index, e := range summary {
+		precedesTotal := slices.ContainsFunc(summary[index:], isTotal)
 		// An unsigned coupon after the final total is a means of payment.
-		if e.amount > 0 && slices.ContainsFunc(summary[:index], isTotal) && !slices.ContainsFunc(summary[index:], isTotal) {
+		if e.amount == 0 || (e.amount > 0 && slices.ContainsFunc(summary[:index], isTotal) && !precedesTotal) {
 			continue
 		}
-		isRepeated := slices.ContainsFunc(discounts, func(d discount) bool { return d.target == nil && d.amount == e.amount.abs() })
-		if e.kind == kindDiscount && e.amount != 0 && !isRepeated {
-			discounts = append(discounts, discount{amount: e.amount.abs(), class: classSummary, target: findNamedItem(e, priced, nil), detachedText: e.body})
+		found := discount{amount: e.amount.abs(), class: classSummary, text: e.body, isDetached: true}
+		isRepeated := slices.ContainsFunc(discounts, func(d discount) bool { return d.target == nil && d.amount == found.amount })
+		if e.kind == kindDiscount {
+			found.target = findDiscountedItem(e, items, nil)
+		}
+		if (e.kind == kindDiscount && (!isRepeated || found.target != nil)) || (e.kind == kindSavingsTotal && precedesTotal && len(discounts) == 0) {
+			discounts = append(discounts, found)
 		}
 	}
 	return discounts
 }
 
 // classifyDiscount treats an unsigned discount as signed when a row with the same label has a sign,
-// because a minus is the character that the recogniser misses most.
-func classifyDiscount(e entry, entries []entry) discountClass {
-	if e.kind == kindSavingNotice {
+// because a minus is the character that the recogniser misses most. target may be nil.
+func classifyDiscount(e entry, target *item, entries []entry) discountClass {
+	hasSignedTwin := slices.ContainsFunc(entries, func(other entry) bool { return other.amount < 0 && haveSameLabel(other.body, e.body) })
+	switch {
+	case e.kind == kindSavingNotice:
 		return classNotice
-	}
-	label := createLabel(e.body)
-	if couponCodes.MatchString(e.body) || slices.ContainsFunc(entries, func(other entry) bool { return other.amount < 0 && createLabel(other.body) == label }) {
+	case hasSignedTwin || couponCodes.MatchString(e.body):
 		return classSigned
+	case isSavingLabel(createLabel(e.body)) || (target != nil && e.amount > target.price):
+		return classSaving
+	default:
+		return classCoupon
 	}
-	return classUnsigned
 }
 
-// findNamedItem returns the item whose code or name the discount repeats, or nil. A tie goes to above.
-func findNamedItem(e entry, items []*item, above *item) *item {
-	words := listProductWords(e.description)
-	codes := codeDigits.FindAllString(e.body, -1)
-	var best *item
-	bestScore := 0
-	for _, candidate := range items {
-		isBelow := above != nil && candidate.first > above.first
-		score := countSharedWords(words, candidate.description)
-		if 2*score <= len(words) || isBelow {
-			score = 0
-		}
-		if slices.ContainsFunc(codeDigits.FindAllString(candidate.rawText, -1), func(code string) bool { return slices.Contains(codes, code) }) {
-			score = len(words) + 1
-		}
-		if score > bestScore || (score > 0 && score == bestScore && !isBelow) {
-			best, bestScore = candidate, score
-		}
-	}
-	if above != nil && bestScore <= len(words) && countSharedWords(words, above.description) > 0 {
-		return above
-	}
-	return best
+func haveSameLabel(first, second string) bool {
+	const minSimilarity = 0.75
+	return computeSimilarity(createLabel(first), createLabel(second)) >= minSimilarity
 }
 
-// listProductWords returns the words of a discount's text that can name a product.
-func listProductWords(text string) []string {
-	return slices.DeleteFunc(listWords(text), func(word string) bool {
-		return len(word) < 3 || offerWords[word] || matchLabelRules(correctWord(word)) != kindText
-	})
-}
-
-func countSharedWords(words []string, description string) int {
-	letters := keepAlphanumerics(description)
-	count := 0
-	for _, word := range words {
-		if strings.Contains(letters, word) {
-			count++
+// markIncludedSavings finds the discounts that lead from an item's regular price to its printed price.
+// They are for information, and so are those with the same label under an item with no regular price.
+func markIncludedSavings(discounts []discount) {
+	sums := make(map[*item]money)
+	for _, d := range discounts {
+		sums[d.target] += d.amount
+	}
+	isIncluded := func(d discount) bool {
+		if d.target == nil || d.amount == 0 {
+			return false
+		}
+		reduction := d.target.regularPrice - d.target.price
+		return reduction == d.amount || reduction == sums[d.target]
+	}
+	for index, d := range discounts {
+		if isIncluded(d) || slices.ContainsFunc(discounts, func(other discount) bool { return isIncluded(other) && haveSameLabel(other.text, d.text) }) {
+			discounts[index].class = classNotice
 		}
 	}
-	return count
 }
 
 // applyDiscounts returns the net price of each item, and the sum of the discounts that no item can take.

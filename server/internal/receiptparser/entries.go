@@ -24,6 +24,8 @@ const (
 	kindExpiry
 	kindHeader
 	kindNote
+	// kindSavingsTotal is the sum of the savings, which may be printed nowhere else.
+	kindSavingsTotal
 	kindSubtotal
 	kindTotal
 	kindTax
@@ -47,9 +49,15 @@ type entry struct {
 	// body is the text before the amount, and description is body without measure, codes and flags.
 	body, description string
 	// amount is 0 when the row has none.
-	amount  money
-	flags   string
-	measure *measure
+	amount money
+	// garbledAmount is what the digits of an illegible amount suggest, or 0.
+	garbledAmount money
+	flags         string
+	measure       *measure
+}
+
+func (e entry) hasUnitPrice() bool {
+	return e.measure != nil && len(e.measure.unitPrices) > 0
 }
 
 var (
@@ -58,12 +66,16 @@ var (
 	// taxAndBalance matches the row "TAX .50 BAL 20.50".
 	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
 	// couponCodes matches a coupon that refers to its item, as in "340761 /662821" and "TPD/BUTTER".
-	couponCodes  = regexp.MustCompile(`^\D{0,3}(?:\d{5,} *[A-Z]{0,3} */ *\d{4,}$|\d* *[TI]P[DO0] */)`)
-	pointsSuffix = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
+	couponCodes = regexp.MustCompile(`^\D{0,3}(?:\d{5,} *[A-Z]{0,3} */ *\d{4,}$|\d* *[TI]P[DO0] */)`)
+	// bracketedRow matches a remark such as "(Disc: 0.50)".
+	bracketedRow        = regexp.MustCompile(`^\([A-Za-z][^()-]*\)$`)
+	dateInRow           = regexp.MustCompile(`(?:^|[^\d/.-])(?:\d\d?[/-]\d\d?[/-]|\d\d\.\d\d\.)(?:20)?\d\d(?:$|[^\d.,/])`)
+	isReducedPriceLabel = matchWhole(`reduced clearance special offer promo`, `price to clear`)
+	pointsSuffix        = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
 	// priceBeforeOffer matches the former price in "15% off $3.00" and "Saved $0.50 off $3.00".
 	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *off ?[$£€]\d*[.,]\d\d$`)
 	// taxOnBase matches a tax row that states its rate and the amount taxed, whatever names the region.
-	taxOnBase = regexp.MustCompile(`(?i)\b(?:` + taxWords + `)[ \d.,@]*% *(?:on|of)\b`)
+	taxOnBase = regexp.MustCompile(`(?i)\b(?:` + strings.Join(strings.Fields(taxWords), "|") + `)[ \d.,@]*% *(?:on|of)\b`)
 	// discountedCount matches "2 x 3.00 (Disc: 0.50)" before an amount. The amount is net, so only the count is kept.
 	discountedCount = regexp.MustCompile(`(?i)\b(\d{1,2}) *[x@] *\D?[\d.,]+ *\((?:disc|save)[a-z]*[ :.]*\D?[\d.,]+\)( +\D?\d)`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
@@ -80,7 +92,12 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 		}
 		parsed := f.parseEntry(r)
 		// "Was 3.00 now 2.00" under a name with no price is that product's only price.
-		if parsed.kind == kindNetPrice && len(entries) > 0 && entries[len(entries)-1].kind == kindText {
+		isReducedPrice := parsed.kind == kindDiscount && parsed.amount > 0 && isReducedPriceLabel(createLabel(parsed.body))
+		if (parsed.kind == kindNetPrice || isReducedPrice) && endsWithUnpricedName(entries) {
+			parsed.kind = kindDetail
+		}
+		// A weight that gives the price above it belongs to that product, whatever other words its row has.
+		if last := len(entries) - 1; parsed.kind == kindText && last >= 0 && parsed.hasUnitPrice() && parsed.measure.isWeight() && parsed.measure.explainsAmount(entries[last].amount) {
 			parsed.kind = kindDetail
 		}
 		// A name with no price, repeated over a deduction, is the first row of that discount.
@@ -91,6 +108,18 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 		entries = append(entries, parsed)
 	}
 	return entries
+}
+
+// endsWithUnpricedName reports whether the last entry, apart from annotations, is a name with no price and
+// not the end of a wrapped one.
+func endsWithUnpricedName(entries []entry) bool {
+	for index, e := range slices.Backward(entries) {
+		if !isAnnotation(e) {
+			isWrapped := index > 0 && entries[index-1].kind == kindItem && len(entries[index-1].description) >= minWrapLength
+			return e.kind == kindText && !isWrapped
+		}
+	}
+	return false
 }
 
 // repeatsName reports whether e is unpriced text that repeats the description of an earlier item.
@@ -105,6 +134,9 @@ func (f moneyFormat) parseEntry(r row) entry {
 	r.text = discountedCount.ReplaceAllString(f.repairNumbers(r.text), "Qty $1$2")
 	body, printed, hasAmount := f.splitAmount(r.text)
 	parsed := entry{row: r, kind: classifyRow(r.text, body, hasAmount), body: body, amount: printed.value, flags: printed.flags}
+	if parsed.kind == kindDiscount && hasAmount && parsed.amount == 0 {
+		parsed.kind = kindNote
+	}
 	if parsed.kind != kindText {
 		parsed.description = cleanDescription(body)
 		return parsed
@@ -112,11 +144,22 @@ func (f moneyFormat) parseEntry(r row) entry {
 
 	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
 	description, found := f.splitMeasure(body)
+	if name, inColumns := f.splitNumberColumns(body, parsed.amount); inColumns != nil {
+		if found == nil || !found.explainsAmount(parsed.amount) || f.number.MatchString(description) || (inColumns.isWeight() && !found.isWeight()) {
+			description, found = name, inColumns
+		}
+	}
 	isSetApart := strings.HasPrefix(r.text, body+cellSeparator) || (found != nil && found.explainsAmount(parsed.amount))
 	isRowAmount := r.reach >= minAmountReach || (hasDescription(description) && isSetApart)
 	if hasAmount && parsed.amount >= 0 && (isUnitPrice || !isRowAmount) {
 		parsed.body, parsed.amount, hasAmount = r.text, 0, false
 		description, found = f.splitMeasure(r.text)
+	}
+	if !hasAmount {
+		if cell, amount := f.findGarbledAmount(r); amount > 0 {
+			parsed.garbledAmount = amount
+			description, found = f.splitMeasure(strings.TrimSuffix(r.text, cell))
+		}
 	}
 	parsed.description, parsed.measure = cleanDescription(description), found
 	switch {
@@ -146,6 +189,10 @@ func classifyRow(text, body string, hasAmount bool) entryKind {
 		return kindTax
 	case hasAmount && couponCodes.MatchString(body):
 		return kindDiscount
+	case kind == kindText && dateInRow.MatchString(text) && !expiryLabel.MatchString(text):
+		return kindNote
+	case kind == kindDiscount && bracketedRow.MatchString(text):
+		return kindSavingNotice
 	case hasAmount && kind == kindHeader:
 		// A till that has no name for a product prints its department.
 		return kindText
@@ -159,5 +206,5 @@ func classifyRow(text, body string, hasAmount bool) entryKind {
 
 // isWrappedSize reports whether a row with no words is the end of a description, such as "500g".
 func isWrappedSize(parsed entry) bool {
-	return parsed.amount == 0 && parsed.measure == nil && countLetters(parsed.description) > 0
+	return parsed.amount == 0 && parsed.measure == nil && countLetters(parsed.description) > 0 && findCode(parsed.text) == ""
 }

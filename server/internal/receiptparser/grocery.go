@@ -5,14 +5,32 @@ import (
 	"slices"
 )
 
-// grocerWords matches a header that says that the shop sells food.
-var grocerWords = regexp.MustCompile(`(?i)super ?m[ae]r[kc]|hyper ?mar|grocer|mini ?mar|cash ?(?:&|and|n) ?carry|\bfoods?\b|\bmarket\b|butcher`)
+var (
+	// grocerWords matches a header that says that the shop sells food.
+	grocerWords = regexp.MustCompile(`(?i)super ?m[ae]r[kc]|hyper ?mar|grocer|mini ?mar|cash ?(?:&|and|n) ?carry|\bfoods?\b|\bmarket\b|butcher|` +
+		`kirana|provision|fruit|fishmonger|farm ?shop`)
+	// priceListWords matches the wording of a menu or an advertisement.
+	priceListWords = regexp.MustCompile(`(?i)\bmenu\b|price ?list|\b(?:lunch|dinner|weekly|daily|today'?s|week'?s) (?:specials|deals|offers|ad)\b|` +
+		`prices (?:valid|effective|good)|shopping list|while (?:stocks?|supplies) last`)
+	// marketAddress matches an address that is named after a market.
+	marketAddress = regexp.MustCompile(`(?i)market (?:st|street|place|pl|square|sq|road|rd|way|lane)\b`)
+	// otherTradeWords matches the words by which a shop that sells little or no food describes itself.
+	otherTradeWords = regexp.MustCompile(`(?i)hardware|\bdiy\b|home improvement|builders|timber|lumber|garden cent|\bauto(?:motive| parts)|motors?\b|` +
+		`fashion|clothing|apparel|outfitters|boutique|footwear|jewel+ery|jewelry|furniture|electronics|stationer|\bbook(?:s|shop|store)?\b|` +
+		`pharmacy|chemist|salon|cosmetics|parking|car park|\bpump\b|pet (?:shop|store|supplies)`)
+	// tableServiceWords matches what a restaurant's bill prints and a shop's receipt does not.
+	tableServiceWords = regexp.MustCompile(`(?i)\b(?:table|tbl|guests?|covers?|pax|seat)(?: no| count)?[ .:#]*\d{1,3}\b|` +
+		`\b(?:server|waiter|waitress|gratuity|dine[ -]?in|eat[ -]in|restaurant|restoran|bistro|service charge|suggested tip|drive[ -]?thru)\b`)
+)
 
 // hasReceiptLayout tells a receipt from a flyer or a label. A receipt has totals, or is a section of one
 // in which most amounts end a row and little else is printed between them.
 func (f moneyFormat) hasReceiptLayout(parts sections) bool {
 	if slices.ContainsFunc(parts.summary, func(e entry) bool { return e.kind.isSummary() && e.amount != 0 }) {
 		return true
+	}
+	if slices.ContainsFunc(slices.Concat(parts.header, parts.purchases), func(e entry) bool { return priceListWords.MatchString(e.text) }) {
+		return false
 	}
 	amountCount, strayAmountCount, textCount := 0, 0, 0
 	for _, e := range parts.purchases {
@@ -22,19 +40,24 @@ func (f moneyFormat) hasReceiptLayout(parts sections) bool {
 		case e.kind == kindText && amountCount > 0:
 			textCount++
 		}
-		if e.kind == kindText && f.number.MatchString(e.body) {
+		// The prices of products that stand side by side do not multiply out.
+		isRowOfPrices := isDetachedAmount(e) && e.hasUnitPrice() && !e.measure.isWeight() && !e.measure.explainsAmount(e.amount)
+		if isRowOfPrices || (e.kind == kindText && f.number.MatchString(e.body)) {
 			strayAmountCount++
 		}
 	}
 	return amountCount >= 2 && amountCount > 2*strayAmountCount && 3*amountCount >= 2*textCount
 }
 
-// hasGroceries reports whether the shop is a grocer or enough lines name foods.
-// Among many unknown names, a few resemble a food
-// by chance. Lines that are known not to be food are left out, because a grocer sells those too.
-func hasGroceries(header []entry, lines []Line) bool {
-	const minFoodShare, sufficientFoodScore, uncertainFoodScore = 0.2, 4, 0.4
-	if slices.ContainsFunc(header, func(e entry) bool { return grocerWords.MatchString(e.text) }) {
+// hasGroceries reports whether the shop is a grocer or enough lines name foods. Among many unknown names,
+// a few resemble a food by chance. Lines that are known not to be food count against it only at a shop
+// of another trade, because a grocer sells those too.
+func hasGroceries(parts sections, lines []Line) bool {
+	const minFoodShare, minFoodShareInOtherTrade, sufficientFoodScore, uncertainFoodScore = 0.2, 0.5, 4, 0.4
+	if isRestaurantBill(parts) {
+		return false
+	}
+	if slices.ContainsFunc(parts.header, func(e entry) bool { return grocerWords.MatchString(marketAddress.ReplaceAllString(e.text, "")) }) {
 		return len(lines) > 0
 	}
 	foodScore, candidateCount := 0.0, 0
@@ -48,5 +71,21 @@ func hasGroceries(header []entry, lines []Line) bool {
 			foodScore++
 		}
 	}
-	return foodScore > 0 && foodScore >= min(minFoodShare*float64(candidateCount), sufficientFoodScore)
+	minScore := minFoodShare * float64(candidateCount)
+	if slices.ContainsFunc(parts.header, func(e entry) bool { return e.kind == kindText && otherTradeWords.MatchString(e.text) }) {
+		minScore = minFoodShareInOtherTrade * float64(len(lines))
+	}
+	return foodScore > 0 && foodScore >= min(minScore, sufficientFoodScore)
+}
+
+// isRestaurantBill reports whether the rows around the purchases have several marks of table service.
+func isRestaurantBill(parts sections) bool {
+	const minMarkCount = 2
+	marks := make(map[string]bool)
+	for _, e := range slices.Concat(parts.header, parts.summary) {
+		for _, mark := range tableServiceWords.FindAllString(e.text, -1) {
+			marks[listWords(mark)[0]] = true
+		}
+	}
+	return len(marks) >= minMarkCount
 }

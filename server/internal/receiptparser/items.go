@@ -1,6 +1,10 @@
 package receiptparser
 
-import "slices"
+import (
+	"slices"
+
+	"github.com/shopspring/decimal"
+)
 
 // item is one product while the receipt is being assembled.
 type item struct {
@@ -8,7 +12,11 @@ type item struct {
 	first, last          int
 	rawText, description string
 	// price is the printed amount before discounts, or 0 when it is not legible.
-	price   money
+	price money
+	// garbledPrice is what the digits of an illegible price suggest, or 0.
+	garbledPrice money
+	// indent is that of the row with the description.
+	indent  float64
 	flags   string
 	measure *measure
 	// regularPrice is the price before a saving that price already includes, or 0.
@@ -17,10 +25,28 @@ type item struct {
 	expiryText string
 	// isPriceUncertain is true when price was computed or corrected rather than read.
 	isPriceUncertain bool
-	// isUnknown is true when the description names no known product.
-	isUnknown bool
+	// isIdentified is true when the description certainly names a known product or a fee.
+	isIdentified bool
 	// isNonFood is true when the description names a fee or a product that is not food.
 	isNonFood bool
+}
+
+// getWeight returns zero for an item that was not weighed. isCertain is false when the weight does not
+// multiply out to the price.
+func (i *item) getWeight() (weight decimal.Decimal, isCertain bool) {
+	if i.measure == nil || !i.measure.isWeight() {
+		return decimal.Zero, true
+	}
+	weight, isCertain = i.measure.correctWeight(i.price, i.regularPrice)
+	if i.measure.weightUnit == "" && !isCertain {
+		return decimal.Zero, true
+	}
+	return weight, isCertain
+}
+
+// hasProvenMeasure reports whether the item's weight or count multiplies out to its price.
+func (i *item) hasProvenMeasure() bool {
+	return i.measure != nil && i.measure.explainsAmount(i.price)
 }
 
 // assembleItems folds the purchase entries into products. A row of text that belongs to no priced product
@@ -48,6 +74,7 @@ func assembleItems(entries []entry) []*item {
 
 func newItem(e entry, index int) *item {
 	created := &item{first: index, last: index, rawText: e.text, description: e.description, price: e.amount, flags: e.flags, measure: e.measure}
+	created.garbledPrice, created.indent = e.garbledAmount, e.indent
 	// Two amounts that do not multiply out are the columns "price" and "you pay".
 	if m := e.measure; m != nil && !m.isWeight() && m.count == 0 && len(m.unitPrices) > 0 && !m.explainsAmount(e.amount) {
 		created.regularPrice = money(m.unitPrices[0])
@@ -71,15 +98,17 @@ func findNeighbours(items []*item, index int) (above, below *item) {
 // it explains neither or both, it follows the direction of the other measures on the receipt.
 func attachMeasures(entries []entry, owners, items []*item) {
 	explains := func(e entry, candidate *item) bool {
-		return candidate != nil && candidate.measure == nil && e.measure.explainsAmount(candidate.price)
+		return candidate != nil && !candidate.hasProvenMeasure() &&
+			(e.measure.explainsAmount(candidate.price) || e.measure.explainsAmount(candidate.regularPrice))
 	}
+	priced := slices.DeleteFunc(slices.Clone(items), isUnpriced)
 	var indexes []int
 	belowExcess := 0
 	for index, e := range entries {
 		if e.kind != kindDetail || e.measure == nil || owners[index] != nil {
 			continue
 		}
-		above, below := findNeighbours(items, index)
+		above, below := findNeighbours(priced, index)
 		if !explains(e, above) && measuresNextDiscount(entries, index) {
 			continue
 		}
@@ -93,14 +122,18 @@ func attachMeasures(entries []entry, owners, items []*item) {
 	}
 	for _, index := range indexes {
 		e := entries[index]
-		owner, other := findNeighbours(items, index)
+		// Stray text can stand between a measure and the price that it explains.
+		owner, other := findNeighbours(priced, index)
+		if !explains(e, owner) && !explains(e, other) {
+			owner, other = findNeighbours(items, index)
+		}
 		if belowExcess > 0 || owner == nil || (other != nil && weighedMark.MatchString(other.rawText) && e.measure.isWeight()) {
 			owner, other = other, owner
 		}
 		if !explains(e, owner) && explains(e, other) {
 			owner = other
 		}
-		if owner != nil && (owner.measure == nil || (!owner.measure.isWeight() && e.measure.isWeight())) {
+		if owner != nil && (owner.measure == nil || explains(e, owner) || (!owner.measure.isWeight() && e.measure.isWeight())) {
 			owner.measure = e.measure
 		}
 	}

@@ -84,14 +84,17 @@ func (a assembly) areNamesBelowAmounts() bool {
 }
 
 // findTextAbove returns the index of the row that would name the amount at index, or -1. It passes over
-// annotations, and over a short row under a long one, which is a wrapped word or another script.
+// annotations, a pack size, and a short row under a long one, which is a wrapped word or another script.
 func (a assembly) findTextAbove(index int) int {
 	index--
 	for index >= 0 && isAnnotation(a.entries[index]) {
 		index--
 	}
-	if a.isFreeText(index) && a.isFreeText(index-1) &&
-		countLetters(a.entries[index].description) <= maxFragmentLetterCount && len(a.entries[index-1].description) >= minWrapLength {
+	if !a.isFreeText(index) || !a.isFreeText(index-1) {
+		return index
+	}
+	text := a.entries[index].description
+	if !hasDescription(text) || (countLetters(text) <= maxFragmentLetterCount && len(a.entries[index-1].description) >= minWrapLength) {
 		return index - 1
 	}
 	return index
@@ -105,14 +108,27 @@ func (a assembly) joinAmount(amountIndex, textIndex int) {
 	joined.price, joined.flags = priced.amount, priced.flags
 	for index := joined.first; index <= joined.last; index++ {
 		a.owners[index] = joined
-		if e := a.entries[index]; e.measure != nil {
-			joined.measure = e.measure
-		}
+		joined.measure = combineMeasures(joined.measure, a.entries[index].measure)
 		if e := a.entries[index]; e.kind == kindText && index != textIndex {
 			joined.appendText(e)
 		}
 	}
 	joined.rawText += cellSeparator + priced.text
+}
+
+// combineMeasures returns the later of two measures of one item, unless it is only the rate of an earlier
+// weight. Either may be nil.
+func combineMeasures(earlier, later *measure) *measure {
+	switch {
+	case later == nil:
+		return earlier
+	case earlier == nil || !earlier.isWeight() || later.isWeight():
+		return later
+	case len(earlier.unitPrices) == 0:
+		return &measure{weight: earlier.weight, weightUnit: earlier.weightUnit, unitPrices: later.unitPrices}
+	default:
+		return earlier
+	}
 }
 
 // addPacks adds the row at index to the item above. Packs beyond the limit of an offer have such a row.

@@ -29,8 +29,6 @@ type measure struct {
 }
 
 var (
-	// weightPattern allows a gross weight in brackets, and the usual misreadings of "kg" and "lb".
-	weightPattern = regexp.MustCompile(`(?i)(\d*[.,]\d{1,3}?|\d+?) *(?:\([\d., ]+\) *)?(k[g9qa]|[l1i|] ?bs?|oz|g\b)|(\d*[.,]\d{2,3}) +([1l]6)\b`)
 	// countPattern matches "2 @", "2 x", "3EA @" and "Qty 2".
 	countPattern = regexp.MustCompile(`(?i)(?:^|[\s(])(?:[qo0]ty:? *(\d{1,2})\b|(\d{1,2})(?:[.,]0+)? *` + packUnit + `? *(?:[@x×*]|at\b))`)
 	// bareWeightPattern matches a fractional quantity with no unit, before a unit price.
@@ -45,20 +43,18 @@ var (
 	countRowPattern = regexp.MustCompile(`(?i)^\W*\d{1,2}(?:[.,]\d{1,3})? *(?:` + packUnit + ` *[@x×*]?|[@×*]|x ) *(?:\d+ *(?:/|for) *)?` + currencySign + `? *\d*[.,]\d\d(?:$|[^\dlLgGkK])`)
 	// countColumnPattern matches a count with no unit price at the end of a description.
 	countColumnPattern = regexp.MustCompile(`(?i)(?:\s+qty:? *|  x ?)(\d{1,2})$`)
-	rateMarker         = regexp.MustCompile(`(?i)@|/|^ *(?:net *)?[x×*] `)
-	tareLabel          = regexp.MustCompile(`(?i)tare`)
 	leadingDigits      = regexp.MustCompile(`^\D*(\d+)`)
 
-	measureWords = createSet(`kg kgs lb lbs oz net each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units eur rm rp lmt limit or min`)
+	// isMeasureWord matches the words of a measure, also when they are joined or misread.
+	isMeasureWord = matchWhole(`kg kgs kq ks lb lbs ib ibs oz net nei nel nft met het each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units lmt limit or min
+		scale scl weighed wgt kilo nos pkt barcode sku upc plu ean hsn`+currencyWords, "")
 )
 
 // hasDescription reports whether text has words other than flags and those of a measure.
 func hasDescription(text string) bool {
 	letterCount := 0
 	for _, word := range listWords(digitsInWord.ReplaceAllStringFunc(text, lowerCaseLookalikes.Replace)) {
-		// A three-letter word after a weight unit is a misread "NET".
-		isMisreadNet := len(word) == 3 && strings.HasPrefix(word, "ne")
-		if len(word) > 1 && !measureWords[word] && !isMisreadNet {
+		if len(word) > 1 && !isMeasureWord(word) {
 			letterCount += len(word)
 		}
 	}
@@ -90,46 +86,6 @@ func (f moneyFormat) splitMeasure(body string) (description string, found *measu
 		return body, nil
 	}
 	return body[:countStart], f.parseCount(body[countStart:])
-}
-
-// splitWeight finds a weight that stands alone or is followed by a unit price. Any other is a pack size.
-func (f moneyFormat) splitWeight(body string) (description string, found *measure) {
-	for _, match := range weightPattern.FindAllStringSubmatchIndex(body, -1) {
-		numberGroup := 2
-		if match[numberGroup] < 0 {
-			numberGroup = 6
-		}
-		number, unit := body[match[numberGroup]:match[numberGroup+1]], body[match[numberGroup+2]:match[numberGroup+3]]
-		before, after := body[:match[0]], body[match[1]:]
-		isFractional := parseDecimal(number).Exponent() <= -2
-		unitPrice := f.number.FindString(after)
-		// With a description before it and no "@" or "/", a weight is a pack size before a price column.
-		isRate := unitPrice != "" && (rateMarker.MatchString(after) || (isFractional && !hasDescription(before)))
-		isAlone := isFractional && !hasDescription(before) && !tareLabel.MatchString(before)
-		if (hasDescription(after) && !strings.Contains(after, "@")) || (!isRate && !isAlone) {
-			continue
-		}
-		found = &measure{weight: parseDecimal(number), weightUnit: normalizeWeightUnit(unit)}
-		if isRate {
-			found.unitPrices = []float64{float64(f.parseNumber(unitPrice))}
-		}
-		if found.weightUnit == "g" {
-			found.weight, found.weightUnit = found.weight.Shift(-3), "kg"
-		}
-		return before, found
-	}
-	return body, nil
-}
-
-func normalizeWeightUnit(unit string) string {
-	switch unit = strings.ToLower(unit); {
-	case unit[0] == 'k':
-		return "kg"
-	case unit == "oz" || unit == "g":
-		return unit
-	default:
-		return "lb"
-	}
 }
 
 // parseCount reads text, which has no description, as a count or a weight with no unit. It returns nil
@@ -207,20 +163,12 @@ func (m *measure) computeAmount() money {
 	return money(math.Round(float64(m.count) * m.unitPrices[0]))
 }
 
-// correctWeight returns the weight, with a decimal point restored when only that makes it give amount.
-func (m *measure) correctWeight(amount money) decimal.Decimal {
-	for _, shift := range []int32{0, -2, -3} {
-		if shifted := (measure{weight: m.weight.Shift(shift), unitPrices: m.unitPrices}); shifted.explainsAmount(amount) {
-			return shifted.weight
-		}
-	}
-	return m.weight
-}
-
 // explainsAmount reports whether the measure multiplies out to amount.
 func (m *measure) explainsAmount(amount money) bool {
 	if m.isWeight() {
-		return amount > 0 && (m.computeAmount()-amount).abs() <= 1
+		// A weight is rounded for print, and the amount may have been computed before that.
+		const maxRelativeError = 0.002
+		return amount > 0 && (m.computeAmount()-amount).abs() <= max(1, money(maxRelativeError*float64(amount)))
 	}
 	return m.findCount(amount) > 0
 }

@@ -20,7 +20,7 @@ const (
 	// currencySign includes the letters that the recogniser returns for £ and €, which it does not know.
 	currencySign = `(?:(?:\b(?:NZ|AU|US|CA|HK|[ACSR]))?[$£€¥￥₹₩]|\b(?:RM|R[ps]\.?|GBP|EUR|USD|CHF)|\b[EfFCLSs])`
 	// amountFlags matches the tax and promotion marks after an amount, and a currency that follows it.
-	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*×#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}-?`
+	amountFlags = `(?:\s*(?:[A-Za-z]{1,4}|[*×#^&<>+€$.,:;'"|_~]{1,2})|\s+\d[A-Z]{0,2}){0,3}(?:-| ?/[-=])?`
 )
 
 // moneyFormat is the way that one receipt prints amounts.
@@ -43,22 +43,16 @@ func newMoneyFormat(decimalPlaces int32, number string) moneyFormat {
 
 var (
 	wholeFormat        = newMoneyFormat(0, `\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,7}`)
-	twoDecimalFormat   = newMoneyFormat(2, `\d{1,2},\d{3}\.\d\d|\d{1,2}\.\d{3},\d\d|\d{0,5}[.,]\d\d`)
+	twoDecimalFormat   = newMoneyFormat(2, `\d{1,3},\d{3}\.\d\d|\d{1,3}\.\d{3},\d\d|\d{0,5}[.,]\d\d`)
 	threeDecimalFormat = newMoneyFormat(3, `\d{0,4}[.,]\d{3}`)
 
 	// unitSuffix matches flags that show the number before them to be a size or a rate.
-	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|litres?|liters?|ml|cl|oz|each|ea|pts?|[ap]m)\b|l\b|(?-i: ?m?g)$)`)
+	unitSuffix = regexp.MustCompile(`(?i)^(?:\s*(?:kg|lbs?|1b|ltr?|litres?|liters?|ml|cl|oz|each|ea|cups?|tb?sp|pts?|[ap]m)\b|l\b|(?-i: ?m?g)$)`)
 	// signBeforeSymbol matches a minus sign before a currency sign that was read as any other character.
 	signBeforeSymbol = regexp.MustCompile(`(?:^| )-[^\d\s] ?$`)
-	// spacedNumber matches a decimal separator that the recogniser has surrounded with spaces.
-	spacedNumber = regexp.MustCompile(`(\d) {0,2}([.,]) {0,2}(\d{2,3}(?:$|[^\d.,]))`)
-	// lettersInNumber matches an amount in which a zero may have been read as a letter.
-	lettersInNumber = regexp.MustCompile(`(?:^|[^A-Za-z]|\b[EfFC])[\dOo]{1,3}[.,][\dOo]{2}`)
-	// letterForOne matches an amount whose only whole digit, a 1, was read as a letter.
-	letterForOne = regexp.MustCompile(`([ $£])[IlT]([.,]\d\d\b)`)
-	// missingSeparator matches a last cell that is an amount whose decimal point is too faint to read.
-	missingSeparator = regexp.MustCompile(`(  [-$£]{0,2}\d{1,3})(?: {1,2}|['·:;-])(\d\d-?(?: {0,2}[A-Z*]{1,2})?)$`)
-	zeroLookalikes   = strings.NewReplacer("O", "0", "o", "0")
+
+	// wholeAmountCurrencies have coins below 1, which many shops neither use nor print.
+	wholeAmountCurrencies = createSet("INR THB PHP LKR NPR BDT KES NGN")
 )
 
 // chooseMoneyFormat returns the format of currencyCode. Shops print some currencies, such as the forint
@@ -68,10 +62,10 @@ func chooseMoneyFormat(currencyCode string, texts []string) moneyFormat {
 	if err != nil {
 		return twoDecimalFormat
 	}
-	switch cashDecimalPlaces, _ := currency.Cash.Rounding(unit); cashDecimalPlaces {
-	case 3:
+	switch cashDecimalPlaces, _ := currency.Cash.Rounding(unit); {
+	case cashDecimalPlaces == 3:
 		return threeDecimalFormat
-	case 0:
+	case cashDecimalPlaces == 0 || wholeAmountCurrencies[currencyCode]:
 		decimalAmountCount := 0
 		for _, text := range texts {
 			if _, printed, hasAmount := twoDecimalFormat.splitAmount(text); hasAmount && !printed.hasExtraZero {
@@ -94,22 +88,6 @@ type printedAmount struct {
 	hasExtraZero bool
 }
 
-// repairNumbers corrects the recogniser's usual faults in amounts and weights.
-func (f moneyFormat) repairNumbers(text string) string {
-	text = lettersInNumber.ReplaceAllStringFunc(text, func(number string) string {
-		if !strings.ContainsAny(number, "0123456789") {
-			return number
-		}
-		return zeroLookalikes.Replace(number)
-	})
-	text = letterForOne.ReplaceAllString(text, "${1}1$2")
-	text = spacedNumber.ReplaceAllString(text, "$1$2$3")
-	if f.decimalPlaces == 2 {
-		text = missingSeparator.ReplaceAllString(text, "$1.$2")
-	}
-	return text
-}
-
 // splitAmount separates the amount at the end of text from the body before it.
 func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount, hasAmount bool) {
 	match := f.trailingAmount.FindStringSubmatch(text)
@@ -122,7 +100,7 @@ func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount
 	if sign := signBeforeSymbol.FindString(body + prefix); sign != "" {
 		body, prefix = strings.TrimSuffix(body+prefix, sign), sign
 	}
-	if isParenthesised || strings.ContainsAny(prefix, "-~") || strings.ContainsAny(suffix, "-~C") || strings.HasSuffix(flags, "-") {
+	if isParenthesised || strings.ContainsAny(prefix, "-~") || strings.ContainsAny(suffix, "-~C") || (strings.HasSuffix(flags, "-") && !strings.HasSuffix(flags, "/-")) {
 		amount.value = -amount.value
 	}
 	return strings.TrimSpace(body), amount, true

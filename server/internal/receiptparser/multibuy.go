@@ -10,7 +10,7 @@ import (
 )
 
 // multibuyTerms matches the terms of an offer: "2 for £3.50", "3 for 2" or "2 for 90p".
-var multibuyTerms = regexp.MustCompile(`(?i)(?:^|\D)([2-9]) ?f[o0]r ?\D? ?(\d{1,4}(?:[.,]\d\d?)?)([pc]\b)?`)
+var multibuyTerms = regexp.MustCompile(`(?i)(?:^|\D)([2-9]) ?f[o0da]r ?(?:RM|Rs\.?|\D)? ?(\d{1,4}(?:[.,]\d\d?)?)([pc]\b)?`)
 
 // multibuy is an offer on setSize packs.
 type multibuy struct {
@@ -52,24 +52,28 @@ func (m multibuy) countPacks(unitPrice, amount money) int {
 	return 0
 }
 
-// spreadMultibuys divides each multi-buy saving that is printed apart from its items among the items that
-// earned it. The last item takes the remainder of the division.
+// spreadMultibuys divides each saving that is printed apart from its items among those that earned it
+// or that it names. The last items take the remainder of the division.
 func (f moneyFormat) spreadMultibuys(discounts []discount, items []*item) []discount {
 	var spread []discount
 	for _, d := range discounts {
 		var qualifying []*item
-		if offer, isMultibuy := f.parseMultibuy(d.detachedText); isMultibuy {
-			qualifying = findQualifyingItems(offer, d, items)
+		if offer, isMultibuy := f.parseMultibuy(d.text); isMultibuy && d.isDetached {
+			if qualifying = findQualifyingItems(offer, d, items); qualifying == nil {
+				qualifying = findMixedSet(offer, d, items)
+			}
+		}
+		if len(qualifying) == 0 && d.isDetached && d.target != nil && !codeDigits.MatchString(d.text) {
+			qualifying = findItemsWithWords(listProductWords(d.text), items, 1)
 		}
 		if len(qualifying) == 0 {
 			spread = append(spread, d)
 			continue
 		}
 		count := money(len(qualifying))
-		for _, target := range qualifying {
-			spread = append(spread, discount{amount: d.amount / count, class: d.class, target: target})
+		for index, target := range qualifying {
+			spread = append(spread, discount{amount: (d.amount + money(index)) / count, class: d.class, target: target})
 		}
-		spread[len(spread)-1].amount += d.amount % count
 	}
 	return spread
 }
@@ -77,7 +81,7 @@ func (f moneyFormat) spreadMultibuys(discounts []discount, items []*item) []disc
 // findQualifyingItems returns the only set of equally priced items on which offer gives the saving d, or nil.
 // Where too many items have that price, the set is those that d names, or else the foods.
 func findQualifyingItems(offer multibuy, d discount, items []*item) []*item {
-	words := listProductWords(d.detachedText)
+	words := listProductWords(d.text)
 	for _, isExcluded := range []func(*item) bool{
 		func(candidate *item) bool { return countSharedWords(words, candidate.description) == 0 },
 		func(*item) bool { return false },
@@ -95,4 +99,40 @@ func findQualifyingItems(offer multibuy, d discount, items []*item) []*item {
 		}
 	}
 	return nil
+}
+
+// findMixedSet returns the only foods, at any prices, that make one set of offer and on which it gives the
+// saving d, or nil. A line of several packs counts as that many.
+func findMixedSet(offer multibuy, d discount, items []*item) []*item {
+	const maxSetSize, maxCandidateCount = 4, 40
+	countPacks := func(candidate *item) int {
+		if candidate.hasProvenMeasure() && !candidate.measure.isWeight() {
+			return candidate.measure.findCount(candidate.price)
+		}
+		return 1
+	}
+	// A pack in an offer costs more than its share of the set's price, and at most as much as the set.
+	candidates := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool {
+		unitPrice := candidate.price / money(countPacks(candidate))
+		return candidate.isNonFood || unitPrice*money(offer.setSize) <= offer.setPrice || unitPrice > offer.setPrice
+	})
+	if offer.setSize > maxSetSize || len(candidates) > maxCandidateCount {
+		return nil
+	}
+	var sets [][]*item
+	var extend func(chosen, remaining []*item, packCount int, sum money)
+	extend = func(chosen, remaining []*item, packCount int, sum money) {
+		if packCount == offer.setSize && sum == offer.setPrice+d.amount && (d.target == nil || slices.Contains(chosen, d.target)) {
+			sets = append(sets, slices.Clone(chosen))
+		}
+		for index := 0; index < len(remaining) && packCount < offer.setSize; index++ {
+			next := remaining[index]
+			extend(append(chosen, next), remaining[index+1:], packCount+countPacks(next), sum+next.price)
+		}
+	}
+	extend(make([]*item, 0, maxSetSize), candidates, 0, 0)
+	if len(sets) != 1 {
+		return nil
+	}
+	return sets[0]
 }

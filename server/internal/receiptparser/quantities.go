@@ -60,15 +60,15 @@ const produceAisle = "Fruit & veg"
 
 // computeQuantity returns the metric amount of count packs, or the printed weight. food may be nil.
 func computeQuantity(purchased *item, count int, food *ingredient.Food, currencyCode string) (total quantity.Quantity, isEstimated bool) {
-	if m := purchased.measure; m != nil && m.isWeight() && (m.weightUnit != "" || m.explainsAmount(purchased.price)) {
-		unit := m.weightUnit
+	if weight, _ := purchased.getWeight(); weight.IsPositive() {
+		unit := purchased.measure.weightUnit
 		if unit == "" && currencyCode == "USD" {
 			unit = "lb"
 		} else if unit == "" {
 			unit = "kg"
 		}
 		unitSize, _ := findPackSize("1 "+unit, nil, currencyCode)
-		return roundQuantity(scaleQuantity(unitSize, m.correctWeight(purchased.price))), false
+		return roundQuantity(scaleQuantity(unitSize, weight)), false
 	}
 	pack, isEstimated := choosePack(purchased.description, count, food, currencyCode)
 	return roundQuantity(scaleQuantity(pack, decimal.NewFromInt(int64(count)))), isEstimated

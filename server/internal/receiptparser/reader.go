@@ -24,13 +24,12 @@ func (r receiptReader) readRows(rows []row) Receipt {
 		return Receipt{}
 	}
 	items := removeVoidedItems(parts.purchases, assembleItems(parts.purchases))
-	discounts := collectDiscounts(parts, items)
 	items = slices.DeleteFunc(items, func(candidate *item) bool { return !r.isProduct(candidate, parts.purchases) })
 	for _, candidate := range items {
 		match := r.matchItem(candidate)
-		candidate.isUnknown, candidate.isNonFood = match.Food == nil && match.IsFood, !match.IsFood
+		candidate.isIdentified, candidate.isNonFood = !match.NeedsReview, !match.IsFood
 	}
-	discounts = r.format.spreadMultibuys(discounts, items)
+	discounts := r.format.spreadMultibuys(collectDiscounts(parts, items), items)
 	printed := readTotals(parts)
 	purchases := reconcileBasket(items, discounts, printed)
 	total := printed.chooseTotal(purchases.computeSum())
@@ -56,7 +55,7 @@ func (r receiptReader) readRows(rows []row) Receipt {
 		lines = append(lines, line)
 		signature.Lines = append(signature.Lines, SignatureLine{Text: keepAlphanumerics(line.Description), Price: int64(purchased.price)})
 	}
-	if !hasGroceries(parts.header, lines) {
+	if !hasGroceries(parts, lines) {
 		return Receipt{}
 	}
 	markLikelyNonFood(lines, purchases.items, parts.purchases)
@@ -77,13 +76,14 @@ func (r receiptReader) readRows(rows []row) Receipt {
 func (r receiptReader) createLine(purchased *item, column numberColumn, netPrice money, purchasedOn time.Time) Line {
 	count := extractCount(purchased, column)
 	match := r.matchItem(purchased)
+	_, isWeightCertain := purchased.getWeight()
 	line := Line{
 		RawText:       collapseSpaces(purchased.rawText),
 		Description:   purchased.description,
 		Match:         match,
 		Count:         decimal.NewFromInt(int64(count)),
 		PrintedExpiry: findExpiryDate(purchased.expiryText, r.options.Currency, purchasedOn),
-		NeedsReview:   match.NeedsReview || purchased.isPriceUncertain || purchased.price == 0,
+		NeedsReview:   match.NeedsReview || purchased.isPriceUncertain || purchased.price == 0 || !isWeightCertain,
 	}
 	line.Quantity, line.IsQuantityEstimated = computeQuantity(purchased, count, match.Food, r.options.Currency)
 	if purchased.price > 0 {
@@ -119,7 +119,8 @@ func (r receiptReader) isCertainFood(description string) bool {
 }
 
 // isProduct reports whether an item is a purchase and not stray text. One with no legible price must
-// have a measure, or stand at the margin among the priced rows and have a food's name or an item code.
+// have a measure, or stand at the margin among the priced rows and have a food's name, an item code or
+// digits in the amount column.
 func (r receiptReader) isProduct(candidate *item, purchases []entry) bool {
 	const maxIndent = 1.5
 	if candidate.price > 0 {
@@ -131,5 +132,6 @@ func (r receiptReader) isProduct(candidate *item, purchases []entry) bool {
 	firstPriced := slices.IndexFunc(purchases, isPurchase)
 	isAmongPriced := candidate.first >= firstPriced-1 && purchases[candidate.first].indent <= maxIndent
 	hasCode := candidate.first > firstPriced && findCode(candidate.rawText) != ""
-	return candidate.measure != nil || (isAmongPriced && (hasCode || r.isCertainFood(candidate.description)))
+	hasGarbledPrice := candidate.first > firstPriced && candidate.garbledPrice > 0
+	return candidate.measure != nil || (isAmongPriced && (hasCode || hasGarbledPrice || r.isCertainFood(candidate.description)))
 }

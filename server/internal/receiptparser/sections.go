@@ -1,6 +1,9 @@
 package receiptparser
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // sections divides the entries of a receipt by their role.
 type sections struct {
@@ -27,7 +30,26 @@ func splitSections(entries []entry, isFood foodPredicate) sections {
 		}
 		offset = end
 	}
+	reclassifyBySize(best.summary, sumPurchases(best.purchases))
 	return best
+}
+
+var isItemCountLabel = matchPart(`item qty`)
+
+// reclassifyBySize finds the summary rows whose amount does not fit their kind. "Total
+// incl. GST" is the total on one receipt and the tax on another, and "Taxable" can give the amount taxed.
+func reclassifyBySize(summary []entry, purchaseSum money) {
+	for index, e := range summary {
+		switch {
+		case e.kind == kindTotal && 4*e.amount < purchaseSum && isItemCountLabel(createLabel(e.body)) && !strings.ContainsAny(e.body, "123456789"):
+			summary[index].kind = kindNote
+		case (e.kind != kindTax && e.kind != kindRounding) || 2*e.amount <= purchaseSum:
+		case e.kind == kindRounding || startsLikeTotal(createLabel(e.body)):
+			summary[index].kind = kindTotal
+		default:
+			summary[index].kind = kindNote
+		}
+	}
 }
 
 // findPurchasesEnd returns the index after the last purchase of the block that starts at firstPriced.
@@ -120,20 +142,30 @@ func findResumedPurchase(entries []entry, start int, hasResumed bool, isFood foo
 	return -1
 }
 
-// markUnlabelledTotal recognises a total whose label is illegible or in an unknown language: it equals
-// the sum of the rows above it, and neither a food nor a much larger total follows it.
+// startsLikeTotal matches a label that no rule knows in full, and some products' names.
+var startsLikeTotal = matchPart(`^(|sub|grand|net|item|items)total ^balance`)
+
+// markUnlabelledTotal recognises a total whose label is illegible, unusual or in an unknown language. It
+// equals the sum of the rows above it, or is near that sum and starts like a total, and neither a food
+// nor a much larger total follows it.
 func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 	const minPurchaseCount, maxLaterAmountCount = 2, 6
 	end := findSummary(entries, 0)
 	for index, e := range entries[:end] {
-		if !isPurchase(e) || e.measure != nil || e.amount != sumPurchases(entries[:index]) {
+		if (!isPurchase(e) && e.kind != kindNote) || e.hasUnitPrice() || countPurchases(entries[:index]) < minPurchaseCount {
+			continue
+		}
+		sum := sumPurchases(entries[:index])
+		isNearSum := e.kind == kindItem && 4*(e.amount-sum).abs() <= sum && startsLikeTotal(createLabel(e.body))
+		if e.amount != sum && !isNearSum {
 			continue
 		}
 		hasLargerTotal := slices.ContainsFunc(entries[end:], func(later entry) bool {
 			return (later.kind == kindTotal || later.kind == kindSubtotal) && 2*later.amount >= 3*e.amount
 		})
-		if !hasLargerTotal && countPurchases(entries[:index]) >= minPurchaseCount &&
-			countPurchases(entries[index+1:end]) <= maxLaterAmountCount && countFoods(entries[index:end], isFood) == 0 {
+		// A later amount above the total is cash tendered, whatever its label resembles.
+		later := slices.DeleteFunc(slices.Clone(entries[index:end]), func(other entry) bool { return other.amount > e.amount })
+		if !hasLargerTotal && countPurchases(entries[index+1:end]) <= maxLaterAmountCount && countFoods(later, isFood) == 0 {
 			entries[index].kind = kindTotal
 			return
 		}
@@ -141,20 +173,14 @@ func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 }
 
 func countPurchases(entries []entry) int {
-	count := 0
-	for _, e := range entries {
-		if isPurchase(e) {
-			count++
-		}
-	}
-	return count
+	return countMatches(entries, isPurchase)
 }
 
-// countFoods counts the rows that name a food and are priced, on the row itself or on the next.
+// countFoods counts the rows that name a food and are priced, on the row itself or on one of the next two.
 func countFoods(entries []entry, isFood foodPredicate) int {
 	count := 0
 	for index, e := range entries {
-		isPricedBelow := e.kind == kindText && index+1 < len(entries) && isDetachedAmount(entries[index+1])
+		isPricedBelow := e.kind == kindText && slices.ContainsFunc(entries[index+1:min(index+3, len(entries))], isDetachedAmount)
 		if (e.kind == kindItem || isPricedBelow) && isFood(e.description) {
 			count++
 		}

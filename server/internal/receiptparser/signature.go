@@ -52,10 +52,13 @@ func (s Signature) ComputeFingerprint() string {
 // CompareSignatures reports whether a and b record the same purchase. The order of the arguments does
 // not matter.
 func CompareSignatures(a, b Signature) DuplicateStatus {
-	if len(a.Lines) == 0 || len(b.Lines) == 0 || (a.Date != "" && b.Date != "" && a.Date != b.Date) {
+	hasSameTotal := areKnownAndEqual(a.Total, b.Total)
+	// Two purchases do not share a total, a time and a transaction number, so a date that differs is misread.
+	hasOtherDate := a.Date != "" && b.Date != "" && a.Date != b.Date &&
+		!(hasSameTotal && areKnownAndEqual(a.Time, b.Time) && areKnownAndEqual(a.TransactionNumber, b.TransactionNumber))
+	if len(a.Lines) == 0 || len(b.Lines) == 0 || hasOtherDate {
 		return DuplicateNone
 	}
-	hasSameTotal := areKnownAndEqual(a.Total, b.Total)
 	hasSameMoment := areKnownAndEqual(a.Date, b.Date) &&
 		(areKnownAndEqual(a.Time, b.Time) || areKnownAndEqual(a.TransactionNumber, b.TransactionNumber))
 	if (hasSameTotal && hasSameMoment) || a.ComputeFingerprint() == b.ComputeFingerprint() {

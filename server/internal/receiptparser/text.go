@@ -1,7 +1,6 @@
 package receiptparser
 
 import (
-	"regexp"
 	"strings"
 	"unicode"
 )
@@ -9,15 +8,13 @@ import (
 // cellSeparator stands between the texts of two boxes in a row.
 const cellSeparator = "  "
 
-var wordPattern = regexp.MustCompile(`\p{L}+`)
-
 // listWords returns the runs of letters in text, in lower case.
 func listWords(text string) []string {
-	return wordPattern.FindAllString(strings.ToLower(text), -1)
+	return strings.FieldsFunc(strings.ToLower(text), func(r rune) bool { return !unicode.IsLetter(r) })
 }
 
 func countLetters(text string) int {
-	return len([]rune(strings.Join(listWords(text), "")))
+	return countMatches([]rune(text), unicode.IsLetter)
 }
 
 func collapseSpaces(text string) string {
@@ -76,4 +73,14 @@ func createSet(words string) map[string]bool {
 		set[word] = true
 	}
 	return set
+}
+
+func countMatches[T any](values []T, isMatch func(T) bool) int {
+	count := 0
+	for _, value := range values {
+		if isMatch(value) {
+			count++
+		}
+	}
+	return count
 }

@@ -27,8 +27,8 @@ func readTotals(parts sections) totals {
 func readSummary(summary []entry) totals {
 	var found totals
 	var taxes []money
-	// adjustment is the sum of the taxes, discounts and rounding since the last total.
-	var adjustment, change money
+	var change money
+	lastTotalIndex := 0
 	isTaxed := false
 	for index, e := range summary {
 		amount := e.amount
@@ -42,16 +42,16 @@ func readSummary(summary []entry) totals {
 			found.subtotal = amount
 		case e.kind == kindTotal || e.kind == kindSubtotal:
 			// A total that is adjusted to give another is a subtotal.
-			if len(found.labelled) == 1 && len(found.paid) == 0 && adjustment != 0 && found.labelled[0]+adjustment == amount {
+			if len(found.labelled) == 1 && len(found.paid) == 0 && isAdjustedBy(amount-found.labelled[0], summary[lastTotalIndex+1:index]) {
 				found.subtotal, found.labelled, isTaxed = cmp.Or(found.subtotal, found.labelled[0]), nil, false
 			}
-			found.labelled, adjustment = append(found.labelled, amount.abs()), 0
+			found.labelled, lastTotalIndex = append(found.labelled, amount.abs()), index
 		case e.kind == kindTax || (e.kind == kindItem && taxRate.MatchString(e.body)):
-			taxes, adjustment = append(taxes, amount), adjustment+amount
-		case e.kind == kindDiscount:
-			found.savings, adjustment = cmp.Or(found.savings, amount.abs()), adjustment-amount.abs()
+			taxes = append(taxes, amount)
+		case e.kind == kindDiscount || (e.kind == kindSavingsTotal && len(found.paid) == 0 && slices.ContainsFunc(summary[index:], isTotal)):
+			found.savings = cmp.Or(found.savings, amount.abs())
 		case e.kind == kindRounding:
-			found.rounding, adjustment = amount, adjustment+amount
+			found.rounding = amount
 		case e.kind == kindPayment:
 			found.paid = append(found.paid, amount.abs())
 		case e.kind == kindChange:
@@ -69,6 +69,29 @@ func readSummary(summary []entry) totals {
 		found.paid[index] -= change
 	}
 	return found
+}
+
+func isTotal(e entry) bool {
+	return e.kind == kindTotal
+}
+
+// isAdjustedBy reports whether some of the amounts of entries add up to difference, which is not 0. Tax is
+// added and savings are subtracted. Any other amount may have lost its sign.
+func isAdjustedBy(difference money, entries []entry) bool {
+	const maxAmountCount = 6
+	sums := []money{0}
+	entries = slices.DeleteFunc(slices.Clone(entries), func(e entry) bool { return e.amount == 0 })
+	for _, e := range entries[:min(len(entries), maxAmountCount)] {
+		for _, sum := range sums {
+			if e.kind != kindTax {
+				sums = append(sums, sum-e.amount.abs())
+			}
+			if e.kind != kindDiscount && e.kind != kindSavingsTotal {
+				sums = append(sums, sum+e.amount.abs())
+			}
+		}
+	}
+	return difference != 0 && slices.Contains(sums, difference)
 }
 
 // sumTaxes adds the tax rows, except one that is itself the sum of those before it.
@@ -115,7 +138,9 @@ func (t totals) chooseTotal(lineSum money) money {
 	if slices.Contains(slices.Concat(t.labelled, t.paid), computed-t.savings) {
 		computed -= t.savings
 	}
-	if t.subtotal > 0 {
+	// A sum that is printed nowhere omits any unknown charge, so it can only correct a misread total.
+	isPrinted := votes[computed] > 0
+	if t.subtotal > 0 && (isPrinted || len(t.labelled) == 0 || slices.Contains(listMisreadNumbers(t.labelled[0]), computed)) {
 		votes[computed]++
 	}
 	var best money
