@@ -135,8 +135,8 @@ func listReinterpretations(b *basket, index int) []correction {
 		return nil
 	}
 	var corrections []correction
-	isDoubtful := !current.isIdentified && findCode(current.rawText) == ""
-	if isDoubtful {
+	isDoubtful := current.match.NeedsReview && findCode(current.rawText) == ""
+	if isDoubtful && current.match.Food == nil && current.match.IsFood {
 		corrections = append(corrections, createPriceCorrection(current, 0, reinterpretationCost))
 	}
 	dearer := slices.DeleteFunc(slices.Clone(b.items[:index]), func(other *item) bool { return other.price <= current.price })
@@ -159,7 +159,7 @@ func listReinterpretations(b *basket, index int) []correction {
 			}
 		}
 		b.discounts = append(b.discounts, discount{amount: current.price, target: target})
-		current.price = 0
+		current.price, target.isPriceUncertain = 0, target.isPriceUncertain || cost > supportedCost
 	}})
 }
 
@@ -167,7 +167,7 @@ func listReinterpretations(b *basket, index int) []correction {
 // that it would leave if it were subtracted from target.
 func resemblesDiscount(current, target *item) bool {
 	const minIndent = 0.6
-	return (current.indent >= target.indent+minIndent && !current.isIdentified) ||
+	return (current.indent >= target.indent+minIndent && current.match.NeedsReview) ||
 		isRateOf(current.rawText, current.price, target.price) || current.regularPrice == target.price-current.price
 }
 
@@ -179,7 +179,9 @@ func listCompletions(b *basket, shortfall money) []correction {
 		maxPrice = max(maxPrice, current.price)
 	}
 	if index := slices.IndexFunc(b.items, isUnpriced); countMatches(b.items, isUnpriced) == 1 && shortfall > 0 && shortfall <= 3*maxPrice {
-		corrections = append(corrections, createPriceCorrection(b.items[index], shortfall, completionCost))
+		if m := b.items[index].measure; m == nil || m.computeAmount() == 0 {
+			corrections = append(corrections, createPriceCorrection(b.items[index], shortfall, completionCost))
+		}
 	}
 	for index, d := range b.discounts {
 		if d.amount == 0 && d.target != nil && shortfall < 0 && -shortfall <= d.target.price {

@@ -12,7 +12,7 @@ var (
 	// purchaseDateLabel matches the words before the date of the purchase, and otherDateLabel those before another.
 	purchaseDateLabel = regexp.MustCompile(`(?i)date|\bdt\b|placed|ordered|purchased|tanggal|\btgl\b|tarikh`)
 	otherDateLabel    = regexp.MustCompile(`(?i)exp(?:[^re]|$)|valid|until|\btill? +\d+[/.-]|before|return|refund|exchange|week of|\bends?\b|\bclos(?:es|ing)|` +
-		`(?:use|sell|best|redeem|enter|spend|claim|pay|complete)[a-z ]{0,12}by|thru|through|birth|\bdob\b|since|as (?:of|at)|\bdraw\b|\bfrom\b|between|` +
+		`(?:use|sell|best|redeem|enter|spend|claim|pay|complete)[a-z ]{0,12}by|thru|through|birth|\bdob\b|since|up ?to|as (?:of|at)|\bdraw\b|\bfrom\b|between|` +
 		`\bstarts?\b|issued|accred|permit|statement|renew|due date`)
 	// dateRange matches the first and last date of a period.
 	dateRange = regexp.MustCompile(`(?i)\d[/.]\d{2,4} *(?:-|to|and|thru|through|until) *\d\d?[/.]\d\d?[/.]\d\d`)

@@ -2,6 +2,7 @@ package receiptparser
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 )
@@ -42,6 +43,8 @@ var (
 	// isBasketLabel matches a discount that is shared by several different products.
 	isBasketLabel = matchPart(`mealdeal basket order spend staff colleague employee senior voucher transaction entire
 		bag(refund|credit|reuse) (own|reusable)bag deposit (bottle|container|can)(return|refund) redeem redemption`)
+	// minSpendTerms matches "$5 off $25".
+	minSpendTerms = regexp.MustCompile(`(?i)(?:^|[^\d.])\d{1,2} ?off ?\D?\d{2,3}(?:$|[^\d.a-z])`)
 	isSavingLabel = matchPart(`saving save`)
 )
 
@@ -110,7 +113,7 @@ func isForBasket(purchases []entry, index int) bool {
 	if !hasDescription(label) && index > 0 && purchases[index-1].amount == 0 {
 		label = purchases[index-1].body
 	}
-	return isBasketLabel(createLabel(label))
+	return isBasketLabel(createLabel(label)) || minSpendTerms.MatchString(label)
 }
 
 // findDiscountList returns the index from which discounts are listed together after the last item, where

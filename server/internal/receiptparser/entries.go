@@ -73,9 +73,9 @@ var (
 	isReducedPriceLabel = matchWhole(`reduced clearance special offer promo`, `price to clear`)
 	pointsSuffix        = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
 	// priceBeforeOffer matches the former price in "15% off $3.00" and "Saved $0.50 off $3.00".
-	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *off ?[$£€]\d*[.,]\d\d$`)
+	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *[o0a]ff ?[$£€]\d*[.,]\d\d$`)
 	// taxOnBase matches a tax row that states its rate and the amount taxed, whatever names the region.
-	taxOnBase = regexp.MustCompile(`(?i)\b(?:` + strings.Join(strings.Fields(taxWords), "|") + `)[ \d.,@]*% *(?:on|of)\b`)
+	taxOnBase = regexp.MustCompile(`(?i)(?:` + strings.Join(strings.Fields(taxWords), "|") + `)[ \d.,@]*% *(?:on|of)\b`)
 	// discountedCount matches "2 x 3.00 (Disc: 0.50)" before an amount. The amount is net, so only the count is kept.
 	discountedCount = regexp.MustCompile(`(?i)\b(\d{1,2}) *[x@] *\D?[\d.,]+ *\((?:disc|save)[a-z]*[ :.]*\D?[\d.,]+\)( +\D?\d)`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
@@ -134,8 +134,16 @@ func (f moneyFormat) parseEntry(r row) entry {
 	r.text = discountedCount.ReplaceAllString(f.repairNumbers(r.text), "Qty $1$2")
 	body, printed, hasAmount := f.splitAmount(r.text)
 	parsed := entry{row: r, kind: classifyRow(r.text, body, hasAmount), body: body, amount: printed.value, flags: printed.flags}
-	if parsed.kind == kindDiscount && hasAmount && parsed.amount == 0 {
+	switch {
+	case parsed.kind == kindDiscount && hasAmount && parsed.amount == 0:
 		parsed.kind = kindNote
+	case parsed.amount < 0 && slices.Contains([]entryKind{kindNetPrice, kindRegularPrice, kindNote}, parsed.kind):
+		// The label describes the offer, as in "Sale price 2.99  1.50-".
+		parsed.kind = kindDiscount
+	}
+	garbledCell := ""
+	if !hasAmount {
+		garbledCell, parsed.garbledAmount = f.findGarbledAmount(r)
 	}
 	if parsed.kind != kindText {
 		parsed.description = cleanDescription(body)
@@ -143,7 +151,7 @@ func (f moneyFormat) parseEntry(r row) entry {
 	}
 
 	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
-	description, found := f.splitMeasure(body)
+	description, found := f.splitMeasure(strings.TrimSuffix(body, garbledCell))
 	if name, inColumns := f.splitNumberColumns(body, parsed.amount); inColumns != nil {
 		if found == nil || !found.explainsAmount(parsed.amount) || f.number.MatchString(description) || (inColumns.isWeight() && !found.isWeight()) {
 			description, found = name, inColumns
@@ -154,12 +162,6 @@ func (f moneyFormat) parseEntry(r row) entry {
 	if hasAmount && parsed.amount >= 0 && (isUnitPrice || !isRowAmount) {
 		parsed.body, parsed.amount, hasAmount = r.text, 0, false
 		description, found = f.splitMeasure(r.text)
-	}
-	if !hasAmount {
-		if cell, amount := f.findGarbledAmount(r); amount > 0 {
-			parsed.garbledAmount = amount
-			description, found = f.splitMeasure(strings.TrimSuffix(r.text, cell))
-		}
 	}
 	parsed.description, parsed.measure = cleanDescription(description), found
 	switch {
@@ -196,7 +198,7 @@ func classifyRow(text, body string, hasAmount bool) entryKind {
 	case hasAmount && kind == kindHeader:
 		// A till that has no name for a product prints its department.
 		return kindText
-	case kind == kindNote && countPattern.MatchString(body) && !hasDescription(body):
+	case kind == kindNote && countPattern.MatchString(body) && (hasAmount || !hasDescription(body)) && strings.HasPrefix(createLabel(body), "qty"):
 		// "Qty 2" is a count, although "Qty" alone is a column heading.
 		return kindText
 	default:

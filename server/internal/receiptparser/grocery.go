@@ -20,7 +20,7 @@ var (
 		`pharmacy|chemist|salon|cosmetics|parking|car park|\bpump\b|pet (?:shop|store|supplies)`)
 	// tableServiceWords matches what a restaurant's bill prints and a shop's receipt does not.
 	tableServiceWords = regexp.MustCompile(`(?i)\b(?:table|tbl|guests?|covers?|pax|seat)(?: no| count)?[ .:#]*\d{1,3}\b|` +
-		`\b(?:server|waiter|waitress|gratuity|dine[ -]?in|eat[ -]in|restaurant|restoran|bistro|service charge|suggested tip|drive[ -]?thru)\b`)
+		`\b(?:server|waiter|waitress|gratuity|dine[ -]?in|eat[ -]in|restaurant|restoran|bistro|service charge|suggested tip|drive[ -]?thru|take[ -]?(?:out|away))\b`)
 )
 
 // hasReceiptLayout tells a receipt from a flyer or a label. A receipt has totals, or is a section of one
@@ -57,7 +57,7 @@ func hasGroceries(parts sections, lines []Line) bool {
 	if isRestaurantBill(parts) {
 		return false
 	}
-	if slices.ContainsFunc(parts.header, func(e entry) bool { return grocerWords.MatchString(marketAddress.ReplaceAllString(e.text, "")) }) {
+	if namesGrocer(parts.header) {
 		return len(lines) > 0
 	}
 	foodScore, candidateCount := 0.0, 0
@@ -76,6 +76,10 @@ func hasGroceries(parts sections, lines []Line) bool {
 		minScore = minFoodShareInOtherTrade * float64(len(lines))
 	}
 	return foodScore > 0 && foodScore >= min(minScore, sufficientFoodScore)
+}
+
+func namesGrocer(header []entry) bool {
+	return slices.ContainsFunc(header, func(e entry) bool { return grocerWords.MatchString(marketAddress.ReplaceAllString(e.text, "")) })
 }
 
 // isRestaurantBill reports whether the rows around the purchases have several marks of table service.

@@ -4,6 +4,8 @@ import (
 	"slices"
 
 	"github.com/shopspring/decimal"
+
+	"larderly/server/internal/namematch"
 )
 
 // item is one product while the receipt is being assembled.
@@ -25,10 +27,8 @@ type item struct {
 	expiryText string
 	// isPriceUncertain is true when price was computed or corrected rather than read.
 	isPriceUncertain bool
-	// isIdentified is true when the description certainly names a known product or a fee.
-	isIdentified bool
-	// isNonFood is true when the description names a fee or a product that is not food.
-	isNonFood bool
+	// match is what the description names, before the context of the line is considered.
+	match namematch.Match
 }
 
 // getWeight returns zero for an item that was not weighed. isCertain is false when the weight does not

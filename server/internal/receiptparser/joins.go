@@ -37,6 +37,10 @@ func isDetachedAmount(e entry) bool {
 	return e.kind == kindDetail && e.amount > 0
 }
 
+func isDetachedCount(e entry) bool {
+	return isDetachedAmount(e) && (e.measure == nil || !e.measure.isWeight())
+}
+
 // isAnnotation reports whether e can stand between a description and its amount.
 func isAnnotation(e entry) bool {
 	isUnpriced := e.amount == 0 && (e.kind == kindDetail || e.kind == kindDiscount)
@@ -54,7 +58,7 @@ func (a assembly) joinDetachedAmounts() {
 		isBesideText := a.isFreeText(below) && e.measure == nil && math.Abs(a.entries[below].y-e.y) < sameRowDistance
 		continuesItem := e.measure != nil && a.getOwner(index-1) != nil
 		switch {
-		case continuesItem && e.measure.count > 0 && isDetachedAmount(a.entries[index-1]) && !areNamesBelow:
+		case continuesItem && e.measure.count > 0 && isDetachedCount(a.entries[index-1]) && !areNamesBelow:
 			a.addPacks(index)
 		case continuesItem && a.entries[index-1].amount == e.amount:
 			// The row restates the price above it, and is attached later as a measure.

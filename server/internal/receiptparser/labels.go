@@ -18,13 +18,13 @@ const (
 		`invoice inv bill basket goods count transaction rounded after adj rounding savings discount discounts incl including inclusive inc with ttc ` +
 		`qty value new now estimated belanja` + taxWords + currencyWords
 	paymentWords = `amount amt purchase sale sales gift corp chip pin us by received total back out due your member bank mode method type ` +
-		`ending in with tn charged account` + currencyWords
+		`ending in with tn charged account food` + currencyWords
 )
 
 // labelRules is in order of precedence.
 var labelRules = []labelRule{
-	{kindVoid, matchPart(`^(|item|line|entry|last)void itemiscancel cancel(|l)editem itemcancel ^cancel(|l)ed$ errorcorr itemcorrect ^storno`)},
-	{kindNetPrice, matchWhole(`priceyoupay youpay youpaid yourprice netprice pricefor now saleprice`, `sale member was only`)},
+	{kindVoid, matchPart(`^(|item|line|entry|last)void itemiscancel cancel(|l)editem itemcancel ^cancel(|l)ed$ errorcorr itemcorrect itemremoved ^storno`)},
+	{kindNetPrice, matchWhole(`priceyoupay youpay youpaid yourprice netprice pricefor now saleprice priceaftersavings priceafterdiscount`, `sale member was only`)},
 	{kindRegularPrice, matchWhole(`regular reg was original orig normal usual rrp retail mrp listprice`, `price prc ea each lb kg regularly`+currencyWords)},
 	{kindSavingsTotal, matchPart(`^(|your|todays)total(|ofyour|item|promo|promotion|member|card)(saving|saved|disc|coupon|promotion) ` +
 		`(saving|savings|discount|discounts)total$`)},
@@ -49,7 +49,7 @@ var labelRules = []labelRule{
 	{kindPayment, matchPart(`^(visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|cashback|girocard) ` +
 		`^(kartenzahlung|cartebancaire)`)},
 	{kindPayment, matchWhole(`cash card cards debit credit tend tender tendered payment paid received eft ebt mcard master discover discv cheque check `+
-		`foodstamp foodstamps karte cb especes efectivo tarjeta contant contante contanti pinnen tunai pembayaran nets upi ewallet`, paymentWords)},
+		`foodstamp foodstamps wic karte cb especes efectivo tarjeta contant contante contanti pinnen tunai pembayaran nets upi ewallet`, paymentWords)},
 	{kindSavingNotice, matchPart(`you(|have|ve|just)save ^saved saved$ reducedby andahemat`)},
 	{kindDiscount, matchPart(`saving discount coupon ecpn ^(|mfr|mfg|store|sc)cpn cpn$ promotion markdown price(cut|reduction|drop|match|override|adjust) ` +
 		`multi(buy|save) mealdeal linksave rabatt rabais preisvorteil korting remise descuento sconto diskon potongan`)},
@@ -64,7 +64,8 @@ var labelRules = []labelRule{
 
 // isFeeLabel matches a charge that is part of the total but is not a product.
 var isFeeLabel = matchPart(`^crv ^(a|c|e|f|t)crv deposit ^(btl|bottle|can)dep pfand statiegeld consigne ` +
-	`(bag|recycling|recycle|enviro|environmental|eco|service|delivery|card|handling)(fee|charge|levy|tax) surcharge redemptionval donation ^carrierbag`)
+	`(bag|recycling|recycle|enviro|environmental|eco|service|delivery|card|handling)(fee|charge|levy|tax) ^(delivery|shipping)(cost|handling|$) ^(|driver)tip$
+		surcharge redemptionval donation ^carrierbag`)
 
 func isFee(candidate *item) bool {
 	return isFeeLabel(createLabel(candidate.description))

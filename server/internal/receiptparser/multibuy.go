@@ -10,7 +10,7 @@ import (
 )
 
 // multibuyTerms matches the terms of an offer: "2 for £3.50", "3 for 2" or "2 for 90p".
-var multibuyTerms = regexp.MustCompile(`(?i)(?:^|\D)([2-9]) ?f[o0da]r ?(?:RM|Rs\.?|\D)? ?(\d{1,4}(?:[.,]\d\d?)?)([pc]\b)?`)
+var multibuyTerms = regexp.MustCompile(`(?i)(?:^|\D)([2-9]) ?f[o0da]r ?(?:RM|Rs\.?|EUR|GBP|\D)? ?(\d{1,4}(?:[.,]\d\d?)?)([pc]\b)?`)
 
 // multibuy is an offer on setSize packs.
 type multibuy struct {
@@ -85,7 +85,7 @@ func findQualifyingItems(offer multibuy, d discount, items []*item) []*item {
 	for _, isExcluded := range []func(*item) bool{
 		func(candidate *item) bool { return countSharedWords(words, candidate.description) == 0 },
 		func(*item) bool { return false },
-		func(candidate *item) bool { return candidate.isNonFood },
+		func(candidate *item) bool { return !candidate.match.IsFood },
 	} {
 		itemsByPrice := make(map[money][]*item)
 		for _, candidate := range slices.DeleteFunc(slices.Clone(items), isExcluded) {
@@ -114,7 +114,7 @@ func findMixedSet(offer multibuy, d discount, items []*item) []*item {
 	// A pack in an offer costs more than its share of the set's price, and at most as much as the set.
 	candidates := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool {
 		unitPrice := candidate.price / money(countPacks(candidate))
-		return candidate.isNonFood || unitPrice*money(offer.setSize) <= offer.setPrice || unitPrice > offer.setPrice
+		return !candidate.match.IsFood || unitPrice*money(offer.setSize) <= offer.setPrice || unitPrice > offer.setPrice
 	})
 	if offer.setSize > maxSetSize || len(candidates) > maxCandidateCount {
 		return nil

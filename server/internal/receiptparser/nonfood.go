@@ -43,6 +43,25 @@ func markLikelyNonFood(lines []Line, items []*item, purchases []entry) {
 	}
 }
 
+// markChanceFoods offers as non-food, for review, the only food among the non-foods of a shop that may be no
+// grocer, when it has a longer name such as "Cream jumper". The doubtful foods go with it.
+func markChanceFoods(lines []Line, header []entry) {
+	const minNonFoodCount, minNonFoodShare = 2, 0.4
+	nonFoodCount := countMatches(lines, func(line Line) bool { return !line.Match.IsFood && !isFeeLabel(createLabel(line.Description)) })
+	hasPlainFood := slices.ContainsFunc(lines, func(line Line) bool {
+		return hasCertainFood(line) && len(listProductWords(line.Description)) <= len(listWords(line.Match.Name))
+	})
+	if nonFoodCount < minNonFoodCount || float64(nonFoodCount) < minNonFoodShare*float64(len(lines)) ||
+		countMatches(lines, hasCertainFood) > 1 || hasPlainFood || namesGrocer(header) {
+		return
+	}
+	for index, line := range lines {
+		if line.Match.IsFood {
+			lines[index].Match, lines[index].NeedsReview = convertToNonFood(line), true
+		}
+	}
+}
+
 func hasCertainFood(line Line) bool {
 	return line.Match.Food != nil && !line.Match.NeedsReview
 }

@@ -26,8 +26,7 @@ func (r receiptReader) readRows(rows []row) Receipt {
 	items := removeVoidedItems(parts.purchases, assembleItems(parts.purchases))
 	items = slices.DeleteFunc(items, func(candidate *item) bool { return !r.isProduct(candidate, parts.purchases) })
 	for _, candidate := range items {
-		match := r.matchItem(candidate)
-		candidate.isIdentified, candidate.isNonFood = !match.NeedsReview, !match.IsFood
+		candidate.match = r.matchItem(candidate)
 	}
 	discounts := r.format.spreadMultibuys(collectDiscounts(parts, items), items)
 	printed := readTotals(parts)
@@ -58,6 +57,7 @@ func (r receiptReader) readRows(rows []row) Receipt {
 	if !hasGroceries(parts, lines) {
 		return Receipt{}
 	}
+	markChanceFoods(lines, parts.header)
 	markLikelyNonFood(lines, purchases.items, parts.purchases)
 	return Receipt{
 		StoreName:      storeName,

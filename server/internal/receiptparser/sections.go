@@ -24,6 +24,10 @@ func splitSections(entries []entry, isFood foodPredicate) sections {
 	best, bestScore := sections{header: entries}, 0
 	for offset := 0; slices.ContainsFunc(entries[offset:], isPurchase); {
 		firstPriced := offset + slices.IndexFunc(entries[offset:], isPurchase)
+		if isInHeader(entries[firstPriced:], isFood) {
+			offset = firstPriced + 1
+			continue
+		}
 		start, end := findFirstPurchaseRow(entries, firstPriced), findPurchasesEnd(entries, firstPriced, isFood)
 		if score := foodWeight*countFoods(entries[start:end], isFood) + countPurchases(entries[start:end]); score > bestScore {
 			best, bestScore = sections{header: entries[:firstPriced], purchases: entries[start:end], summary: entries[end:]}, score
@@ -52,11 +56,32 @@ func reclassifyBySize(summary []entry, purchaseSum money) {
 	}
 }
 
+// isInHeader reports whether the first of entries, which has an amount, is an advertisement or a
+// reference number: it names no food, and several rows with a note among them precede the next amount.
+func isInHeader(entries []entry, isFood foodPredicate) bool {
+	const minRowCount = 4
+	rowCount := slices.IndexFunc(entries[1:], func(e entry) bool { return e.amount != 0 })
+	return rowCount >= minRowCount && isPurchase(entries[1+rowCount]) && !isFood(entries[0].description) &&
+		slices.ContainsFunc(entries[1:1+rowCount], func(e entry) bool { return e.kind == kindNote })
+}
+
+// markListedDiscounts restores the minus sign of each row that stands in a list of discounts before the total.
+func markListedDiscounts(summary []entry) {
+	for index := 1; index+1 < len(summary) && summary[index].kind != kindTotal; index++ {
+		e, next := &summary[index], summary[index+1].kind
+		isListed := summary[index-1].kind == kindDiscount && (next == kindDiscount || next == kindSavingsTotal || (next == kindTotal && summary[index-1].amount == 0))
+		if e.kind == kindItem && isListed {
+			e.kind, e.amount = kindDiscount, -e.amount
+		}
+	}
+}
+
 // findPurchasesEnd returns the index after the last purchase of the block that starts at firstPriced.
 // Where purchases continue after a summary row, that row is reclassified.
 func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) int {
 	markUnlabelledTotal(entries[firstPriced:], isFood)
 	end := findSummary(entries, firstPriced)
+	markListedDiscounts(entries[end:])
 	for hasResumed := false; ; hasResumed = true {
 		resumed := findResumedPurchase(entries, end, hasResumed, isFood)
 		if resumed < 0 {

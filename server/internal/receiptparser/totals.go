@@ -8,6 +8,10 @@ import (
 // totals holds the amounts of the summary. An amount that is not printed is 0.
 type totals struct {
 	subtotal, tax, rounding money
+	// fees is the sum of the charges after the subtotal, such as delivery.
+	fees money
+	// laterTax is the tax that is printed only after the total, which some tills add to the prices even so.
+	laterTax money
 	// savings is the first discount printed between the subtotal and the total.
 	savings money
 	// labelled lists the amounts labelled as a total, paid those tendered less any change, and unlabelled
@@ -37,7 +41,11 @@ func readSummary(summary []entry) totals {
 			amount = summary[next].amount
 		}
 		switch {
+		case amount == 0 && e.kind == kindTotal && e.garbledAmount > 0:
+			found.unlabelled = append(found.unlabelled, e.garbledAmount)
 		case amount == 0:
+		case e.kind == kindTotal && len(found.labelled) > 0 && len(found.paid) > 0 && amount == found.labelled[0]-sumAmounts(found.paid):
+			// This is what remains after a part payment.
 		case e.kind == kindSubtotal && found.subtotal == 0:
 			found.subtotal = amount
 		case e.kind == kindTotal || e.kind == kindSubtotal:
@@ -56,6 +64,8 @@ func readSummary(summary []entry) totals {
 			found.paid = append(found.paid, amount.abs())
 		case e.kind == kindChange:
 			change = amount.abs()
+		case e.kind == kindItem && len(found.labelled)+len(found.paid) == 0 && isFeeLabel(createLabel(e.body)):
+			found.fees += amount
 		case isPurchase(e):
 			found.unlabelled = append(found.unlabelled, amount)
 		}
@@ -64,6 +74,9 @@ func readSummary(summary []entry) totals {
 			found.tax = sumTaxes(taxes)
 			isTaxed = e.kind == kindTotal
 		}
+	}
+	if found.tax == 0 {
+		found.laterTax = sumTaxes(taxes)
 	}
 	for index := range found.paid {
 		found.paid[index] -= change
@@ -94,6 +107,14 @@ func isAdjustedBy(difference money, entries []entry) bool {
 	return difference != 0 && slices.Contains(sums, difference)
 }
 
+func sumAmounts(amounts []money) money {
+	var sum money
+	for _, amount := range amounts {
+		sum += amount
+	}
+	return sum
+}
+
 // sumTaxes adds the tax rows, except one that is itself the sum of those before it.
 func sumTaxes(taxes []money) money {
 	var sum money
@@ -108,12 +129,16 @@ func sumTaxes(taxes []money) money {
 // listFinalSums returns the values that the lines can add up to after all savings, the most reliable
 // first. Tax is added to the prices in some countries and included in them in others.
 func (t totals) listFinalSums() []money {
-	sums := []money{t.subtotal - t.savings}
-	if len(t.labelled) > 0 && t.labelled[0] < t.subtotal+t.rounding && t.savings == 0 {
-		sums = nil
+	var sums []money
+	// A subtotal that is reduced further says less than the total.
+	if len(t.labelled) == 0 || (t.savings == 0 && t.labelled[0] >= t.subtotal+t.rounding) {
+		sums = append(sums, t.subtotal-t.savings)
 	}
 	for _, total := range slices.Concat(t.labelled[:min(len(t.labelled), 2)], t.paid[:min(len(t.paid), 1)]) {
-		sums = append(sums, total-t.tax, total, total-t.tax-t.rounding)
+		sums = append(sums, total-t.tax, total, total-t.tax-t.fees-t.rounding)
+	}
+	if len(t.labelled) > 0 && t.subtotal == 0 {
+		sums = append(sums, t.labelled[0]-t.laterTax)
 	}
 	return slices.DeleteFunc(sums, func(sum money) bool { return sum <= 0 })
 }
@@ -130,10 +155,14 @@ func (t totals) chooseTotal(lineSum money) money {
 	for _, paid := range t.paid {
 		votes[paid] += 2
 	}
+	if len(t.paid) > 1 {
+		votes[sumAmounts(t.paid)]++
+	}
 	for _, amount := range t.unlabelled {
 		votes[amount]++
 	}
-	computed := t.subtotal + t.tax + t.rounding
+	additions := t.tax + t.fees + t.rounding
+	computed := t.subtotal + additions
 	// The savings are either a recap or a further deduction. A printed amount shows which.
 	if slices.Contains(slices.Concat(t.labelled, t.paid), computed-t.savings) {
 		computed -= t.savings
@@ -147,7 +176,7 @@ func (t totals) chooseTotal(lineSum money) money {
 	bestScore := 0
 	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{computed}, t.unlabelled) {
 		score := votes[candidate]
-		if candidate == lineSum+t.tax+t.rounding || (candidate == lineSum+t.rounding && t.subtotal == 0) {
+		if candidate == lineSum+additions || (candidate == lineSum+t.rounding && t.subtotal == 0) {
 			score += 3
 		}
 		if candidate > 0 && votes[candidate] > 0 && score > bestScore {

@@ -10,10 +10,10 @@ import (
 
 var (
 	// weightPattern allows a gross weight in brackets, and the usual misreadings of "kg" and "lb".
-	weightPattern     = regexp.MustCompile(`(?i)(\d*[.,]\d{1,3}?|\d+?) *(?:\([\d., ]+\) *)?(k[g9qas]s?|[l1i|] ?bs?|oz|g(?:ms?)?\b)|(\d*[.,]\d{2,3}) +([1l]6)\b`)
+	weightPattern     = regexp.MustCompile(`(?i)(\d*[.,]\d{1,3}?|\d+?) *(?:\([\d., ]+\) *)?(k[g9qas]s?|[l1i|] ?bs?|oz|g(?:ms?)?\b)|(\d*[.,]\d{2,3})( +[1l]6\b| ?#)`)
 	weightUnitPattern = regexp.MustCompile(`^(?:kgs?|[l1]bs?|gms?|g)$`)
-	// weightColumn matches a weight with no unit or rate, which has one decimal more than a price.
-	weightColumn = regexp.MustCompile(`(?:^|  )(\d{1,2}[.,]\d{3})$`)
+	// weightColumn matches a weight that is apart from its rate, and has one decimal more than a price.
+	weightColumn = regexp.MustCompile(`  (\d{1,2}[.,]\d{3})$|^(\d[.,]\d{3})(?: ?[Kk][Gg])? +`)
 	// rateBeforeWeight matches the unit price in "1.99/kg x 0.456 kg".
 	rateBeforeWeight = regexp.MustCompile(`(?i)@? *` + currencySign + `?(\d*[.,]\d\d) *\S{0,3} ?/ *(?:kg|[l1i]b)[ x*@]*$`)
 	// rateInMinorUnits matches the unit price in "@ 79p/kg".
@@ -53,9 +53,15 @@ func (f moneyFormat) splitWeight(body string) (description string, found *measur
 		}
 		return before, found
 	}
+	return f.splitWeightColumn(body)
+}
+
+// splitWeightColumn finds a weight in kilograms in a column before or after the description.
+func (f moneyFormat) splitWeightColumn(body string) (description string, found *measure) {
 	if match := weightColumn.FindStringSubmatch(body); match != nil && f.decimalPlaces == 2 && hasDescription(body) {
-		if weight := parseDecimal(match[1]); !weight.IsInteger() {
-			return strings.TrimSuffix(body, match[0]), &measure{weight: weight, weightUnit: "kg"}
+		if weight := parseDecimal(match[1] + match[2]); !weight.IsInteger() {
+			description, _ = f.splitMeasure(strings.Replace(body, match[0], "", 1))
+			return description, &measure{weight: weight, weightUnit: "kg"}
 		}
 	}
 	return body, nil
