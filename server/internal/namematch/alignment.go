@@ -1,48 +1,43 @@
 package namematch
 
-import "strings"
-
 // minJoinedLength is the shortest truncation that may share a token with another word, except at the end of the line.
 const minJoinedLength = 3
 
 // alignment searches for the words that the letters from start can stand for.
 type alignment struct {
-	text      line
-	start     int
-	candidate *spelling
-	readings  []wordReading
+	text     line
+	start    int
+	readings []wordReading
 }
 
-// alignmentState counts the consumed letters of the line and of the candidate.
+// alignmentState counts the consumed letters of the line and of the spelling.
 type alignmentState struct {
 	textIndex    int
 	wordIndex    int
 	cost         float64
 	isShortened  bool
+	isConfused   bool
 	crossesSpace bool
 }
 
-// alignSpellings aligns each spelling, taking its first letter as matched at initialCost.
-func (a *alignment) alignSpellings(spellings []spelling, initialCost float64) {
-	// Unless the first letter ends its token, a candidate must also hold the second.
-	requiredLetters := ^uint32(0)
-	if second := a.start + 1; !a.text.isBoundary[second] {
-		requiredLetters = computeLetterSet(a.text.letters[second : second+1])
-		if initialCost == 0 {
-			requiredLetters |= computeLetterSet(confusableLetters[a.text.letters[second]])
-		}
-	}
-	for index := range spellings {
-		if a.candidate = &spellings[index]; a.candidate.letterSet&requiredLetters != 0 || len(a.candidate.letters) == 1 {
-			a.advance(alignmentState{textIndex: a.start + 1, wordIndex: 1, cost: initialCost})
+// alignInitials aligns the spellings whose first letter is the one at start, or one that OCR mistakes for it.
+func (a *alignment) alignInitials(root *letterNode) {
+	printed := a.text.letters[a.start]
+	allowsConfusion := a.text.findTokenEnd(a.start)-a.start >= minConfusedLength
+	for _, node := range root.children {
+		state := alignmentState{textIndex: a.start + 1, wordIndex: 1}
+		if node.letter == printed {
+			a.advance(node, state)
+		} else if allowsConfusion && isConfusable(printed, node.letter) {
+			state.cost, state.isConfused = computeConfusionCost(printed, node.letter), true
+			a.advance(node, state)
 		}
 	}
 }
 
-// advance records the reading that ends at state, then matches the next printed letter
-// with a later letter of the candidate, dropping the letters in between.
-func (a *alignment) advance(state alignmentState) {
-	a.endWord(state)
+// advance records the readings that end at node, then consumes the next printed letter.
+func (a *alignment) advance(node *letterNode, state alignmentState) {
+	a.endWords(node, state)
 	if state.textIndex == len(a.text.letters) {
 		return
 	}
@@ -53,54 +48,76 @@ func (a *alignment) advance(state alignmentState) {
 		state.cost += spuriousSpaceCost
 		state.crossesSpace = true
 	}
-	printed, word := a.text.letters[state.textIndex], a.candidate.letters
-	state.textIndex++
-	for state.wordIndex < len(word) && state.cost <= a.getMaxCost() {
-		letter := word[state.wordIndex]
-		state.wordIndex++
-		if letter == printed {
-			a.advance(state)
-			return
+	a.matchLetter(node, state, false)
+}
+
+// matchLetter matches the printed letter at state.textIndex with a descendant of node, dropping the letters in between.
+// followsDrop is true when the letter of node was dropped.
+func (a *alignment) matchLetter(node *letterNode, state alignmentState, followsDrop bool) {
+	if state.cost > a.getMaxCost() {
+		return
+	}
+	printed := a.text.letters[state.textIndex]
+	state.wordIndex++
+	for _, child := range node.children {
+		matched := state
+		matched.textIndex++
+		if child.letter == printed {
+			if followsDrop && isVowel(printed) {
+				matched.cost += vowelAfterDropCost
+			}
+			a.advance(child, matched)
+			continue
 		}
-		if !state.isShortened && strings.IndexByte(confusableLetters[printed], letter) >= 0 {
-			confused := state
-			confused.cost += computeConfusionCost(printed, letter)
-			a.advance(confused)
+		if isConfusable(printed, child.letter) && !(state.isShortened && state.isConfused) {
+			matched.cost += computeConfusionCost(printed, child.letter)
+			matched.isConfused = true
+			a.advance(child, matched)
 		}
-		if state.crossesSpace {
-			return
-		}
-		state.cost += computeDropCost(word, state.wordIndex-1)
-		if !state.isShortened {
-			state.cost += shorteningCost
-			state.isShortened = true
+		if !state.crossesSpace && child.descendantLetters&(1<<(printed-'a')|confusableLetterSets[printed]) != 0 {
+			dropped := state
+			dropped.cost += child.dropCost
+			if !state.isShortened {
+				dropped.cost += shorteningCost
+				dropped.isShortened = true
+			}
+			a.matchLetter(child, dropped, true)
 		}
 	}
 }
 
-// endWord records the candidate as ending at state, with the rest of it truncated.
-func (a *alignment) endWord(state alignmentState) {
-	cost, length := state.cost, state.textIndex-a.start
-	if remainder := len(a.candidate.letters) - state.wordIndex; remainder > 0 {
-		isLineEnd := state.textIndex == len(a.text.letters)
-		isWholeToken := a.text.isBoundary[a.start] && a.text.isBoundary[state.textIndex]
-		if state.crossesSpace || length < minJoinedLength && !isWholeToken && !isLineEnd {
+// endWords records each spelling of node as ending at state, with the rest of it truncated.
+func (a *alignment) endWords(node *letterNode, state alignmentState) {
+	length := state.textIndex - a.start
+	isLineEnd := state.textIndex == len(a.text.letters)
+	isWholeToken := a.text.isBoundary[a.start] && a.text.isBoundary[state.textIndex]
+	allowsTruncation := !state.crossesSpace && (length >= minJoinedLength || isWholeToken || isLineEnd)
+	precedesPlural := length > 2 && !a.text.isBoundary[state.textIndex] && a.text.letters[state.textIndex] == 's'
+	for _, candidate := range node.spellings {
+		cost := state.cost
+		if remainder := len(candidate.letters) - state.wordIndex; remainder > 0 {
+			if !allowsTruncation {
+				return
+			}
+			cost += truncatedLetterCost * float64(remainder)
+			if !isLineEnd {
+				cost += truncationCost
+			}
+			if !state.isShortened {
+				cost += shorteningCost
+			}
+		}
+		if cost > 0 && length < len(shortFormCosts) {
+			cost += shortFormCosts[length]
+		}
+		// The remaining spellings are longer, so they cost more.
+		if cost > a.getMaxCost() {
 			return
 		}
-		cost += truncatedLetterCost * float64(remainder)
-		if !isLineEnd {
-			cost += truncationCost
+		a.addReading(candidate.word, state.textIndex, cost)
+		if precedesPlural && candidate.acceptsPlural {
+			a.addReading(candidate.word, state.textIndex+1, cost)
 		}
-		if !state.isShortened {
-			cost += shorteningCost
-		}
-	}
-	if cost > 0 && length < len(shortFormCosts) {
-		cost += shortFormCosts[length]
-	}
-	a.addReading(a.candidate.word, state.textIndex, cost)
-	if a.candidate.acceptsPlural && length > 2 && !a.text.isBoundary[state.textIndex] && a.text.letters[state.textIndex] == 's' {
-		a.addReading(a.candidate.word, state.textIndex+1, cost)
 	}
 }
 
@@ -121,32 +138,5 @@ func (a *alignment) addReading(word string, end int, cost float64) {
 	}
 	if cost <= maxCost {
 		a.readings = append(a.readings, wordReading{word, end, cost})
-	}
-}
-
-func computeLetterSet(letters string) uint32 {
-	var set uint32
-	for _, letter := range []byte(letters) {
-		set |= 1 << (letter - 'a')
-	}
-	return set
-}
-
-func computeConfusionCost(printed, letter byte) float64 {
-	if printed == 'i' && letter == 'l' || printed == 'l' && letter == 'i' {
-		return confusedStrokeCost
-	}
-	return confusedLetterCost
-}
-
-// computeDropCost returns the cost of omitting word[index]. Vowels and redundant consonants go first.
-func computeDropCost(word string, index int) float64 {
-	switch letter := word[index]; {
-	case letter == 'a', letter == 'e', letter == 'i', letter == 'o', letter == 'u', letter == word[index-1]:
-		return droppedVowelCost
-	case letter == 'c' && strings.HasPrefix(word[index+1:], "k"):
-		return droppedVowelCost
-	default:
-		return droppedConsonantCost
 	}
 }

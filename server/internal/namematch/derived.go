@@ -14,11 +14,14 @@ const (
 	minHintLength = 6
 )
 
-// addReorderedPhrases adds the forms that tills print: without "and", and with the noun first ("onions red").
+// preservationWords are the leading words of a food's name that its brand implies: "Schwartz basil" is dried basil.
+var preservationWords = []string{"canned", "dried", "ground", "pickled", "vegan", "vegetarian"}
+
+// addReorderedPhrases adds the forms that tills print: without "and" and "of", and with the noun first ("onions red").
 func (b *lexiconBuilder) addReorderedPhrases() {
 	for _, listed := range slices.Clone(b.phrases) {
 		shortened := *listed
-		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" })
+		shortened.words = slices.DeleteFunc(slices.Clone(listed.words), func(word string) bool { return word == "and" || word == "of" })
 		if len(shortened.words) < 2 {
 			continue
 		}
@@ -58,6 +61,21 @@ func (b *lexiconBuilder) addFragments() {
 		}
 		if entry.food != nil || len(entry.words) == 1 {
 			b.insertPhrase(entry)
+		}
+	}
+}
+
+// addCompletions indexes each food name under its words less the last, and less a leading preservation word.
+func (b *lexiconBuilder) addCompletions() {
+	for _, name := range b.phrases {
+		if name.role != roleFood || name.isAlias || name.isInverted || len(name.words) < 2 {
+			continue
+		}
+		withoutLast := b.ensureNode(name.words[:len(name.words)-1])
+		withoutLast.completions = append(withoutLast.completions, name)
+		if slices.Contains(preservationWords, name.words[0]) {
+			withoutFirst := b.ensureNode(name.words[1:])
+			withoutFirst.completions = append(withoutFirst.completions, name)
 		}
 	}
 }

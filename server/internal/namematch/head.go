@@ -13,14 +13,29 @@ const (
 	nonFoodHintScore = -1.0
 	// maxAliasScore puts a brand above flavours, meat included, and below a named product.
 	maxAliasScore = 4.7
+	// brandScore puts the main product of a brand above fruit and herbs, and below other foods.
+	brandScore = 2.5
+	// brandProductScore is added to a food that the line's brand sells.
+	brandProductScore = 3.0
+	inferredPenalty = 1.0
+	// extraWordScore favours a longer name, which is less often a flavour.
+	extraWordScore = 0.2
+	// implausiblePenalty applies to a reading that the rest of the line makes implausible.
+	implausiblePenalty = 6.0
+	// maxScentScore is the highest score of the foods that scent household products: fruit, herbs, honey, milk.
+	maxScentScore = 3.5
+	// maxPlainSpellingCost is the cost of a listed abbreviation or of dropped vowels.
+	maxPlainSpellingCost = 1.5
 	// laterSegmentScore favours the last of equal ranks, since English puts the head noun last.
-	laterSegmentScore    = 0.15
+	laterSegmentScore    = 0.25
 	accompanimentPenalty = 5.0
 	// The weights penalise an improbable reading and a distant spelling.
 	surprisalWeight    = 1.5
 	foodDoubtWeight    = 1.0
 	aliasDoubtWeight   = 1.3
 	nonFoodDoubtWeight = 3.0
+	// nonFoodSpellingWeight applies to the whole spelling cost, because most lines are food.
+	nonFoodSpellingWeight = 0.2
 )
 
 // Limits on a guessed head, which is not on the cheapest path.
@@ -39,7 +54,22 @@ func (l *lexicon) findHead(path []segment) int {
 		if !candidate.isProduct() {
 			continue
 		}
-		score := l.scoreHead(candidate) - surprisalWeight*candidate.surprisal + laterSegmentScore*float64(index)
+		score := l.scoreHead(candidate) - surprisalWeight*candidate.surprisal
+		if candidate.hasRole(roleFood) && candidate.phrase.isAlias {
+			// A brand precedes its flavour, so its position counts as the last.
+			score += laterSegmentScore * float64(len(path)-1)
+		} else {
+			score += laterSegmentScore * float64(index)
+		}
+		if candidate.isBrandProduct {
+			score += brandProductScore
+		}
+		if candidate.isInferred {
+			score -= inferredPenalty
+		}
+		if headIndex >= 0 && isImplausibleAfter(candidate, bestScore) || l.isContradictedAlias(candidate, path) {
+			score -= implausiblePenalty
+		}
 		if isAccompaniment {
 			score -= accompanimentPenalty
 		}
@@ -48,6 +78,27 @@ func (l *lexicon) findHead(path []segment) int {
 		}
 	}
 	return headIndex
+}
+
+// isImplausibleAfter reports whether candidate is unlikely to follow a product with precedingScore.
+// A brand comes first, and "CRYO" after "PORK LOIN" is no abbreviation of "crayons".
+func isImplausibleAfter(candidate segment, precedingScore float64) bool {
+	if candidate.hasRole(roleNonFood) {
+		return candidate.phrase.isAlias || precedingScore > maxScentScore && candidate.spellingCost > maxPlainSpellingCost
+	}
+	return candidate.hasRole(roleBrand)
+}
+
+// isContradictedAlias reports whether candidate is an alias of a sweet food or a drink on a line that names
+// a savoury food, which cannot be its flavour: "Gallo salami" is no wine.
+func (l *lexicon) isContradictedAlias(candidate segment, path []segment) bool {
+	if !candidate.hasRole(roleFood) || !candidate.phrase.isAlias || !slices.Contains(l.sweetCategories, candidate.phrase.food.Category) {
+		return false
+	}
+	return slices.ContainsFunc(path, func(other segment) bool {
+		return other.hasRole(roleFood) && other.spellingCost <= maxPlainSpellingCost &&
+			slices.Contains(l.savouryCategories, other.phrase.food.Category)
+	})
 }
 
 // findProductPath returns the cheapest path. When that names no product, it returns the cheapest path
@@ -73,15 +124,17 @@ func (l *lexicon) scoreHead(candidate segment) float64 {
 	doubt, rank := candidate.computeDoubt(), float64(l.ranks[candidate.phrase.food])
 	switch {
 	case candidate.hasRole(roleNonFood):
-		return nonFoodScore - nonFoodDoubtWeight*doubt
+		return nonFoodScore - nonFoodSpellingWeight*candidate.spellingCost - nonFoodDoubtWeight*doubt
 	case candidate.hasRole(roleNonFoodHint):
 		return nonFoodHintScore - nonFoodDoubtWeight*doubt
 	case candidate.hasRole(roleFoodHint):
 		return foodHintScore - aliasDoubtWeight*doubt
+	case candidate.hasRole(roleBrand):
+		return brandScore - aliasDoubtWeight*doubt
 	case candidate.phrase.isAlias:
 		return min(rank, maxAliasScore) - aliasDoubtWeight*doubt
 	default:
-		return rank - foodDoubtWeight*doubt
+		return rank + extraWordScore*float64(len(candidate.phrase.words)-1) - foodDoubtWeight*doubt
 	}
 }
 
@@ -96,10 +149,10 @@ func (l *lexicon) refineHead(path []segment, headIndex int) *phrase {
 		if index == headIndex || other.phrase == nil || !other.isConfident() {
 			continue
 		}
-		if combined := l.combinePhrases(head, other.phrase); combined != nil {
+		if combined := l.combinePhrases(head, other.phrase, index < headIndex); combined != nil {
 			return combined
 		}
-		if variety := other.getFood(); variety != nil && variety != head.food && variety.IsKindOf(head.food) {
+		if variety := other.getFood(); variety != nil && !other.hasRole(roleBrand) && variety != head.food && variety.IsKindOf(head.food) {
 			return other.phrase
 		}
 	}
@@ -108,10 +161,15 @@ func (l *lexicon) refineHead(path []segment, headIndex int) *phrase {
 
 // combinePhrases returns the phrase for another food that head and other form in either order, or nil.
 // The name of head's food stands in for a brand, so that "Tropicana" and "orange" form "orange juice".
-func (l *lexicon) combinePhrases(head, other *phrase) *phrase {
-	candidates := []*phrase{
-		l.findPhrase(slices.Concat(other.words, head.words)),
-		l.findPhrase(slices.Concat(head.words, other.words)),
+// An alias counts only in the printed order: "stuffing chicken" is no "chicken and stuffing" sandwich.
+func (l *lexicon) combinePhrases(head, other *phrase, isOtherFirst bool) *phrase {
+	first, second := head, other
+	if isOtherFirst {
+		first, second = other, head
+	}
+	candidates := []*phrase{l.findPhrase(slices.Concat(first.words, second.words))}
+	if reversed := l.findPhrase(slices.Concat(second.words, first.words)); reversed != nil && (!reversed.isAlias || head.isAlias) {
+		candidates = append(candidates, reversed)
 	}
 	if byFoodName := l.findPhraseByText(other.text + " " + head.food.Name); byFoodName != nil && !byFoodName.isAlias {
 		candidates = append(candidates, byFoodName)

@@ -19,20 +19,27 @@ const (
 	roleConnector
 	roleFood
 	roleFoodHint
+	roleBrand
 	roleNonFood
 	roleNonFoodHint
 )
 
 // Prior costs of phrases. Every cost in this package approximates a negative log probability.
 const (
-	commonFoodCost = 4.5
-	foodCost       = 6.5
-	synonymCost    = 0.5
-	descriptorCost = 5.5
-	modifierCost   = 6.3
-	storeCost      = 6.0
-	brandCost      = 7.5
-	nonFoodCost    = 7.0
+	commonFoodCost   = 5.0
+	foodCost         = 7.0
+	synonymCost      = 0.5
+	descriptorCost   = 5.5
+	modifierCost     = 6.3
+	storeCost        = 6.0
+	brandCost        = 7.5
+	aliasCost        = 7.5
+	hintCost         = 7.5
+	nonFoodCost      = 6.5
+	nonFoodBrandCost = 8.0
+	// rareNonFoodCost is added under the headings of rareHeadings.
+	rareNonFoodCost = 1.5
+	nonFoodHintCost = 6.5
 )
 
 // phrase is a word sequence with a meaning.
@@ -43,9 +50,11 @@ type phrase struct {
 	cost  float64
 	// text is the readable form.
 	text string
-	// food is set for roleFood and roleFoodHint.
+	// food is set for roleFood and roleFoodHint, and for a roleBrand that has a main product.
 	food *ingredient.Food
-	// isAlias is true when text is a brand or shop term, not a name of food.
+	// products is set for roleBrand and for an alias with roleFood.
+	products *productRange
+	// isAlias is true when text is a brand or shop term, not the name of a product.
 	isAlias bool
 	// isInverted is true when words has the last word of text first.
 	isInverted bool
@@ -55,6 +64,8 @@ type phrase struct {
 type phraseNode struct {
 	children map[string]*phraseNode
 	phrase   *phrase
+	// completions are the food names that have one more word, at either end.
+	completions []*phrase
 }
 
 // lexicon indexes every known phrase and word.
@@ -63,6 +74,8 @@ type lexicon struct {
 	speller     *speller
 	foodsByCode map[string]*ingredient.Food
 	ranks       map[*ingredient.Food]int
+	// No food of savouryCategories flavours one of sweetCategories.
+	sweetCategories, savouryCategories []string
 }
 
 // lexiconBuilder records the first unknown food name, so that each step needs no error handling.
@@ -77,17 +90,21 @@ type lexiconBuilder struct {
 // buildLexicon adds phrases in order of precedence: the first meaning of a word sequence stands.
 func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon, error) {
 	b := &lexiconBuilder{
-		lexicon:    &lexicon{speller: newSpeller(source.Abbreviations, source.DistinctPlurals), foodsByCode: map[string]*ingredient.Food{}},
+		lexicon: &lexicon{
+			speller:           newSpeller(source.Abbreviations, source.DistinctPlurals),
+			foodsByCode:       map[string]*ingredient.Food{},
+			sweetCategories:   source.SweetCategories,
+			savouryCategories: source.SavouryCategories,
+		},
 		catalogue:  catalogue,
 		vocabulary: source,
 	}
 	b.addFoodNames()
-	b.addAliases(source.Aliases, roleFood)
-	b.addAliases(source.Hints, roleFoodHint)
-	for _, heading := range slices.Sorted(maps.Keys(source.NonFoods)) {
-		b.addPhrases(source.NonFoods[heading], roleNonFood, nonFoodCost)
-	}
-	b.addPhrases(source.NonFoodHints, roleNonFoodHint, nonFoodCost)
+	b.addAliases()
+	b.addBrands()
+	b.addHints()
+	b.addNonFoods()
+	b.addPhrases(source.NonFoodHints, roleNonFoodHint, nonFoodHintCost)
 	b.addPhrases(source.Qualifiers, roleQualifier, descriptorCost)
 	b.addPhrases(source.Connectors, roleConnector, descriptorCost)
 	b.addPhrases(source.Descriptors, roleModifier, descriptorCost)
@@ -96,6 +113,7 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 	b.addPhrases(source.Makers, roleStore, brandCost)
 	b.addReorderedPhrases()
 	b.addFragments()
+	b.addCompletions()
 	b.addCodes()
 	b.assignRanks()
 	return b.lexicon, b.err
@@ -131,12 +149,65 @@ func (b *lexiconBuilder) addFoodNames() {
 	}
 }
 
-func (b *lexiconBuilder) addAliases(aliasesByFood map[string][]string, aliasRole role) {
-	for _, name := range slices.Sorted(maps.Keys(aliasesByFood)) {
-		for _, alias := range aliasesByFood[name] {
-			b.addPhrase(phrase{text: alias, role: aliasRole, cost: brandCost, food: b.findFood(name), isAlias: true})
+func (b *lexiconBuilder) addAliases() {
+	for _, name := range slices.Sorted(maps.Keys(b.vocabulary.Aliases)) {
+		food := b.findFood(name)
+		products := &productRange{foods: []*ingredient.Food{food}}
+		for _, alias := range b.vocabulary.Aliases[name] {
+			b.addPhrase(phrase{text: alias, role: roleFood, cost: aliasCost, food: food, products: products, isAlias: true})
 		}
 	}
+}
+
+func (b *lexiconBuilder) addBrands() {
+	isCategory := map[string]bool{}
+	for _, food := range b.catalogue.Foods() {
+		isCategory[food.Category] = true
+	}
+	for _, group := range b.vocabulary.Ranges {
+		entry := phrase{role: roleBrand, cost: brandCost, products: &productRange{}, isAlias: true}
+		for _, name := range group.Sells {
+			if isCategory[name] {
+				entry.products.categories = append(entry.products.categories, name)
+			} else {
+				entry.products.foods = append(entry.products.foods, b.findFood(name))
+			}
+		}
+		if group.Main != "" {
+			entry.food = b.findFood(group.Main)
+			entry.products.foods = append(entry.products.foods, entry.food)
+		}
+		for _, brand := range group.Brands {
+			entry.text = brand
+			b.addPhrase(entry)
+		}
+	}
+}
+
+func (b *lexiconBuilder) addHints() {
+	for _, name := range slices.Sorted(maps.Keys(b.vocabulary.Hints)) {
+		for _, hint := range b.vocabulary.Hints[name] {
+			b.addPhrase(phrase{text: hint, role: roleFoodHint, cost: hintCost, food: b.findFood(name), isAlias: true})
+		}
+	}
+}
+
+func (b *lexiconBuilder) addNonFoods() {
+	for _, heading := range slices.Sorted(maps.Keys(b.vocabulary.NonFoods)) {
+		b.addPhrases(b.vocabulary.NonFoods[heading], roleNonFood, nonFoodCost+b.getRarityCost(heading))
+	}
+	for _, heading := range slices.Sorted(maps.Keys(b.vocabulary.NonFoodBrands)) {
+		for _, brand := range b.vocabulary.NonFoodBrands[heading] {
+			b.addPhrase(phrase{text: brand, role: roleNonFood, cost: nonFoodBrandCost + b.getRarityCost(heading), isAlias: true})
+		}
+	}
+}
+
+func (b *lexiconBuilder) getRarityCost(heading string) float64 {
+	if slices.Contains(b.vocabulary.RareHeadings, heading) {
+		return rareNonFoodCost
+	}
+	return 0
 }
 
 func (b *lexiconBuilder) addPhrases(texts []string, phraseRole role, cost float64) {
@@ -157,8 +228,16 @@ func (b *lexiconBuilder) addPhrase(entry phrase) {
 }
 
 func (b *lexiconBuilder) insertPhrase(entry phrase) {
+	if node := b.ensureNode(entry.words); node.phrase == nil {
+		node.phrase = &entry
+		b.phrases = append(b.phrases, &entry)
+	}
+}
+
+// ensureNode returns the trie node of words, creating it when it is absent.
+func (b *lexiconBuilder) ensureNode(words []string) *phraseNode {
 	node := &b.root
-	for _, word := range entry.words {
+	for _, word := range words {
 		if node.children == nil {
 			node.children = map[string]*phraseNode{}
 		}
@@ -167,10 +246,7 @@ func (b *lexiconBuilder) insertPhrase(entry phrase) {
 		}
 		node = node.children[word]
 	}
-	if node.phrase == nil {
-		node.phrase = &entry
-		b.phrases = append(b.phrases, &entry)
-	}
+	return node
 }
 
 func (b *lexiconBuilder) addCodes() {

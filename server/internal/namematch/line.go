@@ -19,7 +19,7 @@ var (
 			`pk|pack|ct|count|pcs?|ea|pt|pints?|qt|gal|dz|doz)\b|[sx]\b|x\d+)`)
 	camelCasePattern = regexp.MustCompile(`([a-z])([A-Z][a-z])`)
 	// misreadDigitPattern finds a digit that OCR returned for a letter: between letters, or at a word's edge.
-	misreadDigitPattern = regexp.MustCompile(`[a-z](?:00|[01568])[a-z]|\b[015][a-z]{2}|\b8[a-z]{3}|[a-z]{3}[015]\b`)
+	misreadDigitPattern = regexp.MustCompile(`[a-z](?:00|[01568])[a-z]|\b[015][a-z]{2}|\b8[a-z]{3}|[a-z]{3}[015]\b|\b0[il1]{2}\b`)
 	digitReplacer       = strings.NewReplacer("0", "o", "1", "i", "5", "s", "6", "g", "8", "b")
 	letterRunPattern    = regexp.MustCompile(`[a-z]+`)
 )

@@ -60,12 +60,18 @@ func New(catalogue *ingredient.Catalogue) *Matcher {
 // is an unknown food that needs review.
 func (m *Matcher) MatchReceiptText(description string) Match {
 	match := m.matchWords(description)
-	noun := findImpliedProduct(match.Food, description)
-	if noun == "" {
+	if isUnknown(match) && nonFoodMark.MatchString(description) {
+		return Match{Name: match.Name, NeedsReview: true}
+	}
+	product := findImpliedProduct(match, description)
+	if product == "" {
 		return match
 	}
-	implied := m.matchWords(match.Food.Name + " " + noun)
-	implied.NeedsReview, implied.Alternatives = true, []*ingredient.Food{match.Food}
+	implied := m.matchWords(product)
+	implied.NeedsReview = true
+	if match.Food != nil {
+		implied.Alternatives = []*ingredient.Food{match.Food}
+	}
 	return implied
 }
 
@@ -108,7 +114,8 @@ func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex
 			return s.phrase != nil && slices.Contains(s.phrase.words, "frozen")
 		}),
 		NeedsReview: !isConfident ||
-			product.role == roleFoodHint && product.isAlias ||
+			head.isInferred ||
+			product.role != roleFood && product.isAlias ||
 			len(dietaryWords) > 0 ||
 			head.spellingCost > 0 && len(rivals) > 0 && rivals[0].cost-head.cost < minConfidentMargin,
 	}

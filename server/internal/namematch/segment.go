@@ -3,17 +3,24 @@ package namematch
 import (
 	"math"
 	"slices"
+	"strings"
 
 	"larderly/server/internal/ingredient"
 )
 
 // Costs of letters that spell no known phrase.
 const (
-	unknownTokenCost    = 3.0
-	unknownLetterCost   = 1.9
-	unknownFragmentCost = 3.5
+	unknownTokenCost     = 3.0
+	unknownVowelCost     = 1.9
+	unknownConsonantCost = 1.9
+	unknownFragmentCost  = 3.5
+	// maxExcessCost is the most by which a segment may cost more than its letters do as an unknown token.
+	maxExcessCost     = 4.0
+	singularBrandCost = 1.5
 	// misplacedStoreCost applies to a store or maker that does not start the line.
 	misplacedStoreCost = 2.0
+	// misplacedBrandCost applies to a brand or an alias that does not start the line.
+	misplacedBrandCost = 0.5
 )
 
 const (
@@ -32,13 +39,39 @@ type segment struct {
 	cost         float64
 	// surprisal is the negative log probability, over all paths, that these letters mean this product.
 	surprisal float64
+	// isBrandProduct is true when the line's brand sells the phrase's food.
+	isBrandProduct bool
+	// isInferred is true when a word of the phrase is not printed, and another word would also fit.
+	isInferred bool
+}
+
+// partialName reads letters[start:end] of a line as the words that lead to node, which has completions.
+type partialName struct {
+	start, end   int
+	node         *phraseNode
+	spellingCost float64
+}
+
+// lattice holds every reading of every run of letters of a line.
+type lattice struct {
+	// segments is indexed by start.
+	segments     [][]segment
+	partialNames []partialName
 }
 
 // listSegments returns every reading of every run of letters, indexed by its start.
 func (l *lexicon) listSegments(text line) [][]segment {
+	result := l.buildLattice(text)
+	if brand, ok := findBrand(findBestPath(result.segments, 0, len(text.letters))); ok {
+		result.applyBrand(brand)
+	}
+	return result.segments
+}
+
+func (l *lexicon) buildLattice(text line) *lattice {
 	readings := l.speller.listReadings(text)
-	segments := make([][]segment, len(text.letters))
-	for start := range segments {
+	result := &lattice{segments: make([][]segment, len(text.letters))}
+	for start := range result.segments {
 		var extend func(node *phraseNode, index int, spellingCost float64)
 		extend = func(node *phraseNode, index int, spellingCost float64) {
 			for _, reading := range readings[index] {
@@ -48,7 +81,16 @@ func (l *lexicon) listSegments(text line) [][]segment {
 				}
 				totalCost := spellingCost + reading.cost
 				if child.phrase != nil {
-					segments[start] = append(segments[start], newSegment(child.phrase, start, reading.end, totalCost))
+					phraseCost := totalCost
+					if totalCost == 0 && isSingularOfBrand(child.phrase, text.letters[reading.end-1]) {
+						phraseCost = singularBrandCost
+					}
+					if found := newSegment(child.phrase, start, reading.end, phraseCost); found.isPlausible() {
+						result.segments[start] = append(result.segments[start], found)
+					}
+				}
+				if child.completions != nil {
+					result.partialNames = append(result.partialNames, partialName{start, reading.end, child, totalCost})
 				}
 				if child.children != nil {
 					extend(child, reading.end, totalCost)
@@ -56,25 +98,38 @@ func (l *lexicon) listSegments(text line) [][]segment {
 			}
 		}
 		extend(&l.root, start, 0)
-		segments[start] = append(segments[start], listUnknownSegments(text, start)...)
+		result.segments[start] = append(result.segments[start], listUnknownSegments(text, start)...)
 	}
-	assignSurprisals(segments)
-	return segments
+	assignSurprisals(result.segments)
+	return result
 }
 
 func newSegment(matched *phrase, start, end int, spellingCost float64) segment {
 	cost := matched.cost + spellingCost
 	if matched.role == roleStore && start > 0 {
 		cost += misplacedStoreCost
+	} else if matched.isAlias && start > 0 {
+		cost += misplacedBrandCost
 	}
 	return segment{start: start, end: end, phrase: matched, spellingCost: spellingCost, cost: cost}
+}
+
+// isSingularOfBrand reports whether letters that end in lastLetter omit the final "s" of a one-word brand, as "hall" does.
+func isSingularOfBrand(matched *phrase, lastLetter byte) bool {
+	return matched.isAlias && len(matched.words) == 1 && strings.HasSuffix(matched.text, "s") && lastLetter != 's'
 }
 
 func listUnknownSegments(text line, start int) []segment {
 	var segments []segment
 	tokenEnd := text.findTokenEnd(start)
+	letterCosts := 0.0
 	for end := start + 1; end <= tokenEnd; end++ {
-		cost := unknownTokenCost + unknownLetterCost*float64(end-start)
+		if isVowel(text.letters[end-1]) {
+			letterCosts += unknownVowelCost
+		} else {
+			letterCosts += unknownConsonantCost
+		}
+		cost := unknownTokenCost + letterCosts
 		if !text.isBoundary[start] || !text.isBoundary[end] {
 			cost += unknownFragmentCost
 		}
@@ -134,6 +189,11 @@ func findBestPath(segments [][]segment, start, end int) []segment {
 	}
 	slices.Reverse(path)
 	return path
+}
+
+// isPlausible reports whether s could compete with reading its letters as unknown.
+func (s segment) isPlausible() bool {
+	return s.cost <= maxExcessCost+unknownTokenCost+unknownConsonantCost*float64(s.end-s.start)
 }
 
 // computeDoubt returns the spelling cost beyond what is usual for an abbreviation of s's length.

@@ -13,13 +13,16 @@ const (
 	// listedAbbreviationCost is divided by the abbreviation's length.
 	listedAbbreviationCost = 2.4
 	// shorteningCost applies once to a word with any letter dropped.
-	shorteningCost       = 1.0
-	droppedVowelCost     = 0.25
-	droppedConsonantCost = 1.2
-	truncationCost       = 0.5
-	truncatedLetterCost  = 0.2
-	contractionCost      = 2.5
-	// confusedStrokeCost applies between "i" and "l", which many fonts print alike.
+	shorteningCost           = 1.0
+	droppedVowelCost         = 0.25
+	droppedWeakConsonantCost = 1.2
+	droppedConsonantCost     = 1.2
+	// vowelAfterDropCost applies to a vowel that is kept although the letter before it is dropped.
+	vowelAfterDropCost  = 0.5
+	truncationCost      = 0.5
+	truncatedLetterCost = 0.2
+	contractionCost     = 2.5
+	// confusedStrokeCost applies between "i" and "l" or "t", which many fonts print alike.
 	confusedStrokeCost = 1.2
 	confusedLetterCost = 3.0
 	misspellingCost    = 5.0
@@ -27,9 +30,11 @@ const (
 	reinterpretationCost = 2.5
 	missingSpaceCost     = 1.2
 	spuriousSpaceCost    = 2.0
-	maxWordCost          = 6.0
+	maxWordCost          = 6.5
 	// maxJoinedWordCost applies to a word that is only part of a token.
 	maxJoinedWordCost = 4.0
+	// maxUnsplitCost is the cost up to which a token that reads as one word is not searched for joined words.
+	maxUnsplitCost = 2.0
 
 	// Shorter tokens fit too many words once their first letter, or any letter, may be wrong.
 	minConfusedLength   = 3
@@ -39,23 +44,8 @@ const (
 // shortFormCosts[n] is the extra cost of reading a longer word from n letters.
 var shortFormCosts = [...]float64{1: 2.5, 2: 1.8, 3: 1.0, 4: 0.3}
 
-// confusableLetters lists, for a letter that OCR returned, the letters that it mistakes for it.
-var confusableLetters = [256]string{
-	'a': "r", 'b': "dr", 'c': "goe", 'd': "ob", 'e': "fc", 'f': "ep", 'g': "c", 'h': "mnw", 'i': "lt", 'j': "i", 'k': "x",
-	'l': "i", 'm': "hnw", 'n': "mhw", 'o': "dqcu", 'p': "fr", 'q': "o", 'r': "pa", 's': "g", 't': "i", 'u': "vw", 'v': "uyw",
-	'w': "mh", 'x': "k", 'y': "v",
-}
-
-// spelling is one written form of a word.
-type spelling struct {
-	letters string
-	// word is the singular form.
-	word string
-	// acceptsPlural is true when letters followed by "s" spell the same word.
-	acceptsPlural bool
-	// letterSet has a bit for each letter after the first.
-	letterSet uint32
-}
+// weakConsonants are the consonants that abbreviations drop first: "SDWCH" for "sandwich".
+const weakConsonants = "hlnrwy"
 
 // wordReading says that the letters from some start index up to end spell word.
 type wordReading struct {
@@ -66,14 +56,20 @@ type wordReading struct {
 
 // speller finds the known words that a run of printed letters can stand for.
 type speller struct {
-	spellingsByInitial  [256][]spelling
+	root                letterNode
+	spellingsByLength   map[int][]*spelling
 	isSpelling          map[string]bool
 	wordsByAbbreviation map[string][]string
 	distinctPlurals     []string
 }
 
 func newSpeller(abbreviationsByWord map[string][]string, distinctPlurals []string) *speller {
-	s := &speller{isSpelling: map[string]bool{}, wordsByAbbreviation: map[string][]string{}, distinctPlurals: distinctPlurals}
+	s := &speller{
+		spellingsByLength:   map[int][]*spelling{},
+		isSpelling:          map[string]bool{},
+		wordsByAbbreviation: map[string][]string{},
+		distinctPlurals:     distinctPlurals,
+	}
 	for _, word := range slices.Sorted(maps.Keys(abbreviationsByWord)) {
 		for _, abbreviation := range abbreviationsByWord[word] {
 			s.wordsByAbbreviation[abbreviation] = append(s.wordsByAbbreviation[abbreviation], word)
@@ -99,13 +95,9 @@ func (s *speller) addWord(written string) string {
 	}
 	for _, letters := range forms {
 		if !s.isSpelling[letters] && letters != word+"s" {
-			entry := spelling{
-				letters:       letters,
-				word:          word,
-				acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s"),
-				letterSet:     computeLetterSet(letters[1:]),
-			}
-			s.spellingsByInitial[letters[0]] = append(s.spellingsByInitial[letters[0]], entry)
+			entry := &spelling{letters: letters, word: word, acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s")}
+			s.root.insertSpelling(entry)
+			s.spellingsByLength[len(letters)] = append(s.spellingsByLength[len(letters)], entry)
 		}
 		s.isSpelling[letters] = true
 	}
@@ -131,7 +123,11 @@ func (s *speller) listReadings(text line) [][]wordReading {
 		tokenEnd := text.findTokenEnd(tokenStart)
 		token := text.letters[tokenStart:tokenEnd]
 		isKnownToken := s.isSpelling[token] || s.wordsByAbbreviation[token] != nil
-		for start := tokenStart; start < tokenEnd && (start == tokenStart || !isKnownToken); start++ {
+		readings[tokenStart] = s.alignWords(text, tokenStart, tokenEnd)
+		isOneWord := isKnownToken || slices.ContainsFunc(readings[tokenStart], func(reading wordReading) bool {
+			return reading.end == tokenEnd && reading.cost <= maxUnsplitCost
+		})
+		for start := tokenStart + 1; start < tokenEnd && !isOneWord; start++ {
 			readings[start] = s.alignWords(text, start, tokenEnd)
 		}
 		if isKnownToken {
@@ -158,13 +154,7 @@ func (s *speller) penalizeReinterpretations(token string, tokenEnd int, readings
 
 func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
 	search := alignment{text: text, start: start}
-	initial := text.letters[start]
-	search.alignSpellings(s.spellingsByInitial[initial], 0)
-	if tokenEnd-start >= minConfusedLength {
-		for _, confused := range []byte(confusableLetters[initial]) {
-			search.alignSpellings(s.spellingsByInitial[confused], computeConfusionCost(initial, confused))
-		}
-	}
+	search.alignInitials(&s.root)
 	for end := start + 1; end <= tokenEnd; end++ {
 		for _, word := range s.wordsByAbbreviation[text.letters[start:end]] {
 			search.addReading(word, end, listedAbbreviationCost/float64(end-start))
@@ -181,7 +171,7 @@ func (s *speller) listContractedWords(text line, initials string, tailStart int)
 	tailEnd := text.findTokenEnd(tailStart)
 	tail := ingredient.Singularize(text.letters[tailStart:tailEnd])
 	var readings []wordReading
-	for _, candidate := range s.spellingsByInitial[initials[0]] {
+	for _, candidate := range s.root.listSpellingsByInitial(initials[0]) {
 		rest, hasInitials := strings.CutPrefix(candidate.letters, initials)
 		if hasInitials && len(tail) > 2 && len(rest) > len(tail)+1 && strings.HasSuffix(rest, tail) {
 			readings = append(readings, wordReading{candidate.word, tailEnd, contractionCost})
@@ -197,10 +187,9 @@ func (s *speller) listMisspelledWords(token string, tokenEnd int) []wordReading 
 	}
 	var readings []wordReading
 	singular := strings.TrimSuffix(token, "s")
-	for _, spellings := range s.spellingsByInitial {
-		for _, candidate := range spellings {
-			if len(candidate.letters) >= minMisspelledLength &&
-				(isOneEditApart(token, candidate.letters) || singular != token && isOneEditApart(singular, candidate.letters)) {
+	for length := max(minMisspelledLength, len(singular)-1); length <= len(token)+1; length++ {
+		for _, candidate := range s.spellingsByLength[length] {
+			if isOneEditApart(token, candidate.letters) || singular != token && isOneEditApart(singular, candidate.letters) {
 				readings = append(readings, wordReading{candidate.word, tokenEnd, misspellingCost})
 			}
 		}

@@ -26,17 +26,32 @@ type vocabulary struct {
 	Hints   map[string][]string `yaml:"hints"`
 	Codes   map[string][]string `yaml:"codes"`
 
+	Ranges []brandGroup `yaml:"ranges"`
+
 	// Abbreviations is keyed by the full word.
 	Abbreviations map[string][]string `yaml:"abbreviations"`
 
-	// NonFoods is keyed by a heading that only organises the file.
-	NonFoods     map[string][]string `yaml:"nonFoods"`
-	NonFoodHints []string            `yaml:"nonFoodHints"`
+	// NonFoods and NonFoodBrands are keyed by a heading.
+	NonFoods      map[string][]string `yaml:"nonFoods"`
+	NonFoodBrands map[string][]string `yaml:"nonFoodBrands"`
+	NonFoodHints  []string            `yaml:"nonFoodHints"`
 
-	Ranks           map[int][]string `yaml:"ranks"`
-	CommonFoods     []string         `yaml:"commonFoods"`
-	AmbiguousNames  []string         `yaml:"ambiguousNames"`
-	DistinctPlurals []string         `yaml:"distinctPlurals"`
+	Ranks             map[int][]string `yaml:"ranks"`
+	SweetCategories   []string         `yaml:"sweetCategories"`
+	SavouryCategories []string         `yaml:"savouryCategories"`
+	CommonFoods       []string         `yaml:"commonFoods"`
+	AmbiguousNames    []string         `yaml:"ambiguousNames"`
+	RareHeadings      []string         `yaml:"rareHeadings"`
+	DistinctPlurals   []string         `yaml:"distinctPlurals"`
+}
+
+// brandGroup lists brands that sell the same foods.
+type brandGroup struct {
+	Brands []string `yaml:"brands"`
+	// Main is the food that a brand alone stands for. It is empty when no food predominates.
+	Main string `yaml:"main"`
+	// Sells holds the names of further foods and categories.
+	Sells []string `yaml:"sells"`
 }
 
 func loadVocabulary() (*vocabulary, error) {

@@ -7,7 +7,9 @@ defaults:
   pack: 800 g
   carb: 45
 foods:
-  - { name: bread, contains: [wheat, soy], piece: 38, density: 0.25, synonyms: [loaf, sliced bread, sandwich bread, toastie loaf, toast] }
+  - { name: bread, contains: [wheat, soy], piece: 38, density: 0.25,
+      synonyms: [loaf, sliced bread, sandwich bread, toastie loaf, toast, toast bread, sliced loaf, pan bread, sandwich loaf, cob loaf,
+      white cob] }
   - { name: white bread, parent: bread, synonyms: [white loaf, farmhouse loaf, bloomer, tiger loaf] }
   - { name: tiger bread, parent: white bread }
   - { name: italian bread, parent: white bread }
@@ -38,7 +40,8 @@ foods:
   - { name: malt loaf, parent: fruit loaf }
   - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g, synonyms: [corn bread] }
   - { name: bread rolls, contains: [wheat, soy], icon: 🥖, days: { cupboard: 4 }, pack: 6 pcs, piece: 65, carb: 48,
-      synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins] }
+      synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins, hawaiian rolls,
+      bread buns, soft rolls, floury baps, blaa, cheese topped rolls, cheese rolls, cheese buns, sausage buns] }
   - { name: burger buns, parent: bread rolls, contains: [sesame], icon: 🍔, synonyms: [hamburger buns] }
   - { name: hot dog buns, parent: bread rolls, icon: 🌭, synonyms: [hot dog rolls, finger rolls] }
   - { name: brioche buns, parent: bread rolls, contains: [egg, milk], days: { cupboard: 7 }, pack: 4 pcs }
@@ -52,20 +55,22 @@ foods:
       synonyms: [toasting muffins, breakfast muffins] }
   - { name: crumpets, contains: [wheat], pack: 6 pcs, piece: 55, carb: 38 }
   - { name: pikelets, parent: crumpets }
-  - { name: garlic bread, contains: [wheat, milk], aisle: Chilled, icon: 🥖, location: fridge, days: { fridge: 5, cupboard: 1 }, pack: 200 g, piece: 200, carb: 42,
-      synonyms: [garlic baguette, garlic slices, garlic toast] }
+  - { name: garlic bread, contains: [wheat, milk], aisle: Chilled, icon: 🥖, location: fridge, days: { fridge: 5, cupboard: 1 },
+      pack: 200 g, piece: 200, carb: 42, synonyms: [garlic baguette, garlic slices, garlic toast, cheese garlic bread] }
   - { name: pitta bread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 60, carb: 52,
       synonyms: [pitta, pita, pita bread, pita pockets] }
   - { name: naan, contains: [wheat, milk], icon: 🫓, days: { cupboard: 7 }, pack: 2 pcs, piece: 130, carb: 48,
       synonyms: [naan bread, garlic naan] }
   - { name: flatbread, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 4 pcs, piece: 80, carb: 50,
-      synonyms: [khobez, lebanese bread, flat bread] }
+      synonyms: [khobez, lebanese bread, flat bread, piadina, pide, sangak] }
   - { name: lavash, parent: flatbread }
   - { name: turkish bread, parent: flatbread }
   - { name: chapatis, contains: [wheat], icon: 🫓, days: { cupboard: 7 }, pack: 6 pcs, piece: 45, carb: 44 }
-  - { name: roti, parent: chapatis }
-  - { name: parathas, contains: [wheat, milk], aisle: Frozen, icon: 🫓, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 5 pcs, piece: 80, carb: 42 }
-  - { name: tortillas, contains: [wheat], icon: 🫓, days: { fridge: 60, freezer: 180, cupboard: 30 }, pack: 8 pcs, piece: 60, carb: 48 }
+  - { name: roti, parent: chapatis, synonyms: [roti canai, roti prata] }
+  - { name: parathas, contains: [wheat, milk], aisle: Frozen, icon: 🫓, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 },
+      pack: 5 pcs, piece: 80, carb: 42, synonyms: [parotta, thepla, kulcha] }
+  - { name: tortillas, contains: [wheat], icon: 🫓, days: { fridge: 60, freezer: 180, cupboard: 30 }, pack: 8 pcs, piece: 60, carb: 48,
+      synonyms: [soft taco tortillas, street taco tortillas, burrito tortillas, fajita tortillas] }
   - { name: flour tortillas, parent: tortillas, synonyms: [wheat tortillas] }
   - { name: corn tortillas, parent: tortillas, distinct: true, freeFrom: [wheat, gluten], days: { cupboard: 25 }, pack: 12 pcs, piece: 26, carb: 39 }
   - { name: taco shells, aisle: 'Pasta, rice & grains', icon: 🌮, days: { fridge: 180, cupboard: 180, opened: 14 }, pack: 12 pcs, piece: 13, carb: 57,
@@ -76,5 +81,13 @@ foods:
   - { name: croutons, contains: [wheat, milk], aisle: Sauces & oils, icon: 🥗, days: { fridge: 150, cupboard: 150, opened: 30 }, pack: 100 g, density: 0.2, carb: 65 }
   - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g,
       synonyms: [dough] }
-  - { name: tortilla wraps, parent: tortillas, synonyms: [wraps] }
+  - { name: tortilla wraps, parent: tortillas, synonyms: [wraps, sandwich wraps] }
   - { name: potato bread, parent: bread, distinct: true, synonyms: [potato farls, potato scones] }
+  - { name: cheese bread, parent: bread, distinct: true, contains: [milk], pack: 400 g, synonyms: [pao de queijo] }
+  - { name: milk bread, parent: bread, contains: [milk, egg], pack: 400 g, synonyms: [shokupan, milk loaf] }
+  - { name: olive bread, parent: bread, distinct: true, pack: 400 g }
+  - { name: pretzel buns, parent: bread rolls, synonyms: [pretzel rolls] }
+  - { name: soft pretzels, contains: [wheat, milk], icon: 🥨, pack: 4 pcs, piece: 85, carb: 60 }
+  - { name: arepas, icon: 🫓, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 3 }, pack: 400 g, carb: 35,
+      synonyms: [sopes, gorditas] }
+  - { name: injera, contains: [wheat], icon: 🫓, pack: 500 g, carb: 35 }

@@ -9,9 +9,11 @@ defaults:
   carb: 1.5
 foods:
   - { name: cheese, contains: [milk], days: { fridge: 60 }, pack: 350 g, piece: 20,
-      synonyms: [hard cheese, grated cheese, shredded cheese, cheese blend, mexican cheese, mexican cheese blend, tasty cheese] }
+      synonyms: [hard cheese, grated cheese, shredded cheese, cheese blend, mexican cheese, mexican cheese blend, tasty cheese,
+      cheese block, cheese shreds, cheese cubes, cheese platter] }
   - { name: cheddar, parent: cheese,
-      synonyms: [cheddar cheese, mature cheddar, sharp cheddar, mild cheddar, white cheddar, white cheddar cheese] }
+      synonyms: [cheddar cheese, mature cheddar, sharp cheddar, mild cheddar, white cheddar, white cheddar cheese, red cheddar,
+      vintage cheddar] }
   - { name: red leicester, parent: cheese, synonyms: [red leicester cheese] }
   - { name: double gloucester, parent: cheese }
   - { name: monterey jack, parent: cheese, pack: 225 g, synonyms: [jack cheese, monterey jack cheese] }
@@ -39,9 +41,9 @@ foods:
   - { name: processed cheese, parent: cheese, distinct: true, days: { fridge: 21 }, pack: 200 g, carb: 6, synonyms: [cheese singles] }
   - { name: american cheese, parent: processed cheese }
   - { name: mozzarella, parent: cheese, distinct: true, days: { fridge: 21, opened: 4 }, pack: 125 g, piece: 125, carb: 2,
-      synonyms: [mozzarella cheese, buffalo mozzarella, pizza cheese, oaxaca cheese] }
+      synonyms: [mozzarella cheese, buffalo mozzarella, pizza cheese] }
   - { name: burrata, parent: mozzarella, days: { fridge: 7, opened: 1 }, pack: 150 g, piece: 150 }
-  - { name: bocconcini, parent: mozzarella }
+  - { name: bocconcini, parent: mozzarella, synonyms: [mozzarella pearls, ciliegine] }
   - { name: italian hard cheese, parent: cheese, distinct: true, contains: [rennet, egg], days: { fridge: 180, opened: 42 }, pack: 170 g, piece: 0, carb: 3,
       synonyms: [italian style hard cheese] }
   - { name: parmesan, parent: italian hard cheese, freeFrom: [egg],
@@ -57,7 +59,7 @@ foods:
       synonyms: [halloumi cheese, haloumi, grilling cheese] }
   - { name: goat's cheese, parent: cheese, distinct: true, days: { fridge: 21, opened: 7 }, pack: 125 g, piece: 125, synonyms: [chevre] }
   - { name: blue cheese, parent: cheese, distinct: true, days: { fridge: 21, opened: 7 }, pack: 150 g, piece: 0, carb: 2,
-      synonyms: [danish blue, bleu cheese] }
+      synonyms: [danish blue, bleu cheese, blue vein, shropshire blue] }
   - { name: stilton, parent: blue cheese, synonyms: [blue stilton] }
   - { name: gorgonzola, parent: blue cheese, contains: [rennet], synonyms: [dolcelatte] }
   - { name: roquefort, parent: blue cheese, contains: [rennet] }
@@ -74,10 +76,13 @@ foods:
       synonyms: [cheese strings, cheese sticks, snack cheese, mini cheese] }
   - { name: paneer, contains: [milk], days: { opened: 3 }, pack: 225 g, carb: 3, synonyms: [paneer cheese] }
   - { name: cream cheese, contains: [milk], days: { fridge: 21, freezer: 60, opened: 10 }, density: 1, carb: 4,
-      synonyms: [soft cheese, neufchatel] }
+      synonyms: [soft cheese, neufchatel, cream cheese spread, schmear, whipped cream cheese] }
   - { name: cheese spread, contains: [milk], days: { fridge: 60, opened: 14 }, density: 1, carb: 6, synonyms: [cheese triangles] }
   - { name: pimento cheese, parent: cheese spread }
   - { name: cottage cheese, contains: [milk], days: { fridge: 14, opened: 7 }, pack: 300 g, density: 0.95, carb: 3.5 }
   - { name: ricotta, contains: [milk], days: { fridge: 14, opened: 7 }, pack: 250 g, density: 1, carb: 3, synonyms: [ricotta cheese] }
   - { name: mascarpone, contains: [milk], days: { fridge: 21, opened: 4 }, pack: 250 g, density: 1, carb: 4,
       synonyms: [mascarpone cheese] }
+  - { name: oaxaca cheese, parent: mozzarella, synonyms: [queso oaxaca, quesillo] }
+  - { name: chihuahua cheese, parent: cheese, synonyms: [queso chihuahua, quesadilla cheese, asadero, queso quesadilla] }
+  - { name: scamorza, parent: mozzarella, distinct: true }

@@ -8,14 +8,17 @@ defaults:
   density: 0.7
   carb: 57
 foods:
-  - { name: chocolate, contains: [milk, soy], synonyms: [chocolate bar, candy bar, chocolate block] }
+  - { name: chocolate, contains: [milk, soy],
+      synonyms: [chocolate bar, candy bar, chocolate block, chocolate squares, chocolate bark, chocolate thins, advent calendar,
+      chocolate bunny, chocolate santa] }
   - { name: milk chocolate, parent: chocolate, distinct: true }
   - { name: dark chocolate, parent: chocolate, distinct: true, carb: 36,
       synonyms: [plain chocolate, bittersweet chocolate, semisweet chocolate, cooking chocolate, baking chocolate] }
   - { name: vegan dark chocolate, parent: dark chocolate, freeFrom: [milk], synonyms: [dairy-free chocolate, vegan chocolate] }
   - { name: white chocolate, parent: chocolate, distinct: true, carb: 59 }
   - { name: chocolate chips, parent: chocolate, aisle: Baking, pack: 200 g,
-      synonyms: [chocolate chunks, choc chips, dark chocolate chips, chocolate morsels] }
+      synonyms: [chocolate chunks, choc chips, dark chocolate chips, chocolate morsels, semi sweet chips, baking chips,
+      milk chocolate chips, white chocolate chips, semi sweet morsels] }
   - { name: chocolate buttons, parent: chocolate, synonyms: [chocolate coins] }
   - { name: chocolate egg, parent: chocolate, distinct: true, contains: [egg], synonyms: [creme egg] }
   - { name: easter egg, parent: chocolate egg }
@@ -31,9 +34,11 @@ foods:
   - { name: assorted chocolate, parent: chocolate, distinct: true, contains: [tree_nut, peanut, wheat, egg], pack: 200 g,
       synonyms: [box of chocolates, pralines, chocolate selection, chocolate box] }
   - { name: sweets, contains: [gelatin], icon: 🍬, pack: 180 g, density: 0, carb: 85,
-      synonyms: [candy, lollies, confectionery, hard candy, boiled sweets, pick and mix, chewy sweets] }
+      synonyms: [candy, lollies, confectionery, hard candy, boiled sweets, pick and mix, chewy sweets, fruit candy, sour candy,
+      sour sweets] }
   - { name: gummy sweets, parent: sweets, distinct: true, days: { cupboard: 180 },
-      synonyms: [gummies, jelly sweets, jelly babies, gummy candy, fruit pastilles, gummi] }
+      synonyms: [gummies, jelly sweets, jelly babies, gummy candy, fruit pastilles, gummi, gummi bears, fruit jellies, peach rings, jubes,
+      gum drops] }
   - { name: gummy bears, parent: gummy sweets }
   - { name: wine gums, parent: gummy sweets }
   - { name: jelly beans, parent: gummy sweets }
@@ -52,3 +57,9 @@ foods:
   - { name: peanut brittle, parent: toffee, distinct: true, contains: [peanut] }
   - { name: chocolate truffles, parent: assorted chocolate }
   - { name: chocolate raisins, parent: milk chocolate, distinct: true }
+  - { name: caramels, parent: sweets, distinct: true, contains: [milk, soy], freeFrom: [gelatin], synonyms: [soft caramels] }
+  - { name: chocolate almonds, parent: nut chocolate bar, synonyms: [chocolate covered almonds, scorched almonds] }
+  - { name: sesame snaps, contains: [sesame], icon: 🍬, carb: 55, synonyms: [sesame candy] }
+  - { name: peanut candy, contains: [peanut], icon: 🥜, carb: 55, synonyms: [chikki, mazapan] }
+  - { name: tamarind candy, icon: 🍬, carb: 80 }
+  - { name: haw flakes, icon: 🍬, carb: 90, synonyms: [hawthorn candy] }

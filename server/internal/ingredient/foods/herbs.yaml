@@ -11,9 +11,9 @@ defaults:
 foods:
   - { name: basil, days: { fridge: 5, cupboard: 5 }, carb: 1, synonyms: [basil leaves, sweet basil] }
   - { name: thai basil, parent: basil, distinct: true, synonyms: [holy basil] }
-  - { name: coriander, carb: 1, synonyms: [cilantro, coriander leaves, cilantro leaves, dhania] }
+  - { name: coriander, carb: 1, synonyms: [cilantro, coriander leaves, cilantro leaves, dhania, dhaniya, kothmir] }
   - { name: parsley, synonyms: [flat leaf parsley, curly parsley, italian parsley, continental parsley, parsley leaves] }
-  - { name: mint, carb: 2, synonyms: [mint leaves, spearmint] }
+  - { name: mint, carb: 2, synonyms: [mint leaves, spearmint, pudina, hierbabuena] }
   - { name: dill, carb: 5, synonyms: [dill weed] }
   - { name: chives, carb: 2 }
   - { name: garlic chives, parent: chives, synonyms: [chinese chives] }
@@ -31,3 +31,7 @@ foods:
   - { name: banana leaves, pack: 200 g, piece: 50, carb: 0 }
   - { name: fresh herbs, synonyms: [herbs] }
   - { name: epazote }
+  - { name: culantro, synonyms: [sawtooth herb, recao] }
+  - { name: laksa leaves, synonyms: [vietnamese mint, rau ram, daun kesum] }
+  - { name: lemon balm }
+  - { name: water celery, pack: 150 g, synonyms: [minari, water parsley, water dropwort] }

@@ -16,7 +16,9 @@ foods:
   - { name: little gem lettuce, parent: lettuce, pack: 2 pcs, piece: 110, synonyms: [little gem, gem lettuce, baby gem] }
   - { name: salad, parent: lettuce, icon: 🥗, days: { opened: 2 }, pack: 150 g, piece: 0,
       synonyms: [salad leaves, mixed salad, mixed leaves, salad mix, salad greens, mixed greens, mesclun, baby leaf salad, leaf salad,
-        garden salad, green salad, side salad, bistro salad, salad bag, salad blend] }
+      garden salad, green salad, side salad, bistro salad, salad bag, salad blend, crispy salad, italian salad, house salad, lettuce mix,
+      field greens, leafy mix, watercress spinach and rocket, spinach and rocket, iceberg salad, sweet and crunchy salad,
+      butterhead salad] }
   - { name: spring mix, parent: salad }
   - { name: lamb's lettuce, parent: lettuce, pack: 80 g, piece: 0, synonyms: [mache] }
   - { name: spinach, pack: 250 g, synonyms: [leaf spinach, spinach leaves] }
@@ -26,7 +28,8 @@ foods:
   - { name: watercress, days: { freezer: 30 }, pack: 85 g, carb: 0.8 }
   - { name: cress, icon: 🌱, days: { freezer: 30 }, pack: 20 g, synonyms: [salad cress] }
   - { name: microgreens, parent: cress }
-  - { name: pea shoots, icon: 🌱, days: { freezer: 30 }, pack: 50 g }
+  - { name: pea shoots, icon: 🌱, days: { freezer: 30 }, pack: 50 g,
+      synonyms: [snow pea tips, pea tips, snow pea leaves, pea sprouts, dou miao] }
   - { name: kale, synonyms: [curly kale, dino kale, red kale, green kale] }
   - { name: lacinato kale, parent: kale, synonyms: [cavolo nero, tuscan kale, black kale] }
   - { name: chard, carb: 2, synonyms: [swiss chard, rainbow chard, silverbeet] }
@@ -38,7 +41,7 @@ foods:
   - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2,
       synonyms: [bok choy, pak choy, bok choi, baby bok choy, xiao bai cai, shanghai bok choy, buk choy, nai bai, siew pak choy, pechay, tatsoi] }
   - { name: choy sum, parent: pak choi, piece: 40, synonyms: [cai xin, chye sim, sawi, choi sum, yu choy, yu choy sum] }
-  - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy, kang kong, kangkung] }
+  - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy, kang kong, kangkung, rau muong] }
   - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }
   - { name: chicory, pack: 2 pcs, piece: 100, carb: 1, synonyms: [belgian endive, witloof] }
   - { name: endive, parent: chicory }
@@ -51,3 +54,11 @@ foods:
   - { name: chrysanthemum greens, synonyms: [tong ho] }
   - { name: dandelion greens, carb: 6 }
   - { name: mizuna, parent: rocket }
+  - { name: celtuce, synonyms: [a choy, stem lettuce, taiwan lettuce] }
+  - { name: yam leaves, synonyms: [sweet potato leaves] }
+  - { name: malabar spinach, synonyms: [saan choy] }
+  - { name: purslane, synonyms: [verdolagas] }
+  - { name: taro leaves }
+  - { name: jute leaves, synonyms: [molokhia, saluyot, ewedu] }
+  - { name: moringa leaves, synonyms: [malunggay, drumstick leaves] }
+  - { name: wheatgrass }

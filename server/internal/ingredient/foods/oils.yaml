@@ -19,7 +19,7 @@ foods:
   - { name: avocado oil, parent: oil, pack: 250 ml }
   - { name: cooking spray, parent: oil, pack: 200 ml,
       synonyms: [oil spray, spray oil, nonstick spray, vegetable oil cooking spray, olive oil spray, vegetable oil spray,
-        olive oil cooking spray] }
+      olive oil cooking spray, baking spray, canola oil spray, avocado oil spray] }
   - { name: groundnut oil, contains: [peanut], synonyms: [peanut oil] }
   - { name: soybean oil, contains: [soy], pack: 1 l, synonyms: [soya oil, soy oil] }
   - { name: sesame oil, contains: [sesame], days: { cupboard: 730 }, pack: 250 ml, synonyms: [toasted sesame oil, dark sesame oil] }
@@ -31,7 +31,8 @@ foods:
   - { name: mustard oil, contains: [mustard] }
   - { name: truffle oil, pack: 100 ml }
   - { name: chilli oil, icon: 🌶️, pack: 150 ml, synonyms: [chili oil] }
-  - { name: chilli crisp, contains: [soy, peanut, sesame], icon: 🌶️, pack: 210 g, carb: 8, synonyms: [chili crisp, crispy chilli oil] }
+  - { name: chilli crisp, contains: [soy, peanut, sesame], icon: 🌶️, pack: 210 g, carb: 8,
+      synonyms: [chili crisp, crispy chilli oil, chili crunch, chilli crunch, chili onion crunch] }
   - { name: lard, contains: [pork], aisle: Dairy & eggs, icon: 🧈, location: fridge, days: { fridge: 180, cupboard: 30 }, pack: 250 g,
       synonyms: [pork fat, bacon fat] }
   - { name: beef dripping, contains: [beef, wheat], aisle: Dairy & eggs, icon: 🧈, location: fridge, days: { fridge: 180, cupboard: 30 }, pack: 250 g,
@@ -46,7 +47,7 @@ foods:
       synonyms: [distilled vinegar, spirit vinegar, distilled white vinegar] }
   - { name: white wine vinegar, parent: vinegar, synonyms: [wine vinegar, champagne vinegar] }
   - { name: red wine vinegar, parent: vinegar }
-  - { name: cider vinegar, parent: vinegar, synonyms: [apple cider vinegar] }
+  - { name: cider vinegar, parent: vinegar, synonyms: [apple cider vinegar, acv] }
   - { name: sherry vinegar, parent: vinegar, pack: 250 ml }
   - { name: rice vinegar, parent: vinegar, freeFrom: [sulphites], pack: 250 ml, synonyms: [rice wine vinegar] }
   - { name: malt vinegar, parent: vinegar, distinct: true, contains: [gluten], freeFrom: [sulphites] }
@@ -55,3 +56,8 @@ foods:
   - { name: black vinegar, parent: vinegar, distinct: true, contains: [wheat], freeFrom: [sulphites], carb: 5,
       synonyms: [chinkiang vinegar, chinese black vinegar] }
   - { name: balsamic glaze, contains: [sulphites], days: { fridge: 730, cupboard: 730, opened: 0 }, pack: 215 ml, density: 1.25, carb: 50 }
+  - { name: flaxseed oil, location: fridge, days: { fridge: 180, freezer: 365, cupboard: 30, opened: 60 }, pack: 250 ml,
+      synonyms: [linseed oil, flax oil] }
+  - { name: mct oil, parent: coconut oil, distinct: true }
+  - { name: perilla oil, pack: 250 ml }
+  - { name: coconut vinegar, parent: vinegar, synonyms: [cane vinegar, suka] }

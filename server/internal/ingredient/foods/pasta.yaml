@@ -8,7 +8,7 @@ defaults:
   density: 0.45
   carb: 70
 foods:
-  - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta] }
+  - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta, mostaccioli, cellentani, rotelle] }
   - { name: spaghetti, parent: pasta, synonyms: [spaghettini, bucatini] }
   - { name: angel hair pasta, parent: pasta, synonyms: [angel hair, capellini] }
   - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate, ziti] }
@@ -42,26 +42,43 @@ foods:
       synonyms: [potato gnocchi] }
   - { name: spaetzle, contains: [wheat, egg], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 400 g, carb: 35,
       synonyms: [spatzle] }
-  - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62, synonyms: [wheat noodles, dried noodles, somen] }
+  - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62,
+      synonyms: [wheat noodles, dried noodles, somen, straight to wok noodles, knife cut noodles, misua] }
   - { name: egg noodles, parent: noodles, contains: [egg], synonyms: [chow mein noodles, lo mein noodles] }
   - { name: ramen noodles, parent: noodles, synonyms: [ramen] }
   - { name: udon noodles, parent: noodles, distinct: true, pack: 300 g, piece: 150, carb: 28, synonyms: [udon] }
   - { name: soba noodles, parent: noodles, distinct: true, synonyms: [soba, buckwheat noodles] }
   - { name: rice noodles, icon: 🍜, pack: 250 g, piece: 50, carb: 80,
-      synonyms: [flat rice noodles, rice sticks, pad thai noodles, pho noodles] }
+      synonyms: [flat rice noodles, rice sticks, pad thai noodles, pho noodles, ho fun, hor fun, banh pho, pho rice noodles] }
   - { name: rice vermicelli, parent: rice noodles, synonyms: [vermicelli noodles, vermicelli rice noodles] }
   - { name: glass noodles, icon: 🍜, pack: 250 g, piece: 50, carb: 85,
       synonyms: [cellophane noodles, bean thread noodles, mung bean noodles] }
-  - { name: sweet potato noodles, parent: glass noodles, synonyms: [dangmyeon] }
+  - { name: sweet potato noodles, parent: glass noodles, synonyms: [dangmyeon, sweet potato vermicelli, sweet potato starch noodles] }
   - { name: konjac noodles, icon: 🍜, pack: 200 g, carb: 0.5, synonyms: [shirataki noodles] }
   - { name: instant noodles, contains: [wheat, soy, celery, egg, milk], icon: 🍜, pack: 85 g, piece: 85, carb: 60,
-      synonyms: [instant ramen, cup noodles, noodle cup, noodle pot, 2 minute noodles] }
+      synonyms: [instant ramen, cup noodles, noodle cup, noodle pot, 2 minute noodles, ramen cup, instant mee, pancit canton, ramyeon,
+      instant pho] }
   - { name: rice paper, icon: 🍜, pack: 150 g, piece: 9, carb: 82, synonyms: [rice paper wrappers, rice paper sheets] }
   - { name: korean rice cakes, aisle: Chilled, icon: 🍜, location: fridge, days: { fridge: 30, cupboard: 2, opened: 3 }, carb: 50,
-      synonyms: [tteok, tteokbokki rice cakes] }
+      synonyms: [tteok, tteokbokki rice cakes, sliced rice cakes, rice cake sticks, nian gao, rice ovalettes] }
   - { name: dumpling wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 300 g, piece: 7, carb: 55,
       synonyms: [gyoza wrappers, gyoza skins, dumpling pastry, dumpling skins] }
   - { name: wonton wrappers, contains: [wheat, egg], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 200 g, piece: 7, carb: 56,
       synonyms: [wonton skins, egg roll wrappers, wonton pastry] }
-  - { name: spring roll wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 250 g, piece: 12, carb: 58,
-      synonyms: [spring roll pastry] }
+  - { name: spring roll wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240,
+      cupboard: 1 }, pack: 250 g, piece: 12, carb: 58, synonyms: [spring roll pastry, lumpia wrappers, popiah skin] }
+  - { name: gemelli, parent: pasta }
+  - { name: casarecce, parent: pasta }
+  - { name: campanelle, parent: pasta }
+  - { name: radiatori, parent: pasta }
+  - { name: paccheri, parent: pasta }
+  - { name: trofie, parent: pasta }
+  - { name: pastina, parent: pasta, distinct: true, synonyms: [stelline, acini di pepe] }
+  - { name: yakisoba noodles, parent: noodles, contains: [soy], location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 },
+      carb: 35, synonyms: [yakisoba] }
+  - { name: hokkien noodles, parent: egg noodles, location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 }, carb: 35,
+      synonyms: [yellow noodles, mee kuning, yellow mee] }
+  - { name: rice rolls, contains: [soy, wheat], location: fridge, days: { fridge: 4, freezer: 30, cupboard: 1, opened: 2 }, carb: 28,
+      synonyms: [cheung fun, rice noodle rolls] }
+  - { name: konjac, location: fridge, days: { fridge: 180, freezer: 30, cupboard: 90, opened: 3 }, pack: 250 g, carb: 0.5,
+      synonyms: [konnyaku] }

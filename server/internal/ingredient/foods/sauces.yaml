@@ -8,14 +8,15 @@ defaults:
   density: 1.1
 foods:
   - { name: soy sauce, contains: [soy, wheat], days: { fridge: 1095, cupboard: 1095 }, pack: 250 ml, density: 1.15, carb: 5,
-      synonyms: [soya sauce, shoyu] }
+      synonyms: [soya sauce, shoyu, toyo, kicap masin] }
   - { name: light soy sauce, parent: soy sauce }
   - { name: dark soy sauce, parent: soy sauce, carb: 15 }
   - { name: tamari, parent: soy sauce, freeFrom: [wheat, gluten], synonyms: [gluten-free soy sauce, tamari soy sauce] }
-  - { name: kecap manis, contains: [soy, wheat], pack: 250 ml, density: 1.35, carb: 60, synonyms: [sweet soy sauce] }
+  - { name: kecap manis, contains: [soy, wheat], pack: 250 ml, density: 1.35, carb: 60,
+      synonyms: [sweet soy sauce, kicap manis, ketjap manis] }
   - { name: coconut aminos, pack: 250 ml, carb: 25 }
   - { name: fish sauce, contains: [fish], days: { cupboard: 730, opened: 365 }, pack: 200 ml, density: 1.2, carb: 4,
-      synonyms: [nam pla, nuoc mam, thai fish sauce, asian fish sauce] }
+      synonyms: [nam pla, nuoc mam, thai fish sauce, asian fish sauce, patis, anchovy sauce] }
   - { name: oyster sauce, contains: [shellfish, soy, wheat], days: { cupboard: 540 }, density: 1.2, carb: 22 }
   - { name: vegetarian oyster sauce, contains: [soy, wheat], density: 1.2, carb: 22, synonyms: [mushroom stir-fry sauce] }
   - { name: mushroom sauce, parent: vegetarian oyster sauce }
@@ -37,11 +38,11 @@ foods:
   - { name: miso, contains: [soy, gluten], density: 1.15, carb: 21, synonyms: [miso paste, white miso, red miso, white miso paste] }
   - { name: doenjang, contains: [soy, wheat], density: 1.15, carb: 16, synonyms: [korean soybean paste, soybean paste] }
   - { name: gochujang, contains: [soy, wheat], icon: 🌶️, density: 1.25, carb: 45,
-      synonyms: [gochujang paste, korean chilli paste, gochujang base] }
+      synonyms: [gochujang paste, korean chilli paste, gochujang base, hot pepper paste, korean red pepper paste] }
   - { name: ssamjang, contains: [soy, wheat, sesame], density: 1.2, carb: 32 }
   - { name: doubanjiang, contains: [soy, wheat], icon: 🌶️, density: 1.15, carb: 10,
       synonyms: [chilli bean paste, chilli bean sauce, toban djan] }
-  - { name: shrimp paste, contains: [shellfish], pack: 100 g, carb: 3, synonyms: [belacan, kapi] }
+  - { name: shrimp paste, contains: [shellfish], pack: 100 g, carb: 3, synonyms: [belacan, kapi, bagoong, terasi] }
   - { name: tamarind paste, days: { cupboard: 180, opened: 60 }, pack: 120 g, density: 1.15, carb: 35,
       synonyms: [tamarind, tamarind concentrate] }
   - { name: mirin, contains: [alcohol], pack: 150 ml, density: 1.15, carb: 43 }
@@ -49,11 +50,12 @@ foods:
       synonyms: [rice wine, chinese rice wine, chinese cooking wine, shaoxing rice wine] }
   - { name: wasabi, contains: [mustard], pack: 43 g, carb: 40, synonyms: [wasabi paste] }
   - { name: hot sauce, icon: 🌶️, days: { opened: 180 }, pack: 150 ml, density: 1.03, carb: 2,
-      synonyms: [hot pepper sauce, pepper sauce, tabasco, tabasco sauce, tabasco pepper sauce, louisiana hot sauce] }
+      synonyms: [hot pepper sauce, pepper sauce, tabasco, tabasco sauce, tabasco pepper sauce, louisiana hot sauce, salsa picante,
+      habanero sauce, cayenne sauce] }
   - { name: chilli sauce, parent: hot sauce, carb: 15, synonyms: [chili sauce] }
   - { name: sriracha, parent: hot sauce, pack: 435 ml, density: 1.1, carb: 18, synonyms: [sriracha sauce] }
   - { name: peri peri sauce, parent: hot sauce, pack: 250 ml, carb: 4, synonyms: [piri piri sauce] }
-  - { name: buffalo sauce, parent: hot sauce }
+  - { name: buffalo sauce, parent: hot sauce, synonyms: [wing sauce, buffalo wing sauce] }
   - { name: sweet chilli sauce, icon: 🌶️, pack: 300 ml, density: 1.25, carb: 48, synonyms: [sweet chili sauce, thai sweet chilli sauce] }
   - { name: chilli paste, icon: 🌶️, pack: 200 g, carb: 7, synonyms: [chili paste, sambal oelek, chili garlic sauce, garlic chili sauce] }
   - { name: chilli garlic sauce, parent: chilli paste }
@@ -81,19 +83,20 @@ foods:
       synonyms: [vegan thai curry paste, vegan red curry paste, vegan green curry paste] }
   - { name: laksa paste, contains: [shellfish, fish, tree_nut], icon: 🍛, days: { opened: 28 }, pack: 180 g, carb: 11 }
   - { name: tom yum paste, contains: [shellfish, fish, soy], icon: 🍛, days: { opened: 28 }, pack: 180 g, carb: 11 }
-  - { name: japanese curry roux, contains: [wheat, soy, milk, mustard, celery], icon: 🍛, days: { opened: 28 }, pack: 92 g, piece: 20, carb: 42,
-      synonyms: [curry roux, curry blocks] }
+  - { name: japanese curry roux, contains: [wheat, soy, milk, mustard, celery], icon: 🍛, days: { opened: 28 }, pack: 92 g, piece: 20,
+      carb: 42, synonyms: [curry roux, curry blocks, curry sauce mix] }
   - { name: curry sauce, contains: [milk, tree_nut, mustard], icon: 🍛, days: { opened: 3 }, pack: 450 g, carb: 9,
-      synonyms: [tikka masala sauce, korma sauce, butter chicken sauce, simmer sauce, jalfrezi sauce, katsu sauce] }
+      synonyms: [tikka masala sauce, korma sauce, butter chicken sauce, simmer sauce, jalfrezi sauce, katsu sauce, madras sauce,
+      balti sauce, rogan josh sauce] }
   - { name: ketchup, contains: [celery], icon: 🍅, days: { opened: 180 }, pack: 460 g, density: 1.15, carb: 25,
-      synonyms: [tomato ketchup, catsup] }
+      synonyms: [tomato ketchup, catsup, sos tomato] }
   - { name: brown sauce, contains: [gluten, wheat], days: { opened: 180 }, pack: 425 g, density: 1.15, carb: 28 }
   - { name: steak sauce, parent: brown sauce }
   - { name: barbecue sauce, contains: [mustard, celery], days: { opened: 120 }, pack: 450 g, density: 1.15, carb: 38,
       synonyms: [bbq sauce] }
   - { name: worcestershire sauce, contains: [fish, gluten], days: { opened: 365 }, pack: 150 ml, carb: 20, synonyms: [worcester sauce] }
   - { name: mayonnaise, contains: [egg, mustard], days: { fridge: 180, cupboard: 180, opened: 60 }, pack: 400 g, density: 0.93, carb: 1.5,
-      synonyms: [mayo, japanese mayonnaise, mayonaise] }
+      synonyms: [mayo, japanese mayonnaise, mayonaise, whole egg mayonnaise, whole egg mayo, real mayonnaise, mayonesa] }
   - { name: vegan mayonnaise, parent: mayonnaise, freeFrom: [egg], synonyms: [vegan mayo] }
   - { name: aioli, contains: [egg, mustard], days: { fridge: 180, cupboard: 180, opened: 30 }, density: 0.93, carb: 4,
       synonyms: [garlic mayonnaise] }
@@ -108,7 +111,7 @@ foods:
   - { name: hollandaise sauce, contains: [egg, milk, mustard], days: { opened: 3 }, pack: 165 g, density: 1, carb: 4 }
   - { name: bearnaise sauce, parent: hollandaise sauce }
   - { name: mustard, contains: [mustard], days: { opened: 365 }, pack: 200 g, density: 1.05, carb: 3,
-      synonyms: [yellow mustard, american mustard, german mustard, brown mustard] }
+      synonyms: [yellow mustard, american mustard, german mustard, brown mustard, spicy brown mustard, deli mustard, stone ground mustard] }
   - { name: dijon mustard, parent: mustard, contains: [sulphites], synonyms: [dijon] }
   - { name: wholegrain mustard, parent: mustard, contains: [sulphites], synonyms: [grainy mustard, creole mustard] }
   - { name: english mustard, parent: mustard, contains: [wheat], pack: 100 g, carb: 13 }
@@ -132,7 +135,7 @@ foods:
   - { name: marinade, contains: [soy, wheat, mustard], days: { opened: 30 }, carb: 20 }
   - { name: pasta sauce, contains: [celery], icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 500 g, density: 1.03, carb: 7,
       synonyms: [marinara sauce, spaghetti sauce, bolognese sauce, tomato and basil sauce, arrabbiata sauce, tomato pasta sauce,
-        napoletana sauce, marinara, vodka sauce] }
+      napoletana sauce, marinara, vodka sauce, pasta bake sauce, sugo, stir in sauce, pomodoro sauce] }
   - { name: pizza sauce, icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 300 g, density: 1.03, carb: 7 }
   - { name: white sauce, contains: [milk, wheat, egg], days: { opened: 4 }, pack: 450 g, density: 1.03, carb: 6,
       synonyms: [bechamel sauce, lasagne sauce] }
@@ -162,7 +165,7 @@ foods:
       synonyms: [sweet pickle, pickle relish, burger relish] }
   - { name: relish, parent: sandwich pickle }
   - { name: piccalilli, parent: sandwich pickle }
-  - { name: lime pickle, contains: [mustard], pack: 280 g, carb: 7, synonyms: [achar] }
+  - { name: lime pickle, contains: [mustard], pack: 280 g, carb: 7, synonyms: [achar, achaar, mixed pickle] }
   - { name: mango pickle, parent: lime pickle }
   - { name: tahini, contains: [sesame], days: { opened: 60 }, pack: 300 g, density: 1.02, carb: 12,
       synonyms: [tahini paste, sesame paste] }
@@ -175,3 +178,30 @@ foods:
   - { name: xo sauce, contains: [shellfish, fish, pork, soy, wheat], pack: 200 g, carb: 12 }
   - { name: hot pot base, contains: [soy, wheat, sesame, beef], pack: 200 g, carb: 15, synonyms: [hot pot soup base, soup base] }
   - { name: fermented tofu, contains: [soy, sesame, alcohol], carb: 4, synonyms: [fermented bean curd] }
+  - { name: sloppy joe sauce, parent: sauce, distinct: true }
+  - { name: peppercorn sauce, parent: sauce, distinct: true, synonyms: [diane sauce] }
+  - { name: parsley sauce, parent: white sauce, distinct: true }
+  - { name: bread sauce, contains: [wheat, milk], pack: 40 g, carb: 60 }
+  - { name: bulgogi sauce, contains: [soy, wheat, sesame], carb: 35, synonyms: [korean bbq sauce, kalbi marinade, bulgogi marinade] }
+  - { name: tsuyu, contains: [soy, wheat, fish], pack: 500 ml, carb: 18, synonyms: [mentsuyu, noodle soup base] }
+  - { name: eel sauce, parent: teriyaki sauce, synonyms: [unagi sauce] }
+  - { name: shacha sauce, contains: [fish, shellfish, soy, sesame, peanut], carb: 8 }
+  - { name: liquid seasoning, contains: [soy, wheat], pack: 200 ml, carb: 5, synonyms: [seasoning sauce] }
+  - { name: liquid aminos, contains: [soy], pack: 470 ml, carb: 2 }
+  - { name: banana ketchup, carb: 28, synonyms: [banana sauce] }
+  - { name: chamoy, pack: 350 ml, carb: 12 }
+  - { name: sofrito, days: { opened: 14 }, carb: 6, synonyms: [recaito] }
+  - { name: mojo, pack: 700 ml, carb: 5, synonyms: [mojo criollo, mojo marinade] }
+  - { name: chipotle mayonnaise, parent: mayonnaise, distinct: true,
+      synonyms: [chipotle mayo, spicy mayo, sriracha mayo, peri peri mayonnaise] }
+  - { name: coleslaw dressing, parent: salad dressing, distinct: true }
+  - { name: greek dressing, parent: salad dressing }
+  - { name: green goddess dressing, parent: salad dressing, distinct: true, contains: [fish], synonyms: [goddess dressing] }
+  - { name: poppy seed dressing, parent: salad dressing, distinct: true }
+  - { name: tomato relish, parent: relish }
+  - { name: sweet relish, parent: relish, synonyms: [dill relish] }
+  - { name: coriander chutney, parent: chutney, distinct: true, synonyms: [mint chutney, green chutney] }
+  - { name: tamarind chutney, parent: chutney, distinct: true, synonyms: [tamarind sauce] }
+  - { name: rendang paste, contains: [shellfish, tree_nut], days: { opened: 14 }, pack: 100 g, carb: 15 }
+  - { name: zhoug, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 7 }, carb: 4 }
+  - { name: romesco sauce, contains: [tree_nut, wheat], days: { opened: 7 }, carb: 8 }

@@ -22,8 +22,9 @@ foods:
   - { name: onion salt, parent: garlic salt }
   - { name: celery salt, contains: [celery], density: 1.1, carb: 5 }
   - { name: seasoning, contains: [celery, mustard], pack: 100 g, density: 0.8,
-      synonyms: [seasoning salt, seasoned salt, all purpose seasoning, chicken seasoning, steak seasoning, spices, spice mix,
-        seasoning mix, spice rub, adobo seasoning, sazon, poultry seasoning, greek seasoning] }
+      synonyms: [seasoning salt, seasoned salt, all purpose seasoning, chicken seasoning, steak seasoning, spices, spice mix, seasoning mix,
+      spice rub, adobo seasoning, sazon, poultry seasoning, greek seasoning, bbq rub, bbq seasoning, meat masala, chicken masala,
+      pav bhaji masala, kitchen king masala, peri peri seasoning, sazonador, herb seasoning, rempah, bumbu, perencah] }
   - { name: msg, pack: 100 g, density: 0.9, carb: 0, synonyms: [monosodium glutamate] }
   - { name: cumin, carb: 34, synonyms: [ground cumin, cumin powder, jeera] }
   - { name: cumin seeds, parent: cumin }
@@ -38,12 +39,12 @@ foods:
   - { name: cloves, piece: 0.1, carb: 32, synonyms: [whole cloves] }
   - { name: ground cloves, parent: cloves }
   - { name: allspice, piece: 0.1, carb: 50, synonyms: [ground allspice, pimento berries, allspice berries] }
-  - { name: cardamom, piece: 0.2, carb: 40, synonyms: [cardamom pods, green cardamom, cardamom seeds] }
+  - { name: cardamom, piece: 0.2, carb: 40, synonyms: [cardamom pods, green cardamom, cardamom seeds, elaichi] }
   - { name: ground cardamom, parent: cardamom }
   - { name: black cardamom, parent: cardamom, distinct: true, piece: 1 }
   - { name: star anise, piece: 1, carb: 35 }
   - { name: aniseed, carb: 35, synonyms: [anise seeds] }
-  - { name: fennel seeds, carb: 12, synonyms: [ground fennel] }
+  - { name: fennel seeds, carb: 12, synonyms: [ground fennel, saunf] }
   - { name: caraway seeds, carb: 12, synonyms: [caraway] }
   - { name: mustard seeds, contains: [mustard], density: 0.7, carb: 16,
       synonyms: [black mustard seeds, yellow mustard seeds, brown mustard seeds] }
@@ -68,7 +69,8 @@ foods:
   - { name: paprika, icon: 🌶️, carb: 20, synonyms: [sweet paprika, hungarian paprika, hot paprika] }
   - { name: smoked paprika, parent: paprika, distinct: true, synonyms: [pimenton] }
   - { name: chilli powder, icon: 🌶️, carb: 20,
-      synonyms: [chili powder, red chili powder, red chilli powder, ground chilli, chile powder, hot chili powder] }
+      synonyms: [chili powder, red chili powder, red chilli powder, ground chilli, chile powder, hot chili powder, serbuk cili, lal mirch,
+      mirch powder, deggi mirch] }
   - { name: cayenne pepper, parent: chilli powder, carb: 29, synonyms: [cayenne, ground red pepper, ground cayenne pepper] }
   - { name: kashmiri chilli powder, parent: chilli powder }
   - { name: chipotle powder, parent: chilli powder, synonyms: [ancho chilli powder, ancho powder] }
@@ -78,7 +80,8 @@ foods:
   - { name: aleppo pepper, parent: chilli flakes, synonyms: [pul biber] }
   - { name: gochugaru, icon: 🌶️, pack: 200 g, density: 0.45, carb: 20, synonyms: [korean chilli flakes, korean chilli powder] }
   - { name: dried chillies, icon: 🌶️, piece: 1, carb: 40,
-      synonyms: [dried red chillies, dried chili, dried chile, dried red chile peppers, chile de arbol] }
+      synonyms: [dried red chillies, dried chili, dried chile, dried red chile peppers, chile de arbol, chile seco, chile pasilla,
+      chile morita, chile california, cili kering] }
   - { name: ancho chillies, parent: dried chillies, distinct: true, piece: 15, carb: 30,
       synonyms: [ancho chile, ancho chile pepper, ancho] }
   - { name: guajillo chillies, parent: dried chillies, distinct: true, piece: 7, synonyms: [guajillo chile, guajillo] }
@@ -106,7 +109,7 @@ foods:
   - { name: lemon pepper, density: 0.7 }
   - { name: shichimi togarashi, contains: [sesame], synonyms: [togarashi] }
   - { name: furikake, contains: [sesame, fish, soy] }
-  - { name: everything bagel seasoning, contains: [sesame] }
+  - { name: everything bagel seasoning, contains: [sesame], synonyms: [everything but the bagel, everything seasoning] }
   - { name: nutritional yeast, pack: 125 g, density: 0.3, carb: 15 }
   - { name: oregano, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 12 g, density: 0.2, carb: 22,
       synonyms: [dried oregano, mexican oregano] }
@@ -128,8 +131,22 @@ foods:
   - { name: bay leaves, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 5 g, piece: 0.2, density: 0.2, carb: 49, synonyms: [bay] }
   - { name: bouquet garni, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 12 g, piece: 2, density: 0.2, carb: 22 }
   - { name: nori, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 25 g, piece: 2.5, density: 0.2, carb: 5,
-      synonyms: [nori sheets, seaweed, seaweed sheets, gim] }
+      synonyms: [nori sheets, seaweed, seaweed sheets, gim, laver, sushi nori] }
   - { name: kombu, icon: 🌿, days: { fridge: 365, cupboard: 365 }, piece: 5, density: 0.2, synonyms: [kelp, dried kelp, konbu] }
   - { name: wakame, icon: 🌿, days: { fridge: 365, cupboard: 365 }, density: 0.2, carb: 8, synonyms: [dried seaweed, miyeok] }
   - { name: dried hibiscus, icon: 🌿, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.2, carb: 22,
-      synonyms: [hibiscus flowers] }
+      synonyms: [hibiscus flowers, flor de jamaica, jamaica flor] }
+  - { name: meat tenderiser, pack: 100 g, synonyms: [meat tenderizer] }
+  - { name: pickling spice, contains: [mustard] }
+  - { name: black salt, pack: 100 g, carb: 0, synonyms: [kala namak] }
+  - { name: chicken salt, parent: seasoning, distinct: true, contains: [wheat, poultry] }
+  - { name: ranch seasoning, parent: seasoning, distinct: true, contains: [milk], synonyms: [ranch mix, ranch dip mix] }
+  - { name: chilli seasoning, parent: seasoning, distinct: true, contains: [wheat], synonyms: [chili seasoning] }
+  - { name: soup seasoning, parent: seasoning, distinct: true, contains: [fish, shellfish, soy],
+      synonyms: [sinigang mix, tamarind soup mix] }
+  - { name: panch phoron, contains: [mustard] }
+  - { name: kokum, pack: 100 g }
+  - { name: dried chives }
+  - { name: dulse, pack: 40 g }
+  - { name: spirulina, pack: 200 g, carb: 20, synonyms: [chlorella] }
+  - { name: maca powder, pack: 200 g, carb: 60 }

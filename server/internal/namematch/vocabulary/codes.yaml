@@ -74,3 +74,7 @@ codes:
   parsley: ['4899', '4901']
   soft drink: [7up]
   vegetable juice: [v8]
+  sports drink: [100plus]
+  juice: [j2o]
+  steak sauce: [a1]
+  chocolate: [3musketeers]

@@ -7,13 +7,19 @@ ranks:
   3: [Baking, Cheese, Chocolate and sweets, Dairy, Eggs, Grains and pulses, Jams and spreads, Oils and vinegars,
     Sauces and condiments, Tins and jars, water]
   4: [Alcohol, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Plant-based, Poultry, breaded chicken,
-    chewing gum, chocolate, cocoa powder, cottage cheese, cream cheese, flour, jam, mint sweet, oat, rice, salad, sweet]
+    chewing gum, chocolate, cocoa powder, coffee, cottage cheese, cream cheese, flour, fruit punch, jam, matcha,
+    mint sweet, oat, rice, salad, sweet]
   5: [Bread, Dips and deli, Frozen food, Soft drinks, Stock and gravy, Tea and coffee, curry paste, curry sauce,
     instant noodle, marinade, noodle, pasta sauce, ravioli, salad dressing, sauce, sausage, seasoning, tortellini]
   6: [Biscuits and crackers, Breakfast cereal, Cakes and pastries, Desserts, Ready meals, Snacks, cake mix,
     coffee creamer, energy drink, flavoured water, fruit squash, fruit yogurt, iced tea, icing, kefir, milkshake,
     protein powder, protein shake, sandwich, soup, sparkling water, sports drink, tea, yogurt, yogurt drink]
   7: [baby food, cereal bar, crisp, ice cream, protein bar]
+
+# A savoury food is never the flavour of a brand of sweet foods or drinks, so it outranks that brand.
+sweetCategories: [Alcohol, Breakfast cereal, Cakes and pastries, Chocolate and sweets, Dairy, Desserts, Soft drinks,
+  Tea and coffee]
+savouryCategories: [Cheese, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Poultry]
 
 # Foods in most baskets. They win when an abbreviation fits several foods.
 commonFoods: [almond, almond milk, apple, apple juice, asparagus, avocado, bacon, bagel, baked bean, banana, bean,
@@ -28,13 +34,18 @@ commonFoods: [almond, almond milk, apple, apple juice, asparagus, avocado, bacon
   spaghetti, spinach, spring onion, strawberry, sugar, sweet, sweet potato, sweetcorn, tea, tomato, tortilla,
   tortilla chip, tuna, turkey, water, watermelon, whole milk, wine, yogurt]
 
+# Non-food headings whose entries are each rare in a grocery basket. They lose when an abbreviation also fits a food.
+rareHeadings: [clothing, healthBrands, home, homeBrands, tobacco]
+
 # Catalogue names that often mean something else, and so count only when the line names no other food.
-ambiguousNames: [baton, bay, berries, bitter, bourbon, bran, bruschetta, caramel, casserole, chipotle, cocktail, cos,
-  danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, fritters, fruit, gim, greens, herbs, hing,
-  ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, madeira, margherita, marrow, masa, mash, mince, mocha,
-  nectar, pho, pop, port, pudding, ranch, relish, roe, rose, satay, scotch, seafood, seeds, sesame, shawarma, snack,
-  spices, spread, sprouts, steak, stir fry, sub, syrup, tacos, toast, toastie, vanilla, veg, vegetables, veggies,
-  wedges]
+ambiguousNames: [baton, bay, bento, berries, bitter, bourbon, bran, bruschetta, caramel, casserole, chipotle, chowder,
+  cocktail, cos, danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, flavouring, fritters,
+  fruit, gim, greens, herbs, hing, ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, madeira, maki,
+  margherita, marrow, masa, mash, mince, mocha, nachos, nectar, nuggets, pho, poke, pop, port, pudding, ranch, relish,
+  roe, rose, satay, scotch, seafood, seeds, sesame, shawarma, snack, spices, spread, sprouts, steak, stir fry, sub,
+  syrup, tacos, tamarind, toast, toastie, vanilla, veg, vegetables, veggies, wedges, whey]
 
 # Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
-distinctPlurals: [creams, crisps, grands, greens, mints, polos, singles, sweets, thins, walls, whites, yorkshires]
+distinctPlurals: [bakers, blues, braces, cobs, combos, cones, creams, crisps, daves, drs, frenchs, frosties, grands,
+  greens, hoops, mccoys, mints, pics, planters, polos, sensations, shreds, singles, spirals, stackers, streets, sweets,
+  thins, toasteds, tones, viennas, walls, whites, yorkshires, youngs]
