@@ -23,7 +23,7 @@ type correction struct {
 	cost   int
 	// subject is the item whose price the correction decides, or nil.
 	subject *item
-	// isExclusive is true for a correction that would fit any other, and so must stand alone.
+	// isExclusive is true for a correction that is never combined with another.
 	isExclusive bool
 	apply       func()
 }
@@ -34,9 +34,9 @@ func (c correction) conflictsWith(other correction) bool {
 
 // listCorrections returns the corrections that are possible for b, whatever it should add up to.
 func listCorrections(b *basket) []correction {
-	var corrections []correction
-	for index, current := range b.items {
-		corrections = slices.Concat(corrections, listPriceCorrections(current, b.items), listReinterpretations(b, index))
+	corrections := slices.Concat(listReinterpretations(b, createRemoval), listReinterpretations(b, createConversion))
+	for _, current := range b.items {
+		corrections = append(corrections, listPriceCorrections(current, b.items)...)
 	}
 	for _, d := range b.ignored {
 		if d.class != classRemainder && d.class != classSigned && d.amount > 0 {
@@ -92,15 +92,17 @@ func listDiscountCorrections(b *basket, index int) []correction {
 	createCorrection := func(amount money, cost int) correction {
 		return correction{change: d.amount - amount, cost: cost, subject: d.target, apply: func() {
 			b.discounts[index].amount = amount
-			if d.target != nil && amount > 0 {
+			if d.target != nil && cost > supportedCost {
 				d.target.isPriceUncertain = true
 			}
 		}}
 	}
-	corrections := []correction{createCorrection(0, supportedCost)}
+	removal := createCorrection(0, supportedCost)
 	if d.class == classSigned {
-		corrections[0].cost = reinterpretationCost
+		removal = createCorrection(0, reinterpretationCost)
+		removal.isExclusive = true
 	}
+	corrections := []correction{removal}
 	for _, amount := range listMisreadNumbers(d.amount) {
 		if d.target != nil && amount <= d.target.price && d.target.price < d.amount {
 			corrections = append(corrections, createCorrection(amount, reinterpretationCost))
@@ -125,50 +127,6 @@ func estimatePrice(current *item, items []*item) money {
 		}
 	}
 	return 0
-}
-
-// listReinterpretations returns the other meanings of the item at index: a discount whose minus sign was
-// not read, or a notice under a label that no rule knows.
-func listReinterpretations(b *basket, index int) []correction {
-	current := b.items[index]
-	if isUnpriced(current) || current.hasProvenMeasure() {
-		return nil
-	}
-	var corrections []correction
-	isDoubtful := current.match.NeedsReview && findCode(current.rawText) == ""
-	if isDoubtful && current.match.Food == nil && current.match.IsFood {
-		corrections = append(corrections, createPriceCorrection(current, 0, reinterpretationCost))
-	}
-	dearer := slices.DeleteFunc(slices.Clone(b.items[:index]), func(other *item) bool { return other.price <= current.price })
-	if len(dearer) == 0 {
-		return corrections
-	}
-	target, cost := dearer[len(dearer)-1], supportedCost
-	if named := findNamedItems(current.description, dearer); len(named) > 0 {
-		target = named[len(named)-1]
-	} else if !resemblesDiscount(current, target) {
-		if !isDoubtful {
-			return corrections
-		}
-		cost = reinterpretationCost
-	}
-	return append(corrections, correction{change: -2 * current.price, cost: cost, subject: current, apply: func() {
-		for index := range b.discounts {
-			if b.discounts[index].target == current {
-				b.discounts[index].target = target
-			}
-		}
-		b.discounts = append(b.discounts, discount{amount: current.price, target: target})
-		current.price, target.isPriceUncertain = 0, target.isPriceUncertain || cost > supportedCost
-	}})
-}
-
-// resemblesDiscount reports whether current is indented under target, or states the rate or the price
-// that it would leave if it were subtracted from target.
-func resemblesDiscount(current, target *item) bool {
-	const minIndent = 0.6
-	return (current.indent >= target.indent+minIndent && current.match.NeedsReview) ||
-		isRateOf(current.rawText, current.price, target.price) || current.regularPrice == target.price-current.price
 }
 
 // listCompletions returns the corrections that give shortfall to an illegible price or discount.

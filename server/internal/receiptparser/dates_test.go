@@ -22,6 +22,18 @@ func TestParseFindsThePurchaseDate(t *testing.T) {
 		{"GBP", "O3/O4/21", "2021-04-03"},
 		{"USD", "25/03/21", "2021-03-25"},
 		{"USD", "05/04/27", "2027-04-05"},
+		{"USD", "Sat Apr 03 10:15:00 2021", "2021-04-03"},
+		{"GBP", "2021-Apr-03", "2021-04-03"},
+		{"GBP", "20210403 10:15", "2021-04-03"},
+		{"GBP", "10:1503/04/2021", "2021-04-03"},
+		{"GBP", "03/04/2021:15", "2020-04-03"},
+		{"GBP", "03/0421 10:15", "2021-04-03"},
+		{"GBP", "03/0B/21", "2021-08-03"},
+		{"THB", "03/04/2564", "2021-04-03"},
+		{"CAD", "DateTime: 19/11/23 10:15:00", "2019-11-23"},
+		{"GBP", "Express till  Served by: 12  03/04/21", "2021-04-03"},
+		{"USD", "04/20/21 EXPIRES 07/19/21", "2021-04-20"},
+		{"USD", "Sale 04/20/21 - 04/27/21", "none"},
 		{"GBP", "20/12/27", "none"},
 		{"GBP", "31/02/21", "none"},
 		{"GBP", "Return before 03/04/21", "none"},
@@ -36,6 +48,22 @@ func TestParseFindsThePurchaseDate(t *testing.T) {
 
 			if actual := formatDate(receipt.PurchasedAt); actual != testCase.expected {
 				t.Errorf("PurchasedAt = %s, expected %s", actual, testCase.expected)
+			}
+		})
+	}
+}
+
+func TestParseChoosesAmongSeveralDates(t *testing.T) {
+	for name, rows := range map[string][]string{
+		"label on the row above": {"Coupon valid until", "09/04/21", "Thank you", "04/03/21"},
+		"date with a time":       {"Points at 03/01/21", "Thank you", "04/03/21 10:15"},
+		"order shown by another": {"03/04/21 10:15", "Thank you", "3 Apr 2021"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			receipt := parseRows(t, "USD", append([]string{"MILK|1.20", "TOTAL|1.20"}, rows...)...)
+
+			if actual := formatDate(receipt.PurchasedAt); actual != "2021-04-03" {
+				t.Errorf("PurchasedAt = %s, expected 2021-04-03", actual)
 			}
 		})
 	}

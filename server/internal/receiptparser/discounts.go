@@ -124,7 +124,6 @@ func findDiscountList(purchases []entry, items []*item) int {
 	if len(items) < minItemCount {
 		return len(purchases)
 	}
-	isDiscount := func(e entry) bool { return e.kind == kindDiscount }
 	end := items[len(items)-1].last + 1
 	var sum money
 	count := 0

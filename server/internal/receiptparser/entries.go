@@ -2,7 +2,6 @@ package receiptparser
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 )
 
@@ -65,21 +64,8 @@ var (
 	unitPriceMarker = regexp.MustCompile(`(?i)(?:[@/]|(?:\d|kg|[l1]b|ea) *(?:[x×*]|for|at))$`)
 	// taxAndBalance matches the row "TAX .50 BAL 20.50".
 	taxAndBalance = regexp.MustCompile(`(?i)^(.*\bTAX\b.*?)\s+(BAL\b.*\d.*)$`)
-	// couponCodes matches a coupon that refers to its item, as in "340761 /662821" and "TPD/BUTTER".
-	couponCodes = regexp.MustCompile(`^\D{0,3}(?:\d{5,} *[A-Z]{0,3} */ *\d{4,}$|\d* *[TI]P[DO0] */)`)
-	// bracketedRow matches a remark such as "(Disc: 0.50)".
-	bracketedRow        = regexp.MustCompile(`^\([A-Za-z][^()-]*\)$`)
-	dateInRow           = regexp.MustCompile(`(?:^|[^\d/.-])(?:\d\d?[/-]\d\d?[/-]|\d\d\.\d\d\.)(?:20)?\d\d(?:$|[^\d.,/])`)
-	isReducedPriceLabel = matchWhole(`reduced clearance special offer promo`, `price to clear`)
-	pointsSuffix        = regexp.MustCompile(`(?i)  \d+ ?(?:pts|points)$`)
-	// priceBeforeOffer matches the former price in "15% off $3.00" and "Saved $0.50 off $3.00".
-	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *[o0a]ff ?[$£€]\d*[.,]\d\d$`)
-	// taxOnBase matches a tax row that states its rate and the amount taxed, whatever names the region.
-	taxOnBase = regexp.MustCompile(`(?i)(?:` + strings.Join(strings.Fields(taxWords), "|") + `)[ \d.,@]*% *(?:on|of)\b`)
 	// discountedCount matches "2 x 3.00 (Disc: 0.50)" before an amount. The amount is net, so only the count is kept.
 	discountedCount = regexp.MustCompile(`(?i)\b(\d{1,2}) *[x@] *\D?[\d.,]+ *\((?:disc|save)[a-z]*[ :.]*\D?[\d.,]+\)( +\D?\d)`)
-	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
-	taxRate = regexp.MustCompile(`\d *%`)
 )
 
 // parseEntries identifies the parts and the kind of each row.
@@ -90,57 +76,16 @@ func (f moneyFormat) parseEntries(rows []row) []entry {
 			entries = append(entries, f.parseEntry(row{text: match[1], reach: 1, y: r.y}))
 			r.text = match[2]
 		}
-		parsed := f.parseEntry(r)
-		// "Was 3.00 now 2.00" under a name with no price is that product's only price.
-		isReducedPrice := parsed.kind == kindDiscount && parsed.amount > 0 && isReducedPriceLabel(createLabel(parsed.body))
-		if (parsed.kind == kindNetPrice || isReducedPrice) && endsWithUnpricedName(entries) {
-			parsed.kind = kindDetail
-		}
-		// A weight that gives the price above it belongs to that product, whatever other words its row has.
-		if last := len(entries) - 1; parsed.kind == kindText && last >= 0 && parsed.hasUnitPrice() && parsed.measure.isWeight() && parsed.measure.explainsAmount(entries[last].amount) {
-			parsed.kind = kindDetail
-		}
-		// A name with no price, repeated over a deduction, is the first row of that discount.
-		if last := len(entries) - 1; parsed.kind == kindDiscount && parsed.amount < 0 && last > 0 && repeatsName(entries[:last], entries[last]) {
-			entries[last].kind = kindNote
-			parsed.description = entries[last].description + " " + parsed.description
-		}
-		entries = append(entries, parsed)
+		entries = append(entries, f.parseEntry(r))
+		reclassifyLastEntry(entries)
 	}
 	return entries
-}
-
-// endsWithUnpricedName reports whether the last entry, apart from annotations, is a name with no price and
-// not the end of a wrapped one.
-func endsWithUnpricedName(entries []entry) bool {
-	for index, e := range slices.Backward(entries) {
-		if !isAnnotation(e) {
-			isWrapped := index > 0 && entries[index-1].kind == kindItem && len(entries[index-1].description) >= minWrapLength
-			return e.kind == kindText && !isWrapped
-		}
-	}
-	return false
-}
-
-// repeatsName reports whether e is unpriced text that repeats the description of an earlier item.
-func repeatsName(earlier []entry, e entry) bool {
-	const minSimilarity = 0.7
-	return e.kind == kindText && slices.ContainsFunc(earlier, func(other entry) bool {
-		return other.kind == kindItem && computeSimilarity(other.description, e.description) >= minSimilarity
-	})
 }
 
 func (f moneyFormat) parseEntry(r row) entry {
 	r.text = discountedCount.ReplaceAllString(f.repairNumbers(r.text), "Qty $1$2")
 	body, printed, hasAmount := f.splitAmount(r.text)
-	parsed := entry{row: r, kind: classifyRow(r.text, body, hasAmount), body: body, amount: printed.value, flags: printed.flags}
-	switch {
-	case parsed.kind == kindDiscount && hasAmount && parsed.amount == 0:
-		parsed.kind = kindNote
-	case parsed.amount < 0 && slices.Contains([]entryKind{kindNetPrice, kindRegularPrice, kindNote}, parsed.kind):
-		// The label describes the offer, as in "Sale price 2.99  1.50-".
-		parsed.kind = kindDiscount
-	}
+	parsed := entry{row: r, kind: classifyRow(r.text, body, printed.value, hasAmount), body: body, amount: printed.value, flags: printed.flags}
 	garbledCell := ""
 	if !hasAmount {
 		garbledCell, parsed.garbledAmount = f.findGarbledAmount(r)
@@ -151,12 +96,7 @@ func (f moneyFormat) parseEntry(r row) entry {
 	}
 
 	isUnitPrice := strings.HasSuffix(body, "@") || (unitPriceMarker.MatchString(body) && !hasDescription(body))
-	description, found := f.splitMeasure(strings.TrimSuffix(body, garbledCell))
-	if name, inColumns := f.splitNumberColumns(body, parsed.amount); inColumns != nil {
-		if found == nil || !found.explainsAmount(parsed.amount) || f.number.MatchString(description) || (inColumns.isWeight() && !found.isWeight()) {
-			description, found = name, inColumns
-		}
-	}
+	description, found := f.splitPricedMeasure(strings.TrimSuffix(body, garbledCell), parsed.amount)
 	isSetApart := strings.HasPrefix(r.text, body+cellSeparator) || (found != nil && found.explainsAmount(parsed.amount))
 	isRowAmount := r.reach >= minAmountReach || (hasDescription(description) && isSetApart)
 	if hasAmount && parsed.amount >= 0 && (isUnitPrice || !isRowAmount) {
@@ -175,35 +115,6 @@ func (f moneyFormat) parseEntry(r row) entry {
 		parsed.kind = kindItem
 	}
 	return parsed
-}
-
-// classifyRow returns the kind that a row's label or shape announces, or kindText when it may be a product.
-func classifyRow(text, body string, hasAmount bool) entryKind {
-	kind := classifyLabel(body)
-	switch {
-	case !hasAmount && expiryLabel.MatchString(text):
-		return kindExpiry
-	case pointsSuffix.MatchString(text):
-		return kindNote
-	case hasAmount && priceBeforeOffer.MatchString(text):
-		return kindRegularPrice
-	case hasAmount && taxOnBase.MatchString(body):
-		return kindTax
-	case hasAmount && couponCodes.MatchString(body):
-		return kindDiscount
-	case kind == kindText && dateInRow.MatchString(text) && !expiryLabel.MatchString(text):
-		return kindNote
-	case kind == kindDiscount && bracketedRow.MatchString(text):
-		return kindSavingNotice
-	case hasAmount && kind == kindHeader:
-		// A till that has no name for a product prints its department.
-		return kindText
-	case kind == kindNote && countPattern.MatchString(body) && (hasAmount || !hasDescription(body)) && strings.HasPrefix(createLabel(body), "qty"):
-		// "Qty 2" is a count, although "Qty" alone is a column heading.
-		return kindText
-	default:
-		return kind
-	}
 }
 
 // isWrappedSize reports whether a row with no words is the end of a description, such as "500g".

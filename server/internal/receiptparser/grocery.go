@@ -35,14 +35,14 @@ func (f moneyFormat) hasReceiptLayout(parts sections) bool {
 	amountCount, strayAmountCount, textCount := 0, 0, 0
 	for _, e := range parts.purchases {
 		switch {
-		case e.amount != 0:
+		case e.amount != 0 || e.garbledAmount != 0:
 			amountCount++
 		case e.kind == kindText && amountCount > 0:
 			textCount++
 		}
 		// The prices of products that stand side by side do not multiply out.
-		isRowOfPrices := isDetachedAmount(e) && e.hasUnitPrice() && !e.measure.isWeight() && !e.measure.explainsAmount(e.amount)
-		if isRowOfPrices || (e.kind == kindText && f.number.MatchString(e.body)) {
+		isRowOfPrices := isDetachedAmount(e) && e.hasUnitPrice() && e.measure.weightUnit == "" && !e.measure.explainsAmount(e.amount)
+		if isRowOfPrices || (e.kind == kindText && e.garbledAmount == 0 && f.number.MatchString(e.body)) {
 			strayAmountCount++
 		}
 	}

@@ -32,12 +32,12 @@ type item struct {
 }
 
 // getWeight returns zero for an item that was not weighed. isCertain is false when the weight does not
-// multiply out to the price.
-func (i *item) getWeight() (weight decimal.Decimal, isCertain bool) {
+// multiply out to its printed price, its regular price or netPrice.
+func (i *item) getWeight(netPrice money) (weight decimal.Decimal, isCertain bool) {
 	if i.measure == nil || !i.measure.isWeight() {
 		return decimal.Zero, true
 	}
-	weight, isCertain = i.measure.correctWeight(i.price, i.regularPrice)
+	weight, isCertain = i.measure.correctWeight(i.price, i.regularPrice, netPrice)
 	if i.measure.weightUnit == "" && !isCertain {
 		return decimal.Zero, true
 	}

@@ -62,7 +62,7 @@ func (a assembly) joinDetachedAmounts() {
 			a.addPacks(index)
 		case continuesItem && a.entries[index-1].amount == e.amount:
 			// The row restates the price above it, and is attached later as a measure.
-		case a.isFreeText(below) && (areNamesBelow || isBesideText || !a.isFreeText(above)):
+		case a.isFreeText(below) && (areNamesBelow || isBesideText || (!a.isFreeText(above) && !a.isPricedBelow(below))):
 			a.joinAmount(index, below)
 		case a.isFreeText(above):
 			a.joinAmount(index, above)
@@ -73,11 +73,17 @@ func (a assembly) joinDetachedAmounts() {
 	}
 }
 
+// isPricedBelow reports whether the text at index has an amount of its own on the next row.
+func (a assembly) isPricedBelow(index int) bool {
+	return index+1 < len(a.entries) && isDetachedAmount(a.entries[index+1])
+}
+
 // areNamesBelowAmounts reports whether more detached amounts have unpriced text below them than above.
 func (a assembly) areNamesBelowAmounts() bool {
 	belowExcess := 0
 	for index, e := range a.entries {
-		if isDetachedAmount(e) && a.isFreeText(index+1) {
+		// A row such as "0.5 kg @ 2.00" follows its name, which the top of the photo may have cut off.
+		if isDetachedAmount(e) && a.isFreeText(index+1) && !rateSuffix.MatchString(e.body) {
 			belowExcess++
 		}
 		if isDetachedAmount(e) && a.isFreeText(a.findTextAbove(index)) {

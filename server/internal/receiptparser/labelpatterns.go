@@ -119,6 +119,9 @@ func containsPhrase(label, phrase string) bool {
 // correctableWords are long enough that any one wrong letter still identifies them.
 var correctableWords = strings.Fields(`total subtotal balance savings saving discount change coupon regular amount promotion promotions payment mastercard`)
 
+// similarWords differ from one of correctableWords by a letter, and are not misread.
+var similarWords = createSet("charge chance viscount paving")
+
 var letterLookalikes = strings.NewReplacer("0", "o", "1", "l", "5", "s", "8", "b")
 
 // digitInWord matches a digit that stands for a letter.
@@ -135,6 +138,9 @@ func createLabel(text string) string {
 
 // correctWord returns the keyword that word equals except for one wrong letter or a missing first letter.
 func correctWord(word string) string {
+	if similarWords[word] {
+		return word
+	}
 	for _, keyword := range correctableWords {
 		if word == keyword[1:] || (len(word) == len(keyword) && len(listDifferences(word, keyword)) <= 1) {
 			return keyword

@@ -16,7 +16,7 @@ const (
 	taxWords      = ` tax taxes vat gst hst pst qst rst sst tps tvq tvh tva iva mwst ust btw moms ppn cgst sgst igst cess `
 	totalWords    = `item items tems for of the your grand net nett order sale sales sold amount amt due to pay payable purchase purchases final ` +
 		`invoice inv bill basket goods count transaction rounded after adj rounding savings discount discounts incl including inclusive inc with ttc ` +
-		`qty value new now estimated belanja` + taxWords + currencyWords
+		`paid qty value new now estimated belanja` + taxWords + currencyWords
 	paymentWords = `amount amt purchase sale sales gift corp chip pin us by received total back out due your member bank mode method type ` +
 		`ending in with tn charged account food` + currencyWords
 )
@@ -49,7 +49,7 @@ var labelRules = []labelRule{
 	{kindPayment, matchPart(`^(visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|cashback|girocard) ` +
 		`^(kartenzahlung|cartebancaire)`)},
 	{kindPayment, matchWhole(`cash card cards debit credit tend tender tendered payment paid received eft ebt mcard master discover discv cheque check `+
-		`foodstamp foodstamps wic karte cb especes efectivo tarjeta contant contante contanti pinnen tunai pembayaran nets upi ewallet`, paymentWords)},
+		`foodstamp foodstamps wic karte cb especes efectivo tarjeta contant contante pinnen tunai pembayaran nets upi ewallet`, paymentWords)},
 	{kindSavingNotice, matchPart(`you(|have|ve|just)save ^saved saved$ reducedby andahemat`)},
 	{kindDiscount, matchPart(`saving discount coupon ecpn ^(|mfr|mfg|store|sc)cpn cpn$ promotion markdown price(cut|reduction|drop|match|override|adjust) ` +
 		`multi(buy|save) mealdeal linksave rabatt rabais preisvorteil korting remise descuento sconto diskon potongan`)},

@@ -46,7 +46,7 @@ var (
 	leadingDigits      = regexp.MustCompile(`^\D*(\d+)`)
 
 	// isMeasureWord matches the words of a measure, also when they are joined or misread.
-	isMeasureWord = matchWhole(`kg kgs kq ks lb lbs ib ibs oz net nei nel nft met het each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units lmt limit or min
+	isMeasureWord = matchWhole(`kg kgs kq lb lbs ib ibs oz net nei nel nft met het each ea qty oty quantity at for per tare wt weight manual man gross pc pcs stk unit units lmt limit or min
 		scale scl weighed wgt kilo nos pkt barcode sku upc plu ean hsn`+currencyWords, "")
 )
 
@@ -59,6 +59,20 @@ func hasDescription(text string) bool {
 		}
 	}
 	return letterCount >= 3
+}
+
+// splitPricedMeasure is splitMeasure for a row whose amount can show which numbers are the measure.
+func (f moneyFormat) splitPricedMeasure(body string, amount money) (description string, found *measure) {
+	description, found = f.splitMeasure(body)
+	name, inColumns := f.splitNumberColumns(body, amount)
+	if inColumns == nil {
+		return description, found
+	}
+	isComplete := found != nil && found.explainsAmount(amount) && !f.number.MatchString(description)
+	if isComplete && (found.isWeight() || !inColumns.isWeight()) {
+		return description, found
+	}
+	return name, inColumns
 }
 
 // splitMeasure separates a measure from the description before it. The measure is nil when body has none.

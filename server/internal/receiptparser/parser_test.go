@@ -11,6 +11,11 @@ func TestParseReturnsNoLinesForOtherDocuments(t *testing.T) {
 		"shopping list":   {"milk", "eggs", "bread"},
 		"hardware shop":   {"BOLT & BRACKET LTD", "M8 HEX BOLT|2.40", "MASKING TAPE|3.10", "WALL PLUGS|1.99", "TOTAL|7.49"},
 		"nutrition label": {"Wholemeal bread", "Fat|2.50 g", "Sugar|3.10 g", "Salt|0.90 g", "Total|6.50 g"},
+		"restaurant bill": {"THE OLD MILL", "Server: Jo  Table 4", "CAESAR SALAD|9.50", "COFFEE|3.00", "TOTAL|12.50"},
+		"menu":            {"LUNCH MENU", "Tomato Soup|4.50", "Apple Pie|3.95"},
+		"recipe":          {"Pancakes", "Flour|1.50 cups", "Milk|1.25 cups", "Sugar|2.00 tbsp"},
+		"pharmacy":        {"HILL PHARMACY", "HONEY|2.99", "SHAMPOO|4.00", "TOOTHPASTE|2.00", "TOTAL|8.99"},
+		"grid of prices":  {"Carrots  Parsnips|Broccoli", "0.29  0.39|0.49", "Lemons  Pears|Leeks", "0.59  0.79|0.69"},
 		"flyer": {
 			"FRESH FOOD MARKET", "$1.99  Grape Tomatoes|Baby Spinach", "per pack", "$2.29  Chicken Thighs|Pork Belly",
 			"while stocks last", "Apple Donuts|$3.29", "New this week", "Prices valid in September",
@@ -72,6 +77,16 @@ func TestParseDecidesDoubtfulFoodsByTheirContext(t *testing.T) {
 				t.Errorf("IsFood = %t, NeedsReview = %t, expected %t, true", line.Match.IsFood, line.NeedsReview, testCase.isFood)
 			}
 		})
+	}
+}
+
+func TestParseSkipsTheOnlyFoodLikeNameOfAnotherShop(t *testing.T) {
+	page := layOutPage("FERNWICK", "SHAMPOO|4.00", "BATTERIES|3.00", "ALMOND QZXVRTK|6.00", "TOTAL|13.00")
+
+	line := parsePages(t, createOptions("GBP"), page).Lines[2]
+
+	if line.Match.IsFood || !line.NeedsReview {
+		t.Errorf("IsFood = %t, NeedsReview = %t, expected false, true", line.Match.IsFood, line.NeedsReview)
 	}
 }
 

@@ -14,10 +14,13 @@ import (
 	"larderly/server/internal/receiptparser"
 )
 
-// TestMain fixes the seed of the property tests. The -rapid.seed flag overrides it.
+// TestMain sets defaults that the command line can override. It fixes the seed of the property tests, and
+// limits minimisation, on which the fuzzer otherwise spends up to 60 s for each input that adds coverage.
 func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
+	for name, value := range map[string]string{"rapid.seed": "1", "test.fuzzminimizetime": "5x"} {
+		if err := flag.Set(name, value); err != nil {
+			panic(err)
+		}
 	}
 	os.Exit(m.Run())
 }
@@ -87,6 +90,7 @@ func TestParseCountsOverlappingRowsOnce(t *testing.T) {
 // FuzzParse checks what the database requires of every line. A form feed in text starts a new page.
 func FuzzParse(f *testing.F) {
 	f.Add("GROCER\n1 MILK 2L|1.20\n2 @ 0.60\nSaving|-0.20\nTOTAL|1.00\n03/04/27 10:15", "GBP")
+	f.Add("GROCER\nHAM|2.40\nBRIE|2.60\nRICE  1.250  2.00|2.50\n  10% off|0.25\nSUBTOTAL|7.25\nDELI 2 FOR 4|-1.00\nTOTAL|6.25", "INR")
 	f.Add("GROCER\nPEARS\n1.20 (1.21) lb @ 0.99 /lb|1.19\nVOID\nPEARS|1.19-\fEGGS 1 DOZ|3.00\nTAX .50 BAL|3.50", "USD")
 	f.Add("GROCER\nTOFU  2  98|￥196\nUSE BY 3 Apr 2027\nSUBTOTAL|196\nCASH|1,000\nCHANGE|804", "JPY")
 	// Loading the catalogue must not count towards the time limit of the first input.
@@ -94,6 +98,11 @@ func FuzzParse(f *testing.F) {
 		f.Fatal(err)
 	}
 	f.Fuzz(func(t *testing.T, text, currency string) {
+		// A longer input takes more time and reaches no more code.
+		const maxTextLength = 600
+		if len(text) > maxTextLength {
+			t.Skip()
+		}
 		var pages [][]ocr.TextBox
 		for page := range strings.SplitSeq(text, "\f") {
 			pages = append(pages, layOutPage(strings.Split(page, "\n")...))

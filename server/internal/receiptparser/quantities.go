@@ -58,19 +58,20 @@ var (
 // produceAisle is the catalogue's aisle for the foods that are sold by the piece.
 const produceAisle = "Fruit & veg"
 
-// computeQuantity returns the metric amount of count packs, or the printed weight. food may be nil.
-func computeQuantity(purchased *item, count int, food *ingredient.Food, currencyCode string) (total quantity.Quantity, isEstimated bool) {
-	if weight, _ := purchased.getWeight(); weight.IsPositive() {
-		unit := purchased.measure.weightUnit
-		if unit == "" && currencyCode == "USD" {
-			unit = "lb"
-		} else if unit == "" {
-			unit = "kg"
-		}
-		unitSize, _ := findPackSize("1 "+unit, nil, currencyCode)
-		return roundQuantity(scaleQuantity(unitSize, weight)), false
+// convertWeight returns a printed weight in metric. unit is "" when the till prints none.
+func convertWeight(weight decimal.Decimal, unit, currencyCode string) quantity.Quantity {
+	if unit == "" && currencyCode == "USD" {
+		unit = "lb"
+	} else if unit == "" {
+		unit = "kg"
 	}
-	pack, isEstimated := choosePack(purchased.description, count, food, currencyCode)
+	unitSize, _ := findPackSize("1 "+unit, nil, currencyCode)
+	return roundQuantity(scaleQuantity(unitSize, weight))
+}
+
+// computePackQuantity returns the metric amount of count packs. food may be nil.
+func computePackQuantity(description string, count int, food *ingredient.Food, currencyCode string) (total quantity.Quantity, isEstimated bool) {
+	pack, isEstimated := choosePack(description, count, food, currencyCode)
 	return roundQuantity(scaleQuantity(pack, decimal.NewFromInt(int64(count)))), isEstimated
 }
 

@@ -76,7 +76,7 @@ func (r receiptReader) readRows(rows []row) Receipt {
 func (r receiptReader) createLine(purchased *item, column numberColumn, netPrice money, purchasedOn time.Time) Line {
 	count := extractCount(purchased, column)
 	match := r.matchItem(purchased)
-	_, isWeightCertain := purchased.getWeight()
+	weight, isWeightCertain := purchased.getWeight(netPrice)
 	line := Line{
 		RawText:       collapseSpaces(purchased.rawText),
 		Description:   purchased.description,
@@ -85,7 +85,11 @@ func (r receiptReader) createLine(purchased *item, column numberColumn, netPrice
 		PrintedExpiry: findExpiryDate(purchased.expiryText, r.options.Currency, purchasedOn),
 		NeedsReview:   match.NeedsReview || purchased.isPriceUncertain || purchased.price == 0 || !isWeightCertain,
 	}
-	line.Quantity, line.IsQuantityEstimated = computeQuantity(purchased, count, match.Food, r.options.Currency)
+	if weight.IsPositive() {
+		line.Quantity = convertWeight(weight, purchased.measure.weightUnit, r.options.Currency)
+	} else {
+		line.Quantity, line.IsQuantityEstimated = computePackQuantity(purchased.description, count, match.Food, r.options.Currency)
+	}
 	if purchased.price > 0 {
 		line.Price = new(decimal.New(int64(netPrice), -r.format.decimalPlaces))
 	}

@@ -1,9 +1,6 @@
 package receiptparser
 
-import (
-	"slices"
-	"strings"
-)
+import "slices"
 
 // sections divides the entries of a receipt by their role.
 type sections struct {
@@ -38,24 +35,6 @@ func splitSections(entries []entry, isFood foodPredicate) sections {
 	return best
 }
 
-var isItemCountLabel = matchPart(`item qty`)
-
-// reclassifyBySize finds the summary rows whose amount does not fit their kind. "Total
-// incl. GST" is the total on one receipt and the tax on another, and "Taxable" can give the amount taxed.
-func reclassifyBySize(summary []entry, purchaseSum money) {
-	for index, e := range summary {
-		switch {
-		case e.kind == kindTotal && 4*e.amount < purchaseSum && isItemCountLabel(createLabel(e.body)) && !strings.ContainsAny(e.body, "123456789"):
-			summary[index].kind = kindNote
-		case (e.kind != kindTax && e.kind != kindRounding) || 2*e.amount <= purchaseSum:
-		case e.kind == kindRounding || startsLikeTotal(createLabel(e.body)):
-			summary[index].kind = kindTotal
-		default:
-			summary[index].kind = kindNote
-		}
-	}
-}
-
 // isInHeader reports whether the first of entries, which has an amount, is an advertisement or a
 // reference number: it names no food, and several rows with a note among them precede the next amount.
 func isInHeader(entries []entry, isFood foodPredicate) bool {
@@ -63,17 +42,6 @@ func isInHeader(entries []entry, isFood foodPredicate) bool {
 	rowCount := slices.IndexFunc(entries[1:], func(e entry) bool { return e.amount != 0 })
 	return rowCount >= minRowCount && isPurchase(entries[1+rowCount]) && !isFood(entries[0].description) &&
 		slices.ContainsFunc(entries[1:1+rowCount], func(e entry) bool { return e.kind == kindNote })
-}
-
-// markListedDiscounts restores the minus sign of each row that stands in a list of discounts before the total.
-func markListedDiscounts(summary []entry) {
-	for index := 1; index+1 < len(summary) && summary[index].kind != kindTotal; index++ {
-		e, next := &summary[index], summary[index+1].kind
-		isListed := summary[index-1].kind == kindDiscount && (next == kindDiscount || next == kindSavingsTotal || (next == kindTotal && summary[index-1].amount == 0))
-		if e.kind == kindItem && isListed {
-			e.kind, e.amount = kindDiscount, -e.amount
-		}
-	}
 }
 
 // findPurchasesEnd returns the index after the last purchase of the block that starts at firstPriced.
@@ -101,6 +69,10 @@ func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) in
 
 func isPurchase(e entry) bool {
 	return e.kind == kindItem || isDetachedAmount(e)
+}
+
+func isDiscount(e entry) bool {
+	return e.kind == kindDiscount
 }
 
 func isTender(e entry) bool {
@@ -165,36 +137,6 @@ func findResumedPurchase(entries []entry, start int, hasResumed bool, isFood foo
 		index = end - 1
 	}
 	return -1
-}
-
-// startsLikeTotal matches a label that no rule knows in full, and some products' names.
-var startsLikeTotal = matchPart(`^(|sub|grand|net|item|items)total ^balance`)
-
-// markUnlabelledTotal recognises a total whose label is illegible, unusual or in an unknown language. It
-// equals the sum of the rows above it, or is near that sum and starts like a total, and neither a food
-// nor a much larger total follows it.
-func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
-	const minPurchaseCount, maxLaterAmountCount = 2, 6
-	end := findSummary(entries, 0)
-	for index, e := range entries[:end] {
-		if (!isPurchase(e) && e.kind != kindNote) || e.hasUnitPrice() || countPurchases(entries[:index]) < minPurchaseCount {
-			continue
-		}
-		sum := sumPurchases(entries[:index])
-		isNearSum := e.kind == kindItem && 4*(e.amount-sum).abs() <= sum && startsLikeTotal(createLabel(e.body))
-		if e.amount != sum && !isNearSum {
-			continue
-		}
-		hasLargerTotal := slices.ContainsFunc(entries[end:], func(later entry) bool {
-			return (later.kind == kindTotal || later.kind == kindSubtotal) && 2*later.amount >= 3*e.amount
-		})
-		// A later amount above the total is cash tendered, whatever its label resembles.
-		later := slices.DeleteFunc(slices.Clone(entries[index:end]), func(other entry) bool { return other.amount > e.amount })
-		if !hasLargerTotal && countPurchases(entries[index+1:end]) <= maxLaterAmountCount && countFoods(later, isFood) == 0 {
-			entries[index].kind = kindTotal
-			return
-		}
-	}
 }
 
 func countPurchases(entries []entry) int {

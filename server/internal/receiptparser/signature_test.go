@@ -24,6 +24,7 @@ func TestCompareSignatures(t *testing.T) {
 		"total and last line cut off":     {items[:4], nil, receiptparser.DuplicatePossible},
 		"only the time differs":           {items, []string{"TOTAL|10.15", "03/04/27 16:40"}, receiptparser.DuplicatePossible},
 		"same basket on another date":     {items, []string{"TOTAL|10.15", "09/04/27 10:15"}, receiptparser.DuplicateNone},
+		"misread date, same transaction":  {items, []string{"TOTAL|10.15", "09/04/27 10:15", "Trans: 4821"}, receiptparser.DuplicatePossible},
 		"similar basket, another total":   {items[:4], []string{"TOTAL|7.05"}, receiptparser.DuplicateNone},
 		"other basket, same total":        {[]string{"WINE|10.15"}, dated[:1], receiptparser.DuplicateNone},
 		"no lines":                        {nil, dated, receiptparser.DuplicateNone},
@@ -37,6 +38,21 @@ func TestCompareSignatures(t *testing.T) {
 				t.Errorf("status = %s and, reversed, %s, expected %s", forward, backward, testCase.expected)
 			}
 		})
+	}
+}
+
+func TestStoredSignatureMatchesANewScan(t *testing.T) {
+	const stored = `{"store":"cornergrocer","date":"2027-04-03","time":"10:15","transactionNumber":"4821","total":370,"isReconciled":true,` +
+		`"lines":[{"text":"milk2l","price":155},{"text":"butter","price":265}]}`
+	var decoded receiptparser.Signature
+	if err := json.Unmarshal([]byte(stored), &decoded); err != nil {
+		t.Fatal(err)
+	}
+
+	scanned := parseRows(t, "GBP", "MILK 2L|1.55", "BUTTER|2.65", "Coupon|-0.50", "TOTAL|3.70", "03/04/27 10:15", "Trans: 4821").Signature
+
+	if scanned.ComputeFingerprint() != decoded.ComputeFingerprint() {
+		t.Errorf("scanned signature %+v differs from %+v", scanned, decoded)
 	}
 }
 

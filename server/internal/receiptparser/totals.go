@@ -40,6 +40,9 @@ func readSummary(summary []entry) totals {
 		if next := index + 1; amount == 0 && e.kind != kindTax && e.kind.isSummary() && next < len(summary) && summary[next].kind == kindDetail {
 			amount = summary[next].amount
 		}
+		// A total that is adjusted to give another amount is a subtotal.
+		isAdjustedTotal := len(found.labelled) == 1 && len(found.paid) == 0 && amount > 0 &&
+			isAdjustedBy(amount-found.labelled[0], summary[min(lastTotalIndex+1, index):index])
 		switch {
 		case amount == 0 && e.kind == kindTotal && e.garbledAmount > 0:
 			found.unlabelled = append(found.unlabelled, e.garbledAmount)
@@ -48,9 +51,8 @@ func readSummary(summary []entry) totals {
 			// This is what remains after a part payment.
 		case e.kind == kindSubtotal && found.subtotal == 0:
 			found.subtotal = amount
-		case e.kind == kindTotal || e.kind == kindSubtotal:
-			// A total that is adjusted to give another is a subtotal.
-			if len(found.labelled) == 1 && len(found.paid) == 0 && isAdjustedBy(amount-found.labelled[0], summary[lastTotalIndex+1:index]) {
+		case e.kind == kindTotal || e.kind == kindSubtotal || (e.kind == kindItem && isAdjustedTotal && amount == found.labelled[0]+sumTaxes(taxes)):
+			if isAdjustedTotal {
 				found.subtotal, found.labelled, isTaxed = cmp.Or(found.subtotal, found.labelled[0]), nil, false
 			}
 			found.labelled, lastTotalIndex = append(found.labelled, amount.abs()), index
@@ -134,7 +136,12 @@ func (t totals) listFinalSums() []money {
 	if len(t.labelled) == 0 || (t.savings == 0 && t.labelled[0] >= t.subtotal+t.rounding) {
 		sums = append(sums, t.subtotal-t.savings)
 	}
-	for _, total := range slices.Concat(t.labelled[:min(len(t.labelled), 2)], t.paid[:min(len(t.paid), 1)]) {
+	finalAmounts := t.labelled[:min(len(t.labelled), 2)]
+	// Payments that differ are each a part of the total.
+	if len(t.paid) > 0 && slices.Min(t.paid) == slices.Max(t.paid) {
+		finalAmounts = slices.Concat(finalAmounts, t.paid[:1])
+	}
+	for _, total := range finalAmounts {
 		sums = append(sums, total-t.tax, total, total-t.tax-t.fees-t.rounding)
 	}
 	if len(t.labelled) > 0 && t.subtotal == 0 {
@@ -176,7 +183,7 @@ func (t totals) chooseTotal(lineSum money) money {
 	bestScore := 0
 	for _, candidate := range slices.Concat(t.labelled, t.paid, []money{computed}, t.unlabelled) {
 		score := votes[candidate]
-		if candidate == lineSum+additions || (candidate == lineSum+t.rounding && t.subtotal == 0) {
+		if candidate == lineSum+additions || candidate == lineSum+additions-t.rounding || (candidate == lineSum+t.rounding && t.subtotal == 0) {
 			score += 3
 		}
 		if candidate > 0 && votes[candidate] > 0 && score > bestScore {
