@@ -31,10 +31,10 @@ func newDetector(onnxData []byte, threadCount int) (*detector, error) {
 
 // detectRegions runs the model on area, resized by scale.x and scale.y, and returns regions in the
 // coordinates of source.
-func (d *detector) detectRegions(source *image.NRGBA, area region, scale point) ([]region, error) {
+func (d *detector) detectRegions(source *image.Gray, area region, scale point) ([]region, error) {
 	width, height := roundToMultiple(area.width*scale.x, detectorStride), roundToMultiple(area.height*scale.y, detectorStride)
 	var components [][]point
-	err := d.model.run(sampleRegion(source, area, width, height, detectorNormalization), func(probabilities []float32) {
+	err := d.model.run(detectorNormalization.apply(sampleRegion(source, area, width, height)), func(probabilities []float32) {
 		components = findComponents(probabilities, width, height)
 	})
 	if err != nil {

@@ -71,9 +71,9 @@ func NewEngine(config Config) (*Engine, error) {
 	return &Engine{detector: detector, recognizer: recognizer}, nil
 }
 
-// Recognize returns the text boxes of a JPEG or PNG image in any of the four rotations. It returns the
-// errors of ValidateImage, and ErrUnreadableImage when the pixels cannot be decoded. One call uses
-// several cores, so callers run one at a time.
+// Recognize returns the text boxes, in no particular order, of a JPEG or PNG image in any of the four
+// rotations. It returns the errors of ValidateImage, and ErrUnreadableImage when the pixels cannot be
+// decoded. One call uses several cores, so callers run one at a time.
 func (e *Engine) Recognize(ctx context.Context, imageData []byte) ([]TextBox, error) {
 	source, err := decodeImage(imageData)
 	if err != nil {

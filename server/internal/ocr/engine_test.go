@@ -136,14 +136,15 @@ func TestFuseBlocksKeepsTheModelsOutput(t *testing.T) {
 	if err != nil {
 		t.Fatal(err)
 	}
-	pixels, _ := drawReceipt(t, 1, 60, color.White)
+	drawn, _ := drawReceipt(t, 1, 60, color.White)
+	pixels := convertToGray(drawn)
 	area := region{center: point{200, 30}, width: 400, height: 60}
 	for outputName, testCase := range map[string]struct {
 		original []byte
 		input    planarImage
 	}{
-		detectorOutputName:   {files.detector, sampleRegion(pixels, area, 384, 64, detectorNormalization)},
-		recognizerOutputName: {files.recognizer, sampleRegion(pixels, area, 320, cropHeight, recognizerNormalization)},
+		detectorOutputName:   {files.detector, detectorNormalization.apply(sampleRegion(pixels, area, 384, 64))},
+		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(numberFormat.cropRegion(pixels, area, 0))},
 	} {
 		fused, err := rewriteNodes(testCase.original, fuseBlocks)
 		if err != nil {

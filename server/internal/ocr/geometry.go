@@ -39,7 +39,17 @@ func (r region) locateEnd(side float64) point {
 	return r.locatePoint(point{side * r.width / 2, r.interpolateBend((side + 1) / 2)})
 }
 
-// measureOffsets is the inverse of locatePoint, for each of points.
+// turnClockwise returns the same rectangle, without its bend, with its own axes turned by 90°.
+func (r region) turnClockwise() region {
+	return region{center: r.center, width: r.height, height: r.width, angle: r.angle + math.Pi/2}
+}
+
+// measureOffset is the inverse of locatePoint.
+func (r region) measureOffset(p point) point {
+	return r.measureOffsets([]point{p})[0]
+}
+
+// measureOffsets applies measureOffset to each of points.
 func (r region) measureOffsets(points []point) []point {
 	sine, cosine := math.Sincos(r.angle)
 	offsets := make([]point, len(points))

@@ -10,6 +10,11 @@ import (
 const (
 	modelGraphField     protowire.Number = 7
 	graphNodeField      protowire.Number = 1
+	graphInputField     protowire.Number = 11
+	valueNameField      protowire.Number = 1
+	valueTypeField      protowire.Number = 2
+	typeTensorField     protowire.Number = 1
+	tensorElementField  protowire.Number = 1
 	nodeInputField      protowire.Number = 1
 	nodeOutputField     protowire.Number = 2
 	nodeOperatorField   protowire.Number = 4
@@ -18,6 +23,7 @@ const (
 	attributeFloatField protowire.Number = 2
 	attributeTypeField  protowire.Number = 20
 	floatAttributeType                   = 1
+	floatElementType                     = 1
 )
 
 // node is one operation of an ONNX graph.
@@ -29,6 +35,7 @@ type node struct {
 }
 
 // rewriteNodes returns the ONNX model onnxData with the nodes of its graph replaced by rewrite's result.
+// The graph's input is declared again without a shape, since the recogniser's is fixed at 48 rows.
 func rewriteNodes(onnxData []byte, rewrite func([]node) []node) ([]byte, error) {
 	graphs, model, err := extractField(onnxData, modelGraphField)
 	if err != nil {
@@ -48,6 +55,10 @@ func rewriteNodes(onnxData []byte, rewrite func([]node) []node) ([]byte, error) 
 		for _, rewritten := range rewrite(nodes) {
 			graph = appendField(graph, graphNodeField, string(rewritten.encode()))
 		}
+		if _, graph, err = extractField(graph, graphInputField); err != nil {
+			return nil, err
+		}
+		graph = appendField(graph, graphInputField, encodeFloatTensorInput(inputName))
 		model = appendField(model, modelGraphField, string(graph))
 	}
 	return model, nil
@@ -81,6 +92,13 @@ func encodeFloatAttribute(name string, value float32) []byte {
 	attribute = protowire.AppendFixed32(protowire.AppendTag(attribute, attributeFloatField, protowire.Fixed32Type), math.Float32bits(value))
 	attribute = protowire.AppendVarint(protowire.AppendTag(attribute, attributeTypeField, protowire.VarintType), floatAttributeType)
 	return appendField(nil, nodeAttributeField, string(attribute))
+}
+
+// encodeFloatTensorInput returns the declaration of a float32 tensor of any shape.
+func encodeFloatTensorInput(name string) string {
+	tensorType := protowire.AppendVarint(protowire.AppendTag(nil, tensorElementField, protowire.VarintType), floatElementType)
+	valueType := appendField(nil, typeTensorField, string(tensorType))
+	return string(appendField(appendField(nil, valueNameField, name), valueTypeField, string(valueType)))
 }
 
 // extractField splits a protobuf message into the values of one length-delimited field and the rest.

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"image"
-	"image/color"
 	_ "image/jpeg" // Registers the JPEG decoder.
 	_ "image/png"  // Registers the PNG decoder.
 	"io"
@@ -36,8 +35,8 @@ func ValidateImage(reader io.Reader) (contentType string, err error) {
 	return "image/" + format, nil
 }
 
-// decodeImage returns opaque pixels with the EXIF orientation applied. Transparent areas become white.
-func decodeImage(data []byte) (*image.NRGBA, error) {
+// decodeImage returns the brightness of each pixel, with the EXIF orientation applied.
+func decodeImage(data []byte) (*image.Gray, error) {
 	if _, err := ValidateImage(bytes.NewReader(data)); err != nil {
 		return nil, err
 	}
@@ -45,9 +44,19 @@ func decodeImage(data []byte) (*image.NRGBA, error) {
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrUnreadableImage, err)
 	}
-	pixels := imaging.Clone(decoded)
-	if pixels.Opaque() {
-		return pixels, nil
+	return convertToGray(decoded), nil
+}
+
+// convertToGray makes transparent areas white.
+func convertToGray(source image.Image) *image.Gray {
+	if jpeg, isYCbCr := source.(*image.YCbCr); isYCbCr {
+		return &image.Gray{Pix: jpeg.Y, Stride: jpeg.YStride, Rect: jpeg.Rect}
 	}
-	return imaging.Overlay(imaging.New(pixels.Rect.Dx(), pixels.Rect.Dy(), color.White), pixels, image.Point{}, 1), nil
+	translucent := imaging.Grayscale(source)
+	gray := image.NewGray(translucent.Rect)
+	for index := range gray.Pix {
+		darkness, alpha := 255-int(translucent.Pix[4*index]), int(translucent.Pix[4*index+3])
+		gray.Pix[index] = uint8(255 - darkness*alpha/255)
+	}
+	return gray
 }

@@ -12,6 +12,9 @@ import (
 	ort "github.com/yalue/onnxruntime_go"
 )
 
+// inputName is the name of the image input of both models.
+const inputName = "x"
+
 // modelFiles holds the verified contents of the model directory.
 type modelFiles struct {
 	detector, recognizer, dictionary []byte
@@ -70,7 +73,7 @@ func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, er
 	if err != nil {
 		return nil, err
 	}
-	session, err := ort.NewDynamicAdvancedSessionWithONNXData(onnxData, []string{"x"}, []string{outputName}, options)
+	session, err := ort.NewDynamicAdvancedSessionWithONNXData(onnxData, []string{inputName}, []string{outputName}, options)
 	if err != nil {
 		return nil, err
 	}

@@ -21,12 +21,12 @@ var (
 // rereadNumbers reads each incomplete or doubtful number a second time, and keeps the better transcript.
 // The detector fits a short region less well than a row of words, so the second crop has the usual text
 // height and reaches further left.
-func (e *Engine) rereadNumbers(ctx context.Context, upright page, regions []region, transcripts []transcript) error {
-	textHeight, _ := measureText(regions)
+func (e *Engine) rereadNumbers(ctx context.Context, upright page, transcripts []transcript) error {
+	textHeight, _ := measureText(upright.regions)
 	var indexes []int
 	var crops []region
 	for index, t := range transcripts {
-		r := regions[index]
+		r := upright.regions[index]
 		if textHeight == 0 || r.height > 1.5*textHeight || !numberFragment.MatchString(t.formatText()) || scoreNumber(t) >= 1+minDigitProbability {
 			continue
 		}
@@ -36,7 +36,7 @@ func (e *Engine) rereadNumbers(ctx context.Context, upright page, regions []regi
 			width: r.width + textHeight, height: rereadHeightScale * textHeight,
 		})
 	}
-	alternatives, err := e.recognizer.readRegions(ctx, upright.pixels, crops, 0)
+	alternatives, err := e.recognizer.readRegions(ctx, page{pixels: upright.pixels, regions: crops}, numberFormat)
 	if err != nil {
 		return err
 	}

@@ -1,52 +1,51 @@
 package ocr
 
 import (
+	"cmp"
 	"context"
 	"image"
 	"math"
-
-	"github.com/disintegration/imaging"
+	"slices"
 )
 
 const (
-	// surveyPixelCount is the size of the first detection, which finds the text's extent, size and tilt.
-	surveyPixelCount = 600_000
-	// The second detection scales rows to detailTextHeight pixels and narrows them by detailWidthScale,
-	// which keeps the digits of a price in one region.
-	detailTextHeight    = 32
+	// The second detection scales characters to a pitch of detailPitch pixels, and then narrows them by
+	// detailWidthScale, which keeps the digits of a price in one region.
+	detailPitch         = 12
 	detailWidthScale    = 0.75
 	maxDetailPixelCount = 2_000_000
-	// maxPageAspectRatio bounds the detector's input, whose short side cannot be less than its stride.
-	maxPageAspectRatio = 100
-	minBoxConfidence   = 0.5
+	// usualPitchShare is the usual character pitch relative to the height of a survey's regions.
+	usualPitchShare  = 0.375
+	minBoxConfidence = 0.5
 )
 
-// page is an image with the text regions of a low-resolution detection.
+// page is an image with its text regions, in the image's coordinates.
 type page struct {
-	pixels  *image.NRGBA
+	pixels  *image.Gray
 	regions []region
+	// quarterTurnCount is the number of clockwise quarter turns of the text within pixels.
+	quarterTurnCount int
 	// characterPitch is the usual distance between characters in pixels, or 0 when it is not known.
 	characterPitch float64
 }
 
-// turnClockwise returns the page turned by 90°.
+// turnClockwise returns the page with its reading direction turned by 90°.
 func (p page) turnClockwise() page {
-	turned := page{pixels: imaging.Rotate270(p.pixels)}
+	turned := page{pixels: p.pixels, quarterTurnCount: p.quarterTurnCount + 1}
 	for _, r := range p.regions {
-		center := point{float64(p.pixels.Rect.Dy()) - r.center.y, r.center.x}
-		turned.regions = append(turned.regions, region{center: center, width: r.height, height: r.width, angle: r.angle})
+		turned.regions = append(turned.regions, r.turnClockwise())
 	}
 	return turned
 }
 
-func (e *Engine) surveyPage(pixels *image.NRGBA) (page, error) {
-	width, height := float64(pixels.Rect.Dx()), float64(pixels.Rect.Dy())
-	if max(width, height) > maxPageAspectRatio*min(width, height) {
-		return page{pixels: pixels}, nil
+// getExtent returns the region of the whole image, turned to the reading direction.
+func (p page) getExtent() region {
+	width, height := float64(p.pixels.Rect.Dx()), float64(p.pixels.Rect.Dy())
+	extent := region{center: point{width / 2, height / 2}, width: width, height: height}
+	for range p.quarterTurnCount {
+		extent = extent.turnClockwise()
 	}
-	scale := math.Sqrt(surveyPixelCount / (width * height))
-	regions, err := e.detector.detectRegions(pixels, region{center: point{width / 2, height / 2}, width: width, height: height}, point{scale, scale})
-	return page{pixels: pixels, regions: regions}, err
+	return extent
 }
 
 // detectDetail repeats the detection on the deskewed extent of the text, at the scale that suits the model.
@@ -60,28 +59,32 @@ func (e *Engine) detectDetail(upright page) ([]region, error) {
 		corners = append(corners, r.listCorners()...)
 	}
 	area := enclosePoints(corners, textAngle).addMargin(2 * textHeight)
-	scale := min(detailTextHeight/textHeight, math.Sqrt(maxDetailPixelCount/(area.width*area.height*detailWidthScale)))
+	pitch := cmp.Or(upright.characterPitch, usualPitchShare*textHeight)
+	scale := min(detailPitch/pitch, math.Sqrt(maxDetailPixelCount/(area.width*area.height*detailWidthScale)))
 	return e.detector.detectRegions(upright.pixels, area, point{scale * detailWidthScale, scale})
 }
 
-func (e *Engine) readPage(ctx context.Context, upright page) ([]TextBox, error) {
-	regions, err := e.detectDetail(upright)
+func (e *Engine) readPage(ctx context.Context, upright page) (_ []TextBox, err error) {
+	if upright.regions, err = e.detectDetail(upright); err != nil {
+		return nil, err
+	}
+	// With the widest regions first, the recogniser's workers finish together.
+	slices.SortStableFunc(upright.regions, func(a, b region) int { return cmp.Compare(b.width, a.width) })
+	transcripts, err := e.recognizer.readRegions(ctx, upright, textFormat)
 	if err != nil {
 		return nil, err
 	}
-	transcripts, err := e.recognizer.readRegions(ctx, upright.pixels, regions, upright.characterPitch)
-	if err != nil {
+	if err := e.rereadNumbers(ctx, upright, transcripts); err != nil {
 		return nil, err
 	}
-	if err := e.rereadNumbers(ctx, upright, regions, transcripts); err != nil {
-		return nil, err
-	}
+	extent := upright.getExtent()
 	var boxes []TextBox
 	for index, t := range transcripts {
-		if r, confidence := regions[index], t.computeConfidence(); confidence >= minBoxConfidence {
+		if r, confidence := upright.regions[index], t.computeConfidence(); confidence >= minBoxConfidence {
+			offset := extent.measureOffset(r.center)
 			boxes = append(boxes, TextBox{
-				Text: t.formatText(), CenterX: r.center.x, CenterY: r.center.y,
-				Width: r.width, Height: r.height, Angle: r.angle, Confidence: confidence,
+				Text: t.formatText(), CenterX: extent.width/2 + offset.x, CenterY: extent.height/2 + offset.y,
+				Width: r.width, Height: r.height, Angle: r.angle - extent.angle, Confidence: confidence,
 			})
 		}
 	}
