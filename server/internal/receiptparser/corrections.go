@@ -118,7 +118,7 @@ func estimatePrice(current *item, items []*item) money {
 	switch {
 	case current.measure != nil:
 		return current.measure.computeAmount()
-	case current.garbledPrice > 0:
+	case current.garbledPrice > 0 && isPlausiblePrice(current.garbledPrice, items):
 		return current.garbledPrice
 	}
 	for _, other := range items {
@@ -129,14 +129,15 @@ func estimatePrice(current *item, items []*item) money {
 	return 0
 }
 
+// isPlausiblePrice reports whether price is positive and at most three times the dearest of items.
+func isPlausiblePrice(price money, items []*item) bool {
+	return price > 0 && slices.ContainsFunc(items, func(other *item) bool { return price <= 3*other.price })
+}
+
 // listCompletions returns the corrections that give shortfall to an illegible price or discount.
 func listCompletions(b *basket, shortfall money) []correction {
 	var corrections []correction
-	var maxPrice money
-	for _, current := range b.items {
-		maxPrice = max(maxPrice, current.price)
-	}
-	if index := slices.IndexFunc(b.items, isUnpriced); countMatches(b.items, isUnpriced) == 1 && shortfall > 0 && shortfall <= 3*maxPrice {
+	if index := slices.IndexFunc(b.items, isUnpriced); countMatches(b.items, isUnpriced) == 1 && isPlausiblePrice(shortfall, b.items) {
 		if m := b.items[index].measure; m == nil || m.computeAmount() == 0 {
 			corrections = append(corrections, createPriceCorrection(b.items[index], shortfall, completionCost))
 		}

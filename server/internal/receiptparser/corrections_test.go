@@ -25,6 +25,11 @@ func TestParseCorrectsDiscountsFromTheTotal(t *testing.T) {
 			expected: []string{"BLUEBERRIES 125G 3.40", "MILK 3.50"},
 		},
 		{
+			name: "only one of two savings is subtracted", currency: "USD",
+			rows:     []string{"MILK|3.00", "CARD SAVINGS|0.50", "HAM|4.00", "CARD SAVINGS|1.25", "TOTAL|5.75"},
+			expected: []string{"MILK 3.00", "HAM 2.75"},
+		},
+		{
 			name: "illegible amount", currency: "GBP",
 			rows:     []string{"HAM|3.00", "Coupon", "MILK|1.20", "TOTAL|3.77"},
 			expected: []string{"HAM 2.57", "MILK 1.20"},

@@ -136,15 +136,24 @@ func createLabel(text string) string {
 	return correctWord(strings.Join(words, ""))
 }
 
-// correctWord returns the keyword that word equals except for one wrong letter or a missing first letter.
+// correctWord returns the keyword that word equals except for one wrong or missing letter.
 func correctWord(word string) string {
 	if similarWords[word] {
 		return word
 	}
 	for _, keyword := range correctableWords {
-		if word == keyword[1:] || (len(word) == len(keyword) && len(listDifferences(word, keyword)) <= 1) {
+		if word == keyword[1:] || lacksOneLetter(word, keyword) || (len(word) == len(keyword) && len(listDifferences(word, keyword)) <= 1) {
 			return keyword
 		}
 	}
 	return word
+}
+
+// lacksOneLetter reports whether word is keyword without one letter before its last, and is long enough to identify it.
+func lacksOneLetter(word, keyword string) bool {
+	if len(word) < minInexactLength || len(word) != len(keyword)-1 {
+		return false
+	}
+	differences := listDifferences(word, keyword[:len(word)])
+	return len(differences) > 0 && word[differences[0]:] == keyword[differences[0]+1:]
 }

@@ -46,7 +46,7 @@ var labelRules = []labelRule{
 		`summe gesamt gesamtbetrag zuzahlen totaal tebetalen totale totalecomplessivo apayer apagar importe totalt attbetala suma jumlah`, totalWords)},
 	{kindRounding, matchPart(`^(|cash|penny|bill)round(ing|edadj|off|edoff|adj|$) ^arrondi ^afronding ^pembulatan`)},
 	{kindChange, matchWhole(`change rueckgeld ruckgeld rendu cambio resto wisselgeld kembali kembalian baki`, `cash due your amount amt given`+currencyWords)},
-	{kindPayment, matchPart(`^(visa|mastercard|maestro|amex|americanexpress|eftpos|interac|contactless|applepay|googlepay|cashback|girocard) ` +
+	{kindPayment, matchPart(`^(visa|mastercard|maestro|amex|americanexp|eftpos|interac|contactless|applepay|googlepay|cashback|girocard) ` +
 		`^(kartenzahlung|cartebancaire)`)},
 	{kindPayment, matchWhole(`cash card cards debit credit tend tender tendered payment paid received eft ebt mcard master discover discv cheque check `+
 		`foodstamp foodstamps wic karte cb especes efectivo tarjeta contant contante pinnen tunai pembayaran nets upi ewallet`, paymentWords)},

@@ -26,6 +26,8 @@ func TestParseComputesQuantities(t *testing.T) {
 		{"USD", "1.361 kg", []string{"BANANAS", "3.00 # @ .50 /#|1.50"}},
 		{"USD", "590 g", []string{"OATS", "1.30 lb @", "$1.50 / lb|1.95"}},
 		{"GBP", "380 g", []string{"PEARS|0.76", "0.330 kg @ 2.00/kg"}},
+		{"GBP", "485 g", []string{"CARROTS|0.29", "0.485 kg @ 60.60/kg"}},
+		{"GBP", "485 g", []string{"CARROTS|0.29", "485 kg @ 9.99/kg"}},
 		{"USD", "585 g", []string{"PEARS|2.00", "129 lb @ 2.99 /lb"}},
 		{"GBP", "12 pcs", []string{"EGGS 12PK|2.00"}},
 		{"GBP", "12 pcs", []string{"12 Eggs|2.00"}},

@@ -11,8 +11,8 @@ var isItemCountLabel = matchPart(`item qty`)
 var startsLikeTotal = matchPart(`^(|sub|grand|net|item|items)total ^balance`)
 
 // markUnlabelledTotal recognises a total whose label is illegible, unusual or in an unknown language. It
-// equals the sum of the rows above it, or is near that sum and starts like a total, and neither a food
-// nor a much larger total follows it.
+// equals the sum of the rows above it, or is near that sum and starts like a total. Unless it is the exact
+// sum of many rows, neither a food nor a much larger total may follow it.
 func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 	const minPurchaseCount, minCertainCount, maxLaterAmountCount = 2, 5, 6
 	end := findSummary(entries, 0)
@@ -32,7 +32,6 @@ func markUnlabelledTotal(entries []entry, isFood foodPredicate) {
 		})
 		// A later amount above the total is cash tendered, whatever its label resembles.
 		later := slices.DeleteFunc(slices.Clone(entries[index:end]), func(other entry) bool { return other.amount > e.amount })
-		// The sum of many prices is no coincidence, although more purchases may follow it.
 		isInterim := isExactSum && countPurchases(entries[:index]) >= minCertainCount && !isFood(e.description)
 		if isInterim || (!hasLargerTotal && countPurchases(entries[index+1:end]) <= maxLaterAmountCount && countFoods(later, isFood) == 0) {
 			entries[index].kind = kindTotal

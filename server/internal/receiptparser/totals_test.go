@@ -36,6 +36,7 @@ func TestParseFindsTheTotal(t *testing.T) {
 		"rest after a part payment":     {[]string{"TOTAL|25.00", "Gift Card|10.00", "BALANCE DUE|15.00", "VISA|15.00"}, "25.00"},
 		"no decimal point":              {[]string{"SUBTOTAL|5.00", "TAX|0.40", "TOTAL|540"}, "5.40"},
 		"two unknown labels around tax": {[]string{"QZX|5.00", "TAX|0.40", "VRTK|5.40"}, "5.40"},
+		"missing letter":                {[]string{"TAX|0.40", "BALNCE|5.45"}, "5.45"},
 		"none":                          {nil, "none"},
 	}
 	for name, testCase := range cases {
