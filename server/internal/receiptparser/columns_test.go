@@ -36,8 +36,8 @@ func TestParseTellsProductsFromOtherRows(t *testing.T) {
 	runLayoutCases(t, []layoutCase{
 		{
 			name: "names that resemble labels", currency: "USD",
-			rows:     []string{"MILK|3.00", "LIME|0.30", "VISCOUNT|1.10", "BEEF RST|9.00", "CHKN TEND|6.50"},
-			expected: []string{"MILK 3.00", "LIME 0.30", "VISCOUNT 1.10", "BEEF RST 9.00", "CHKN TEND 6.50"},
+			rows:     []string{"MILK|3.00", "LIME|0.30", "GREY POUPON|3.10", "TEMPURA BATTER|2.00", "BEEF RST|9.00", "CHKN TEND|6.50"},
+			expected: []string{"MILK 3.00", "LIME 0.30", "GREY POUPON 3.10", "TEMPURA BATTER 2.00", "BEEF RST 9.00", "CHKN TEND 6.50"},
 		},
 		{
 			name: "time beside a date", currency: "GBP",

@@ -120,7 +120,7 @@ func containsPhrase(label, phrase string) bool {
 var correctableWords = strings.Fields(`total subtotal balance savings saving discount change coupon regular amount promotion promotions payment mastercard`)
 
 // similarWords differ from one of correctableWords by a letter, and are not misread.
-var similarWords = createSet("charge chance viscount paving")
+var similarWords = createSet("charge chance viscount paving poupon changs")
 
 var letterLookalikes = strings.NewReplacer("0", "o", "1", "l", "5", "s", "8", "b")
 

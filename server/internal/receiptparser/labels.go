@@ -18,7 +18,7 @@ const (
 		`invoice inv bill basket goods count transaction rounded after adj rounding savings discount discounts incl including inclusive inc with ttc ` +
 		`paid qty value new now estimated belanja` + taxWords + currencyWords
 	paymentWords = `amount amt purchase sale sales gift corp chip pin us by received total back out due your member bank mode method type ` +
-		`ending in with tn charged account food` + currencyWords
+		`ending in with tn charged account` + currencyWords
 )
 
 // labelRules is in order of precedence.
@@ -33,7 +33,7 @@ var labelRules = []labelRule{
 		`(card|point|points|remaining|previous|new|opening|closing|account|beginning|ending|begin|available)bal(ance|$) ` +
 		`point(|s)(earned|today|this) (bonus|base|fuel|reward|loyalty|clubcard|nectar)(points|pts) ^points ` +
 		`itemssold numberofitems ^itemcount cashier supervisor operator agecheck ageverif dateofbirth challenge$ ` +
-		`^www taxinvoice bottomofbasket bobcount ^(vat|gst|hst|tax)(no|num|reg|id) ^(gstin|abn|telephone)`)},
+		`^www taxinvoice bottomofbasket bobcount ^(vat|gst|hst|tax)(no|num|reg|id) ^(gstin|abn|npwp|telephone)`)},
 	{kindNote, matchWhole(`member membership rewardcard rewardscard loyaltycard pluscard clubcard rewardscustomer loyaltycustomer pluscustomer `+
 		`rewardsmember loyaltymember clubmember tel phone fax time date open openinghours openingtimes`, `number no id`)},
 	{kindNote, matchWhole(`mon monday sat saturday sun sunday fri friday`, `to am pm`)},
@@ -48,11 +48,11 @@ var labelRules = []labelRule{
 	{kindChange, matchWhole(`change rueckgeld ruckgeld rendu cambio resto wisselgeld kembali kembalian baki`, `cash due your amount amt given`+currencyWords)},
 	{kindPayment, matchPart(`^(visa|mastercard|maestro|amex|americanexp|eftpos|interac|contactless|applepay|googlepay|cashback|girocard) ` +
 		`^(kartenzahlung|cartebancaire)`)},
-	{kindPayment, matchWhole(`cash card cards debit credit tend tender tendered payment paid received eft ebt mcard master discover discv cheque check `+
+	{kindPayment, matchWhole(`cash card cards debit credit tend tender tendered payment paid received eft ebt ebtfood mcard master discover discv cheque check `+
 		`foodstamp foodstamps wic karte cb especes efectivo tarjeta contant contante pinnen tunai pembayaran nets upi ewallet`, paymentWords)},
 	{kindSavingNotice, matchPart(`you(|have|ve|just)save ^saved saved$ reducedby andahemat`)},
 	{kindDiscount, matchPart(`saving discount coupon ecpn ^(|mfr|mfg|store|sc)cpn cpn$ promotion markdown price(cut|reduction|drop|match|override|adjust) ` +
-		`multi(buy|save) mealdeal linksave rabatt rabais preisvorteil korting remise descuento sconto diskon potongan`)},
+		`multi(buy|save) mealdeal linksave ^rabatt rabatt$ rabais preisvorteil korting remise descuento sconto diskon potongan`)},
 	{kindDiscount, matchWhole(`offer offers off promo deal disc dsc save reduced reduction clearance tpd voucher cc bogo bogof rebate hemat specials sale`,
 		`special item price any for buy get free less member staff manager managers to clear club card loyalty store instant half mix and match line`+currencyWords)},
 	{kindHeader, matchWhole(`grocery groceries produce dairy meat meats seafood deli bakery bakeshop frozen refrig refrigerated chilled `+
