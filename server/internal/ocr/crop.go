@@ -27,10 +27,10 @@ type cropFormat struct {
 
 var (
 	// textFormat leaves out most of a region's margin, so that 40 rows resolve the letters as well as 48.
-	textFormat = cropFormat{height: 40, heightShare: 0.8, widthScale: 1}
+	textFormat = cropFormat{height: 40, heightShare: 0.76, widthScale: 1}
 	// probeFormat suits the regions of a survey, whose low resolution makes them too tall.
 	probeFormat = cropFormat{height: 40, heightShare: 0.62, widthScale: 0.8}
-	// numberFormat is the one that the model was published for.
+	// numberFormat has the model's published height, and gives a doubtful number a different second view.
 	numberFormat = cropFormat{height: 48, heightShare: 1, widthScale: 1}
 )
 

@@ -22,7 +22,7 @@ type detector struct {
 }
 
 func newDetector(onnxData []byte, threadCount int) (*detector, error) {
-	detectorModel, err := newFusedModel(onnxData, detectorOutputName, threadCount)
+	detectorModel, err := newRewrittenModel(onnxData, detectorOutputName, threadCount, fuseBlocks)
 	if err != nil {
 		return nil, err
 	}

@@ -111,6 +111,13 @@ func TestRecognizeReadsATallReceipt(t *testing.T) {
 	assertRecognized(t, openEngine(t), encodeImage(t, pixels, imaging.JPEG), words)
 }
 
+func TestRecognizeReadsPrintThatIsTooSmallForTheCoarseSurvey(t *testing.T) {
+	receipt, words := drawReceipt(t, 12, 40, color.White)
+	photo := imaging.PasteCenter(imaging.New(3600, 3600, color.White), receipt)
+
+	assertRecognized(t, openEngine(t), encodeImage(t, photo, imaging.JPEG), words)
+}
+
 func TestRecognizeReturnsNoBoxesWithoutText(t *testing.T) {
 	engine := openEngine(t)
 	for _, size := range []image.Point{{1, 1}, {600, 800}, {1, 60_000}} {
@@ -146,7 +153,7 @@ func TestFuseBlocksKeepsTheModelsOutput(t *testing.T) {
 		detectorOutputName:   {files.detector, detectorNormalization.apply(sampleRegion(pixels, area, 384, 64))},
 		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(numberFormat.cropRegion(pixels, area, 0))},
 	} {
-		fused, err := rewriteNodes(testCase.original, fuseBlocks)
+		fused, err := rewriteGraph(testCase.original, outputName, fuseBlocks)
 		if err != nil {
 			t.Fatal(err)
 		}

@@ -6,24 +6,37 @@ import (
 	"google.golang.org/protobuf/encoding/protowire"
 )
 
-// Field numbers and enumeration values from onnx.proto.
+// Field numbers from onnx.proto, named after the message and the field.
 const (
-	modelGraphField     protowire.Number = 7
-	graphNodeField      protowire.Number = 1
-	graphInputField     protowire.Number = 11
-	valueNameField      protowire.Number = 1
-	valueTypeField      protowire.Number = 2
-	typeTensorField     protowire.Number = 1
-	tensorElementField  protowire.Number = 1
-	nodeInputField      protowire.Number = 1
-	nodeOutputField     protowire.Number = 2
-	nodeOperatorField   protowire.Number = 4
-	nodeAttributeField  protowire.Number = 5
-	attributeNameField  protowire.Number = 1
-	attributeFloatField protowire.Number = 2
-	attributeTypeField  protowire.Number = 20
-	floatAttributeType                   = 1
-	floatElementType                     = 1
+	modelGraphField       protowire.Number = 7
+	graphNodeField        protowire.Number = 1
+	graphInputField       protowire.Number = 11
+	graphOutputField      protowire.Number = 12
+	nodeInputField        protowire.Number = 1
+	nodeOutputField       protowire.Number = 2
+	nodeOperatorField     protowire.Number = 4
+	nodeAttributeField    protowire.Number = 5
+	attributeNameField    protowire.Number = 1
+	attributeFloatField   protowire.Number = 2
+	attributeIntegerField protowire.Number = 3
+	attributeTensorField  protowire.Number = 5
+	attributeTypeField    protowire.Number = 20
+	tensorDimensionField  protowire.Number = 1
+	tensorElementField    protowire.Number = 2
+	tensorInt64Field      protowire.Number = 7
+	valueNameField        protowire.Number = 1
+	valueTypeField        protowire.Number = 2
+	typeTensorField       protowire.Number = 1
+	typeElementField      protowire.Number = 1
+)
+
+// Enumeration values from onnx.proto.
+const (
+	floatAttributeType   = 1
+	integerAttributeType = 2
+	tensorAttributeType  = 4
+	floatElementType     = 1
+	int64ElementType     = 7
 )
 
 // node is one operation of an ONNX graph.
@@ -34,9 +47,9 @@ type node struct {
 	otherFields []byte
 }
 
-// rewriteNodes returns the ONNX model onnxData with the nodes of its graph replaced by rewrite's result.
-// The graph's input is declared again without a shape, since the recogniser's is fixed at 48 rows.
-func rewriteNodes(onnxData []byte, rewrite func([]node) []node) ([]byte, error) {
+// rewriteGraph returns the ONNX model onnxData with the nodes of its graph replaced by rewrite's result.
+// The input and the output lose their declared shapes, which fix the recogniser's rows and classes.
+func rewriteGraph(onnxData []byte, outputName string, rewrite func([]node) []node) ([]byte, error) {
 	graphs, model, err := extractField(onnxData, modelGraphField)
 	if err != nil {
 		return nil, err
@@ -55,13 +68,23 @@ func rewriteNodes(onnxData []byte, rewrite func([]node) []node) ([]byte, error) 
 		for _, rewritten := range rewrite(nodes) {
 			graph = appendField(graph, graphNodeField, string(rewritten.encode()))
 		}
-		if _, graph, err = extractField(graph, graphInputField); err != nil {
+		if graph, err = redeclareTensor(graph, graphInputField, inputName); err != nil {
 			return nil, err
 		}
-		graph = appendField(graph, graphInputField, encodeFloatTensorInput(inputName))
+		if graph, err = redeclareTensor(graph, graphOutputField, outputName); err != nil {
+			return nil, err
+		}
 		model = appendField(model, modelGraphField, string(graph))
 	}
 	return model, nil
+}
+
+// redeclareTensor replaces the inputs or the outputs of graph with one float32 tensor of any shape.
+func redeclareTensor(graph []byte, field protowire.Number, name string) ([]byte, error) {
+	_, graph, err := extractField(graph, field)
+	valueType := appendField(nil, typeTensorField, string(appendIntegers(nil, typeElementField, floatElementType)))
+	value := appendField(appendField(nil, valueNameField, name), valueTypeField, string(valueType))
+	return appendField(graph, field, string(value)), err
 }
 
 func decodeNode(encoded []byte) (decoded node, err error) {
@@ -86,19 +109,26 @@ func (n node) encode() []byte {
 	return append(encoded, n.otherFields...)
 }
 
-// encodeFloatAttribute returns a node field that sets the attribute name to value.
-func encodeFloatAttribute(name string, value float32) []byte {
-	attribute := appendField(nil, attributeNameField, name)
-	attribute = protowire.AppendFixed32(protowire.AppendTag(attribute, attributeFloatField, protowire.Fixed32Type), math.Float32bits(value))
-	attribute = protowire.AppendVarint(protowire.AppendTag(attribute, attributeTypeField, protowire.VarintType), floatAttributeType)
+// encodeAttribute returns a node field that sets the attribute name to the encoded value.
+func encodeAttribute(name string, attributeType int, value []byte) []byte {
+	attribute := appendIntegers(appendField(value, attributeNameField, name), attributeTypeField, attributeType)
 	return appendField(nil, nodeAttributeField, string(attribute))
 }
 
-// encodeFloatTensorInput returns the declaration of a float32 tensor of any shape.
-func encodeFloatTensorInput(name string) string {
-	tensorType := protowire.AppendVarint(protowire.AppendTag(nil, tensorElementField, protowire.VarintType), floatElementType)
-	valueType := appendField(nil, typeTensorField, string(tensorType))
-	return string(appendField(appendField(nil, valueNameField, name), valueTypeField, string(valueType)))
+func encodeFloatAttribute(name string, value float32) []byte {
+	tag := protowire.AppendTag(nil, attributeFloatField, protowire.Fixed32Type)
+	return encodeAttribute(name, floatAttributeType, protowire.AppendFixed32(tag, math.Float32bits(value)))
+}
+
+func encodeIntegerAttribute(name string, value int) []byte {
+	return encodeAttribute(name, integerAttributeType, appendIntegers(nil, attributeIntegerField, value))
+}
+
+func encodeVectorAttribute(name string, values []int) []byte {
+	tensor := appendIntegers(nil, tensorDimensionField, len(values))
+	tensor = appendIntegers(tensor, tensorElementField, int64ElementType)
+	tensor = appendIntegers(tensor, tensorInt64Field, values...)
+	return encodeAttribute(name, tensorAttributeType, appendField(nil, attributeTensorField, string(tensor)))
 }
 
 // extractField splits a protobuf message into the values of one length-delimited field and the rest.
@@ -122,6 +152,13 @@ func extractField(message []byte, number protowire.Number) (values []string, res
 func appendField(message []byte, number protowire.Number, values ...string) []byte {
 	for _, value := range values {
 		message = protowire.AppendString(protowire.AppendTag(message, number, protowire.BytesType), value)
+	}
+	return message
+}
+
+func appendIntegers(message []byte, number protowire.Number, values ...int) []byte {
+	for _, value := range values {
+		message = protowire.AppendVarint(protowire.AppendTag(message, number, protowire.VarintType), uint64(value))
 	}
 	return message
 }

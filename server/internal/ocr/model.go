@@ -47,13 +47,12 @@ type model struct {
 	session *ort.DynamicAdvancedSession
 }
 
-// newFusedModel loads one of the two PP-OCRv4 models with its backbone rewritten by fuseBlocks.
-func newFusedModel(onnxData []byte, outputName string, threadCount int) (*model, error) {
-	fused, err := rewriteNodes(onnxData, fuseBlocks)
+func newRewrittenModel(onnxData []byte, outputName string, threadCount int, rewrite func([]node) []node) (*model, error) {
+	rewritten, err := rewriteGraph(onnxData, outputName, rewrite)
 	if err != nil {
 		return nil, fmt.Errorf("rewrite model graph: %w", err)
 	}
-	return newModel(fused, outputName, threadCount)
+	return newModel(rewritten, outputName, threadCount)
 }
 
 func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, err error) {

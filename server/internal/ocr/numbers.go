@@ -7,7 +7,9 @@ import (
 
 const (
 	// minDigitProbability is the probability below which a digit is read again.
-	minDigitProbability = 0.9
+	minDigitProbability = 0.8
+	// minRereadGain is the least gain in score for which the second reading replaces the first.
+	minRereadGain = 0.2
 	// rereadHeightScale keeps the rows above and below out of the second crop.
 	rereadHeightScale = 0.9
 )
@@ -41,7 +43,7 @@ func (e *Engine) rereadNumbers(ctx context.Context, upright page, transcripts []
 		return err
 	}
 	for position, index := range indexes {
-		if alternative := alternatives[position]; scoreNumber(alternative) > max(scoreNumber(transcripts[index]), 1) {
+		if alternative := alternatives[position]; scoreNumber(alternative) > max(scoreNumber(transcripts[index])+minRereadGain, 1) {
 			transcripts[index] = alternative
 		}
 	}

@@ -11,7 +11,7 @@ import (
 const (
 	// The second detection scales characters to a pitch of detailPitch pixels, and then narrows them by
 	// detailWidthScale, which keeps the digits of a price in one region.
-	detailPitch         = 12
+	detailPitch         = 11
 	detailWidthScale    = 0.75
 	maxDetailPixelCount = 2_000_000
 	// usualPitchShare is the usual character pitch relative to the height of a survey's regions.

@@ -21,12 +21,15 @@ type recognizer struct {
 }
 
 func newRecognizer(onnxData []byte, dictionary string, workerCount int) (*recognizer, error) {
+	latin := newAlphabet(dictionary)
 	// One crop is too small to share among threads, so the workers each take whole crops.
-	recognizerModel, err := newFusedModel(onnxData, recognizerOutputName, 1)
+	recognizerModel, err := newRewrittenModel(onnxData, recognizerOutputName, 1, func(nodes []node) []node {
+		return restrictClasses(fuseBlocks(nodes), latin.modelClasses)
+	})
 	if err != nil {
 		return nil, err
 	}
-	return &recognizer{model: recognizerModel, alphabet: newAlphabet(dictionary), workerCount: workerCount}, nil
+	return &recognizer{model: recognizerModel, alphabet: latin, workerCount: workerCount}, nil
 }
 
 // readRegions returns one transcript for each of the regions of source, in the same order.

@@ -1,6 +1,7 @@
 package ocr
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -29,28 +30,26 @@ type character struct {
 // transcript is the recogniser's output for one region.
 type transcript []character
 
-// alphabet maps the recogniser's output classes to characters.
+// alphabet holds the Latin characters and currency signs, which are the only classes that are recognised.
 type alphabet struct {
 	// characters starts with the CTC blank and ends with the space.
 	characters []string
-	// allowedClasses lists the Latin characters and currency signs, which are the only ones decoded.
-	allowedClasses []int
+	// modelClasses holds the index of each character among the classes of the published model.
+	modelClasses []int
 }
 
 // widePunctuation maps the Chinese characters that the model returns for a minus sign or a separator.
 var widePunctuation = strings.NewReplacer("一", "-", "—", "-", "–", "-", "－", "-", "．", ".", "。", ".", "，", ",", "：", ":", "％", "%", "（", "(", "）", ")")
 
 func newAlphabet(dictionary string) alphabet {
-	characters := append(append([]string{""}, strings.Split(dictionary, "\n")...), " ")
-	var allowedClasses []int
-	for class, text := range characters {
+	var latin alphabet
+	for class, text := range slices.Concat([]string{""}, strings.Split(dictionary, "\n"), []string{" "}) {
 		text = widePunctuation.Replace(text)
-		characters[class] = text
 		if !strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxLatin1 && r != '￥' }) {
-			allowedClasses = append(allowedClasses, class)
+			latin.characters, latin.modelClasses = append(latin.characters, text), append(latin.modelClasses, class)
 		}
 	}
-	return alphabet{characters: characters, allowedClasses: allowedClasses}
+	return latin
 }
 
 // decodeSteps applies greedy CTC decoding to the class probabilities of consecutive steps.
@@ -60,10 +59,10 @@ func (a alphabet) decodeSteps(probabilities []float32) transcript {
 	var decoded transcript
 	previousClass, followsSpace := blankClass, false
 	for step := range len(probabilities) / classCount {
-		classes := probabilities[step*classCount:]
+		classes := probabilities[step*classCount : (step+1)*classCount]
 		bestClass := blankClass
-		for _, class := range a.allowedClasses {
-			if classes[class] > classes[bestClass] {
+		for class, probability := range classes {
+			if probability > classes[bestClass] {
 				bestClass = class
 			}
 		}

@@ -11,8 +11,15 @@ func TestAlphabetReadsAWideDashAsAMinusSign(t *testing.T) {
 	}
 }
 
+func TestAlphabetOmitsOtherScripts(t *testing.T) {
+	// The model's classes are the blank, the dictionary's three lines and the space.
+	if actual := newAlphabet("a\n米\nb").modelClasses; !slices.Equal(actual, []int{0, 1, 3, 4}) {
+		t.Errorf("modelClasses = %v, expected [0 1 3 4]", actual)
+	}
+}
+
 func TestDecodeSteps(t *testing.T) {
-	testAlphabet := newAlphabet("a\nb\n米")
+	testAlphabet := newAlphabet("a\nb")
 	// Each step is one character, or "-" for the blank, or "~" for a blank with a slight chance of a space.
 	for steps, expected := range map[string]string{
 		"aab":         "ab",
@@ -21,7 +28,6 @@ func TestDecodeSteps(t *testing.T) {
 		"a-b-~-a-b":   "ab ab",
 		"a-b~a-b":     "abab",
 		" -a-b- ":     "ab",
-		"a-米-b":       "ab",
 		"-----------": "",
 	} {
 		t.Run(steps, func(t *testing.T) {
