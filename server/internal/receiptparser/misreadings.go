@@ -94,3 +94,18 @@ func listMisreadNumbers[Number ~int64](read Number) []Number {
 	}
 	return numbers
 }
+
+// differsByOneMisreading reports whether a and b are equal except for one pair of confusable digits.
+func differsByOneMisreading(a, b string) bool {
+	for index, character := range a {
+		if character < '0' || character > '9' {
+			continue
+		}
+		for _, replacement := range confusableDigits[character-'0'] {
+			if a[:index]+string(replacement)+a[index+1:] == b {
+				return true
+			}
+		}
+	}
+	return false
+}

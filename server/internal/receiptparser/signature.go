@@ -53,9 +53,8 @@ func (s Signature) ComputeFingerprint() string {
 // not matter.
 func CompareSignatures(a, b Signature) DuplicateStatus {
 	hasSameTotal := areKnownAndEqual(a.Total, b.Total)
-	// Two purchases do not share a total, a time and a transaction number, so a date that differs is misread.
 	isSameTransaction := hasSameTotal && areKnownAndEqual(a.Time, b.Time) && areKnownAndEqual(a.TransactionNumber, b.TransactionNumber)
-	hasOtherDate := a.Date != "" && b.Date != "" && a.Date != b.Date && !isSameTransaction
+	hasOtherDate := a.Date != "" && b.Date != "" && a.Date != b.Date && (!isSameTransaction || !differsByOneMisreading(a.Date, b.Date))
 	if len(a.Lines) == 0 || len(b.Lines) == 0 || hasOtherDate {
 		return DuplicateNone
 	}

@@ -25,6 +25,7 @@ func TestCompareSignatures(t *testing.T) {
 		"only the time differs":           {items, []string{"TOTAL|10.15", "03/04/27 16:40"}, receiptparser.DuplicatePossible},
 		"same basket on another date":     {items, []string{"TOTAL|10.15", "09/04/27 10:15"}, receiptparser.DuplicateNone},
 		"misread date, same transaction":  {items, []string{"TOTAL|10.15", "09/04/27 10:15", "Trans: 4821"}, receiptparser.DuplicatePossible},
+		"another date, same transaction":  {items, []string{"TOTAL|10.15", "04/04/27 10:15", "Trans: 4821"}, receiptparser.DuplicateNone},
 		"similar basket, another total":   {items[:4], []string{"TOTAL|7.05"}, receiptparser.DuplicateNone},
 		"other basket, same total":        {[]string{"WINE|10.15"}, dated[:1], receiptparser.DuplicateNone},
 		"no lines":                        {nil, dated, receiptparser.DuplicateNone},
