@@ -1,5 +1,7 @@
 package namematch
 
+import "strings"
+
 // minJoinedLength is the shortest truncation that may share a token with another word, except at the end of the line.
 const minJoinedLength = 3
 
@@ -7,7 +9,12 @@ const minJoinedLength = 3
 type alignment struct {
 	text     line
 	start    int
-	readings []wordReading
+	tokenEnd int
+	// stemEnd is tokenEnd less a final "s", which a spelling need not hold.
+	stemEnd int
+	// maxCost bounds a reading that reaches tokenEnd, and maxPartialCost one that ends inside the token.
+	maxCost, maxPartialCost float64
+	readings                []wordReading
 }
 
 // alignmentState counts the consumed letters of the line and of the spelling.
@@ -20,11 +27,26 @@ type alignmentState struct {
 	crossesSpace bool
 }
 
+func newAlignment(text line, start int, isKnownToken bool) *alignment {
+	a := &alignment{text: text, start: start, tokenEnd: text.findTokenEnd(start)}
+	a.maxCost, a.maxPartialCost = maxWordCost, maxJoinedWordCost-missingSpaceCost/2
+	a.stemEnd = len(strings.TrimSuffix(text.letters[:a.tokenEnd], "s"))
+	switch {
+	case !text.isBoundary[start]:
+		a.maxCost, a.maxPartialCost = maxJoinedWordCost-missingSpaceCost/2, maxJoinedWordCost-missingSpaceCost
+	case isKnownToken && a.tokenEnd-start > maxInitialsLength:
+		// A known token is never split, and another reading of it pays reinterpretationCost.
+		a.maxCost, a.maxPartialCost = maxWordCost-reinterpretationCost, -1
+	}
+	return a
+}
+
 // alignInitials aligns the spellings whose first letter is the one at start, or one that OCR mistakes for it.
 func (a *alignment) alignInitials(root *letterNode) {
 	printed := a.text.letters[a.start]
-	allowsConfusion := a.text.findTokenEnd(a.start)-a.start >= minConfusedLength
-	for _, node := range root.children {
+	allowsConfusion := a.tokenEnd-a.start >= minConfusedLength
+	for index := range root.children {
+		node := &root.children[index]
 		state := alignmentState{textIndex: a.start + 1, wordIndex: 1}
 		if node.letter == printed {
 			a.advance(node, state)
@@ -37,6 +59,9 @@ func (a *alignment) alignInitials(root *letterNode) {
 
 // advance records the readings that end at node, then consumes the next printed letter.
 func (a *alignment) advance(node *letterNode, state alignmentState) {
+	if state.cost > a.maxCost {
+		return
+	}
 	a.endWords(node, state)
 	if state.textIndex == len(a.text.letters) {
 		return
@@ -48,18 +73,37 @@ func (a *alignment) advance(node *letterNode, state alignmentState) {
 		state.cost += spuriousSpaceCost
 		state.crossesSpace = true
 	}
-	a.matchLetter(node, state, false)
+	if a.canContinue(node, state.textIndex, state.cost) {
+		a.matchLetter(node, state, false)
+	}
+}
+
+// canContinue reports whether the descendants of node may match the letters from textIndex within the cost limits.
+func (a *alignment) canContinue(node *letterNode, textIndex int, cost float64) bool {
+	end := textIndex + 1
+	if cost > a.maxPartialCost {
+		end = max(end, a.stemEnd)
+	}
+	for index := textIndex; index < end && cost <= a.maxCost; index++ {
+		printed := a.text.letters[index]
+		if node.descendantLetters&(1<<(printed-'a')) != 0 {
+			continue
+		}
+		if node.descendantLetters&confusableLetterSets[printed] == 0 {
+			return false
+		}
+		cost += computeMinConfusionCost(printed)
+	}
+	return cost <= a.maxCost
 }
 
 // matchLetter matches the printed letter at state.textIndex with a descendant of node, dropping the letters in between.
 // followsDrop is true when the letter of node was dropped.
 func (a *alignment) matchLetter(node *letterNode, state alignmentState, followsDrop bool) {
-	if state.cost > a.getMaxCost() {
-		return
-	}
 	printed := a.text.letters[state.textIndex]
 	state.wordIndex++
-	for _, child := range node.children {
+	for index := range node.children {
+		child := &node.children[index]
 		matched := state
 		matched.textIndex++
 		if child.letter == printed {
@@ -69,18 +113,21 @@ func (a *alignment) matchLetter(node *letterNode, state alignmentState, followsD
 			a.advance(child, matched)
 			continue
 		}
-		if isConfusable(printed, child.letter) && !(state.isShortened && state.isConfused) {
+		if isConfusable(printed, child.letter) && (!state.isShortened || !state.isConfused) {
 			matched.cost += computeConfusionCost(printed, child.letter)
 			matched.isConfused = true
 			a.advance(child, matched)
 		}
-		if !state.crossesSpace && child.descendantLetters&(1<<(printed-'a')|confusableLetterSets[printed]) != 0 {
-			dropped := state
-			dropped.cost += child.dropCost
-			if !state.isShortened {
-				dropped.cost += shorteningCost
-				dropped.isShortened = true
-			}
+		if state.crossesSpace {
+			continue
+		}
+		dropped := state
+		dropped.cost += child.dropCost
+		if !state.isShortened {
+			dropped.cost += shorteningCost
+			dropped.isShortened = true
+		}
+		if a.canContinue(child, dropped.textIndex, dropped.cost) {
 			a.matchLetter(child, dropped, true)
 		}
 	}
@@ -88,6 +135,13 @@ func (a *alignment) matchLetter(node *letterNode, state alignmentState, followsD
 
 // endWords records each spelling of node as ending at state, with the rest of it truncated.
 func (a *alignment) endWords(node *letterNode, state alignmentState) {
+	maxCost := a.maxCost
+	if !a.text.isBoundary[state.textIndex] && a.text.letters[state.textIndex] != 's' {
+		maxCost = a.maxPartialCost
+	}
+	if state.cost > maxCost {
+		return
+	}
 	length := state.textIndex - a.start
 	isLineEnd := state.textIndex == len(a.text.letters)
 	isWholeToken := a.text.isBoundary[a.start] && a.text.isBoundary[state.textIndex]
@@ -111,7 +165,7 @@ func (a *alignment) endWords(node *letterNode, state alignmentState) {
 			cost += shortFormCosts[length]
 		}
 		// The remaining spellings are longer, so they cost more.
-		if cost > a.getMaxCost() {
+		if cost > maxCost {
 			return
 		}
 		a.addReading(candidate.word, state.textIndex, cost)
@@ -121,15 +175,8 @@ func (a *alignment) endWords(node *letterNode, state alignmentState) {
 	}
 }
 
-func (a *alignment) getMaxCost() float64 {
-	if a.text.isBoundary[a.start] {
-		return maxWordCost
-	}
-	return maxJoinedWordCost
-}
-
 func (a *alignment) addReading(word string, end int, cost float64) {
-	maxCost := a.getMaxCost()
+	maxCost := maxWordCost
 	for _, edge := range [...]int{a.start, end} {
 		if !a.text.isBoundary[edge] {
 			cost += missingSpaceCost / 2

@@ -8,7 +8,7 @@ import (
 
 const (
 	// brandProductDiscount is subtracted from the cost of a food that the line's brand sells.
-	brandProductDiscount = 2.5
+	brandProductDiscount = 2.0
 	// omittedWordCost applies to a food's name of which the line prints all but one word.
 	omittedWordCost = 1.5
 	// mainProductDiscount is subtracted from omittedWordCost for the brand's main product.
@@ -47,8 +47,8 @@ func (l *lattice) applyBrand(brand segment) {
 		for index, candidate := range candidates {
 			food := candidate.getFood()
 			switch {
-			case food == nil || candidate.phrase.isAlias || overlapsBrand(candidate):
-			case products.includesFood(food):
+			case food == nil || candidate.hasRole(roleBrand) || overlapsBrand(candidate):
+			case products.includesFood(food) && (!candidate.phrase.isAlias || candidate.spellingCost <= maxPlainSpellingCost):
 				candidates[index].cost -= brandProductDiscount
 				candidates[index].isBrandProduct = true
 			case candidate.spellingCost > 0:
@@ -58,12 +58,18 @@ func (l *lattice) applyBrand(brand segment) {
 	}
 	for _, partial := range l.partialNames {
 		for _, completion := range partial.node.completions {
-			completed := newSegment(completion, partial.start, partial.end, partial.spellingCost)
-			if overlapsBrand(completed) || !products.includesFood(completion.food) {
+			if !products.includesFood(completion.food) {
+				continue
+			}
+			completed := newSegment(l.text, completion, partial.start, partial.end, partial.spellingCost)
+			isMainProduct := completion.food.IsKindOf(brand.getFood())
+			// A modifier alone ("golden", "light") starts too many names to choose among them.
+			isModifier := partial.node.phrase != nil && partial.node.phrase.role == roleModifier
+			if overlapsBrand(completed) || isModifier && !isMainProduct {
 				continue
 			}
 			completed.cost += omittedWordCost - brandProductDiscount
-			if completion.food.IsKindOf(brand.getFood()) {
+			if isMainProduct {
 				completed.cost -= mainProductDiscount
 			}
 			completed.isBrandProduct = true
@@ -73,4 +79,10 @@ func (l *lattice) applyBrand(brand segment) {
 		}
 	}
 	assignSurprisals(l.segments)
+}
+
+// contradictsBrand reports whether the line's brand is not known to sell food. A dairy-free brand's "ricotta" is no ricotta.
+func contradictsBrand(path []segment, food *ingredient.Food) bool {
+	brand, ok := findBrand(path)
+	return ok && brand.hasRole(roleBrand) && !brand.phrase.products.includesFood(food)
 }

@@ -27,3 +27,11 @@ func computeConfusionCost(printed, letter byte) float64 {
 	}
 	return confusedLetterCost
 }
+
+// computeMinConfusionCost returns the lowest cost of reading printed as another letter.
+func computeMinConfusionCost(printed byte) float64 {
+	if printed == 'i' || printed == 'l' {
+		return confusedStrokeCost
+	}
+	return confusedLetterCost
+}

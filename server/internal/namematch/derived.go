@@ -36,6 +36,18 @@ func (b *lexiconBuilder) addReorderedPhrases() {
 	}
 }
 
+// addCompoundWords gives a word the meaning of the food name that it spells without spaces, as "beansprout" does.
+// Such a word comes from another phrase, and the speller does not split a known word.
+func (b *lexiconBuilder) addCompoundWords() {
+	for _, name := range slices.Clone(b.phrases) {
+		if compound := strings.Join(name.words, ""); name.role == roleFood && !name.isInverted && b.speller.isSpelling[compound] {
+			joined := *name
+			joined.words = []string{compound}
+			b.insertPhrase(joined)
+		}
+	}
+}
+
 // addFragments adds the parts of phrases that have no meaning yet: each word, and each phrase less its last word.
 // A fragment hints at a food when all of its phrases name that food, as "alfredo" and "cream of tomato" do.
 func (b *lexiconBuilder) addFragments() {

@@ -14,14 +14,14 @@ const (
 	// maxAliasScore puts a brand above flavours, meat included, and below a named product.
 	maxAliasScore = 4.7
 	// brandScore puts the main product of a brand above fruit and herbs, and below other foods.
-	brandScore = 2.5
+	brandScore = 2.25
 	// brandProductScore is added to a food that the line's brand sells.
 	brandProductScore = 3.0
-	inferredPenalty = 1.0
+	inferredPenalty   = 1.0
 	// extraWordScore favours a longer name, which is less often a flavour.
 	extraWordScore = 0.2
 	// implausiblePenalty applies to a reading that the rest of the line makes implausible.
-	implausiblePenalty = 6.0
+	implausiblePenalty = 5.5
 	// maxScentScore is the highest score of the foods that scent household products: fruit, herbs, honey, milk.
 	maxScentScore = 3.5
 	// maxPlainSpellingCost is the cost of a listed abbreviation or of dropped vowels.
@@ -34,8 +34,8 @@ const (
 	foodDoubtWeight    = 1.0
 	aliasDoubtWeight   = 1.3
 	nonFoodDoubtWeight = 3.0
-	// nonFoodSpellingWeight applies to the whole spelling cost, because most lines are food.
-	nonFoodSpellingWeight = 0.2
+	// nonFoodSurprisalWeight adds to surprisalWeight, because most lines are food.
+	nonFoodSurprisalWeight = 2.0
 )
 
 // Limits on a guessed head, which is not on the cheapest path.
@@ -55,7 +55,7 @@ func (l *lexicon) findHead(path []segment) int {
 			continue
 		}
 		score := l.scoreHead(candidate) - surprisalWeight*candidate.surprisal
-		if candidate.hasRole(roleFood) && candidate.phrase.isAlias {
+		if candidate.phrase.products != nil {
 			// A brand precedes its flavour, so its position counts as the last.
 			score += laterSegmentScore * float64(len(path)-1)
 		} else {
@@ -124,7 +124,7 @@ func (l *lexicon) scoreHead(candidate segment) float64 {
 	doubt, rank := candidate.computeDoubt(), float64(l.ranks[candidate.phrase.food])
 	switch {
 	case candidate.hasRole(roleNonFood):
-		return nonFoodScore - nonFoodSpellingWeight*candidate.spellingCost - nonFoodDoubtWeight*doubt
+		return nonFoodScore - nonFoodSurprisalWeight*candidate.surprisal - nonFoodDoubtWeight*doubt
 	case candidate.hasRole(roleNonFoodHint):
 		return nonFoodHintScore - nonFoodDoubtWeight*doubt
 	case candidate.hasRole(roleFoodHint):

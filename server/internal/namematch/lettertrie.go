@@ -12,16 +12,18 @@ type spelling struct {
 	word string
 	// acceptsPlural is true when letters followed by "s" spell the same word.
 	acceptsPlural bool
+	// letterSet has a bit for each letter.
+	letterSet uint32
 }
 
 // letterNode is a node of the trie of spellings. Spellings that share a prefix are aligned once.
 type letterNode struct {
 	letter byte
-	// dropCost is the cost of omitting letter. A prefix has one node for each dropCost of its last letter.
-	dropCost float64
-	children []*letterNode
 	// descendantLetters has a bit for the letter of each descendant.
 	descendantLetters uint32
+	// dropCost is the cost of omitting letter. A prefix has one node for each dropCost of its last letter.
+	dropCost float64
+	children []letterNode
 	// spellings holds every spelling that passes through the node, shortest first.
 	spellings []*spelling
 }
@@ -39,14 +41,12 @@ func (n *letterNode) insertSpelling(entry *spelling) {
 }
 
 func (n *letterNode) ensureChild(letter byte, dropCost float64) *letterNode {
-	for _, child := range n.children {
-		if child.letter == letter && child.dropCost == dropCost {
-			return child
-		}
+	index := slices.IndexFunc(n.children, func(child letterNode) bool { return child.letter == letter && child.dropCost == dropCost })
+	if index < 0 {
+		index = len(n.children)
+		n.children = append(n.children, letterNode{letter: letter, dropCost: dropCost})
 	}
-	child := &letterNode{letter: letter, dropCost: dropCost}
-	n.children = append(n.children, child)
-	return child
+	return &n.children[index]
 }
 
 // listSpellingsByInitial returns the spellings that start with initial. n must be the root.
@@ -74,8 +74,6 @@ func computeDropCost(word string, index int) float64 {
 		return 0
 	case isVowel(letter), letter == word[index-1], strings.HasPrefix(word[index:], "ck"):
 		return droppedVowelCost
-	case strings.IndexByte(weakConsonants, letter) >= 0:
-		return droppedWeakConsonantCost
 	default:
 		return droppedConsonantCost
 	}

@@ -72,6 +72,7 @@ type phraseNode struct {
 type lexicon struct {
 	root        phraseNode
 	speller     *speller
+	numerals    *numeralSpeller
 	foodsByCode map[string]*ingredient.Food
 	ranks       map[*ingredient.Food]int
 	// No food of savouryCategories flavours one of sweetCategories.
@@ -92,6 +93,7 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 	b := &lexiconBuilder{
 		lexicon: &lexicon{
 			speller:           newSpeller(source.Abbreviations, source.DistinctPlurals),
+			numerals:          newNumeralSpeller(source.Numerals),
 			foodsByCode:       map[string]*ingredient.Food{},
 			sweetCategories:   source.SweetCategories,
 			savouryCategories: source.SavouryCategories,
@@ -112,6 +114,7 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 	b.addPhrases(source.Stores, roleStore, storeCost)
 	b.addPhrases(source.Makers, roleStore, brandCost)
 	b.addReorderedPhrases()
+	b.addCompoundWords()
 	b.addFragments()
 	b.addCompletions()
 	b.addCodes()
@@ -128,9 +131,9 @@ func (b *lexiconBuilder) findFood(name string) *ingredient.Food {
 }
 
 func (b *lexiconBuilder) addFoodNames() {
-	isCommon := map[*ingredient.Food]bool{}
+	isCommon, isCommonName := map[*ingredient.Food]bool{}, map[string]bool{}
 	for _, name := range b.vocabulary.CommonFoods {
-		isCommon[b.findFood(name)] = true
+		isCommon[b.findFood(name)], isCommonName[name] = true, true
 	}
 	for _, food := range b.catalogue.Foods() {
 		cost := foodCost
@@ -139,7 +142,11 @@ func (b *lexiconBuilder) addFoodNames() {
 		}
 		b.addPhrase(phrase{text: food.DisplayName, role: roleFood, cost: cost, food: food})
 		for _, synonym := range food.Synonyms {
-			b.addPhrase(phrase{text: synonym, role: roleFood, cost: (cost+foodCost)/2 + synonymCost, food: food})
+			entry := phrase{text: synonym, role: roleFood, cost: (cost+foodCost)/2 + synonymCost, food: food}
+			if isCommonName[ingredient.NormalizeName(synonym)] {
+				entry.cost = commonFoodCost
+			}
+			b.addPhrase(entry)
 		}
 	}
 	for _, name := range b.vocabulary.AmbiguousNames {

@@ -16,7 +16,7 @@ const (
 var (
 	sizePattern = regexp.MustCompile(
 		`(?i)\d+(?:[.,]\d+)?(?:\s?(?:kg|gm?|gr|grams?|mg|ml|cl|l|ltr?|litres?|liters?|lbs?|oz|z|fl ?oz|` +
-			`pk|pack|ct|count|pcs?|ea|pt|pints?|qt|gal|dz|doz)\b|[sx]\b|x\d+)`)
+			`pk|pack|ct|count|pcs?|ea|pt|pints?|qt|gal|dz|doz|lt|sf|rl|ft|yd|cm|mm|mcg|iu)\b|(?:[sxw]|st|nd|in)\b|x\d+)`)
 	camelCasePattern = regexp.MustCompile(`([a-z])([A-Z][a-z])`)
 	// misreadDigitPattern finds a digit that OCR returned for a letter: between letters, or at a word's edge.
 	misreadDigitPattern = regexp.MustCompile(`[a-z](?:00|[01568])[a-z]|\b[015][a-z]{2}|\b8[a-z]{3}|[a-z]{3}[015]\b|\b0[il1]{2}\b`)

@@ -1,8 +1,8 @@
 // Package namematch resolves receipt descriptions and typed names to catalogue foods.
 //
 // A description is reduced to letters (line.go). Each run of letters is aligned with the words that it may
-// abbreviate (speller.go, alignment.go), the cheapest sequence of known phrases is chosen (segment.go),
-// and one phrase of that sequence is taken as the product (head.go). docs/foods.md describes the method.
+// abbreviate (speller.go, alignment.go), the cheapest sequence of known phrases is chosen (segment.go, brand.go),
+// and one phrase of that sequence is taken as the product (head.go, implied.go). docs/foods.md describes the method.
 package namematch
 
 import (
@@ -76,7 +76,7 @@ func (m *Matcher) MatchReceiptText(description string) Match {
 }
 
 func (m *Matcher) matchWords(description string) Match {
-	text := parseLine(description)
+	text := parseLine(m.lexicon.numerals.spellNumerals(description))
 	segments := m.lexicon.listSegments(text)
 	path := findProductPath(segments)
 	headIndex := m.lexicon.findHead(path)
@@ -85,13 +85,15 @@ func (m *Matcher) matchWords(description string) Match {
 	if food := m.findFoodByCode(description); food != nil && (!isConfident || path[headIndex].hasRole(roleNonFoodHint)) {
 		return Match{Food: food, Name: food.DisplayName, IsFood: true}
 	}
-	// Most lines are food, so a doubtful reading of a weak hint is no evidence of a non-food.
-	if headIndex < 0 || !isConfident && path[headIndex].hasRole(roleNonFoodHint) {
+	// Most lines are food, so a weak hint is no evidence of a non-food when it is doubtful or follows a food brand.
+	_, hasFoodBrand := findBrand(path)
+	if headIndex < 0 || (!isConfident || hasFoodBrand) && path[headIndex].hasRole(roleNonFoodHint) {
 		return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
 	}
 	if path[headIndex].getFood() == nil {
 		namesFood := slices.ContainsFunc(path, func(s segment) bool { return s.hasRole(roleFood) })
-		needsReview := !isConfident || path[headIndex].hasRole(roleNonFoodHint) || namesFood && path[headIndex].spellingCost > 0
+		head := path[headIndex]
+		needsReview := !isConfident || head.hasRole(roleNonFoodHint) || namesFood && (head.spellingCost > 0 || head.phrase.isAlias)
 		return Match{Name: formatUnknownName(description, text, path), NeedsReview: needsReview}
 	}
 	return m.buildFoodMatch(segments, path, headIndex, isConfident)
@@ -115,6 +117,7 @@ func (m *Matcher) buildFoodMatch(segments [][]segment, path []segment, headIndex
 		}),
 		NeedsReview: !isConfident ||
 			head.isInferred ||
+			contradictsBrand(path, product.food) ||
 			product.role != roleFood && product.isAlias ||
 			len(dietaryWords) > 0 ||
 			head.spellingCost > 0 && len(rivals) > 0 && rivals[0].cost-head.cost < minConfidentMargin,

@@ -51,6 +51,21 @@ func TestMatchReceiptTextFindsFood(t *testing.T) {
 			"CHOC MILK": "chocolate milk", "ONION BAGEL": "bagel", "YOGURT LEMON": "yogurt",
 			"TUNA IN SPRING WATER": "tuna", "SWEET GARLIC PRAWNS": "prawn",
 		},
+		"name with digits":    {"5 SPICE": "chinese five spice", "1000 ISLAND DRSG": "thousand island dressing", "V8 1L": "vegetable juice"},
+		"name without of":     {"CREAM CELERY SOUP": "celery soup"},
+		"name as one word":    {"BEANSPROUTS": "bean sprout"},
+		"short word":          {"HP 255G": "brown sauce", "OLIVES W/FETA": "olive", "COS": "romaine lettuce"},
+		"foreign connector":   {"CHORIZO DE CERDO": "chorizo"},
+		"common synonym":      {"ZUCC": "courgette", "RAW SHMP": "prawn"},
+		"confusion and drops": {"STRUBRRY": "strawberry", "OLIVE 0I1": "olive oil"},
+		"product of a brand":  {"BARILLA ROT": "rotini pasta", "HEINZ MUSTARD": "mustard", "KELLOGGS POP TARTS": "toaster pastry"},
+		"word omitted after a brand": {
+			"TWININGS CHAMOMILE": "chamomile tea", "SCHWARTZ THYME": "dried thyme", "KENS BLUE CHEESE": "blue cheese dressing",
+		},
+		"savoury food beside a drink brand":      {"CORONA HAM": "ham"},
+		"singular of a brand":                    {"HALL CARROTS": "carrot"},
+		"non-food reading after a food":          {"BEEF BRISKET CRYO": "beef brisket", "EGGS GOLDEN DAWN": "egg"},
+		"alias in reverse order":                 {"STUFFING CHICKEN": "stuffing"},
 		"variety beside its kind":                {"CHEDDAR SHARP BLOCK CHEESE": "cheddar", "PENNE BRONZE CUT PASTA": "penne"},
 		"abbreviation that also fits a non-food": {"MED LEMONS": "lemon", "RANCH DRS": "ranch dressing"},
 		"split compound with dropped vowels":     {"CRN FLKS": "cornflake"},
@@ -77,6 +92,53 @@ func TestMatchReceiptTextRecognisesNonFood(t *testing.T) {
 		if match := getMatcher().MatchReceiptText(description); match.IsFood || match.Food != nil {
 			t.Errorf("%q = food %q; expected a non-food", description, getFoodName(match.Food))
 		}
+	}
+}
+
+func TestPrintedMarkImpliesAProductForReview(t *testing.T) {
+	for description, expected := range map[string]string{
+		"VANILLA 0% 4PK": "vanilla yogurt", "LIME ZERO": "soft drink", "PEARS 398ML": "canned pear", "PINEAPPLE 1.5L": "pineapple juice",
+		"MILK CHOC 2L": "chocolate milk", "CHIPS 1.5KG": "oven chip", "PORK 90/10": "pork mince", "ZQX 85/15": "beef mince",
+		"ZQX RAW 26/30": "prawn", "ZQX 2%": "milk", "ZQX 75CL": "wine",
+	} {
+		match := getMatcher().MatchReceiptText(description)
+		if actual := getFoodName(match.Food); actual != expected || !match.NeedsReview {
+			t.Errorf("%q = %q (NeedsReview %t); expected %q for review", description, actual, match.NeedsReview, expected)
+		}
+	}
+}
+
+func TestUnknownNameWithADoseOrALengthIsNonFood(t *testing.T) {
+	for _, description := range []string{"ZQX 200MG", "ZQX 25FT", "ZQX 60W"} {
+		if match := getMatcher().MatchReceiptText(description); match.IsFood || !match.NeedsReview {
+			t.Errorf("%q = %+v; expected a non-food for review", description, match)
+		}
+	}
+}
+
+func TestGuessFromABrandNeedsReview(t *testing.T) {
+	for form, testCase := range map[string]struct{ description, expected string }{
+		"main product":           {"KODIAK", "pancake mix"},
+		"main product flavoured": {"SMUCKERS BOYSENBERRY", "jam"},
+		"omitted word":           {"TETLEY GREEN", "green tea"},
+		"food outside the range": {"KITE HILL RICOTTA", "ricotta"},
+	} {
+		match := getMatcher().MatchReceiptText(testCase.description)
+		if actual := getFoodName(match.Food); actual != testCase.expected || !match.NeedsReview {
+			t.Errorf("%s: %q = %q (NeedsReview %t); expected %q", form, testCase.description, actual, match.NeedsReview, testCase.expected)
+		}
+	}
+}
+
+func TestNonFoodHintDoesNotCountBesideAFoodBrand(t *testing.T) {
+	if match := getMatcher().MatchReceiptText("GOYA BASKET"); !match.IsFood {
+		t.Errorf("match = %+v; expected a food", match)
+	}
+}
+
+func TestNonFoodBrandBesideAFoodNeedsReview(t *testing.T) {
+	if match := getMatcher().MatchReceiptText("DAWN APPLE"); match.IsFood || !match.NeedsReview {
+		t.Errorf("match = %+v; expected a non-food for review", match)
 	}
 }
 
@@ -162,6 +224,19 @@ func TestEveryRankNamesACategoryOrAFood(t *testing.T) {
 			if !slices.ContainsFunc(foods, func(food *ingredient.Food) bool { return name == food.Name || name == food.Category }) {
 				t.Errorf("ranks: %q is neither a category nor a canonical name", name)
 			}
+		}
+	}
+}
+
+func TestEveryListedCategoryExists(t *testing.T) {
+	source, err := loadVocabulary()
+	if err != nil {
+		t.Fatal(err)
+	}
+	foods := getMatcher().catalogue.Foods()
+	for _, category := range slices.Concat(source.SweetCategories, source.SavouryCategories) {
+		if !slices.ContainsFunc(foods, func(food *ingredient.Food) bool { return food.Category == category }) {
+			t.Errorf("category %q is not in the catalogue", category)
 		}
 	}
 }

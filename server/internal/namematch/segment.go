@@ -10,12 +10,12 @@ import (
 
 // Costs of letters that spell no known phrase.
 const (
-	unknownTokenCost     = 3.0
-	unknownVowelCost     = 1.9
-	unknownConsonantCost = 1.9
-	unknownFragmentCost  = 3.5
+	unknownTokenCost    = 3.0
+	unknownLetterCost   = 1.9
+	unknownFragmentCost = 3.5
 	// maxExcessCost is the most by which a segment may cost more than its letters do as an unknown token.
 	maxExcessCost     = 4.0
+	exactWordDiscount = 0.8
 	singularBrandCost = 1.5
 	// misplacedStoreCost applies to a store or maker that does not start the line.
 	misplacedStoreCost = 2.0
@@ -54,6 +54,7 @@ type partialName struct {
 
 // lattice holds every reading of every run of letters of a line.
 type lattice struct {
+	text line
 	// segments is indexed by start.
 	segments     [][]segment
 	partialNames []partialName
@@ -70,7 +71,7 @@ func (l *lexicon) listSegments(text line) [][]segment {
 
 func (l *lexicon) buildLattice(text line) *lattice {
 	readings := l.speller.listReadings(text)
-	result := &lattice{segments: make([][]segment, len(text.letters))}
+	result := &lattice{text: text, segments: make([][]segment, len(text.letters))}
 	for start := range result.segments {
 		var extend func(node *phraseNode, index int, spellingCost float64)
 		extend = func(node *phraseNode, index int, spellingCost float64) {
@@ -81,11 +82,7 @@ func (l *lexicon) buildLattice(text line) *lattice {
 				}
 				totalCost := spellingCost + reading.cost
 				if child.phrase != nil {
-					phraseCost := totalCost
-					if totalCost == 0 && isSingularOfBrand(child.phrase, text.letters[reading.end-1]) {
-						phraseCost = singularBrandCost
-					}
-					if found := newSegment(child.phrase, start, reading.end, phraseCost); found.isPlausible() {
+					if found := newSegment(text, child.phrase, start, reading.end, totalCost); found.isPlausible() {
 						result.segments[start] = append(result.segments[start], found)
 					}
 				}
@@ -104,14 +101,25 @@ func (l *lexicon) buildLattice(text line) *lattice {
 	return result
 }
 
-func newSegment(matched *phrase, start, end int, spellingCost float64) segment {
+func newSegment(text line, matched *phrase, start, end int, spellingCost float64) segment {
+	if spellingCost == 0 && isSingularOfBrand(matched, text.letters[end-1]) {
+		spellingCost = singularBrandCost
+	}
 	cost := matched.cost + spellingCost
+	if spellingCost == 0 && matched.role != roleModifier {
+		// A known word of one or two letters ("w", "HP") would otherwise cost more than an unknown token.
+		cost = min(cost, computeUnknownCost(end-start)-exactWordDiscount)
+	}
 	if matched.role == roleStore && start > 0 {
 		cost += misplacedStoreCost
 	} else if matched.isAlias && start > 0 {
 		cost += misplacedBrandCost
 	}
 	return segment{start: start, end: end, phrase: matched, spellingCost: spellingCost, cost: cost}
+}
+
+func computeUnknownCost(letterCount int) float64 {
+	return unknownTokenCost + unknownLetterCost*float64(letterCount)
 }
 
 // isSingularOfBrand reports whether letters that end in lastLetter omit the final "s" of a one-word brand, as "hall" does.
@@ -122,14 +130,8 @@ func isSingularOfBrand(matched *phrase, lastLetter byte) bool {
 func listUnknownSegments(text line, start int) []segment {
 	var segments []segment
 	tokenEnd := text.findTokenEnd(start)
-	letterCosts := 0.0
 	for end := start + 1; end <= tokenEnd; end++ {
-		if isVowel(text.letters[end-1]) {
-			letterCosts += unknownVowelCost
-		} else {
-			letterCosts += unknownConsonantCost
-		}
-		cost := unknownTokenCost + letterCosts
+		cost := computeUnknownCost(end - start)
 		if !text.isBoundary[start] || !text.isBoundary[end] {
 			cost += unknownFragmentCost
 		}
@@ -193,7 +195,7 @@ func findBestPath(segments [][]segment, start, end int) []segment {
 
 // isPlausible reports whether s could compete with reading its letters as unknown.
 func (s segment) isPlausible() bool {
-	return s.cost <= maxExcessCost+unknownTokenCost+unknownConsonantCost*float64(s.end-s.start)
+	return s.cost <= computeUnknownCost(s.end-s.start)+maxExcessCost
 }
 
 // computeDoubt returns the spelling cost beyond what is usual for an abbreviation of s's length.

@@ -2,6 +2,7 @@ package namematch
 
 import (
 	"maps"
+	"math/bits"
 	"slices"
 	"strings"
 
@@ -13,24 +14,23 @@ const (
 	// listedAbbreviationCost is divided by the abbreviation's length.
 	listedAbbreviationCost = 2.4
 	// shorteningCost applies once to a word with any letter dropped.
-	shorteningCost           = 1.0
-	droppedVowelCost         = 0.25
-	droppedWeakConsonantCost = 1.2
-	droppedConsonantCost     = 1.2
+	shorteningCost       = 1.0
+	droppedVowelCost     = 0.25
+	droppedConsonantCost = 1.2
 	// vowelAfterDropCost applies to a vowel that is kept although the letter before it is dropped.
 	vowelAfterDropCost  = 0.5
 	truncationCost      = 0.5
 	truncatedLetterCost = 0.2
 	contractionCost     = 2.5
 	// confusedStrokeCost applies between "i" and "l" or "t", which many fonts print alike.
-	confusedStrokeCost = 1.2
+	confusedStrokeCost = 1.4
 	confusedLetterCost = 3.0
 	misspellingCost    = 5.0
 	// reinterpretationCost applies to reading a token that is a known word or a listed abbreviation as another word.
 	reinterpretationCost = 2.5
 	missingSpaceCost     = 1.2
 	spuriousSpaceCost    = 2.0
-	maxWordCost          = 6.5
+	maxWordCost          = 6.0
 	// maxJoinedWordCost applies to a word that is only part of a token.
 	maxJoinedWordCost = 4.0
 	// maxUnsplitCost is the cost up to which a token that reads as one word is not searched for joined words.
@@ -39,13 +39,13 @@ const (
 	// Shorter tokens fit too many words once their first letter, or any letter, may be wrong.
 	minConfusedLength   = 3
 	minMisspelledLength = 5
+	maxInitialsLength   = 2
+	// minPluralLength keeps "cos" and "eos" whole.
+	minPluralLength = 4
 )
 
 // shortFormCosts[n] is the extra cost of reading a longer word from n letters.
 var shortFormCosts = [...]float64{1: 2.5, 2: 1.8, 3: 1.0, 4: 0.3}
-
-// weakConsonants are the consonants that abbreviations drop first: "SDWCH" for "sandwich".
-const weakConsonants = "hlnrwy"
 
 // wordReading says that the letters from some start index up to end spell word.
 type wordReading struct {
@@ -80,7 +80,7 @@ func newSpeller(abbreviationsByWord map[string][]string, distinctPlurals []strin
 
 // findWord returns the form under which the lexicon stores a written word: its singular, as a rule.
 func (s *speller) findWord(written string) string {
-	if slices.Contains(s.distinctPlurals, written) {
+	if len(written) < minPluralLength || slices.Contains(s.distinctPlurals, written) {
 		return written
 	}
 	return ingredient.Singularize(written)
@@ -95,7 +95,12 @@ func (s *speller) addWord(written string) string {
 	}
 	for _, letters := range forms {
 		if !s.isSpelling[letters] && letters != word+"s" {
-			entry := &spelling{letters: letters, word: word, acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s")}
+			entry := &spelling{
+				letters:       letters,
+				word:          word,
+				acceptsPlural: !slices.Contains(s.distinctPlurals, letters+"s"),
+				letterSet:     computeLetterSet(letters),
+			}
 			s.root.insertSpelling(entry)
 			s.spellingsByLength[len(letters)] = append(s.spellingsByLength[len(letters)], entry)
 		}
@@ -123,12 +128,12 @@ func (s *speller) listReadings(text line) [][]wordReading {
 		tokenEnd := text.findTokenEnd(tokenStart)
 		token := text.letters[tokenStart:tokenEnd]
 		isKnownToken := s.isSpelling[token] || s.wordsByAbbreviation[token] != nil
-		readings[tokenStart] = s.alignWords(text, tokenStart, tokenEnd)
+		readings[tokenStart] = s.alignWords(newAlignment(text, tokenStart, isKnownToken))
 		isOneWord := isKnownToken || slices.ContainsFunc(readings[tokenStart], func(reading wordReading) bool {
 			return reading.end == tokenEnd && reading.cost <= maxUnsplitCost
 		})
 		for start := tokenStart + 1; start < tokenEnd && !isOneWord; start++ {
-			readings[start] = s.alignWords(text, start, tokenEnd)
+			readings[start] = s.alignWords(newAlignment(text, start, false))
 		}
 		if isKnownToken {
 			s.penalizeReinterpretations(token, tokenEnd, readings[tokenStart])
@@ -145,19 +150,18 @@ func (s *speller) listReadings(text line) [][]wordReading {
 // and so is a word that continues past the token ("chick peas").
 func (s *speller) penalizeReinterpretations(token string, tokenEnd int, readings []wordReading) {
 	for index, reading := range readings {
-		if len(token) > 2 && reading.cost > 0 && reading.end <= tokenEnd &&
+		if len(token) > maxInitialsLength && reading.cost > 0 && reading.end <= tokenEnd &&
 			!slices.Contains(s.wordsByAbbreviation[token], reading.word) {
 			readings[index].cost += reinterpretationCost
 		}
 	}
 }
 
-func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
-	search := alignment{text: text, start: start}
+func (s *speller) alignWords(search *alignment) []wordReading {
 	search.alignInitials(&s.root)
-	for end := start + 1; end <= tokenEnd; end++ {
-		for _, word := range s.wordsByAbbreviation[text.letters[start:end]] {
-			search.addReading(word, end, listedAbbreviationCost/float64(end-start))
+	for end := search.start + 1; end <= search.tokenEnd; end++ {
+		for _, word := range s.wordsByAbbreviation[search.text.letters[search.start:end]] {
+			search.addReading(word, end, listedAbbreviationCost/float64(end-search.start))
 		}
 	}
 	return search.readings
@@ -165,7 +169,7 @@ func (s *speller) alignWords(text line, start, tokenEnd int) []wordReading {
 
 // listContractedWords returns the words that initials and the next token contract, as in "c/nut" and "st/berry".
 func (s *speller) listContractedWords(text line, initials string, tailStart int) []wordReading {
-	if len(initials) > 2 || tailStart == len(text.letters) {
+	if len(initials) > maxInitialsLength || tailStart == len(text.letters) {
 		return nil
 	}
 	tailEnd := text.findTokenEnd(tailStart)
@@ -186,9 +190,13 @@ func (s *speller) listMisspelledWords(token string, tokenEnd int) []wordReading 
 		return nil
 	}
 	var readings []wordReading
-	singular := strings.TrimSuffix(token, "s")
+	singular, letterSet := strings.TrimSuffix(token, "s"), computeLetterSet(token)
 	for length := max(minMisspelledLength, len(singular)-1); length <= len(token)+1; length++ {
 		for _, candidate := range s.spellingsByLength[length] {
+			// One edit changes at most two letters of the set, and the plural a third.
+			if bits.OnesCount32(letterSet^candidate.letterSet) > 3 {
+				continue
+			}
 			if isOneEditApart(token, candidate.letters) || singular != token && isOneEditApart(singular, candidate.letters) {
 				readings = append(readings, wordReading{candidate.word, tokenEnd, misspellingCost})
 			}

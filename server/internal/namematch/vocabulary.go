@@ -31,6 +31,9 @@ type vocabulary struct {
 	// Abbreviations is keyed by the full word.
 	Abbreviations map[string][]string `yaml:"abbreviations"`
 
+	// Numerals is keyed by the name with digits.
+	Numerals map[string]string `yaml:"numerals"`
+
 	// NonFoods and NonFoodBrands are keyed by a heading.
 	NonFoods      map[string][]string `yaml:"nonFoods"`
 	NonFoodBrands map[string][]string `yaml:"nonFoodBrands"`

@@ -38,8 +38,7 @@ foods:
   - { name: cider, contains: [alcohol, sulphites], icon: 🍺, days: { opened: 1 }, pack: 500 ml, carb: 4,
       synonyms: [hard cider, dry cider, perry] }
   - { name: hard seltzer, contains: [alcohol], icon: 🍹, days: { opened: 1 }, pack: 330 ml, carb: 5,
-      synonyms: [alcopop, cocktail, premixed cocktail, gin and tonic, hard lemonade, vodka soda, hard tea, bourbon and cola, rum and cola,
-      vodka cooler] }
+      synonyms: [alcopop, hard lemonade, hard tea, vodka cooler] }
   - { name: vodka, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94 }
   - { name: gin, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94 }
   - { name: rum, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,
@@ -67,3 +66,5 @@ foods:
   - { name: dessert wine, parent: wine, distinct: true, carb: 14, synonyms: [ice wine, sauternes] }
   - { name: alcohol-free wine, contains: [sulphites], days: { opened: 3 }, carb: 5, synonyms: [non-alcoholic wine] }
   - { name: shandy, parent: beer, distinct: true, synonyms: [radler] }
+  - { name: premixed cocktail, parent: hard seltzer, distinct: true,
+      synonyms: [cocktail, gin and tonic, bourbon and cola, rum and cola, vodka soda] }

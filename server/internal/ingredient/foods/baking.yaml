@@ -27,7 +27,7 @@ foods:
   - { name: lupin flour, contains: [lupin], carb: 10 }
   - { name: cassava flour, carb: 80, synonyms: [fufu flour, manioc flour, pounded yam flour, yam flour] }
   - { name: cornflour, icon: 🌽, carb: 90, synonyms: [cornstarch, corn starch] }
-  - { name: potato starch, density: 0.65, carb: 80, synonyms: [potato flour] }
+  - { name: potato starch, density: 0.65, carb: 80, synonyms: [potato flour, sweet potato starch] }
   - { name: tapioca starch, carb: 88, synonyms: [tapioca flour] }
   - { name: arrowroot, parent: tapioca starch }
   - { name: cornmeal, icon: 🌽, density: 0.65, carb: 73,
@@ -45,7 +45,7 @@ foods:
       light brown soft sugar] }
   - { name: muscovado sugar, parent: brown sugar }
   - { name: demerara sugar, parent: sugar, pack: 500 g, synonyms: [raw sugar, turbinado sugar] }
-  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo, rock sugar] }
+  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo] }
   - { name: jaggery, parent: palm sugar }
   - { name: coconut sugar, parent: palm sugar }
   - { name: icing sugar, icon: 🍬, density: 0.52, carb: 100, synonyms: [powdered sugar, confectioners sugar] }
@@ -94,7 +94,7 @@ foods:
   - { name: sprinkles, contains: [soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 80 g, density: 0.9, carb: 90,
       synonyms: [cake decorations, hundreds and thousands] }
   - { name: icing, contains: [milk, soy], icon: 🧁, days: { fridge: 365, cupboard: 300, opened: 14 }, pack: 400 g, density: 0.9, carb: 70,
-      synonyms: [buttercream, fondant icing, royal icing, icing mixture] }
+      synonyms: [buttercream, royal icing, icing mixture] }
   - { name: frosting, parent: icing }
   - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65 }
   - { name: almond paste, parent: marzipan }
@@ -166,3 +166,5 @@ foods:
       synonyms: [hojas de tamal, hojas de maiz] }
   - { name: scone mix, parent: cake mix, distinct: true, synonyms: [biscuit mix] }
   - { name: cupcake mix, parent: cake mix }
+  - { name: rock sugar, parent: sugar, distinct: true }
+  - { name: fondant icing, parent: icing, distinct: true, synonyms: [fondant, ready to roll icing, sugar paste] }

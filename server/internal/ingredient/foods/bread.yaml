@@ -40,8 +40,8 @@ foods:
   - { name: malt loaf, parent: fruit loaf }
   - { name: cornbread, contains: [wheat, milk, egg], days: { cupboard: 3 }, pack: 400 g, synonyms: [corn bread] }
   - { name: bread rolls, contains: [wheat, soy], icon: 🥖, days: { cupboard: 4 }, pack: 6 pcs, piece: 65, carb: 48,
-      synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins, hawaiian rolls,
-      bread buns, soft rolls, floury baps, blaa, cheese topped rolls, cheese rolls, cheese buns, sausage buns] }
+      synonyms: [rolls, buns, baps, hoagie rolls, kaiser rolls, crusty rolls, bolillos, barm cakes, sandwich thins, bread buns, soft rolls,
+      floury baps, blaa, sausage buns] }
   - { name: burger buns, parent: bread rolls, contains: [sesame], icon: 🍔, synonyms: [hamburger buns] }
   - { name: hot dog buns, parent: bread rolls, icon: 🌭, synonyms: [hot dog rolls, finger rolls] }
   - { name: brioche buns, parent: bread rolls, contains: [egg, milk], days: { cupboard: 7 }, pack: 4 pcs }
@@ -91,3 +91,5 @@ foods:
   - { name: arepas, icon: 🫓, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 3 }, pack: 400 g, carb: 35,
       synonyms: [sopes, gorditas] }
   - { name: injera, contains: [wheat], icon: 🫓, pack: 500 g, carb: 35 }
+  - { name: cheese rolls, parent: bread rolls, distinct: true, contains: [milk], synonyms: [cheese topped rolls, cheese buns] }
+  - { name: hawaiian rolls, parent: bread rolls, contains: [milk, egg] }

@@ -42,8 +42,8 @@ foods:
   - { name: apple strudel, parent: danish pastries }
   - { name: cinnamon rolls, contains: [wheat, egg, milk], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
       synonyms: [cinnamon buns, cinnamon swirls, belgian buns] }
-  - { name: iced buns, parent: cinnamon rolls }
-  - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones, buttermilk biscuits] }
+  - { name: iced buns, parent: cinnamon rolls, synonyms: [iced fingers] }
+  - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones] }
   - { name: hot cross buns, contains: [wheat, egg, milk, soy], days: { cupboard: 5 }, pack: 4 pcs, piece: 70 }
   - { name: teacakes, parent: hot cross buns }
   - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes] }
@@ -60,10 +60,9 @@ foods:
   - { name: pumpkin pie, contains: [wheat, egg, milk], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g, carb: 33 }
   - { name: pecan pie, contains: [wheat, egg, milk, tree_nut], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g }
   - { name: mince pies, contains: [wheat, egg, milk, sulphites, tree_nut, alcohol], icon: 🥧, days: { fridge: 30, cupboard: 30 }, pack: 6 pcs, piece: 55 }
-  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g,
-      synonyms: [fruit tart, egg tarts, treacle tart, apple tart, tarte tatin] }
+  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g, synonyms: [fruit tart, treacle tart, apple tart, tarte tatin] }
   - { name: jam tarts, parent: tart }
-  - { name: custard tarts, parent: tart, synonyms: [pastel de nata, pasteis de nata, portuguese tarts] }
+  - { name: custard tarts, parent: tart, synonyms: [pastel de nata, pasteis de nata, portuguese tarts, egg custards] }
   - { name: lemon tart, parent: tart }
   - { name: bakewell tart, contains: [wheat, egg, milk, tree_nut, sulphites], icon: 🥧, days: { fridge: 14, cupboard: 14 }, pack: 300 g,
       synonyms: [cherry bakewells, frangipane] }
@@ -72,8 +71,8 @@ foods:
   - { name: christmas pudding, contains: [wheat, egg, milk, tree_nut, sulphites, alcohol], days: { fridge: 365, freezer: 365, cupboard: 365 } }
   - { name: baklava, contains: [wheat, milk, tree_nut, honey], days: { fridge: 14, cupboard: 14 }, pack: 250 g }
   - { name: sweet pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 80,
-      synonyms: [bear claws, palmiers, sweet bread, pan dulce, conchas, breakfast pastries, viennoiserie, kouign amann, kolache, ensaymada,
-      pastry twists, chocolate twists, custard danish] }
+      synonyms: [bear claws, palmiers, sweet bread, breakfast pastries, viennoiserie, kouign amann, kolache, ensaymada, pastry twists,
+      custard danish] }
   - { name: churros, contains: [wheat, egg, milk], days: { cupboard: 2 }, pack: 200 g }
   - { name: cannoli, contains: [wheat, egg, milk, tree_nut], location: fridge, days: { fridge: 2, cupboard: 1 }, pack: 200 g }
   - { name: fritters, contains: [wheat, egg, milk], icon: 🍩, days: { cupboard: 2 }, pack: 200 g, synonyms: [apple fritters] }
@@ -82,7 +81,7 @@ foods:
       synonyms: [millionaire's shortbread, caramel slices] }
   - { name: moon cakes, contains: [wheat, egg, tree_nut, peanut, sesame], icon: 🥮, days: { fridge: 30, cupboard: 30 }, pack: 200 g }
   - { name: indian sweets, contains: [milk, wheat, tree_nut], icon: 🍬, days: { fridge: 14, cupboard: 7 }, pack: 250 g,
-      synonyms: [ladoo, gulab jamun, barfi, jalebi, soan papdi, rasgulla, rasmalai, kaju katli, mithai, peda] }
+      synonyms: [ladoo, barfi, jalebi, soan papdi, rasgulla, rasmalai, kaju katli, mithai, peda] }
   - { name: pie, contains: [wheat, egg, milk, beef, pork], icon: 🥧, location: fridge, days: { fridge: 4, freezer: 90, cupboard: 1 }, carb: 30 }
   - { name: cream pie, contains: [wheat, egg, milk, soy], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, carb: 35, synonyms: [chocolate pie, custard pie] }
   - { name: key lime pie, parent: cream pie }
@@ -109,3 +108,7 @@ foods:
   - { name: kuih, contains: [wheat, egg, peanut], days: { fridge: 3, cupboard: 1 }, pack: 200 g, carb: 40, synonyms: [kueh, bibingka] }
   - { name: cake pops, parent: cake, distinct: true }
   - { name: rice crispy cakes, contains: [milk, soy, gluten], days: { cupboard: 30 }, pack: 200 g, carb: 65, synonyms: [cornflake cakes] }
+  - { name: egg tarts, parent: custard tarts }
+  - { name: buttermilk biscuits, parent: scones, distinct: true }
+  - { name: conchas, parent: sweet pastries, synonyms: [pan dulce] }
+  - { name: gulab jamun, parent: indian sweets, distinct: true }

@@ -34,8 +34,7 @@ foods:
   - { name: whipped cream, contains: [milk], days: { fridge: 21, opened: 0 }, pack: 250 g, density: 0.3, carb: 12,
       synonyms: [squirty cream, aerosol cream, whipped dairy topping, dairy whip] }
   - { name: whipped topping, parent: whipped cream }
-  - { name: sour cream, contains: [milk], days: { fridge: 21 }, density: 1, carb: 4,
-      synonyms: [soured cream, crema, mexican crema, smetana] }
+  - { name: sour cream, contains: [milk], days: { fridge: 21 }, density: 1, carb: 4, synonyms: [soured cream, smetana] }
   - { name: creme fraiche, parent: sour cream, carb: 3 }
   - { name: coffee creamer, contains: [milk, soy], days: { fridge: 21, opened: 14 }, pack: 946 ml, carb: 33,
       synonyms: [creamer, coffee whitener] }
@@ -81,3 +80,4 @@ foods:
   - { name: coffee milk, parent: milkshake, distinct: true }
   - { name: brandy butter, contains: [milk, alcohol], icon: 🧈, days: { fridge: 60, opened: 14 }, pack: 200 g, carb: 45 }
   - { name: khoa, contains: [milk], pack: 200 g, carb: 25, synonyms: [khoya, mawa] }
+  - { name: mexican crema, parent: sour cream, synonyms: [crema, crema mexicana] }

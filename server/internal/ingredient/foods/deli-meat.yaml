@@ -17,12 +17,12 @@ foods:
   - { name: canadian bacon, parent: bacon }
   - { name: turkey bacon, contains: [poultry], days: { fridge: 14, opened: 7 }, pack: 200 g, piece: 22, synonyms: [turkey rashers] }
   - { name: gammon, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 750 g, piece: 220,
-      synonyms: [gammon steak, gammon joint, ham joint, bacon joint, ham fillet, spiral ham, half ham] }
+      synonyms: [gammon steak, gammon joint, ham joint, bacon joint, ham fillet] }
   - { name: ham steak, parent: gammon }
   - { name: ham hock, contains: [pork], aisle: Meat & fish, icon: 🍖, pack: 700 g, piece: 700, synonyms: [smoked ham hock] }
   - { name: ham, contains: [pork], icon: 🍖, piece: 25,
       synonyms: [cooked ham, smoked ham, deli ham, black forest ham, leg ham, wiltshire ham, shaved ham, ham off the bone, maple ham,
-      tavern ham] }
+      tavern ham, spiral ham, half ham] }
   - { name: honey roast ham, parent: ham, contains: [honey], carb: 3, synonyms: [honey ham] }
   - { name: breaded ham, parent: ham, contains: [wheat], carb: 3, synonyms: [crumbed ham] }
   - { name: prosciutto, contains: [pork], days: { fridge: 60 }, pack: 80 g, piece: 14, carb: 0, synonyms: [prosciutto crudo, cured ham] }
@@ -35,7 +35,7 @@ foods:
       synonyms: [cooking chorizo, chorizo sausage, chorizo ring] }
   - { name: nduja, contains: [pork], days: { fridge: 60, opened: 14 }, pack: 90 g, density: 1 }
   - { name: smoked sausage, contains: [pork, mustard], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
-      synonyms: [polish sausage, smoked pork sausage, summer sausage, kolbassa, knockwurst, ring sausage, rookworst] }
+      synonyms: [polish sausage, smoked pork sausage, kolbassa, knockwurst, ring sausage, rookworst] }
   - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille] }
   - { name: kielbasa, parent: smoked sausage }
   - { name: kabanos, parent: smoked sausage, synonyms: [kabana] }
@@ -54,7 +54,7 @@ foods:
       synonyms: [deli chicken, chicken slices, shredded chicken, grilled chicken, chicken tikka pieces, chicken bites, flamegrilled chicken,
       chicken breast slices, oven roasted chicken, pulled chicken] }
   - { name: roast chicken, parent: cooked chicken }
-  - { name: rotisserie chicken, parent: cooked chicken }
+  - { name: rotisserie chicken, parent: cooked chicken, synonyms: [lemon pepper rotisserie chicken] }
   - { name: cooked turkey, contains: [poultry], icon: 🦃, piece: 20,
       synonyms: [sliced turkey, turkey slices, deli turkey, roast turkey, smoked turkey, turkey ham, oven roasted turkey, honey turkey,
       roasted turkey breast, smoked turkey breast] }
@@ -67,7 +67,7 @@ foods:
   - { name: liverwurst, parent: pate, synonyms: [braunschweiger] }
   - { name: pork floss, contains: [pork, soy, wheat], aisle: Snacks, location: cupboard, days: { fridge: 180, cupboard: 180, opened: 30 }, pack: 115 g, carb: 30 }
   - { name: parma ham, parent: prosciutto }
-  - { name: pepperoni sticks, parent: pepperoni, synonyms: [pepperettes] }
+  - { name: pepperoni sticks, parent: pepperoni, synonyms: [pepperettes, salami sticks] }
   - { name: capicola, parent: prosciutto, distinct: true, synonyms: [coppa, capocollo] }
   - { name: haslet, parent: deli meat, distinct: true, contains: [wheat], freeFrom: [beef, poultry, milk] }
   - { name: head cheese, parent: deli meat, distinct: true, contains: [gelatin], synonyms: [brawn] }
@@ -83,4 +83,5 @@ foods:
   - { name: vietnamese ham, contains: [pork, fish], days: { fridge: 14 }, pack: 400 g, carb: 4, synonyms: [cha lua, gio lua] }
   - { name: tocino, contains: [pork, soy], days: { fridge: 3, freezer: 120 }, pack: 340 g, carb: 20 }
   - { name: sucuk, contains: [beef], days: { fridge: 60, opened: 14 }, pack: 250 g, synonyms: [sujuk, soujouk] }
-  - { name: hot links, parent: smoked sausage, contains: [beef] }
+  - { name: hot link sausages, parent: smoked sausage, contains: [beef], synonyms: [hot links] }
+  - { name: summer sausage, parent: smoked sausage, contains: [beef], days: { fridge: 90, opened: 21 } }

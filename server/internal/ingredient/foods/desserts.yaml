@@ -47,7 +47,7 @@ foods:
   - { name: ice lollies, aisle: Frozen, icon: 🍧, location: freezer, days: { fridge: 1, freezer: 270, opened: 0 }, pack: 6 pcs, piece: 70,
       density: 0.55, carb: 18, synonyms: [popsicles, ice pops, icy poles, ice blocks, fruit pops, paletas, freezer pops] }
   - { name: mochi, contains: [milk, soy], aisle: Frozen, icon: 🍡, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 },
-      pack: 6 pcs, piece: 32, density: 0.55, carb: 45, synonyms: [daifuku, mochi ice cream] }
+      pack: 6 pcs, piece: 32, density: 0.55, carb: 45, synonyms: [daifuku] }
   - { name: tapioca pudding, parent: pudding, distinct: true }
   - { name: bread pudding, parent: sponge pudding, distinct: true, synonyms: [bread and butter pudding] }
   - { name: banana pudding, parent: pudding, distinct: true }
@@ -60,3 +60,4 @@ foods:
   - { name: ice cream cake, parent: ice cream, distinct: true, contains: [wheat] }
   - { name: kulfi, parent: nut ice cream }
   - { name: italian ice, parent: sorbet, synonyms: [water ice] }
+  - { name: mochi ice cream, parent: ice cream, distinct: true }

@@ -44,8 +44,8 @@ foods:
   - { name: protein shake, contains: [milk, soy], days: { opened: 2 }, pack: 330 ml, carb: 6,
       synonyms: [protein drink, nutrition shake, meal replacement] }
   - { name: juice, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 21, cupboard: 1, opened: 7 }, pack: 1 l, density: 1.04,
-      carb: 11, synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes, ginger shot, juice shot, juice blend,
-      berry juice, breakfast juice, wellness shot, jugo] }
+      carb: 11, synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes, juice blend, berry juice,
+      breakfast juice, jugo] }
   - { name: orange juice, parent: juice, distinct: true, icon: 🍊, carb: 10, synonyms: [oj] }
   - { name: apple juice, parent: juice, distinct: true, icon: 🍎 }
   - { name: apple cider, parent: apple juice }
@@ -87,3 +87,5 @@ foods:
   - { name: beetroot juice, parent: juice, distinct: true, synonyms: [beet juice] }
   - { name: sugarcane juice, parent: juice, distinct: true, synonyms: [sugar cane drink] }
   - { name: breakfast drink, contains: [milk, soy, gluten], icon: 🥛, pack: 750 ml, carb: 12, synonyms: [liquid breakfast] }
+  - { name: ginger shots, location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 }, pack: 60 ml, carb: 10,
+      synonyms: [juice shot, wellness shot, turmeric shot] }

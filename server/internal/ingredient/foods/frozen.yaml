@@ -33,7 +33,7 @@ foods:
   - { name: breaded cod, parent: breaded fish }
   - { name: breaded haddock, parent: breaded fish }
   - { name: battered haddock, parent: breaded fish }
-  - { name: scampi, contains: [shellfish, wheat, egg], icon: 🦐, pack: 220 g, synonyms: [popcorn shrimp] }
+  - { name: scampi, contains: [shellfish, wheat, egg], icon: 🦐, pack: 220 g, synonyms: [popcorn shrimp, popcorn prawns] }
   - { name: breaded prawns, parent: scampi }
   - { name: tempura prawns, parent: scampi }
   - { name: dumplings, contains: [wheat, soy, sesame, pork, shellfish, egg], icon: 🥟, pack: 400 g, piece: 20, carb: 25,
@@ -48,7 +48,7 @@ foods:
   - { name: corn dogs, contains: [wheat, milk, egg, soy, pork, poultry], icon: 🌭, piece: 75, carb: 26 }
   - { name: mozzarella sticks, contains: [milk, wheat, egg], icon: 🧀, pack: 250 g, piece: 22, carb: 26 }
   - { name: jalapeno poppers, parent: mozzarella sticks }
-  - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza pockets, pizza bites] }
+  - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza bites] }
   - { name: acai, icon: 🫐, pack: 400 g, carb: 4, synonyms: [acai puree] }
   - { name: prawn toast, contains: [shellfish, wheat, sesame, egg, soy], icon: 🦐, pack: 200 g }
   - { name: fish and chips, parent: breaded fish, distinct: true }

@@ -101,7 +101,7 @@ foods:
   - { name: loquats, icon: 🍑, days: { fridge: 5 }, piece: 20, carb: 10 }
   - { name: jujubes, days: { fridge: 14 }, piece: 15, carb: 20 }
   - { name: mangosteens, piece: 80, carb: 16 }
-  - { name: sapote, icon: 🥭, days: { fridge: 4 }, pack: 1 pcs, piece: 500, carb: 25, synonyms: [mamey, sapodilla] }
+  - { name: sapote, icon: 🥭, days: { fridge: 4 }, pack: 1 pcs, piece: 500, carb: 25, synonyms: [mamey] }
   - { name: tamarillos, icon: 🍅, days: { fridge: 10 }, piece: 60, carb: 4 }
   - { name: boysenberries, parent: berries, distinct: true }
   - { name: mulberries, parent: berries, distinct: true }
@@ -117,3 +117,4 @@ foods:
   - { name: hami melon, parent: melon }
   - { name: young coconut, parent: coconut, distinct: true, location: fridge, days: { fridge: 10, freezer: 90, cupboard: 2 } }
   - { name: apriums, parent: apricots }
+  - { name: sapodilla, carb: 15, synonyms: [chikoo, ciku] }

@@ -41,6 +41,5 @@ foods:
   - { name: chrysanthemum tea, parent: herbal tea }
   - { name: lemon tea, parent: tea, distinct: true }
   - { name: citron tea, contains: [honey], icon: 🍋, days: { opened: 60 }, pack: 500 g, carb: 65, synonyms: [yuzu tea] }
-  - { name: coffee mix, parent: coffee, distinct: true, contains: [milk], carb: 75,
-      synonyms: [white coffee, latte sachets, cappuccino sachets] }
+  - { name: coffee mix, parent: coffee, distinct: true, contains: [milk], carb: 75, synonyms: [white coffee, cappuccino sachets] }
   - { name: vegan protein powder, parent: protein powder, distinct: true, freeFrom: [milk], synonyms: [plant protein, pea protein] }

@@ -31,10 +31,10 @@ foods:
   - { name: flat iron steak, parent: flank steak }
   - { name: t-bone steak, parent: beef steak, piece: 400 }
   - { name: beef joint, parent: beef, distinct: true, pack: 1.2 kg,
-      synonyms: [beef roasting joint, topside, silverside, pot roast, rib of beef, prime rib, tri tip] }
+      synonyms: [beef roasting joint, topside, silverside, pot roast, tri tip] }
   - { name: beef roast, parent: beef joint,
       synonyms: [round roast, rump roast, blade roast, sirloin roast, eye of round roast, shoulder roast, rib roast, cross rib roast,
-      tri tip roast] }
+      tri tip roast, outside round roast, inside round roast] }
   - { name: beef brisket, parent: beef, pack: 1 kg, synonyms: [brisket] }
   - { name: beef short ribs, parent: beef, distinct: true, pack: 800 g, piece: 200, synonyms: [short ribs, la galbi, flanken ribs] }
   - { name: beef ribs, parent: beef short ribs }
@@ -45,7 +45,7 @@ foods:
       carne molida, boeuf hache, lean mince, star mince, daging kisar, ground angus, angus mince, minced steak, ground beef chuck] }
   - { name: beef burgers, contains: [beef, wheat, sulphites], icon: 🍔, days: { freezer: 90 }, pack: 4 pcs, piece: 113, carb: 4,
       synonyms: [burgers, hamburgers, beef patties, hamburger patties, quarter pounders, burger patties, steak burgers, grillsteaks,
-      smash burgers, burger daging] }
+      smash burgers, burger daging, ground chuck patties, ground beef patties, chuck patties, sirloin patties] }
   - { name: meatballs, contains: [beef, pork, wheat, egg, milk, sulphites], days: { freezer: 90 }, pack: 350 g, piece: 28, carb: 6,
       synonyms: [swedish meatballs, meat balls] }
   - { name: beef meatballs, parent: meatballs }
@@ -66,7 +66,7 @@ foods:
       synonyms: [pork belly slices, belly pork, samgyeopsal, liempo, pork rashers, side pork] }
   - { name: pork ribs, parent: pork, distinct: true, pack: 700 g, piece: 80,
       synonyms: [spare ribs, baby back ribs, ribs, back ribs, pork spareribs, side ribs, st louis ribs, country style ribs, riblets] }
-  - { name: pork joint, parent: pork, distinct: true, pack: 1.5 kg, synonyms: [pork roasting joint] }
+  - { name: pork joint, parent: pork, distinct: true, pack: 1.5 kg, synonyms: [pork roasting joint, crackling joint, pork crackling joint] }
   - { name: pork leg, parent: pork joint }
   - { name: pork roast, parent: pork joint }
   - { name: pork knuckle, parent: pork, distinct: true, pack: 900 g, piece: 900, synonyms: [pork hock] }
@@ -101,8 +101,8 @@ foods:
   - { name: lamb's kidneys, contains: [lamb, beef], days: { freezer: 90 }, pack: 300 g, piece: 60, synonyms: [ox kidney] }
   - { name: tripe, contains: [beef], days: { freezer: 90 } }
   - { name: sausages, contains: [pork, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 57, carb: 7,
-      synonyms: [pork sausages, bangers, cumberland sausages, lincolnshire sausages, breakfast sausages, sausage links, sausage patties,
-      snags, breakfast links, pork links, pork and apple sausages, sausage pack, salchichas, saucisses, sosej, braai wors] }
+      synonyms: [pork sausages, bangers, cumberland sausages, lincolnshire sausages, breakfast sausages, sausage links, snags,
+      breakfast links, pork links, pork and apple sausages, sausage pack, salchichas, saucisses, sosej, braai wors] }
   - { name: chipolatas, parent: sausages, pack: 12 pcs, piece: 30 }
   - { name: cocktail sausages, parent: chipolatas }
   - { name: italian sausages, parent: sausages, pack: 5 pcs, piece: 90, carb: 3, synonyms: [toulouse sausages] }
@@ -120,7 +120,7 @@ foods:
       synonyms: [blood sausage, morcilla] }
   - { name: white pudding, parent: black pudding }
   - { name: kebabs, contains: [lamb, beef, poultry, pork, wheat, milk], icon: 🍢, days: { freezer: 90 }, pack: 400 g, piece: 80, carb: 5,
-      synonyms: [kabobs, souvlaki, doner kebab, gyro, shawarma, koftas] }
+      synonyms: [kabobs, souvlaki, shawarma, koftas] }
   - { name: rissoles, contains: [beef, pork, wheat, sulphites], days: { freezer: 90 }, pack: 400 g, piece: 100, carb: 8,
       synonyms: [faggots] }
   - { name: chuck steak, parent: stewing beef }
@@ -141,3 +141,7 @@ foods:
   - { name: lamb ribs, parent: lamb, distinct: true, synonyms: [lamb breast, lamb flaps] }
   - { name: lorne sausage, parent: beef sausages, contains: [pork], synonyms: [square sausage] }
   - { name: frog legs, contains: [meat] }
+  - { name: corned silverside, contains: [beef], days: { fridge: 7 }, pack: 1 kg, synonyms: [corned beef brisket] }
+  - { name: prime rib roast, parent: beef joint, synonyms: [prime rib, rib of beef, standing rib roast] }
+  - { name: sausage patties, parent: sausages, distinct: true }
+  - { name: gyro meat, parent: kebabs, synonyms: [gyro, doner kebab] }

@@ -23,7 +23,7 @@ foods:
   - { name: pine nuts, parent: nuts, distinct: true, freeFrom: [peanut], icon: 🌰, days: { fridge: 90, cupboard: 60 }, pack: 100 g, carb: 9,
       synonyms: [pine kernels] }
   - { name: peanuts, parent: nuts, distinct: true, freeFrom: [tree_nut], carb: 8,
-      synonyms: [groundnuts, roasted peanuts, salted peanuts, monkey nuts, cacahuates, kacang tanah, beer nuts] }
+      synonyms: [groundnuts, roasted peanuts, salted peanuts, monkey nuts, cacahuates, kacang tanah, beer nuts, dry roasted peanuts] }
   - { name: ground almonds, contains: [tree_nut], icon: 🌰, density: 0.42, carb: 9, synonyms: [almond meal] }
   - { name: almond flour, parent: ground almonds }
   - { name: trail mix, contains: [tree_nut, peanut, milk, soy, sulphites], aisle: Snacks, carb: 40,
@@ -46,7 +46,7 @@ foods:
   - { name: sultanas, parent: raisins, carb: 70, synonyms: [golden raisins] }
   - { name: currants, parent: raisins, carb: 68 }
   - { name: dates, icon: 🌴, days: { fridge: 360, cupboard: 90, opened: 180 }, pack: 250 g, piece: 20, density: 0.65, carb: 67,
-      synonyms: [medjool dates, pitted dates, deglet nour dates, kurma, khajur] }
+      synonyms: [medjool dates, pitted dates, deglet nour dates, kurma, khajur, medjool] }
   - { name: prunes, icon: 🍇, days: { opened: 180 }, pack: 250 g, piece: 9, density: 0.65, carb: 57, synonyms: [dried plums] }
   - { name: dried apricots, contains: [sulphites], icon: 🍑, days: { opened: 180 }, pack: 250 g, piece: 8, density: 0.65, carb: 55 }
   - { name: dried figs, icon: 🍇, days: { opened: 180 }, pack: 250 g, piece: 20, density: 0.65, carb: 54 }
@@ -67,3 +67,4 @@ foods:
   - { name: yogurt raisins, contains: [milk, soy], aisle: Snacks, carb: 68 }
   - { name: ginkgo nuts, contains: [tree_nut], pack: 100 g, carb: 35 }
   - { name: basil seeds, pack: 100 g, carb: 5, synonyms: [sabja] }
+  - { name: honey roasted peanuts, parent: peanuts, distinct: true, contains: [honey], carb: 25 }

@@ -8,7 +8,7 @@ defaults:
   density: 0.92
 foods:
   - { name: oil, pack: 1 l, staple: true, synonyms: [cooking oil] }
-  - { name: vegetable oil, parent: oil, synonyms: [neutral oil, frying oil, salad oil, safflower oil] }
+  - { name: vegetable oil, parent: oil, synonyms: [neutral oil, frying oil, salad oil] }
   - { name: sunflower oil, parent: oil }
   - { name: rapeseed oil, parent: oil, synonyms: [canola oil] }
   - { name: corn oil, parent: oil }
@@ -61,3 +61,4 @@ foods:
   - { name: mct oil, parent: coconut oil, distinct: true }
   - { name: perilla oil, pack: 250 ml }
   - { name: coconut vinegar, parent: vinegar, synonyms: [cane vinegar, suka] }
+  - { name: safflower oil, parent: vegetable oil }

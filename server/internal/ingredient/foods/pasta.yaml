@@ -8,21 +8,21 @@ defaults:
   density: 0.45
   carb: 70
 foods:
-  - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta, mostaccioli, cellentani, rotelle] }
+  - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta, mostaccioli, rotelle] }
   - { name: spaghetti, parent: pasta, synonyms: [spaghettini, bucatini] }
   - { name: angel hair pasta, parent: pasta, synonyms: [angel hair, capellini] }
-  - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate, ziti] }
+  - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate] }
   - { name: fusilli, parent: pasta, synonyms: [pasta spirals, pasta twists] }
   - { name: rotini pasta, parent: pasta, synonyms: [rotini] }
   - { name: linguine, parent: pasta, synonyms: [linguini] }
   - { name: rigatoni, parent: pasta }
-  - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows, ditalini, cavatappi] }
+  - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows] }
   - { name: farfalle pasta, parent: pasta, synonyms: [farfalle, bow-tie pasta, pasta bows] }
   - { name: shell pasta, parent: pasta, synonyms: [conchiglie, pasta shells] }
   - { name: orecchiette, parent: pasta }
   - { name: wholewheat pasta, parent: pasta, carb: 62, synonyms: [wholemeal pasta, whole grain pasta] }
-  - { name: tagliatelle, parent: pasta, contains: [egg] }
-  - { name: fettuccine, parent: pasta, contains: [egg], synonyms: [fettucine] }
+  - { name: tagliatelle, parent: pasta, contains: [egg], synonyms: [egg tagliatelle] }
+  - { name: fettuccine, parent: pasta, contains: [egg], synonyms: [fettucine, egg fettuccine] }
   - { name: pappardelle, parent: pasta, contains: [egg] }
   - { name: gluten-free pasta, parent: pasta, freeFrom: [wheat, gluten],
       synonyms: [gluten-free spaghetti, gluten-free penne, lentil pasta, chickpea pasta] }
@@ -30,7 +30,8 @@ foods:
   - { name: vermicelli, parent: pasta, distinct: true, synonyms: [soup pasta] }
   - { name: fresh pasta, parent: pasta, contains: [egg], aisle: Chilled, location: fridge, days: { fridge: 7, freezer: 60, cupboard: 1, opened: 2 }, carb: 50,
       synonyms: [egg pasta] }
-  - { name: lasagne sheets, contains: [wheat, egg], piece: 20, synonyms: [lasagna noodles, lasagna sheets, lasagne pasta] }
+  - { name: lasagne sheets, contains: [wheat, egg], piece: 20,
+      synonyms: [lasagna noodles, lasagna sheets, lasagne pasta, egg lasagne sheets] }
   - { name: cannelloni, contains: [wheat], pack: 250 g, piece: 10 }
   - { name: manicotti, parent: cannelloni }
   - { name: tortellini, contains: [wheat, egg, milk, pork, rennet], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 300 g, carb: 42,
@@ -43,7 +44,7 @@ foods:
   - { name: spaetzle, contains: [wheat, egg], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 400 g, carb: 35,
       synonyms: [spatzle] }
   - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62,
-      synonyms: [wheat noodles, dried noodles, somen, straight to wok noodles, knife cut noodles, misua] }
+      synonyms: [wheat noodles, dried noodles, straight to wok noodles, knife cut noodles, misua] }
   - { name: egg noodles, parent: noodles, contains: [egg], synonyms: [chow mein noodles, lo mein noodles] }
   - { name: ramen noodles, parent: noodles, synonyms: [ramen] }
   - { name: udon noodles, parent: noodles, distinct: true, pack: 300 g, piece: 150, carb: 28, synonyms: [udon] }
@@ -67,12 +68,12 @@ foods:
       synonyms: [wonton skins, egg roll wrappers, wonton pastry] }
   - { name: spring roll wrappers, contains: [wheat], aisle: Frozen, icon: 🥟, location: freezer, days: { fridge: 3, freezer: 240,
       cupboard: 1 }, pack: 250 g, piece: 12, carb: 58, synonyms: [spring roll pastry, lumpia wrappers, popiah skin] }
-  - { name: gemelli, parent: pasta }
-  - { name: casarecce, parent: pasta }
-  - { name: campanelle, parent: pasta }
-  - { name: radiatori, parent: pasta }
-  - { name: paccheri, parent: pasta }
-  - { name: trofie, parent: pasta }
+  - { name: gemelli pasta, parent: pasta, synonyms: [gemelli] }
+  - { name: casarecce pasta, parent: pasta, synonyms: [casarecce] }
+  - { name: campanelle pasta, parent: pasta, synonyms: [campanelle] }
+  - { name: radiatori pasta, parent: pasta, synonyms: [radiatori] }
+  - { name: paccheri pasta, parent: pasta, synonyms: [paccheri] }
+  - { name: trofie pasta, parent: pasta, synonyms: [trofie] }
   - { name: pastina, parent: pasta, distinct: true, synonyms: [stelline, acini di pepe] }
   - { name: yakisoba noodles, parent: noodles, contains: [soy], location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 },
       carb: 35, synonyms: [yakisoba] }
@@ -82,3 +83,7 @@ foods:
       synonyms: [cheung fun, rice noodle rolls] }
   - { name: konjac, location: fridge, days: { fridge: 180, freezer: 30, cupboard: 90, opened: 3 }, pack: 250 g, carb: 0.5,
       synonyms: [konnyaku] }
+  - { name: ziti pasta, parent: pasta, synonyms: [ziti] }
+  - { name: cavatappi pasta, parent: pasta, synonyms: [cavatappi, cellentani] }
+  - { name: ditalini pasta, parent: pasta, synonyms: [ditalini] }
+  - { name: somen noodles, parent: noodles, synonyms: [somen] }

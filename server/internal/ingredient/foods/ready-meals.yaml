@@ -13,7 +13,7 @@ foods:
   - { name: meal kit, parent: ready meal }
   - { name: pizza, contains: [wheat, milk, pork], icon: 🍕, days: { freezer: 360 }, pack: 1 pcs, piece: 380, carb: 28,
       synonyms: [pizza slice, flatbread pizza, hawaiian pizza, pizza subs, cauliflower crust pizza, take and bake pizza, stonebaked pizza,
-      deep pan pizza, bbq chicken pizza] }
+      deep pan pizza, bbq chicken pizza, french bread pizza] }
   - { name: cheese pizza, parent: pizza, distinct: true, freeFrom: [pork, meat], synonyms: [margherita, four cheese pizza, veggie pizza] }
   - { name: margherita pizza, parent: cheese pizza }
   - { name: vegetable pizza, parent: cheese pizza }
@@ -23,7 +23,8 @@ foods:
   - { name: lasagne, contains: [wheat, milk, egg, celery, beef, pork], icon: 🍝, synonyms: [lasagna, beef lasagne, beef lasagna] }
   - { name: vegetable lasagne, parent: lasagne, distinct: true, freeFrom: [beef, pork, meat], synonyms: [vegetable lasagna] }
   - { name: macaroni cheese, contains: [wheat, milk, mustard], icon: 🍝,
-      synonyms: [mac and cheese, macaroni and cheese, mac n cheese, mac n chs, shells and cheddar, macaroni dinner] }
+      synonyms: [mac and cheese, macaroni and cheese, mac n cheese, mac n chs, shells and cheddar, macaroni dinner, cheddar mac,
+      white cheddar mac] }
   - { name: spaghetti bolognese, contains: [wheat, milk, celery, beef, pork], icon: 🍝, synonyms: [spaghetti and meatballs] }
   - { name: spaghetti carbonara, contains: [wheat, milk, egg, pork], icon: 🍝, synonyms: [carbonara] }
   - { name: pasta bake, contains: [wheat, milk, celery, poultry], icon: 🍝 }
@@ -34,7 +35,8 @@ foods:
   - { name: shepherd's pie, parent: cottage pie }
   - { name: fish pie, contains: [fish, shellfish, milk, wheat, mustard], icon: 🥧 }
   - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛,
-      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry, tikka masala curry, madras curry, balti, vindaloo, bhuna, dopiaza, massaman curry, saag aloo, saag paneer, palak paneer, chana masala, dal makhani, tarka dal] }
+      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry, tikka masala curry, madras curry, balti,
+      vindaloo, bhuna, dopiaza, massaman curry, saag aloo, tarka dal] }
   - { name: chicken curry, parent: curry, synonyms: [chicken balti, chicken jalfrezi, chicken madras, chicken katsu curry] }
   - { name: chicken tikka masala, parent: curry }
   - { name: chicken korma, parent: curry }
@@ -51,7 +53,7 @@ foods:
   - { name: fried rice, contains: [egg, soy, wheat, sesame], icon: 🍚, carb: 28, synonyms: [egg fried rice] }
   - { name: savoury rice, contains: [celery, wheat, soy], aisle: 'Pasta, rice & grains', icon: 🍚, location: cupboard, days: { fridge: 180, cupboard: 180 }, pack: 250 g, carb: 30,
       synonyms: [rice mix, spanish rice, mexican rice, flavoured rice] }
-  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25, synonyms: [chimichangas] }
+  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25 }
   - { name: enchiladas, parent: burritos }
   - { name: quesadillas, parent: burritos }
   - { name: taquitos, parent: burritos, synonyms: [flautas] }
@@ -78,13 +80,13 @@ foods:
   - { name: sausage rolls, contains: [wheat, milk, egg, pork, mustard, sulphites], icon: 🥐, pack: 4 pcs, piece: 60, carb: 26,
       synonyms: [party sausage rolls, mini sausage rolls] }
   - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25,
-      synonyms: [cornish pasty, steak bake, jamaican patty, curry puffs, cheese and onion pasty, bridie] }
+      synonyms: [cornish pasty, steak bake, cheese and onion pasty, bridie] }
   - { name: empanadas, parent: pasty }
   - { name: samosas, contains: [wheat, mustard], icon: 🥟, pack: 4 pcs, piece: 50, carb: 28 }
   - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [bhajis] }
   - { name: pakoras, parent: onion bhajis }
   - { name: chicken kiev, contains: [poultry, wheat, milk, pork], icon: 🍗, days: { fridge: 2 }, pack: 2 pcs, piece: 130, carb: 12,
-      synonyms: [chicken kyiv, chicken cordon bleu] }
+      synonyms: [chicken kyiv] }
   - { name: breaded chicken, contains: [poultry, wheat, egg, milk, celery], icon: 🍗, days: { fridge: 2 }, pack: 350 g, carb: 15,
       synonyms: [schnitzel, southern fried chicken, crumbed chicken, crispy chicken, chicken katsu, karaage, chicken grills] }
   - { name: chicken schnitzel, parent: breaded chicken }
@@ -97,8 +99,7 @@ foods:
   - { name: fishcakes, contains: [fish, wheat, milk, egg, mustard], icon: 🐟, pack: 2 pcs, piece: 135, carb: 18,
       synonyms: [salmon fishcakes, cod fishcakes, fish cakes] }
   - { name: crab cakes, contains: [shellfish, wheat, egg, mustard], icon: 🦀, pack: 2 pcs, piece: 85, carb: 10 }
-  - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12,
-      synonyms: [korean fish cakes, eomuk, fish cake sheets, bebola ikan, kamaboko] }
+  - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12, synonyms: [bebola ikan, kamaboko] }
   - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8, synonyms: [meat loaf] }
   - { name: calzone, contains: [wheat, milk, pork], icon: 🍕, pack: 1 pcs, piece: 250, carb: 28, synonyms: [stromboli] }
   - { name: tacos, contains: [wheat, milk, beef, poultry, pork], icon: 🌮, carb: 20, synonyms: [fajitas] }
@@ -155,3 +156,13 @@ foods:
   - { name: stuffed chicken, contains: [poultry, milk, wheat, pork], days: { fridge: 2 }, carb: 4,
       synonyms: [stuffed chicken breasts, hunters chicken] }
   - { name: toad in the hole, contains: [pork, wheat, egg, milk, sulphites], carb: 20 }
+  - { name: pizza pockets, contains: [wheat, milk, soy, pork, beef], aisle: Frozen, icon: 🍕, location: freezer, days: { fridge: 2,
+      freezer: 180, cupboard: 1 }, pack: 255 g, piece: 127, carb: 30, synonyms: [hot pockets] }
+  - { name: chicken cordon bleu, parent: chicken kiev, distinct: true, contains: [egg] }
+  - { name: jamaican patties, parent: pasty, distinct: true, synonyms: [jamaican beef patties] }
+  - { name: curry puffs, parent: pasty, distinct: true, contains: [poultry], synonyms: [karipap] }
+  - { name: chimichangas, parent: burritos }
+  - { name: palak paneer, parent: curry, distinct: true, freeFrom: [poultry, meat], synonyms: [saag paneer] }
+  - { name: chana masala, parent: curry, distinct: true, freeFrom: [poultry, meat] }
+  - { name: dal makhani, parent: curry, distinct: true, freeFrom: [poultry, meat] }
+  - { name: korean fish cakes, parent: fish balls, synonyms: [eomuk, fish cake sheets] }

@@ -67,7 +67,7 @@ foods:
   - { name: aji amarillo paste, icon: 🌶️, days: { opened: 28 }, pack: 210 g, carb: 7, synonyms: [aji amarillo] }
   - { name: aji panca paste, icon: 🌶️, days: { opened: 28 }, pack: 210 g, carb: 8, synonyms: [aji panca] }
   - { name: achiote paste, pack: 100 g, carb: 30 }
-  - { name: red pepper paste, icon: 🫑, days: { opened: 28 }, carb: 12, synonyms: [biber salcasi, ajvar] }
+  - { name: red pepper paste, icon: 🫑, days: { opened: 28 }, carb: 12, synonyms: [biber salcasi] }
   - { name: jerk paste, contains: [soy], icon: 🌶️, pack: 280 g, carb: 12, synonyms: [jerk marinade, jerk sauce] }
   - { name: ginger garlic paste, icon: 🧄, days: { opened: 42 }, pack: 210 g, carb: 12, synonyms: [garlic and ginger paste] }
   - { name: curry paste, contains: [mustard], icon: 🍛, days: { opened: 28 }, pack: 180 g, carb: 11,
@@ -135,7 +135,7 @@ foods:
   - { name: marinade, contains: [soy, wheat, mustard], days: { opened: 30 }, carb: 20 }
   - { name: pasta sauce, contains: [celery], icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 500 g, density: 1.03, carb: 7,
       synonyms: [marinara sauce, spaghetti sauce, bolognese sauce, tomato and basil sauce, arrabbiata sauce, tomato pasta sauce,
-      napoletana sauce, marinara, vodka sauce, pasta bake sauce, sugo, stir in sauce, pomodoro sauce] }
+      napoletana sauce, marinara, vodka sauce, sugo, pomodoro sauce] }
   - { name: pizza sauce, icon: 🍅, days: { cupboard: 540, opened: 4 }, pack: 300 g, density: 1.03, carb: 7 }
   - { name: white sauce, contains: [milk, wheat, egg], days: { opened: 4 }, pack: 450 g, density: 1.03, carb: 6,
       synonyms: [bechamel sauce, lasagne sauce] }
@@ -205,3 +205,5 @@ foods:
   - { name: rendang paste, contains: [shellfish, tree_nut], days: { opened: 14 }, pack: 100 g, carb: 15 }
   - { name: zhoug, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 7 }, carb: 4 }
   - { name: romesco sauce, contains: [tree_nut, wheat], days: { opened: 7 }, carb: 8 }
+  - { name: ajvar, parent: red pepper paste, distinct: true }
+  - { name: pasta bake sauce, parent: pasta sauce, distinct: true, contains: [milk], synonyms: [stir in sauce] }

@@ -29,11 +29,11 @@ foods:
   - { name: flounder, parent: sole }
   - { name: catfish, parent: white fish, days: { freezer: 90 }, synonyms: [catfish nuggets] }
   - { name: monkfish, parent: white fish }
-  - { name: perch, parent: white fish, synonyms: [nile perch, walleye, zander] }
+  - { name: perch, parent: white fish, synonyms: [nile perch] }
   - { name: pike, parent: white fish }
   - { name: croaker, parent: white fish }
   - { name: pomfret, parent: white fish }
-  - { name: gurnard, parent: white fish, synonyms: [tarakihi, john dory] }
+  - { name: gurnard, parent: white fish }
   - { name: whiting, parent: white fish, piece: 100 }
   - { name: flathead, parent: whiting }
   - { name: salmon, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,
@@ -143,3 +143,6 @@ foods:
       synonyms: [ikan masin, salted fish] }
   - { name: smoked oysters, contains: [shellfish], aisle: Tins & jars, icon: 🦪, location: cupboard, days: { fridge: 1095, freezer: 60,
       cupboard: 1095, opened: 3 }, pack: 85 g, carb: 8, synonyms: [smoked mussels] }
+  - { name: tarakihi, parent: white fish, synonyms: [terakihi] }
+  - { name: john dory, parent: white fish }
+  - { name: walleye, parent: white fish, synonyms: [pickerel, zander] }

@@ -9,7 +9,7 @@ defaults:
 foods:
   - { name: crisps, contains: [milk, wheat], icon: 🥔,
       synonyms: [potato chips, potato crisps, kettle chips, wavy chips, ripple potato chips, crinkle crisps, potato sticks] }
-  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips, veggie straws] }
+  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips] }
   - { name: lentil chips, parent: vegetable crisps }
   - { name: kale chips, parent: vegetable crisps }
   - { name: plantain chips, icon: 🍌 }
@@ -25,11 +25,11 @@ foods:
       synonyms: [pretzel crisps, pretzel thins, pretzel sticks, pretzel twists, pretzel bites, pretzel nuggets] }
   - { name: prawn crackers, contains: [shellfish], icon: 🦐, pack: 60 g, carb: 60, synonyms: [shrimp crackers, keropok] }
   - { name: pork scratchings, contains: [pork, wheat], icon: 🥓, days: { fridge: 120, cupboard: 120 }, pack: 70 g, carb: 1,
-      synonyms: [pork rinds, chicharrones, pork crackling] }
+      synonyms: [pork rinds, chicharrones, pork crackling, pork crunch] }
   - { name: beef jerky, contains: [beef, soy, wheat], icon: 🥩, days: { fridge: 360, freezer: 360, cupboard: 360 }, pack: 70 g, carb: 12,
       synonyms: [jerky] }
   - { name: biltong, parent: beef jerky }
-  - { name: meat sticks, parent: beef jerky, synonyms: [beef sticks, snack sticks, turkey sticks, salami sticks] }
+  - { name: meat sticks, parent: beef jerky, synonyms: [beef sticks, turkey sticks] }
   - { name: bombay mix, contains: [peanut, tree_nut, wheat, mustard], icon: 🥜, days: { fridge: 120, cupboard: 120 }, pack: 200 g, carb: 42,
       synonyms: [party mix, chevda, chivda, bhel mix, chakli, boondi] }
   - { name: snack mix, parent: bombay mix }
@@ -50,7 +50,7 @@ foods:
       synonyms: [fruit leather, fruit rolls] }
   - { name: fruit bars, parent: fruit snacks }
   - { name: baby food, contains: [milk, wheat], aisle: Other, icon: 🍼, days: { fridge: 365, freezer: 60, cupboard: 365, opened: 2 },
-      pack: 120 g, carb: 10, synonyms: [baby puree, baby pouch, baby cereal, baby rice, baby snacks, toddler meal, teething wafers] }
+      pack: 120 g, carb: 10, synonyms: [baby puree, baby pouch, baby cereal, baby rice, baby snacks, toddler meal] }
   - { name: baby formula, contains: [milk, soy, fish], aisle: Other, icon: 🍼, days: { fridge: 365, freezer: 60, cupboard: 365,
       opened: 30 }, pack: 800 g, carb: 55, synonyms: [infant formula, infant milk, follow-on milk, toddler milk, growing up milk,
       first infant milk] }
@@ -73,3 +73,4 @@ foods:
   - { name: pani puri, contains: [wheat], pack: 200 g, carb: 55, synonyms: [golgappa] }
   - { name: potato rings, parent: crisps, synonyms: [potato hoops] }
   - { name: popcorn chips, parent: tortilla chips, contains: [milk] }
+  - { name: veggie straws, parent: vegetable crisps }

@@ -37,7 +37,7 @@ foods:
   - { name: pigeon peas, icon: 🫘, piece: 240, density: 0.7, carb: 16, synonyms: [gungo peas, gandules] }
   - { name: canned lentils, icon: 🫘, piece: 240, density: 0.7, carb: 12, synonyms: [cooked lentils] }
   - { name: canned fava beans, icon: 🫘, piece: 240, density: 0.7, carb: 10, synonyms: [ful medames, canned broad beans] }
-  - { name: baked beans, icon: 🫘, density: 1.05, carb: 13, synonyms: [beans in tomato sauce, pork and beans] }
+  - { name: baked beans, icon: 🫘, density: 1.05, carb: 13, synonyms: [beans in tomato sauce, pork and beans, grillin beans] }
   - { name: refried beans, icon: 🫘, carb: 10, synonyms: [frijoles refritos, refried black beans] }
   - { name: chilli beans, icon: 🫘, density: 0.7, carb: 13, synonyms: [chili beans] }
   - { name: lupini beans, contains: [lupin], icon: 🫘, density: 0.7, carb: 7, synonyms: [lupin beans] }
@@ -61,12 +61,12 @@ foods:
   - { name: canned pineapple, icon: 🍍, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 35, carb: 14,
       synonyms: [pineapple chunks, pineapple rings, pineapple slices, crushed pineapple, pineapple tidbits] }
   - { name: canned pears, icon: 🍐, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 12, synonyms: [pear halves] }
-  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [fruit cups, two fruits] }
+  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [two fruits] }
   - { name: apple sauce, icon: 🍎, days: { fridge: 360, cupboard: 360, opened: 7 }, pack: 270 g, carb: 18,
       synonyms: [apple puree, applesauce cups, applesauce pouches] }
   - { name: pie filling, icon: 🍒, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 27,
       synonyms: [cherry pie filling, fruit compote, compote] }
-  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1, synonyms: [corned silverside] }
+  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1 }
   - { name: luncheon meat, contains: [pork], pack: 340 g, carb: 3, synonyms: [spam, canned ham] }
   - { name: canned chicken, contains: [poultry], pack: 350 g }
   - { name: canned spaghetti, contains: [wheat, milk], carb: 11, synonyms: [spaghetti hoops, spaghetti in tomato sauce] }
@@ -159,3 +159,4 @@ foods:
   - { name: straw mushrooms, icon: 🍄, carb: 2 }
   - { name: pickled garlic, days: { opened: 60 }, pack: 200 g, carb: 8 }
   - { name: pickled plums, days: { opened: 180 }, pack: 200 g, carb: 8, synonyms: [umeboshi] }
+  - { name: fruit cups, parent: fruit cocktail, pack: 450 g }

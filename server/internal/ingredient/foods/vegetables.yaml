@@ -84,8 +84,7 @@ foods:
       synonyms: [chili, chile, chilli peppers, chili peppers, chile peppers, hot peppers, korean peppers, long hot peppers,
       cayenne chillies] }
   - { name: red chillies, parent: chillies, synonyms: [red chili, red chile, red chili peppers, red chilli peppers, fresno chili] }
-  - { name: green chillies, parent: chillies,
-      synonyms: [green chili, green chile, green chili peppers, finger chillies, anaheim peppers] }
+  - { name: green chillies, parent: chillies, synonyms: [green chili, green chile, green chili peppers, finger chillies] }
   - { name: jalapenos, parent: chillies, piece: 20, carb: 4,
       synonyms: [jalapeno peppers, jalapeno chillies, jalapeno chili, jalapeno chile] }
   - { name: serrano chillies, parent: chillies, piece: 8, synonyms: [serrano peppers, serrano chile, serrano chili] }
@@ -153,11 +152,11 @@ foods:
   - { name: chestnut mushrooms, parent: mushrooms, pack: 250 g,
       synonyms: [cremini mushrooms, crimini mushrooms, baby bella mushrooms, brown mushrooms, swiss brown mushrooms] }
   - { name: portobello mushrooms, parent: mushrooms, pack: 250 g, piece: 80,
-      synonyms: [portabella mushrooms, flat mushrooms, portobello, field mushrooms] }
+      synonyms: [portabella mushrooms, flat mushrooms, portobello, field mushrooms, portobello caps, portabella caps, mushroom caps] }
   - { name: shiitake mushrooms, parent: mushrooms, pack: 125 g, carb: 4, synonyms: [shiitake] }
   - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4 }
   - { name: king oyster mushrooms, parent: oyster mushrooms, synonyms: [king trumpet mushrooms] }
-  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms, maitake] }
+  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms] }
   - { name: chanterelles, parent: wild mushrooms }
   - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki] }
   - { name: shimeji mushrooms, parent: enoki mushrooms, synonyms: [beech mushrooms, seafood mushrooms, bunapi] }
@@ -225,3 +224,5 @@ foods:
       synonyms: [white fungus] }
   - { name: courgette noodles, days: { fridge: 3 }, carb: 2, synonyms: [zucchini noodles, zucchini spirals, courgetti] }
   - { name: roasting vegetables, parent: mixed vegetables, synonyms: [mediterranean vegetables, root vegetables, grilled vegetables] }
+  - { name: anaheim peppers, parent: green chillies, synonyms: [anaheim chile] }
+  - { name: maitake mushrooms, parent: wild mushrooms, synonyms: [maitake, hen of the woods] }

@@ -52,5 +52,5 @@ makers: [abc, alagappas, aleias, alessi, alpura, angel bay, aqua star, asian bes
   nutiva, obento, orion, otafuku, ottogi, pandaroo, pantai, patanjali, pedersons, pitango, pokka, princes, priya,
   purefoods, reeses, resers, roland, rosina, s and b, sajo, san marcos, santa cruz, sau tao, sea best, shirakiku,
   silver fern, spectrum, squid brand, state fair, stonewall kitchen, suma, sunkist, sunlee, surasang, tata,
-  teton waters, tgif, three crabs, tiparos, transocean, twin marquis, ufc, uni president, unilever, vadilal, wang,
-  weight watchers, wel pac, western]
+  teton waters, tgif, tiparos, transocean, twin marquis, ufc, uni president, unilever, vadilal, wang, weight watchers,
+  wel pac, western]

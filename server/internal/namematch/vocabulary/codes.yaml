@@ -1,4 +1,4 @@
-# Price look-up codes of loose produce (an organic item prefixes 9), and brands that are spelled with digits.
+# Price look-up codes of loose produce (an organic item prefixes 9).
 codes:
   banana: ['4011', '4186', '4237']
   plantain: ['4235']
@@ -72,9 +72,3 @@ codes:
   tomatillo: ['4801']
   coriander: ['4889']
   parsley: ['4899', '4901']
-  soft drink: [7up]
-  vegetable juice: [v8]
-  sports drink: [100plus]
-  juice: [j2o]
-  steak sauce: [a1]
-  chocolate: [3musketeers]

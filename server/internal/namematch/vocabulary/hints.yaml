@@ -14,7 +14,7 @@ hints:
     trim, two percent]
   american cheese: [american]
   sparkling water: [sparkling]
-  egg: [barn laid, cage free, dozen large, free range, grade a, large brown, large dozen, large white]
+  egg: [barn laid, cage free, dozen large, free range, grade a, large brown, large dozen, large white, pasture raised]
   salad: [baby leaf, caesar, leaf mix, leaves]
   greek yogurt: [greek, greek style]
   bread: [batch, best of both, cob, daves, farmhouse, french loaf, grain, half and half loaf, honey oat, italian loaf,
@@ -27,9 +27,9 @@ hints:
   coffee: [decaf, ethiopia, ground roast, guatemala, italian roast, kopi, light roast, sumatra, whole bean]
   grape: [concord, muscat, red globe, seedless]
   avocado: [hass]
-  cheese: [deli sliced cheese, extra sharp, fiesta blend, fontal, grated, italian blend shredded, italian style blend,
-    marble, mature, mexican blend, pizza blend, sharp, shredded, shreds, singles, swiss, taco blend, tasty, tomme,
-    triple creme]
+  cheese: [deli sliced cheese, extra mature, extra sharp, fiesta blend, fontal, grated, italian blend shredded,
+    italian style blend, marble, mature, medium mature, mexican blend, pizza blend, sharp, shredded, shreds, singles,
+    swiss, taco blend, tasty, tomme, triple creme]
   butter: [buttersoft, dairy soft, quarters salted, sweet cream, unsalted]
   biscuit: [creams, shortcake, soft baked]
   chocolate: [buttons, kisses, mars, merci, moro, reeses]
@@ -52,9 +52,9 @@ hints:
   soy sauce: [soy, soya]
   chicken breast: [boneless skinless, breast, breast fillets, breast steaks, mini fillets]
   chicken thigh: [thighs]
-  ready meal: [meal]
+  ready meal: [meal, tuna helper]
   egg white: [whites]
-  tea: [brew, sleepytime, throat coat]
+  tea: [brew, sleepytime, throat coat, yorkshire]
   crisp: [all dressed, cheddar and sour cream, cheese and onion, kettle, ready salted, ridged, salt and malt vinegar,
     salt and vinegar, sea salt and cider vinegar, sea salt and vinegar, sour cream and onion,
     sweet chilli and sour cream]
@@ -66,7 +66,7 @@ hints:
   beef steak: [bistec, eye of round, flat iron, grilling steak, marinating steak, milanesa, porterhouse, t bone,
     top round]
   pork: [butt, hock, picnic shoulder]
-  juice: [naked, odwalla, prima]
+  juice: [naked, odwalla, prima, simply]
   wine: [blanc, cellars, chateau, cuvee, doc, dry red, dry white, grigio, marlborough, merlot blend, pinot, red moscato,
     reserva, sauvignon, shiraz cab, sweet red, vineyard, vino, winery, zin]
   beer: [ale works, brew co, brewery, brewing, draught, hazy, light lager, lite beer, longneck, miller, stubbies,
@@ -77,7 +77,6 @@ hints:
   ice lolly: [lolly, twister]
   maple syrup: [maple]
   tater tot: [tater rounds, taters, tots]
-  peanut: [dry roasted, kp]
   alfredo sauce: [alfredo]
   flank steak: [flank]
   beef roast: [bottom round, cross rib]
@@ -85,7 +84,7 @@ hints:
   canned tomato: [chopped italian, diced italian, fire roasted, petite diced, stewed, whole peeled]
   sweet: [chews, fizzy, gummy, lolly bag, lolly mix]
   cake: [gateaux, slices cake]
-  salmon: [coho, sockeye]
+  salmon: [atlantic fillet, coho, norwegian fillet, sockeye, wild alaskan]
   prawn: [ez peel, peeled deveined, tail off, tail on]
   rye bread: [rye, seeded rye]
   persimmon: [fuyu, hachiya]
@@ -110,7 +109,7 @@ hints:
   hot dog: [viennas]
   pancake mix: [buttermilk complete]
   water: [agua, distilled, mineral, purified, still]
-  olive: [manzanilla, pitted, stuffed manzanilla]
+  olive: [manzanilla, stuffed manzanilla]
   tortilla: [burrito size, fajita size, soft taco]
   pork rib: [baby back, st louis]
   chicken wing: [nibblets, wing dings]
@@ -124,6 +123,13 @@ hints:
   toor dal: [toor]
   urad dal: [urad]
   mung bean: [moong]
+  blue cheese: [blue wedge]
+  beef mince: [extra lean ground, lean ground]
+  jasmine rice: [jasmine]
+  peanut: [honey roasted]
+  tortilla chip: [cool ranch]
+  salad kit: [sunflower crunch]
+  mashed potato: [mashed]
 
 # Words that make a line non-food only when it names no food: "bag", but not "salad bag".
 nonFoodHints: [aa, aaa, abound, absorbency, adult, aerosol, air fryer, aloe, always, amazon, annual, aroma, arrangement,
@@ -151,13 +157,13 @@ nonFoodHints: [aa, aaa, abound, absorbency, adult, aerosol, air fryer, aloe, alw
   pup, purse, rack, rain, rash, rattan, reader, refill, refills, relief, remote, renew, rental, repair, restore,
   revitalizing, ribbon, rinse, rod, roll on, roller, rope, roses, royale, rubber, sandal, satin, saucer, savings, saxon,
   scale, scent, scented, school, scope, scott, screen, scrubbing, scrunch, seasonal, seat, secret, sensitive, set,
-  shade, sheets, shelf, shield, shine, shoe, shorts, sign, sink, skillet, skirt, sleep, slider, slime, slipper,
-  slow cooker, smoothing, snack bags, soak, soil, solution, soothing, sovereign, sparkle, spiral bound, sponge, sponges,
-  spoon, spoons, sport, spray, spring meadow, stain, stand, stanley, staples, starter kit, steam pan, steel, sterile,
-  stocking, stool, storage, strap, straws, strengthening, stretch, stripe, striped, succulent, suit, sundown,
-  sunflowers, supplies, sure, swab, tablets, tank, tax, tea tree, teal, tech, tee, teen, tent, therapeutic, therapy,
-  thread, throw, ticket, tie, ties, tile, timer, times, tin opener, tire, toaster, toddler, tool, tools, top, tote,
-  toxic, tpd, trainer, trap, travel, treatment, tubing, tumble, tv, twill, ultra soft, ultra strong, unisex, venus,
+  sheets, shelf, shield, shine, shoe, shorts, sign, sink, skillet, skirt, sleep, slider, slime, slipper, slow cooker,
+  smoothing, snack bags, soak, soil, solution, soothing, sovereign, sparkle, spiral bound, sponge, sponges, spoon,
+  spoons, sport, spray, spring meadow, stain, stand, stanley, staples, starter kit, steam pan, steel, sterile, stocking,
+  stool, storage, strap, straws, strengthening, stretch, stripe, striped, succulent, suit, sundown, sunflowers,
+  supplies, sure, swab, tablets, tank, tax, tea tree, teal, tech, tee, teen, tena, tent, therapeutic, therapy, thread,
+  throw, ticket, tie, ties, tile, timer, times, tin opener, tire, toaster, toddler, tool, tools, top, tote, toxic, tpd,
+  trainer, trap, travel, treatment, tubing, tumble, tv, twill, ultra soft, ultra strong, ultra thin, unisex, venus,
   vest, visa, vitamin b, vitamin c, vitamin e, vitamins, volume, volumizing, wall, wash, washer, washes, watch, wax,
   wear, weed, weekly, wick, wicker, window, wire, wok, woman, women, wood, wooden, wool, wrench, wrist, xxl, youth, zep,
   zinc, zip, zipper]

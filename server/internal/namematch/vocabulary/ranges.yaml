@@ -46,16 +46,12 @@ ranges:
   - brands: [aavin, alta dena, amul, anderson erickson, arla, avonmore, bear brand, beatrice, borden, brownes,
       byrne dairy, clonbawn, clover sonoma, cowbelle, crowley, dairy dale, dairy farmers, dairy maid, dairy manor,
       dairyland, dale farm, darigold, deans, devondale, fairlife, farmdale, fernleaf, friendly farms, garelick, goodday,
-      harvey fresh, hiland, hood, horizon, island farms, kalona, kemps, lactaid, lactantia, lactofree, lewis road,
-      maple hill, mayfield, mcarthur, meadow fresh, milky mist, mother dairy, nandini, natrel, neilson, norco,
-      nutrilait, oakhurst, organic valley, parmalat, pauls, pet dairy, prairie farms, pura, purity, quebon,
-      robert wiseman, scotsburn, sealtest, shamrock farms, straus, tararua, umpqua, vinamilk]
+      harvey fresh, hiland, hood, horizon, island farms, kalona, kemps, lactaid, lactantia, lactofree, maple hill,
+      mayfield, mcarthur, meadow fresh, milky mist, mother dairy, nandini, natrel, neilson, norco, nutrilait, oakhurst,
+      organic valley, parmalat, pauls, pet dairy, prairie farms, pura, purity, quebon, robert wiseman, scotsburn,
+      sealtest, shamrock farms, straus, tararua, umpqua, vinamilk]
     main: milk
     sells: [Dairy, cottage cheese, cream cheese, ice cream, Cheese, eggs]
-  - brands: [anchor, challenge, countryside creamery, finlandia, gay lea, kellers, kerrygold, land o lakes, lol,
-      nordpak, westgold]
-    main: butter
-    sells: [Cheese, margarine, cream, half and half, eggs, milk, whipped cream]
   - brands: [breakstones, daisy, daisy brand, knudsen]
     main: sour cream
     sells: [cottage cheese, butter, cream cheese, dip]
@@ -87,13 +83,15 @@ ranges:
   - brands: [follow your heart, sheese, tofutti, treeline]
     main: vegan cheese
     sells: [vegan mayonnaise, vegan butter]
-  - brands: [beyond, beyond meat, dr praegers, impossible, morningstar, morningstar farms, strong roots, vegie delights]
+  - brands: [beyond, beyond meat, dr praegers, impossible, morningstar, morningstar farms, msf, strong roots,
+      vegie delights]
     main: veggie burgers
     sells: [Plant-based]
   - brands: [field roast, linda mc, linda mccartney, tofurky, yves]
     main: vegetarian sausages
     sells: [Plant-based]
-  - brands: [daring, earth grown, gardein, plant chef, plant menu, plant pioneers, this isnt, vemondo, vivera]
+  - brands: [daring, earth grown, fry family, gardein, meatless farm, moving mountains, omv, plant chef, plant kitchen,
+      plant menu, plant pioneers, plantlife, sunfed, this isnt, vemondo, vivera, wicked kitchen]
     main: vegan chicken
     sells: [Plant-based]
   - brands: [cauldron, hodo, house foods, morinaga, nasoya, pulmuone, soyco, sunrise, unicurd, wildwood]
@@ -159,7 +157,7 @@ ranges:
       keebler, leclerc, mcvities, nabisco, parle, pepperidge, pepperidge farm, sondey, sunfeast, tower gate]
     main: biscuits
     sells: [Biscuits and crackers, Bread, Cakes and pastries]
-  - brands: [damora, jacobs, lance, savoritz, simple mills]
+  - brands: [damora, jacobs, lance, savoritz]
     main: crackers
     sells: [Biscuits and crackers, cake mix]
   - brands: [abbotts, ace bakery, acme bread, albany, alvarado, arnold, aunt millies, bakerly, bakers life, bertinet,
@@ -390,8 +388,8 @@ ranges:
       peter pan, pics, pip and nut, teddie, whole earth]
     main: peanut butter
     sells: [Jams and spreads]
-  - brands: [alesto, blue diamond, fisher, graze, hamptons, kars, mauna loa, mother earth, natures garden, nobbys,
-      orchard valley, planters, sahale, second nature, southern grove, tong garden, wonderful]
+  - brands: [alesto, fisher, graze, hamptons, kars, mauna loa, mother earth, natures garden, nobbys, orchard valley,
+      planters, sahale, second nature, southern grove, tong garden, wonderful]
     main: nuts
     sells: [Nuts and dried fruit]
   - brands: [mariani, sunsweet]
@@ -533,3 +531,54 @@ ranges:
     sells: [Sauces and condiments, Tins and jars]
   - brands: [cinderella, lucky, shamrock, sun valley, tasti]
     sells: [Nuts and dried fruit, Baking]
+  - brands: [bassetts, maynards, natural confectionery, pascall]
+    main: sweets
+    sells: [Chocolate and sweets]
+  - brands: [crisco]
+    main: shortening
+    sells: [oil]
+  - brands: [fountain]
+    main: sauce
+    sells: [Sauces and condiments]
+  - brands: [bickfords]
+    main: fruit squash
+    sells: [juice, soft drink]
+  - brands: [ribena, vimto]
+    main: soft drink
+    sells: [fruit squash, juice]
+  - brands: [kp]
+    main: peanuts
+    sells: [Nuts and dried fruit]
+  - brands: [birds]
+    main: custard powder
+    sells: [custard, trifle]
+  - brands: [options]
+    main: hot chocolate
+  - brands: [blue diamond]
+    main: almonds
+    sells: [Nuts and dried fruit, almond milk, crackers]
+  - brands: [anchor, challenge, countryside creamery, finlandia, gay lea, kellers, kerrygold, land o lakes, lewis road,
+      lol, nordpak, westgold]
+    main: butter
+    sells: [Cheese, Dairy, eggs]
+  - brands: [trident]
+    main: chewing gum
+    sells: [Sauces and condiments, Pasta and noodles, coconut milk, soup]
+  - brands: [allens]
+    main: sweets
+    sells: [Chocolate and sweets, juice, vinegar]
+  - brands: [marigold]
+    main: milk
+    sells: [Dairy, juice, jelly, stock]
+  - brands: [hup seng]
+    main: crackers
+    sells: [Biscuits and crackers]
+  - brands: [biscoff, lotus biscoff]
+    main: biscuits
+    sells: [Biscuits and crackers, biscuit spread, ice cream]
+  - brands: [simple mills]
+    main: almond flour crackers
+    sells: [Biscuits and crackers, cake mix]
+  - brands: [cottees]
+    main: fruit squash
+    sells: [jam, chocolate sauce, strawberry syrup, pudding, jelly]

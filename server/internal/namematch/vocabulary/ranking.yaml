@@ -21,31 +21,37 @@ sweetCategories: [Alcohol, Breakfast cereal, Cakes and pastries, Chocolate and s
   Tea and coffee]
 savouryCategories: [Cheese, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Poultry]
 
-# Foods in most baskets. They win when an abbreviation fits several foods.
-commonFoods: [almond, almond milk, apple, apple juice, asparagus, avocado, bacon, bagel, baked bean, banana, bean,
-  beef, beef mince, beef steak, beer, bell pepper, biscuit, black bean, blueberry, bread, bread roll, broccoli, butter,
-  cabbage, cake, canned tomato, carrot, cauliflower, celery, cereal, cheddar, cheese, cherry tomato, chicken,
-  chicken breast, chicken thigh, chocolate, coffee, cola, coriander, courgette, cracker, cream, cream cheese, crisp,
-  croissant, cucumber, egg, flour, garlic, ginger, grape, greek yogurt, green bean, green bell pepper, ham, honey,
-  hummus, ice cream, jam, juice, ketchup, lemon, lettuce, lime, mandarin, mango, mayonnaise, milk, mozzarella, muffin,
-  mushroom, noodle, oat, olive oil, onion, orange, orange juice, parmesan, parsley, pasta, pasta sauce, pea, peach,
-  peanut, peanut butter, pear, pineapple, pizza, pork, potato, prawn, raspberry, red bell pepper, red onion, rice,
-  salad, salad dressing, salmon, salsa, sandwich, sauce, sausage, semi-skimmed milk, soft drink, soup, sour cream,
-  spaghetti, spinach, spring onion, strawberry, sugar, sweet, sweet potato, sweetcorn, tea, tomato, tortilla,
-  tortilla chip, tuna, turkey, water, watermelon, whole milk, wine, yogurt]
+# Foods in most baskets. They win when an abbreviation fits several foods. A listed synonym is as common as the name.
+commonFoods: [almond, almond milk, apple, apple juice, arugula, asparagus, avocado, bacon, bagel, baguette, baked bean,
+  banana, basil, bean, beef, beef mince, beef steak, beer, bell pepper, biscuit, black bean, blackberry, blueberry,
+  bread, bread roll, broccoli, butter, cabbage, cake, candy, canned tomato, cantaloupe, capsicum, carrot, cashew,
+  cauliflower, celery, cereal, cheddar, cheese, cherry, cherry tomato, chicken, chicken breast, chicken broth,
+  chicken drumstick, chicken thigh, chicken wing, chickpea, chocolate, cilantro, coconut milk, coffee, coffee creamer,
+  cola, cookie, coriander, cottage cheese, courgette, cracker, cream, cream cheese, crisp, croissant, cucumber, donut,
+  egg, eggplant, energy drink, english muffin, feta, flour, french fry, garlic, ginger, granola, granola bar, grape,
+  grapefruit, greek yogurt, green bean, green bell pepper, green onion, ground beef, half and half, ham, heavy cream,
+  honey, hot dog, hummus, ice cream, iceberg lettuce, jalapeno, jam, juice, kale, ketchup, kidney bean, kiwi, lasagna,
+  leek, lemon, lemonade, lettuce, lime, macaroni cheese, mandarin, mango, margarine, mayonnaise, milk, mozzarella,
+  muffin, mushroom, mustard, nectarine, noodle, oat, oat milk, oatmeal, olive, olive oil, onion, orange, orange juice,
+  parmesan, parsley, pasta, pasta sauce, pea, peach, peanut, peanut butter, pear, pepperoni, pickle, pineapple, pizza,
+  plum, popcorn, pork, pork chop, potato, potato chip, prawn, pretzel, raisin, raspberry, red bell pepper, red onion,
+  rice, romaine lettuce, salad, salad dressing, salami, salmon, salsa, salt, sandwich, sauce, sausage,
+  semi-skimmed milk, shrimp, soda, soft drink, soup, sour cream, soy sauce, spaghetti, sparkling water, spinach,
+  spring onion, strawberry, sugar, sweet, sweet potato, sweetcorn, tea, tofu, tomato, tomato sauce, tortilla,
+  tortilla chip, tuna, turkey, vinegar, waffle, walnut, water, watermelon, whole milk, wine, yoghurt, yogurt, zucchini]
 
 # Non-food headings whose entries are each rare in a grocery basket. They lose when an abbreviation also fits a food.
 rareHeadings: [clothing, healthBrands, home, homeBrands, tobacco]
 
 # Catalogue names that often mean something else, and so count only when the line names no other food.
 ambiguousNames: [baton, bay, bento, berries, bitter, bourbon, bran, bruschetta, caramel, casserole, chipotle, chowder,
-  cocktail, cos, danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, flavouring, fritters,
-  fruit, gim, greens, herbs, hing, ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, madeira, maki,
-  margherita, marrow, masa, mash, mince, mocha, nachos, nectar, nuggets, pho, poke, pop, port, pudding, ranch, relish,
-  roe, rose, satay, scotch, seafood, seeds, sesame, shawarma, snack, spices, spread, sprouts, steak, stir fry, sub,
-  syrup, tacos, tamarind, toast, toastie, vanilla, veg, vegetables, veggies, wedges, whey]
+  clams, cocktail, cos, danish, dessert, devon, dilute, dough, elbows, entree, fajitas, fish, flan, flavouring,
+  fritters, fruit, gim, greens, herbs, hing, ice, infusion, kabobs, kebabs, koftas, laksa, latte, leftovers, madeira,
+  maki, margherita, marrow, masa, mash, mince, mocha, nachos, nectar, nuggets, pho, poke, pop, port, pudding, ranch,
+  relish, roe, rose, satay, scotch, seafood, seeds, sesame, shawarma, snack, spices, spread, sprouts, steak, stir fry,
+  sub, syrup, tacos, tamarind, toast, toastie, vanilla, veg, vegetables, veggies, wedges, whey]
 
 # Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
-distinctPlurals: [bakers, blues, braces, cobs, combos, cones, creams, crisps, daves, drs, frenchs, frosties, grands,
-  greens, hoops, mccoys, mints, pics, planters, polos, sensations, shreds, singles, spirals, stackers, streets, sweets,
-  thins, toasteds, tones, viennas, walls, whites, yorkshires, youngs]
+distinctPlurals: [bakers, birds, blues, braces, chomps, cobs, combos, cones, creams, crisps, daves, drs, frenchs,
+  frosties, grands, greens, hoops, mccoys, mints, options, pics, planters, polos, sensations, shreds, singles, smiles,
+  spirals, stackers, streets, sweets, thins, toasteds, tones, viennas, walls, whites, yorkshires, youngs]
