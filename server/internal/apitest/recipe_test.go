@@ -196,6 +196,15 @@ func (c *client) isOpenDinnerDate(date api.CalendarDate) bool {
 	return slices.Contains(decodeBody[api.SmartPlan](c.get("/smart-plan")).OpenDates, date)
 }
 
+var dinnerTime = startTime.Add(7 * time.Hour)
+
+func createOwnerAtDinnerTime(t *testing.T) *client {
+	t.Helper()
+	server := startServer(t)
+	server.clock.set(dinnerTime)
+	return server.createOwner()
+}
+
 func TestTodayIsOpenUntilADinnerIsCooked(t *testing.T) {
 	for _, testCase := range []struct {
 		name           string
@@ -204,14 +213,15 @@ func TestTodayIsOpenUntilADinnerIsCooked(t *testing.T) {
 		finishedAt     time.Time
 		expectedIsOpen bool
 	}{
-		{"an unplanned main", mainRecipeID, nil, startTime, false},
-		{"tomorrow's dinner", mainRecipeID, fields{"date": today.AddDays(1)}, startTime, false},
-		{"a planned lunch", mainRecipeID, fields{"slot": "lunch"}, startTime, true},
-		{"a dessert", dessertRecipeID, nil, startTime, true},
-		{"a main cooked yesterday", mainRecipeID, nil, startTime.AddDate(0, 0, -1), true},
+		{"an unplanned main", mainRecipeID, nil, dinnerTime, false},
+		{"tomorrow's dinner", mainRecipeID, fields{"date": today.AddDays(1)}, dinnerTime, false},
+		{"a planned lunch", mainRecipeID, fields{"slot": "lunch"}, dinnerTime, true},
+		{"an unplanned main at noon", mainRecipeID, nil, startTime, true},
+		{"a dessert", dessertRecipeID, nil, dinnerTime, true},
+		{"a main cooked yesterday", mainRecipeID, nil, dinnerTime.AddDate(0, 0, -1), true},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			owner := startServer(t).createOwner()
+			owner := createOwnerAtDinnerTime(t)
 			session := fields{"recipeId": testCase.recipeID}
 			if testCase.plannedMeal != nil {
 				session["mealPlanEntryId"] = owner.planMeal(session, testCase.plannedMeal).ID
@@ -225,7 +235,7 @@ func TestTodayIsOpenUntilADinnerIsCooked(t *testing.T) {
 }
 
 func TestUndoingTheCookedDinnerReopensToday(t *testing.T) {
-	owner := startServer(t).createOwner()
+	owner := createOwnerAtDinnerTime(t)
 	cookPath := owner.startCooking(fields{"recipeId": mainRecipeID})
 	owner.send("POST", cookPath+"/confirm", nil).requireSuccess()
 

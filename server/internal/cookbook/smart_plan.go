@@ -17,6 +17,8 @@ const (
 	daysPerWeek = 7
 	// saturdayOffset is the number of days from Monday to Saturday.
 	saturdayOffset = 5
+	// eveningStartHour is the local hour from which a cooked main counts as dinner.
+	eveningStartHour = 16
 )
 
 // GetSmartPlan plans the open dinners of this week or, on Saturday and Sunday, of next week.
@@ -66,15 +68,17 @@ func (s *Service) GetSmartPlan(ctx context.Context, caller auth.Caller) (api.Sma
 	return result, nil
 }
 
-// isDinnerCookedOn reports whether a main was confirmed on date, other than for a planned breakfast or lunch.
+// isDinnerCookedOn reports whether a main was confirmed on the evening of date, other than for a planned
+// breakfast or lunch.
 func (s *Service) isDinnerCookedOn(ctx context.Context, caller auth.Caller, date calendar.Date, timeZone string) (bool, error) {
 	location, err := calendar.LoadTimeZone(timeZone)
 	if err != nil {
 		return false, err
 	}
 	year, month, day := date.Time().Date()
-	dayStart := time.Date(year, month, day, 0, 0, 0, 0, location)
-	recipeIDs, err := s.DB.ListRecipeIDsCookedForDinner(ctx, caller.HouseholdID, dayStart, dayStart.AddDate(0, 0, 1))
+	eveningStart := time.Date(year, month, day, eveningStartHour, 0, 0, 0, location)
+	dayEnd := time.Date(year, month, day+1, 0, 0, 0, 0, location)
+	recipeIDs, err := s.DB.ListRecipeIDsCookedForDinner(ctx, caller.HouseholdID, eveningStart, dayEnd)
 	return slices.ContainsFunc(recipeIDs, func(recipeID string) bool {
 		cookedRecipe, isFound := s.Library.Find(recipeID)
 		return isFound && cookedRecipe.Course == recipe.CourseMain
