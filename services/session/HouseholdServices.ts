@@ -15,7 +15,7 @@ import {
 import { createQueryClient, invalidateDerivedQueries } from './queryClient';
 
 const POLL_INTERVAL_MS = 3_000;
-const PARSE_POLL_INTERVAL_MS = 600;
+const PARSE_POLL_INTERVAL_MS = 250;
 
 export interface HouseholdServicesOptions {
   api: ApiClient;
