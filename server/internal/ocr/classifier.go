@@ -9,7 +9,7 @@ func restrictClasses(nodes []node, classes []int) []node {
 	start := len(nodes) - 3
 	multiply, add, softmax := nodes[start], nodes[start+1], nodes[start+2]
 	selection := []node{
-		{operator: "Constant", outputs: []string{classesName}, otherFields: encodeVectorAttribute("value", classes)},
+		{operator: "Constant", outputs: []string{classesName}, otherFields: encodeTensorAttribute("value", classes)},
 		{
 			operator: "Gather", inputs: []string{multiply.inputs[1], classesName}, outputs: []string{weightsName},
 			otherFields: encodeIntegerAttribute("axis", 1),

@@ -1,6 +1,9 @@
 package ocr
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 // Both models were exported with every backbone block spelt out as scalar operations:
 //
@@ -33,10 +36,16 @@ func fuseBlocks(nodes []node) []node {
 		bias := convolution.inputs[2]
 		fused = append(append(fused, convolution), createNormalization(pending[1], pending[2], bias)...)
 		pending = pending[len(scaledConvolution):]
-		if startsWithOperators(pending, scaledHardSwish) {
-			fused = append(fused, createHardSwish(pending[0].inputs[0], pending[3].outputs[0])...)
-			fused = append(fused, createNormalization(pending[4], pending[5], bias)...)
-			pending = pending[len(scaledHardSwish):]
+		if !startsWithOperators(pending, scaledHardSwish) {
+			continue
+		}
+		fused = append(fused, createHardSwish(pending[0].inputs[0], pending[3].outputs[0])...)
+		multiply, add := pending[4], pending[5]
+		pending = pending[len(scaledHardSwish):]
+		if isDepthwise(convolution) && pending[0].operator == "Conv" {
+			fused = append(fused, foldIntoPointwise(multiply, add, &pending[0])...)
+		} else {
+			fused = append(fused, createNormalization(multiply, add, bias)...)
 		}
 	}
 	return fused
@@ -61,6 +70,28 @@ func createNormalization(multiply, add node, perChannel string) []node {
 			operator: "BatchNormalization", inputs: []string{input, scales, offsets, zeros, ones}, outputs: []string{output},
 			otherFields: encodeFloatAttribute("epsilon", 0),
 		},
+	}
+}
+
+func isDepthwise(convolution node) bool {
+	return strings.HasPrefix(convolution.outputs[0], "depthwise")
+}
+
+// foldIntoPointwise makes a 1 x 1 convolution of scale*x + offset read x instead. It returns the nodes that
+// compute the convolution's new weights and bias, which the runtime evaluates once.
+func foldIntoPointwise(multiply, add node, convolution *node) []node {
+	scale, input, offset := multiply.inputs[0], multiply.inputs[1], add.inputs[1]
+	weights, bias := convolution.inputs[1], convolution.inputs[2]
+	sums, shifts := weights+".sums", weights+".shifts"
+	convolution.inputs = []string{input, weights + ".folded", bias + ".folded"}
+	return []node{
+		{operator: "Mul", inputs: []string{weights, scale}, outputs: []string{convolution.inputs[1]}},
+		{
+			operator: "ReduceSum", inputs: []string{weights}, outputs: []string{sums},
+			otherFields: append(encodeIntegerListAttribute("axes", 1, 2, 3), encodeIntegerAttribute("keepdims", 0)...),
+		},
+		{operator: "Mul", inputs: []string{sums, offset}, outputs: []string{shifts}},
+		{operator: "Add", inputs: []string{bias, shifts}, outputs: []string{convolution.inputs[2]}},
 	}
 }
 

@@ -20,6 +20,7 @@ const (
 	attributeFloatField   protowire.Number = 2
 	attributeIntegerField protowire.Number = 3
 	attributeTensorField  protowire.Number = 5
+	attributeListField    protowire.Number = 8
 	attributeTypeField    protowire.Number = 20
 	tensorDimensionField  protowire.Number = 1
 	tensorElementField    protowire.Number = 2
@@ -32,11 +33,12 @@ const (
 
 // Enumeration values from onnx.proto.
 const (
-	floatAttributeType   = 1
-	integerAttributeType = 2
-	tensorAttributeType  = 4
-	floatElementType     = 1
-	int64ElementType     = 7
+	floatAttributeType       = 1
+	integerAttributeType     = 2
+	tensorAttributeType      = 4
+	integerListAttributeType = 7
+	floatElementType         = 1
+	int64ElementType         = 7
 )
 
 // node is one operation of an ONNX graph.
@@ -124,7 +126,11 @@ func encodeIntegerAttribute(name string, value int) []byte {
 	return encodeAttribute(name, integerAttributeType, appendIntegers(nil, attributeIntegerField, value))
 }
 
-func encodeVectorAttribute(name string, values []int) []byte {
+func encodeIntegerListAttribute(name string, values ...int) []byte {
+	return encodeAttribute(name, integerListAttributeType, appendIntegers(nil, attributeListField, values...))
+}
+
+func encodeTensorAttribute(name string, values []int) []byte {
 	tensor := appendIntegers(nil, tensorDimensionField, len(values))
 	tensor = appendIntegers(tensor, tensorElementField, int64ElementType)
 	tensor = appendIntegers(tensor, tensorInt64Field, values...)
