@@ -28,49 +28,83 @@ const (
 
 var amountSuffix = regexp.MustCompile(`^(?:-|-? ?[A-Z]{1,2})$`)
 
-// pairing is the cheapest way to pair one amount with one row, given all amounts above it.
+// pairing is one amount on one row.
 type pairing struct {
 	amountIndex, groupIndex int
-	offset, cost            float64
-	previous                *pairing
+	// y is that of the amount, and offset its distance below the row.
+	y, offset float64
+	// contentCost is 0 until hasContentCost is set, because it takes two parses to compute.
+	contentCost    float64
+	hasContentCost bool
+	// cost is that of the cheapest path that ends with this pairing, and previous its predecessor there.
+	cost     float64
+	previous *pairing
 }
 
 // alignAmounts returns the groups with each box of the amount column moved to the row that it belongs to.
-func (f moneyFormat) alignAmounts(groups [][]box, pageMargins margins) [][]box {
+func (p rowParser) alignAmounts(groups [][]box, pageMargins margins) [][]box {
 	boxes := slices.Concat(groups...)
-	groups, amounts := f.detachAmounts(groups, pageMargins)
-	start := &pairing{amountIndex: -1, groupIndex: -1}
-	pairings := []*pairing{start}
-	for amountIndex, amount := range amounts {
-		earlier := pairings
-		for groupIndex, group := range groups {
-			offset, isCandidate := measureOffset(boxes, group, amount[0])
-			if !isCandidate {
-				continue
+	groups, amounts := p.format.detachAmounts(groups, pageMargins)
+	pairings := listPairings(boxes, groups, amounts)
+	// A content cost is never negative, so a path that is still the cheapest with all of its own is the best.
+	var path []*pairing
+	for isFinal := false; !isFinal; {
+		path, isFinal = findCheapestPath(pairings, len(amounts)), true
+		for _, current := range path {
+			if !current.hasContentCost {
+				group, amount := groups[current.groupIndex], amounts[current.amountIndex]
+				current.contentCost = p.computeContentCost(pageMargins.createRow(group), pageMargins.createRow(slices.Concat(group, amount)))
+				current.hasContentCost = true
+				isFinal = isFinal && current.contentCost == 0
 			}
-			best := &pairing{amountIndex: amountIndex, groupIndex: groupIndex, offset: offset, cost: math.Inf(1)}
-			for _, previous := range earlier {
-				distance := math.Inf(1)
-				if previous != start {
-					distance = amount[0].y - amounts[previous.amountIndex][0].y
-				}
-				cost := previous.computeCostBefore(amountIndex) + computeOffsetCost(offset, previous.offset, distance)
-				if previous.groupIndex < groupIndex && cost < best.cost {
-					best.cost, best.previous = cost, previous
-				}
-			}
-			best.cost += f.computeContentCost(pageMargins.createRow(group), pageMargins.createRow(slices.Concat(group, amount)))
-			pairings = append(pairings, best)
 		}
 	}
-	last := slices.MinFunc(pairings, func(a, b *pairing) int {
-		return cmp.Compare(a.computeCostBefore(len(amounts)), b.computeCostBefore(len(amounts)))
-	})
-	for current := last; current != start; current = current.previous {
+	for _, current := range path {
 		groups[current.groupIndex] = append(groups[current.groupIndex], amounts[current.amountIndex]...)
 		amounts[current.amountIndex] = nil
 	}
 	return sortGroups(slices.Concat(groups, amounts))
+}
+
+// listPairings returns each amount with each row that is near enough, in the order of amounts.
+func listPairings(boxes []box, groups, amounts [][]box) []*pairing {
+	var pairings []*pairing
+	for amountIndex, amount := range amounts {
+		for groupIndex, group := range groups {
+			if offset, isCandidate := measureOffset(boxes, group, amount[0]); isCandidate {
+				pairings = append(pairings, &pairing{amountIndex: amountIndex, groupIndex: groupIndex, y: amount[0].y, offset: offset})
+			}
+		}
+	}
+	return pairings
+}
+
+// findCheapestPath returns the cheapest pairings that keep the order of both amounts and rows, last first.
+func findCheapestPath(pairings []*pairing, amountCount int) []*pairing {
+	start := &pairing{amountIndex: -1, groupIndex: -1, y: math.Inf(-1)}
+	pairings = slices.Concat([]*pairing{start}, pairings)
+	for index := 1; index < len(pairings); index++ {
+		current := pairings[index]
+		current.cost = math.Inf(1)
+		for _, previous := range slices.Backward(pairings[:index]) {
+			cost := previous.computeCostBefore(current.amountIndex)
+			if previous.amountIndex == current.amountIndex || previous.groupIndex >= current.groupIndex || cost > current.cost {
+				continue
+			}
+			if cost += computeOffsetCost(current.offset, previous.offset, current.y-previous.y); cost <= current.cost {
+				current.cost, current.previous = cost, previous
+			}
+		}
+		current.cost += current.contentCost
+	}
+	last := slices.MinFunc(pairings, func(a, b *pairing) int {
+		return cmp.Compare(a.computeCostBefore(amountCount), b.computeCostBefore(amountCount))
+	})
+	var path []*pairing
+	for current := last; current != nil && current != start; current = current.previous {
+		path = append(path, current)
+	}
+	return path
 }
 
 // computeCostBefore adds the cost of leaving unpaired the amounts between this one and amountIndex.
@@ -83,8 +117,10 @@ func (p *pairing) computeCostBefore(amountIndex int) float64 {
 func (f moneyFormat) detachAmounts(groups [][]box, pageMargins margins) (remaining, amounts [][]box) {
 	for _, group := range groups {
 		for index, b := range slices.Backward(group) {
-			body, _, hasAmount := f.splitAmount(f.repairNumbers(b.text))
-			if !hasAmount || len(body) > 2 || pageMargins.measureReach(b) < minColumnReach {
+			if pageMargins.measureReach(b) < minColumnReach {
+				continue
+			}
+			if body, _, hasAmount := f.splitAmount(f.repairNumbers(b.text)); !hasAmount || len(body) > 2 {
 				continue
 			}
 			amount := []box{b}
@@ -124,9 +160,9 @@ func computeOffsetCost(offset, previousOffset, distance float64) float64 {
 }
 
 // computeContentCost is the cost of an amount on a row whose text makes one unlikely.
-func (f moneyFormat) computeContentCost(alone, paired row) float64 {
-	with := f.parseEntry(paired)
-	switch without := f.parseEntry(alone); {
+func (p rowParser) computeContentCost(alone, paired row) float64 {
+	with := p.parseRow(paired)
+	switch without := p.parseRow(alone); {
 	case with.kind == kindDetail && with.measure != nil && with.measure.explainsAmount(with.amount):
 		return 0
 	case with.kind == kindDetail && with.measure != nil && with.measure.computeAmount() > 0:

@@ -63,6 +63,9 @@ type calendarDate struct {
 // listDateReadings returns the valid readings of the first date in text, in the order that the country
 // of currencyCode prefers.
 func listDateReadings(text, currencyCode string) []time.Time {
+	if !canHoldDate(text) {
+		return nil
+	}
 	text = letterInDate.ReplaceAllStringFunc(misreadMonth.Replace(text), digitLookalikes.Replace)
 	if readings := convertValidDates(listCalendarDates(text, currencyCode), currencyCode); len(readings) > 0 {
 		return readings
@@ -71,6 +74,15 @@ func listDateReadings(text, currencyCode string) []time.Time {
 		text = repair.pattern.ReplaceAllString(text, repair.replacement)
 	}
 	return convertValidDates(listCalendarDates(text, currencyCode), currencyCode)
+}
+
+// canHoldDate is a cheap test for the separators, the time or the month's name that every format needs.
+func canHoldDate(text string) bool {
+	if strings.ContainsAny(text, "/:") || strings.Count(text, ".") >= 2 || strings.Count(text, "-") >= 2 {
+		return true
+	}
+	text = strings.ToLower(misreadMonth.Replace(text))
+	return slices.ContainsFunc(strings.Split(monthNames, "|"), func(name string) bool { return strings.Contains(text, name) })
 }
 
 func listCalendarDates(text, currencyCode string) []calendarDate {

@@ -62,6 +62,9 @@ func listPrintedDates(rows []row, options Options) []printedDate {
 	isFuture := func(candidate time.Time) bool { return candidate.After(options.CapturedOn.AddDate(0, 0, 1)) }
 	var printed []printedDate
 	for index, r := range rows {
+		if !canHoldDate(r.text) {
+			continue
+		}
 		text := cutAtOtherDateLabel(r.text)
 		found := printedDate{readings: slices.DeleteFunc(listDateReadings(text, options.Currency), isFuture), score: 1}
 		if len(found.readings) == 0 || dateRange.MatchString(r.text) {

@@ -68,15 +68,31 @@ var (
 	discountedCount = regexp.MustCompile(`(?i)\b(\d{1,2}) *[x@] *\D?[\d.,]+ *\((?:disc|save)[a-z]*[ :.]*\D?[\d.,]+\)( +\D?\d)`)
 )
 
+// rowParser builds and parses the rows of one receipt.
+type rowParser struct {
+	format moneyFormat
+	// entries caches parseEntry, because aligning the amounts already parses most rows.
+	entries map[row]entry
+}
+
+func (p rowParser) parseRow(r row) entry {
+	parsed, isCached := p.entries[r]
+	if !isCached {
+		parsed = p.format.parseEntry(r)
+		p.entries[r] = parsed
+	}
+	return parsed
+}
+
 // parseEntries identifies the parts and the kind of each row.
-func (f moneyFormat) parseEntries(rows []row) []entry {
+func (p rowParser) parseEntries(rows []row) []entry {
 	var entries []entry
 	for _, r := range rows {
 		if match := taxAndBalance.FindStringSubmatch(r.text); match != nil {
-			entries = append(entries, f.parseEntry(row{text: match[1], reach: 1, y: r.y}))
+			entries = append(entries, p.parseRow(row{text: match[1], reach: 1, y: r.y}))
 			r.text = match[2]
 		}
-		entries = append(entries, f.parseEntry(r))
+		entries = append(entries, p.parseRow(r))
 		reclassifyLastEntry(entries)
 	}
 	return entries

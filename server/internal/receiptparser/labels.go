@@ -2,6 +2,7 @@ package receiptparser
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -77,15 +78,20 @@ var labelNoise = regexp.MustCompile(`\b[A-Za-z]\b|\b[EfC]\d|\dp\b|\([^()]*\)`)
 // classifyLabel returns the kind that the words of body announce, or kindText.
 func classifyLabel(body string) entryKind {
 	firstCell, otherCells, hasCells := strings.Cut(body, cellSeparator)
-	firstKind := matchLabelRules(createLabel(firstCell))
+	firstLabel := createLabel(firstCell)
+	firstKind := matchLabelRules(firstLabel)
 	// The totals can have a second column on their left, for the number of items or the savings.
 	if hasCells && (firstKind == kindNote || firstKind == kindSavingsTotal) && strings.ContainsAny(body, "123456789") {
 		if kind := matchLabelRules(createLabel(otherCells)); kind.isSummary() {
 			return kind
 		}
 	}
-	for _, text := range []string{body, labelNoise.ReplaceAllString(body, " ")} {
-		if kind := matchLabelRules(createLabel(text)); kind != kindText {
+	for _, text := range slices.Compact([]string{body, labelNoise.ReplaceAllString(body, " ")}) {
+		kind := firstKind
+		if label := createLabel(text); label != firstLabel {
+			kind = matchLabelRules(label)
+		}
+		if kind != kindText {
 			return kind
 		}
 	}

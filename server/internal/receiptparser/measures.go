@@ -135,7 +135,7 @@ func (f moneyFormat) parseCount(text string) *measure {
 	for index := start + 1; index < end-int(f.decimalPlaces)-1 && found.count == 0; index++ {
 		found.unitPrices = append(found.unitPrices, float64(f.parseNumber(text[index:end])))
 	}
-	if match := leadingDigits.FindStringSubmatch(text); match != nil && (found.count > 0 || strings.ContainsAny(text[:start], "0123456789")) {
+	if match := leadingDigits.FindStringSubmatch(text); match != nil && (found.count > 0 || containsDigit(text[:start])) {
 		found.leadingDigits = strings.TrimLeft(match[1], "0")
 	}
 	return &found

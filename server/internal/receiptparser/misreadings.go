@@ -36,8 +36,11 @@ var (
 
 // repairNumbers corrects the recogniser's usual faults in amounts and weights.
 func (f moneyFormat) repairNumbers(text string) string {
+	if !containsDigit(text) {
+		return text
+	}
 	text = lettersInNumber.ReplaceAllStringFunc(text, func(number string) string {
-		if !strings.ContainsAny(number, "0123456789") {
+		if !containsDigit(number) {
 			return number
 		}
 		return digitLookalikes.Replace(number)

@@ -90,6 +90,9 @@ type printedAmount struct {
 
 // splitAmount separates the amount at the end of text from the body before it.
 func (f moneyFormat) splitAmount(text string) (body string, amount printedAmount, hasAmount bool) {
+	if !containsDigit(text) {
+		return text, printedAmount{}, false
+	}
 	match := f.trailingAmount.FindStringSubmatch(text)
 	if match == nil || unitSuffix.MatchString(match[5]) {
 		return text, printedAmount{}, false

@@ -75,16 +75,17 @@ func (p *Parser) Parse(pages [][]ocr.TextBox, options Options) Receipt {
 		texts = append(texts, textBox.Text)
 	}
 	format := chooseMoneyFormat(options.Currency, texts)
+	rows := rowParser{format: format, entries: make(map[row]entry)}
 	pageRows := make([][]row, len(pages))
 	for index, page := range pages {
-		pageRows[index] = format.buildRows(page)
+		pageRows[index] = rows.buildRows(page)
 	}
 	reader := receiptReader{format: format, options: options, matcher: p.matcher, matches: make(map[string]namematch.Match)}
 	merged := format.mergePages(pageRows)
-	receipt := reader.readRows(merged)
+	receipt := reader.readRows(merged, rows.parseEntries(merged))
 	// Equal rows on both sides of a join are either an overlap or a repeat purchase. The total decides.
 	if joined := slices.Concat(pageRows...); !receipt.IsReconciled && len(joined) > len(merged) {
-		if alternative := reader.readRows(joined); alternative.IsReconciled {
+		if alternative := reader.readRows(joined, rows.parseEntries(joined)); alternative.IsReconciled {
 			return alternative
 		}
 	}

@@ -18,8 +18,8 @@ type receiptReader struct {
 	matches map[string]namematch.Match
 }
 
-func (r receiptReader) readRows(rows []row) Receipt {
-	parts := splitSections(r.format.parseEntries(rows), r.isCertainFood)
+func (r receiptReader) readRows(rows []row, entries []entry) Receipt {
+	parts := splitSections(entries, r.isCertainFood)
 	if !r.format.hasReceiptLayout(parts) {
 		return Receipt{}
 	}

@@ -25,14 +25,14 @@ type margins struct {
 }
 
 // buildRows returns the rows of one page, without the text that lies beside the receipt.
-func (f moneyFormat) buildRows(textBoxes []ocr.TextBox) []row {
+func (p rowParser) buildRows(textBoxes []ocr.TextBox) []row {
 	groups := groupIntoRows(textBoxes)
-	pageMargins, hasAmounts := f.findMargins(groups)
+	pageMargins, hasAmounts := p.format.findMargins(groups)
 	if hasAmounts {
 		for index, group := range groups {
 			groups[index] = slices.DeleteFunc(group, pageMargins.excludesBox)
 		}
-		groups = f.alignAmounts(groups, pageMargins)
+		groups = p.alignAmounts(groups, pageMargins)
 	}
 	rows := make([]row, len(groups))
 	for index, group := range groups {

@@ -20,7 +20,7 @@ var (
 func findDiscountedItem(e entry, items []*item, above *item) *item {
 	codes := codeDigits.FindAllString(e.body, -1)
 	withCode := slices.DeleteFunc(slices.Clone(items), func(candidate *item) bool {
-		return !slices.ContainsFunc(codeDigits.FindAllString(candidate.rawText, -1), func(code string) bool { return slices.Contains(codes, code) })
+		return len(codes) == 0 || !slices.ContainsFunc(codeDigits.FindAllString(candidate.rawText, -1), func(code string) bool { return slices.Contains(codes, code) })
 	})
 	isBelow := func(candidate *item) bool { return above != nil && candidate.first > above.first }
 	if len(withCode) > 0 {

@@ -84,3 +84,7 @@ func countMatches[T any](values []T, isMatch func(T) bool) int {
 	}
 	return count
 }
+
+func containsDigit(text string) bool {
+	return strings.ContainsAny(text, "0123456789")
+}
