@@ -33,7 +33,7 @@ type pairing struct {
 	amountIndex, groupIndex int
 	// y is that of the amount, and offset its distance below the row.
 	y, offset float64
-	// contentCost is 0 until hasContentCost is set, because it takes two parses to compute.
+	// contentCost is 0 until hasContentCost is set, because it is slow to compute.
 	contentCost    float64
 	hasContentCost bool
 	// cost is that of the cheapest path that ends with this pairing, and previous its predecessor there.
@@ -162,14 +162,15 @@ func computeOffsetCost(offset, previousOffset, distance float64) float64 {
 // computeContentCost is the cost of an amount on a row whose text makes one unlikely.
 func (p rowParser) computeContentCost(alone, paired row) float64 {
 	with := p.parseRow(paired)
-	switch without := p.parseRow(alone); {
+	body, printed, hasAmount := p.format.splitAmount(p.format.repairNumbers(alone.text))
+	switch kindAlone := classifyRow(alone.text, body, printed.value, hasAmount); {
 	case with.kind == kindDetail && with.measure != nil && with.measure.explainsAmount(with.amount):
 		return 0
 	case with.kind == kindDetail && with.measure != nil && with.measure.computeAmount() > 0:
 		return unlikelyContentCost
-	case without.kind == kindHeader || without.kind == kindNote || with.kind == kindDetail:
+	case kindAlone == kindHeader || kindAlone == kindNote || with.kind == kindDetail:
 		return unlikelyContentCost / 2
-	case with.amount < 0 && without.kind == kindText:
+	case with.amount < 0 && p.parseRow(alone).kind == kindText:
 		return unlikelyContentCost / 4
 	default:
 		return 0

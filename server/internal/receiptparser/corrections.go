@@ -39,7 +39,7 @@ func listCorrections(b *basket) []correction {
 		corrections = append(corrections, listPriceCorrections(current, b.items)...)
 	}
 	for _, d := range b.ignored {
-		if d.class != classRemainder && d.class != classSigned && d.amount > 0 {
+		if d.class != classRemainder && d.class != classSigned && d.amount > 0 && !d.isShare {
 			corrections = append(corrections, correction{change: -d.amount, cost: supportedCost, apply: func() { b.discounts = append(b.discounts, d) }})
 		}
 	}
@@ -86,7 +86,7 @@ func listPriceCorrections(current *item, items []*item) []correction {
 // that is not to be subtracted.
 func listDiscountCorrections(b *basket, index int) []correction {
 	d := b.discounts[index]
-	if d.amount == 0 {
+	if d.amount == 0 || d.isShare {
 		return nil
 	}
 	createCorrection := func(amount money, cost int) correction {

@@ -89,3 +89,9 @@ func TestParseFlagsAWeightThatDoesNotGiveItsPrice(t *testing.T) {
 		t.Error("NeedsReview = false, expected true")
 	}
 }
+
+func TestParseDoesNotCorrectOneShareOfAMultibuy(t *testing.T) {
+	receipt := parseRows(t, "GBP", "HAM|2.25", "BRIE|2.25", "2 for £3.50|-1.00", "BEEF|4.62", "TOTAL|8.02")
+
+	assertLines(t, receipt, "HAM 1.75", "BRIE 1.75", "BEEF 4.52")
+}

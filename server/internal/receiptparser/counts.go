@@ -1,6 +1,11 @@
 package receiptparser
 
-import "regexp"
+import (
+	"cmp"
+	"math"
+	"regexp"
+	"strings"
+)
 
 // leadingNumber splits a description into a number, an optional multiplication sign and the rest.
 var leadingNumber = regexp.MustCompile(`^(\d{1,2})(?:[.,]0+)?( ?[xX×*@])? +(\S.*)$`)
@@ -50,9 +55,14 @@ func extractCount(purchased *item, column numberColumn) int {
 		if count = m.findCount(purchased.price); count == 0 {
 			count = m.count
 		}
+		// A stray digit before the count, as in "82 @ 1.00" for 2.00, multiplies out to far more than the price.
+		if count >= 10 && purchased.price > 0 && m.computeAmount() > 3*purchased.price {
+			count, purchased.isCountUncertain = int(math.Round(float64(purchased.price)/m.unitPrices[0])), true
+		}
 	}
-	if match := bracketedCount.FindStringSubmatch(purchased.rawText); match != nil && count == 0 {
-		count = parseInteger(match[1])
+	if match := bracketedCount.FindStringSubmatch(purchased.rawText); match != nil {
+		count = cmp.Or(count, parseInteger(match[1]))
+		purchased.description = strings.TrimPrefix(purchased.description, "("+match[1]+") ")
 	}
 	match := leadingNumber.FindStringSubmatch(purchased.description)
 	if match == nil {
@@ -65,7 +75,7 @@ func extractCount(purchased *item, column numberColumn) int {
 	switch {
 	case column == columnLineNumbers:
 		purchased.description = match[3]
-	case isCount:
+	case isCount && number > 0:
 		purchased.description = match[3]
 		if count == 0 {
 			count = number

@@ -37,6 +37,15 @@ type discount struct {
 	text string
 	// isDetached is true when the discount's position says nothing about its items.
 	isDetached bool
+	// isShare is true for a part of a printed saving, which the total cannot correct on its own.
+	isShare bool
+	// rowIndex is its index among the purchase entries, unless it is detached.
+	rowIndex int
+}
+
+// canBelongTo reports whether set includes the discount's target, if it has one.
+func (d discount) canBelongTo(set []*item) bool {
+	return d.target == nil || slices.Contains(set, d.target)
 }
 
 var (
@@ -89,7 +98,7 @@ func collectItemDiscounts(parts sections, items []*item) []discount {
 		if (e.kind != kindDiscount && e.kind != kindSavingNotice) || (above == nil && e.amount >= 0) {
 			continue
 		}
-		found := discount{amount: e.amount.abs(), text: e.body, isDetached: index >= listStart}
+		found := discount{amount: e.amount.abs(), text: e.body, isDetached: index >= listStart, rowIndex: index}
 		if found.isDetached {
 			above = nil
 		}
@@ -181,8 +190,12 @@ func classifyDiscount(e entry, target *item, entries []entry) discountClass {
 }
 
 func haveSameLabel(first, second string) bool {
+	return first == second || areSimilarLabels(createLabel(first), createLabel(second))
+}
+
+func areSimilarLabels(first, second string) bool {
 	const minSimilarity = 0.75
-	return computeSimilarity(createLabel(first), createLabel(second)) >= minSimilarity
+	return computeSimilarity(first, second) >= minSimilarity
 }
 
 // markIncludedSavings finds the discounts that lead from an item's regular price to its printed price.

@@ -15,9 +15,10 @@ var (
 	// marketAddress matches an address that is named after a market.
 	marketAddress = regexp.MustCompile(`(?i)market (?:st|street|place|pl|square|sq|road|rd|way|lane)\b`)
 	// otherTradeWords matches the words by which a shop that sells little or no food describes itself.
+	// A supermarket prints "pharmacy" too, before that department's telephone number.
 	otherTradeWords = regexp.MustCompile(`(?i)hardware|\bdiy\b|home improvement|builders|timber|lumber|garden cent|\bauto(?:motive| parts)|motors?\b|` +
 		`fashion|clothing|apparel|outfitters|boutique|footwear|jewel+ery|jewelry|furniture|electronics|stationer|\bbook(?:s|shop|store)?\b|` +
-		`pharmacy|chemist|salon|cosmetics|parking|car park|\bpump\b|pet (?:shop|store|supplies)`)
+		`pharmacy\D*$|chemist|salon|cosmetics|parking|car park|\bpump\b|pet (?:shop|store|supplies)`)
 	// tableServiceWords matches what a restaurant's bill prints and a shop's receipt does not.
 	tableServiceWords = regexp.MustCompile(`(?i)\b(?:table|tbl|guests?|covers?|pax|seat)(?: no| count)?[ .:#]*\d{1,3}\b|` +
 		`\b(?:server|waiter|waitress|gratuity|dine[ -]?in|eat[ -]in|restaurant|restoran|bistro|service charge|suggested tip|drive[ -]?thru|take[ -]?(?:out|away))\b`)

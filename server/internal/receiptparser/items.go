@@ -27,6 +27,8 @@ type item struct {
 	expiryText string
 	// isPriceUncertain is true when price was computed or corrected rather than read.
 	isPriceUncertain bool
+	// isCountUncertain is true when the number of packs was computed rather than read.
+	isCountUncertain bool
 	// match is what the description names, before the context of the line is considered.
 	match namematch.Match
 }
@@ -47,6 +49,18 @@ func (i *item) getWeight(netPrice money) (weight decimal.Decimal, isCertain bool
 // hasProvenMeasure reports whether the item's weight or count multiplies out to its price.
 func (i *item) hasProvenMeasure() bool {
 	return i.measure != nil && i.measure.explainsAmount(i.price)
+}
+
+// countPacks returns the count that multiplies out to the item's price, or 1.
+func (i *item) countPacks() int {
+	if i.hasProvenMeasure() && !i.measure.isWeight() {
+		return i.measure.findCount(i.price)
+	}
+	return 1
+}
+
+func (i *item) computePackPrice() money {
+	return i.price / money(i.countPacks())
 }
 
 // assembleItems folds the purchase entries into products. A row of text that belongs to no priced product

@@ -1,13 +1,8 @@
 package receiptparser
 
-import (
-	"math"
-	"strings"
-)
+import "math"
 
 const (
-	// A till that wraps descriptions, rather than truncating them, wraps at a length in this range or above.
-	minWrapLength, maxWrapLength = 22, 28
 	// maxFragmentLetterCount is the length up to which a row can be the remains of another script.
 	maxFragmentLetterCount = 6
 	// sameRowDistance is the vertical distance, in box heights, within which two rows are one printed line.
@@ -123,6 +118,9 @@ func (a assembly) joinAmount(amountIndex, textIndex int) {
 			joined.appendText(e)
 		}
 	}
+	if priced.measure == nil && textIndex < amountIndex && sizePattern.MatchString(priced.description) {
+		joined.description += " " + priced.description
+	}
 	joined.rawText += cellSeparator + priced.text
 }
 
@@ -155,46 +153,4 @@ func (a assembly) addPacks(index int) {
 func (i *item) appendText(e entry) {
 	i.description += " " + e.description
 	i.rawText += cellSeparator + e.text
-}
-
-// joinWrappedText adds each unpriced row to the description that it continues or begins.
-func (a assembly) joinWrappedText() {
-	wrapLength := a.estimateWrapLength()
-	// A row has wrapped when the next word would not have fitted on it.
-	hasWrapped := func(upper, lower entry) bool {
-		nextWord, _, _ := strings.Cut(lower.description, " ")
-		return upper.kind != kindDetail && len(upper.description)+1+len(nextWord) >= wrapLength
-	}
-	for index, e := range a.entries {
-		above, below := a.getOwner(index-1), a.getOwner(index+1)
-		if !a.isFreeText(index) || above == nil || findCode(e.text) != "" {
-			continue
-		}
-		if hasWrapped(a.entries[index-1], e) {
-			above.appendText(e)
-			above.last, a.owners[index] = index, above
-		} else if below != nil && len(e.description) >= minWrapLength && hasWrapped(e, a.entries[index+1]) {
-			below.description, below.rawText = e.description+" "+below.description, e.text+cellSeparator+below.rawText
-			below.first, a.owners[index] = index, below
-		}
-	}
-}
-
-// estimateWrapLength returns a little less than the longest priced row, to allow for misread characters.
-func (a assembly) estimateWrapLength() int {
-	const slack = 4
-	longest, pricedCount, continuationCount := 0, 0, 0
-	for index, e := range a.entries {
-		if a.owners[index] != nil {
-			longest = max(longest, len(e.description))
-			pricedCount++
-		} else if a.isFreeText(index) && a.getOwner(index-1) != nil && findCode(e.text) == "" {
-			continuationCount++
-		}
-	}
-	// Many unpriced rows under priced ones are wrapped names even when the column is narrow.
-	if continuationCount >= 3 && 4*continuationCount >= pricedCount {
-		return min(longest-slack, maxWrapLength)
-	}
-	return min(max(longest-slack, minWrapLength), maxWrapLength)
 }

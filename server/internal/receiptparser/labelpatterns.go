@@ -129,7 +129,10 @@ var digitInWord = regexp.MustCompile(`[A-Za-z][0158][A-Za-z]{2}|[A-Za-z]{2}[0158
 
 // createLabel returns the letters of text, with misread keywords corrected.
 func createLabel(text string) string {
-	words := listWords(digitInWord.ReplaceAllStringFunc(text, letterLookalikes.Replace))
+	if containsDigit(text) {
+		text = digitInWord.ReplaceAllStringFunc(text, letterLookalikes.Replace)
+	}
+	words := listWords(text)
 	for index, word := range words {
 		words[index] = correctWord(word)
 	}

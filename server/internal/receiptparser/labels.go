@@ -60,13 +60,13 @@ var labelRules = []labelRule{
 		`ambient beverages liquor household pantry bulk natural general gen miscellaneous misc hba hbc nonfood home apparel clothing kitchen cleaning pet pets `+
 		`pharmacy drugstore toys stationery personalcare snacks fruitveg fruitandveg bakedgoods fridge freezer cupboard `+
 		`health beauty cosmetics toiletries laundry electronics hardware`,
-		`food foods dept department merchandise fresh commercial instore service and items your supplies care essentials`)},
+		`food foods dept department merch merchandise fresh commercial instore service and items your supplies care essentials`)},
 }
 
 // isFeeLabel matches a charge that is part of the total but is not a product.
 var isFeeLabel = matchPart(`^crv ^(a|c|e|f|t)crv deposit ^(btl|bottle|can)dep pfand statiegeld consigne ` +
 	`(bag|recycling|recycle|enviro|environmental|eco|service|delivery|card|handling)(fee|charge|levy|tax) ^(delivery|shipping)(cost|handling|$) ^(|driver)tip$
-		surcharge redemptionval donation ^carrierbag`)
+		surcharge redem(|p|ption)val donation ^carrierbag`)
 
 func isFee(candidate *item) bool {
 	return isFeeLabel(createLabel(candidate.description))

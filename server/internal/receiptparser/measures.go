@@ -52,8 +52,11 @@ var (
 
 // hasDescription reports whether text has words other than flags and those of a measure.
 func hasDescription(text string) bool {
+	if containsDigit(text) {
+		text = digitsInWord.ReplaceAllStringFunc(text, lowerCaseLookalikes.Replace)
+	}
 	letterCount := 0
-	for _, word := range listWords(digitsInWord.ReplaceAllStringFunc(text, lowerCaseLookalikes.Replace)) {
+	for _, word := range listWords(text) {
 		if len(word) > 1 && !isMeasureWord(word) {
 			letterCount += len(word)
 		}
@@ -63,6 +66,9 @@ func hasDescription(text string) bool {
 
 // splitPricedMeasure is splitMeasure for a row whose amount can show which numbers are the measure.
 func (f moneyFormat) splitPricedMeasure(body string, amount money) (description string, found *measure) {
+	if !containsDigit(body) {
+		return body, nil
+	}
 	description, found = f.splitMeasure(body)
 	name, inColumns := f.splitNumberColumns(body, amount)
 	if inColumns == nil {

@@ -53,7 +53,7 @@ type Line struct {
 	// Price is the amount paid for the whole line, after discounts.
 	Price         *decimal.Decimal
 	PrintedExpiry *time.Time
-	// NeedsReview is true when the food, the price or the weight is uncertain.
+	// NeedsReview is true when the food, the price, the weight or the count is uncertain.
 	NeedsReview bool
 }
 

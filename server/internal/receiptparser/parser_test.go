@@ -155,3 +155,9 @@ func TestParseMergesPages(t *testing.T) {
 		})
 	}
 }
+
+func TestParseReadsAShopThatListsItsPharmacy(t *testing.T) {
+	page := layOutPage("ORCHARD", "Pharmacy 555-0100", "MILK|3.00", "SHAMPOO|4.00", "BATTERIES|5.00", "TOTAL|12.00")
+
+	assertLines(t, parsePages(t, createOptions("USD"), page), "MILK 3.00", "SHAMPOO 4.00", "BATTERIES 5.00")
+}

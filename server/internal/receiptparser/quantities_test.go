@@ -29,6 +29,8 @@ func TestParseComputesQuantities(t *testing.T) {
 		{"GBP", "485 g", []string{"CARROTS|0.29", "0.485 kg @ 60.60/kg"}},
 		{"GBP", "485 g", []string{"CARROTS|0.29", "485 kg @ 9.99/kg"}},
 		{"USD", "585 g", []string{"PEARS|2.00", "129 lb @ 2.99 /lb"}},
+		{"USD", "12.02 kg", []string{"TURKEY|26.50", "26.50 lb @ 1.00 /lb"}},
+		{"AED", "640 g", []string{"PEARS", "20001234567890.640KG X 5.00|3.20"}},
 		{"GBP", "12 pcs", []string{"EGGS 12PK|2.00"}},
 		{"GBP", "12 pcs", []string{"12 Eggs|2.00"}},
 		{"NZD", "10 pcs", []string{"EGGS 10S|2.00"}},
@@ -78,5 +80,21 @@ func TestParseReadsDecimalCommas(t *testing.T) {
 	assertLines(t, receipt, "BANANAS 0.91")
 	if actual := receipt.Lines[0].Quantity.String(); actual != "456 g" {
 		t.Errorf("Quantity = %s, expected 456 g", actual)
+	}
+}
+
+func TestParseReplacesAnImplausibleQuantityAndFlagsIt(t *testing.T) {
+	cases := []struct{ measure, expected string }{
+		{"310.500 kg @ 2.00/kg", "500 g"},
+		{"82 @ 0.50", "1 kg"},
+	}
+	for _, testCase := range cases {
+		t.Run(testCase.measure, func(t *testing.T) {
+			line := parseRows(t, "GBP", "CARROTS 500G|1.00", testCase.measure, "BREAD|0.95", "TOTAL|1.95").Lines[0]
+
+			if line.Quantity.String() != testCase.expected || !line.NeedsReview {
+				t.Errorf("Quantity = %s, NeedsReview = %t, expected %s, true", line.Quantity, line.NeedsReview, testCase.expected)
+			}
+		})
 	}
 }

@@ -23,6 +23,7 @@ func (r receiptReader) readRows(rows []row, entries []entry) Receipt {
 	if !r.format.hasReceiptLayout(parts) {
 		return Receipt{}
 	}
+	resolveFinalLetters(parts.purchases)
 	items := removeVoidedItems(parts.purchases, assembleItems(parts.purchases))
 	items = slices.DeleteFunc(items, func(candidate *item) bool { return !r.isProduct(candidate, parts.purchases) })
 	for _, candidate := range items {
@@ -83,7 +84,7 @@ func (r receiptReader) createLine(purchased *item, column numberColumn, netPrice
 		Match:         match,
 		Count:         decimal.NewFromInt(int64(count)),
 		PrintedExpiry: findExpiryDate(purchased.expiryText, r.options.Currency, purchasedOn),
-		NeedsReview:   match.NeedsReview || purchased.isPriceUncertain || purchased.price == 0 || !isWeightCertain,
+		NeedsReview:   match.NeedsReview || purchased.isPriceUncertain || purchased.price == 0 || !isWeightCertain || purchased.isCountUncertain,
 	}
 	if weight.IsPositive() {
 		line.Quantity = convertWeight(weight, purchased.measure.weightUnit, r.options.Currency)

@@ -10,6 +10,7 @@ type reinterpretation func(b *basket, index int) (found correction, isPossible b
 func listReinterpretations(b *basket, reinterpret reinterpretation) []correction {
 	var corrections []correction
 	var groups [][]correction
+	var groupLabels []string
 	for index, current := range b.items {
 		if isUnpriced(current) || current.hasProvenMeasure() {
 			continue
@@ -19,11 +20,12 @@ func listReinterpretations(b *basket, reinterpret reinterpretation) []correction
 			continue
 		}
 		corrections = append(corrections, found)
-		groupIndex := slices.IndexFunc(groups, func(group []correction) bool { return haveSameLabel(group[0].subject.description, current.description) })
+		label := createLabel(current.description)
+		groupIndex := slices.IndexFunc(groupLabels, func(other string) bool { return areSimilarLabels(other, label) })
 		if groupIndex >= 0 {
 			groups[groupIndex] = append(groups[groupIndex], found)
 		} else if isDoubtful(current) {
-			groups = append(groups, []correction{found})
+			groups, groupLabels = append(groups, []correction{found}), append(groupLabels, label)
 		}
 	}
 	for _, group := range groups {
@@ -86,7 +88,6 @@ func createConversion(b *basket, index int) (found correction, isPossible bool) 
 // resemblesDiscount reports whether current is indented under target, or states the rate or the price
 // that it would leave if it were subtracted from target.
 func resemblesDiscount(current, target *item) bool {
-	const minIndent = 0.6
 	return (current.indent >= target.indent+minIndent && current.match.NeedsReview) ||
 		isRateOf(current.rawText, current.price, target.price) || current.regularPrice == target.price-current.price
 }

@@ -18,6 +18,12 @@ var (
 	priceBeforeOffer = regexp.MustCompile(`(?i)(?:%|[.,]\d\d) *[o0a]ff ?[$£€]\d*[.,]\d\d$`)
 	// taxOnBase matches a tax row that states its rate and the amount taxed, whatever names the region.
 	taxOnBase = regexp.MustCompile(`(?i)(?:` + strings.Join(strings.Fields(taxWords), "|") + `)[ \d.,@]*% *(?:on|of)\b`)
+	// regionalTax matches a sales tax under the abbreviation of its state or province.
+	regionalTax = regexp.MustCompile(`(?i)^[a-z]{2} [\d.% ]*(?:sales|state) ?tax\b`)
+	// maskedNumber matches the number of a loyalty card that shows only its last digits.
+	maskedNumber = regexp.MustCompile(`(?:[*×#]{3}|[xX]{4}) ?\d{2,6}$`)
+	// isCustomerLabel matches the greeting of a loyalty scheme's member, whatever names the scheme.
+	isCustomerLabel = matchPart(`(reward|rewards|loyalty|plus|club|card|value|valued|preferred|advantage)(customer|member)$`)
 	// taxRate matches the percentage by which a tax row with an unknown label is recognised.
 	taxRate = regexp.MustCompile(`\d *%`)
 	// isReducedPriceLabel matches a label that some tills give to a reduction and others to the price after it.
@@ -33,13 +39,15 @@ func classifyRow(text, body string, amount money, hasAmount bool) entryKind {
 		return kindNote
 	case hasAmount && priceBeforeOffer.MatchString(text):
 		return kindRegularPrice
-	case hasAmount && taxOnBase.MatchString(body):
+	case hasAmount && (regionalTax.MatchString(body) || (strings.Contains(body, "%") && taxOnBase.MatchString(body))):
 		return kindTax
 	case hasAmount && couponCodes.MatchString(body):
 		return kindDiscount
 	}
 	switch kind := classifyLabel(body); {
 	case kind == kindText && dateInRow.MatchString(text) && !expiryLabel.MatchString(text):
+		return kindNote
+	case kind == kindText && (maskedNumber.MatchString(text) || (!hasAmount && isCustomerLabel(createLabel(text)))):
 		return kindNote
 	case kind == kindDiscount && bracketedRow.MatchString(text):
 		return kindSavingNotice

@@ -7,6 +7,9 @@ import (
 	"larderly/server/internal/ocr"
 )
 
+// minIndent is the distance, in box heights, from which one row is indented under another.
+const minIndent = 0.6
+
 // row is one printed line.
 type row struct {
 	// text is the row's cells, joined by cellSeparator.

@@ -56,8 +56,9 @@ func findPurchasesEnd(entries []entry, firstPriced int, isFood foodPredicate) in
 			return end
 		}
 		for index := end; index < resumed; index++ {
-			// A payment before any total is a product with a payment's name, such as "Card".
-			if e := &entries[index]; isTender(*e) && e.amount > 0 && e.amount < sumPurchases(entries[firstPriced:resumed]) {
+			// A payment or a rate before any real total is a product with such a name: "Card" or "Total 0%".
+			e := &entries[index]
+			if (isTender(*e) || (isTotal(*e) && taxRate.MatchString(e.body))) && e.amount > 0 && e.amount < sumPurchases(entries[firstPriced:resumed]) {
 				e.kind = kindItem
 			} else if e.kind.isSummary() || e.kind == kindDiscount {
 				e.kind = kindNote

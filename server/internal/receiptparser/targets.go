@@ -8,7 +8,7 @@ import (
 )
 
 // offerWords are the words of an offer that name no product.
-var offerWords = createSet("for any buy get price each free inst instant store mfr mfg manufacturer vendor digital special member club sale less with and the more your extra fresh bonus reward rewards value cut drop plus loyalty")
+var offerWords = createSet("for any buy get price each free inst instant store mfr mfg manufacturer vendor digital special member club sale less with and the more your extra fresh bonus reward rewards value cut drop plus loyalty food foods")
 
 var (
 	codeDigits  = regexp.MustCompile(`\d{4,}`)

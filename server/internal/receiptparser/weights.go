@@ -12,6 +12,8 @@ var (
 	// weightPattern allows a gross weight in brackets, and the usual misreadings of "kg" and "lb".
 	weightPattern     = regexp.MustCompile(`(?i)(\d*[.,]\d{1,3}?|\d+?) *(?:\([\d., ]+\) *)?(k[g9qas]s?|[l1i|] ?bs?|oz|g(?:ms?)?\b)|(\d*[.,]\d{2,3})( +[1l]6\b| ?#)`)
 	weightUnitPattern = regexp.MustCompile(`^(?:kgs?|[l1]bs?|gms?|g)$`)
+	// codeBeforeWeight splits an item code from the weight that is joined to it.
+	codeBeforeWeight = regexp.MustCompile(`^(\d{4,})(\d[.,]\d{2,3})$`)
 	// weightColumn matches a weight that is apart from its rate, and has one decimal more than a price.
 	weightColumn = regexp.MustCompile(`  (\d{1,2}[.,]\d{3})$|^(\d[.,]\d{3})(?: ?[Kk][Gg])? +`)
 	// rateBeforeWeight matches the unit price in "1.99/kg x 0.456 kg".
@@ -36,6 +38,9 @@ func (f moneyFormat) splitWeight(body string) (description string, found *measur
 		number, unit := body[match[numberGroup]:match[numberGroup+1]], body[match[numberGroup+2]:match[numberGroup+3]]
 		before, after := body[:match[0]], body[match[1]:]
 		isFractional := parseDecimal(number).Exponent() <= -2
+		if joined := codeBeforeWeight.FindStringSubmatch(number); joined != nil {
+			before, number = before+joined[1], joined[2]
+		}
 		unitPrice := f.findRate(after)
 		// With a description before it and no "@" or "/", a weight is a pack size before a price column.
 		hasRate := unitPrice > 0 && (rateMarker.MatchString(after) || (isFractional && !hasDescription(before)))
@@ -99,11 +104,13 @@ func (m *measure) correctWeight(amounts ...money) (weight decimal.Decimal, isCer
 	explainsAmount := func(weight decimal.Decimal, unitPrices ...float64) bool {
 		return slices.ContainsFunc(amounts, (&measure{weight: weight, unitPrices: unitPrices}).explainsAmount)
 	}
-	if explainsAmount(m.weight, m.unitPrices...) {
+	// A turkey or a sack can exceed the usual limit, when its price confirms the weight.
+	const maxProvenWeight = 60
+	if explainsAmount(m.weight, m.unitPrices...) && (m.isPlausibleWeight() || m.weight.InexactFloat64() <= maxProvenWeight) {
 		return m.weight, true
 	}
 	alternatives := []decimal.Decimal{m.weight.Shift(-2), m.weight.Shift(-3)}
-	if exponent := m.weight.Exponent(); exponent < 0 && len(m.unitPrices) > 0 {
+	if exponent := m.weight.Exponent(); exponent < 0 && len(m.unitPrices) > 0 && m.isPlausibleWeight() {
 		isActualRate := func(rate money) bool { return explainsAmount(m.weight, float64(rate)) }
 		if slices.ContainsFunc(listMisreadNumbers(money(m.unitPrices[0])), isActualRate) {
 			return m.weight, true
@@ -118,13 +125,36 @@ func (m *measure) correctWeight(amounts ...money) (weight decimal.Decimal, isCer
 			return alternative, true
 		}
 	}
-	// Scales print two decimals for pounds and three for kilograms.
-	const maxWeight = 25
-	if m.weight.IsInteger() && m.weight.IntPart() > maxWeight && m.weightUnit != "oz" {
-		if m.weightUnit == "lb" {
-			return m.weight.Shift(-2), false
-		}
-		return m.weight.Shift(-3), false
+	if !m.isPlausibleWeight() {
+		return m.estimateWeight(amounts[0]), false
 	}
 	return m.weight, len(m.unitPrices) == 0
+}
+
+func (m *measure) isPlausibleWeight() bool {
+	const maxWeight, ouncesPerPound = 25, 16
+	return m.weight.InexactFloat64() <= maxWeight || (m.weightUnit == "oz" && m.weight.InexactFloat64() <= maxWeight*ouncesPerPound)
+}
+
+// estimateWeight replaces an implausible weight. It restores the decimal point, or else divides amount by
+// the rate, and returns zero when neither gives a plausible weight.
+func (m *measure) estimateWeight(amount money) decimal.Decimal {
+	// Scales print two decimals for pounds and three for kilograms.
+	decimalPlaces := int32(3)
+	if m.weightUnit == "lb" {
+		decimalPlaces = 2
+	}
+	var estimates []decimal.Decimal
+	if m.weight.IsInteger() {
+		estimates = append(estimates, m.weight.Shift(-decimalPlaces))
+	}
+	if len(m.unitPrices) > 0 && m.unitPrices[0] > 0 {
+		estimates = append(estimates, decimal.NewFromFloat(float64(amount)/m.unitPrices[0]).Round(decimalPlaces))
+	}
+	for _, estimate := range estimates {
+		if (&measure{weight: estimate, weightUnit: m.weightUnit}).isPlausibleWeight() {
+			return estimate
+		}
+	}
+	return decimal.Zero
 }
