@@ -74,3 +74,22 @@ func TestBlankFlagMatchesNothing(t *testing.T) {
 		t.Errorf("a blank flag matches %d foods", len(matches))
 	}
 }
+
+func TestFlagMatchesTheFoodOfAFormerSynonym(t *testing.T) {
+	catalogue, err := loadEntries(`
+  - { name: perch, formerSynonyms: [walleye] }
+  - { name: walleye }
+  - { name: cod }`)
+	if err != nil {
+		t.Fatal(err)
+	}
+
+	var names []string
+	for _, food := range catalogue.MatchFlag("walleye") {
+		names = append(names, food.Name)
+	}
+
+	if expected := []string{"perch", "walleye"}; !slices.Equal(names, expected) {
+		t.Errorf("MatchFlag = %q; expected %q", names, expected)
+	}
+}

@@ -76,10 +76,10 @@ func listFlagComponents(flagKey string) []string {
 	return componentsByFlag[flagKey]
 }
 
-// joinSynonyms returns food's synonyms as singular words, in a form that supports whole-word search.
+// joinSynonyms returns food's current and former synonyms as singular words, in a form that supports whole-word search.
 func joinSynonyms(food *Food) string {
 	var text strings.Builder
-	for _, synonym := range food.Synonyms {
+	for _, synonym := range slices.Concat(food.Synonyms, food.formerSynonyms) {
 		text.WriteString(" " + strings.Join(SplitSingularWords(synonym), " ") + " |")
 	}
 	return text.String()

@@ -36,6 +36,8 @@ type Food struct {
 	// DisplayName is the name as a shopper writes it ("Eggs").
 	DisplayName string
 	Synonyms    []string
+	// formerSynonyms now name other foods. Items stored by an earlier release under these names still refer to this food.
+	formerSynonyms []string
 	// Parent is the generic food of which this is a variety, or nil.
 	Parent *Food
 	// IsDistinctVariety is true when neither Parent nor a sibling can substitute for this food.

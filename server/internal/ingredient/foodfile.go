@@ -39,6 +39,7 @@ type inheritedFacts struct {
 type foodEntry struct {
 	Name           string   `yaml:"name"`
 	Synonyms       []string `yaml:"synonyms"`
+	FormerSynonyms []string `yaml:"formerSynonyms"`
 	Parent         string   `yaml:"parent"`
 	IsDistinct     bool     `yaml:"distinct"`
 	Contains       []string `yaml:"contains"`
@@ -105,6 +106,7 @@ func (e *foodEntry) buildFood(category string, parent *Food) (*Food, error) {
 		Name:               NormalizeName(e.Name),
 		DisplayName:        CapitalizeName(e.Name),
 		Synonyms:           e.Synonyms,
+		formerSynonyms:     e.FormerSynonyms,
 		Parent:             parent,
 		IsDistinctVariety:  e.IsDistinct,
 		Category:           category,

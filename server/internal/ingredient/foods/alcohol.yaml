@@ -37,8 +37,8 @@ foods:
       synonyms: [non-alcoholic beer] }
   - { name: cider, contains: [alcohol, sulphites], icon: 🍺, days: { opened: 1 }, pack: 500 ml, carb: 4,
       synonyms: [hard cider, dry cider, perry] }
-  - { name: hard seltzer, contains: [alcohol], icon: 🍹, days: { opened: 1 }, pack: 330 ml, carb: 5,
-      synonyms: [alcopop, hard lemonade, hard tea, vodka cooler] }
+  - { name: hard seltzer, contains: [alcohol], icon: 🍹, days: { opened: 1 }, pack: 330 ml, carb: 5, synonyms: [alcopop, hard lemonade,
+      hard tea, vodka cooler], formerSynonyms: [cocktail, premixed cocktail] }
   - { name: vodka, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94 }
   - { name: gin, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94 }
   - { name: rum, contains: [alcohol], icon: 🥃, days: { fridge: 1825, freezer: 1825, cupboard: 1825 }, pack: 700 ml, density: 0.94,

@@ -45,7 +45,7 @@ foods:
       light brown soft sugar] }
   - { name: muscovado sugar, parent: brown sugar }
   - { name: demerara sugar, parent: sugar, pack: 500 g, synonyms: [raw sugar, turbinado sugar] }
-  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo] }
+  - { name: palm sugar, parent: sugar, pack: 250 g, carb: 93, synonyms: [panela, piloncillo], formerSynonyms: [rock sugar] }
   - { name: jaggery, parent: palm sugar }
   - { name: coconut sugar, parent: palm sugar }
   - { name: icing sugar, icon: 🍬, density: 0.52, carb: 100, synonyms: [powdered sugar, confectioners sugar] }
@@ -79,13 +79,13 @@ foods:
       synonyms: [gelatin, leaf gelatine, gelatine leaves] }
   - { name: agar agar, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 30 g, density: 0.5, synonyms: [agar] }
   - { name: pectin, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 g, density: 0.9 }
-  - { name: vanilla extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, carb: 13,
-      synonyms: [vanilla, vanilla essence, vanilla paste, vanilla flavouring, vanilla flavoring, imitation vanilla, flavouring] }
+  - { name: vanilla extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, carb: 13, synonyms: [vanilla,
+      vanilla essence, vanilla paste, vanilla flavouring, vanilla flavoring, imitation vanilla] }
   - { name: vanilla pod, parent: vanilla extract, distinct: true, pack: 2 pcs, piece: 3, synonyms: [vanilla bean] }
   - { name: vanilla bean paste, parent: vanilla extract }
   - { name: almond extract, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9,
       synonyms: [almond essence] }
-  - { name: peppermint extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9 }
+  - { name: peppermint extract, icon: 🧁, days: { fridge: 365, cupboard: 730 }, pack: 60 ml, density: 0.9, synonyms: [flavouring] }
   - { name: lemon extract, parent: peppermint extract }
   - { name: rose water, icon: 🌹, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1 }
   - { name: orange blossom water, icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 100 ml, density: 1,
@@ -94,7 +94,7 @@ foods:
   - { name: sprinkles, contains: [soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, pack: 80 g, density: 0.9, carb: 90,
       synonyms: [cake decorations, hundreds and thousands] }
   - { name: icing, contains: [milk, soy], icon: 🧁, days: { fridge: 365, cupboard: 300, opened: 14 }, pack: 400 g, density: 0.9, carb: 70,
-      synonyms: [buttercream, royal icing, icing mixture] }
+      synonyms: [buttercream, royal icing, icing mixture], formerSynonyms: [fondant icing] }
   - { name: frosting, parent: icing }
   - { name: marzipan, contains: [tree_nut], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 65 }
   - { name: almond paste, parent: marzipan }
@@ -108,7 +108,7 @@ foods:
   - { name: cookie mix, parent: cake mix }
   - { name: cornbread mix, parent: cake mix, synonyms: [corn muffin mix] }
   - { name: pancake mix, contains: [wheat, milk, egg], icon: 🥞, days: { fridge: 365, cupboard: 270 }, density: 0.9, carb: 72,
-      synonyms: [batter mix, baking mix, pancake and waffle mix] }
+      synonyms: [batter mix, baking mix, pancake and waffle mix, buttermilk pancake mix, complete pancake mix] }
   - { name: waffle mix, parent: pancake mix }
   - { name: bread mix, contains: [wheat, soy], icon: 🧁, days: { fridge: 365, cupboard: 365 }, density: 0.9, carb: 68,
       synonyms: [pizza base mix] }
@@ -149,7 +149,8 @@ foods:
   - { name: millet flour, carb: 70, synonyms: [ragi flour, bajra flour, bajra atta] }
   - { name: oat flour, contains: [gluten], carb: 60 }
   - { name: tempura flour, contains: [wheat, egg], carb: 75, synonyms: [tempura batter mix, frying mix, tepung goreng] }
-  - { name: coating mix, contains: [wheat, milk, celery], pack: 150 g, carb: 70, synonyms: [breading mix, fish fry mix, seasoned coating] }
+  - { name: coating mix, contains: [wheat, milk, celery, soy], pack: 150 g, carb: 70, synonyms: [breading mix, fish fry mix,
+      seasoned coating] }
   - { name: citric acid, days: { fridge: 730, freezer: 730, cupboard: 730 }, pack: 100 g }
   - { name: psyllium husk, pack: 200 g, carb: 2, synonyms: [psyllium, isabgol] }
   - { name: cacao nibs, icon: 🍫, pack: 200 g, carb: 10 }
@@ -166,5 +167,5 @@ foods:
       synonyms: [hojas de tamal, hojas de maiz] }
   - { name: scone mix, parent: cake mix, distinct: true, synonyms: [biscuit mix] }
   - { name: cupcake mix, parent: cake mix }
-  - { name: rock sugar, parent: sugar, distinct: true }
+  - { name: rock sugar, parent: sugar }
   - { name: fondant icing, parent: icing, distinct: true, synonyms: [fondant, ready to roll icing, sugar paste] }

@@ -26,7 +26,7 @@ foods:
       synonyms: [dark rye bread] }
   - { name: pumpernickel, parent: rye bread }
   - { name: soda bread, parent: bread, distinct: true, contains: [milk], freeFrom: [soy], days: { cupboard: 3 }, pack: 400 g,
-      synonyms: [wheaten bread] }
+      synonyms: [wheaten bread, brown soda bread] }
   - { name: baguette, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { fridge: 3, cupboard: 2 }, pack: 1 pcs, piece: 250, carb: 52,
       synonyms: [french bread, french stick, baton, demi baguette] }
   - { name: ciabatta, parent: bread, distinct: true, freeFrom: [soy], icon: 🥖, days: { cupboard: 3 }, pack: 1 pcs, piece: 270, carb: 48,
@@ -76,20 +76,21 @@ foods:
   - { name: taco shells, aisle: 'Pasta, rice & grains', icon: 🌮, days: { fridge: 180, cupboard: 180, opened: 14 }, pack: 12 pcs, piece: 13, carb: 57,
       synonyms: [tostada shells] }
   - { name: tostadas, parent: taco shells }
-  - { name: poppadoms, aisle: 'Pasta, rice & grains', icon: 🫓, days: { fridge: 120, cupboard: 120, opened: 7 }, pack: 8 pcs, piece: 9, carb: 42,
-      synonyms: [papadums, papad] }
+  - { name: poppadoms, aisle: 'Pasta, rice & grains', icon: 🫓, days: { fridge: 120, cupboard: 120, opened: 7 }, pack: 8 pcs, piece: 9,
+      carb: 42, synonyms: [papadums, papad, appalam] }
   - { name: croutons, contains: [wheat, milk], aisle: Sauces & oils, icon: 🥗, days: { fridge: 150, cupboard: 150, opened: 30 }, pack: 100 g, density: 0.2, carb: 65 }
   - { name: bread dough, contains: [wheat], aisle: Frozen, location: freezer, days: { fridge: 3, freezer: 240, cupboard: 1 }, pack: 450 g,
       synonyms: [dough] }
   - { name: tortilla wraps, parent: tortillas, synonyms: [wraps, sandwich wraps] }
   - { name: potato bread, parent: bread, distinct: true, synonyms: [potato farls, potato scones] }
-  - { name: cheese bread, parent: bread, distinct: true, contains: [milk], pack: 400 g, synonyms: [pao de queijo] }
+  - { name: cheese bread, parent: bread, distinct: true, contains: [milk, egg], pack: 400 g, synonyms: [pao de queijo] }
   - { name: milk bread, parent: bread, contains: [milk, egg], pack: 400 g, synonyms: [shokupan, milk loaf] }
   - { name: olive bread, parent: bread, distinct: true, pack: 400 g }
-  - { name: pretzel buns, parent: bread rolls, synonyms: [pretzel rolls] }
+  - { name: pretzel buns, parent: bread rolls, contains: [milk], synonyms: [pretzel rolls] }
   - { name: soft pretzels, contains: [wheat, milk], icon: 🥨, pack: 4 pcs, piece: 85, carb: 60 }
   - { name: arepas, icon: 🫓, location: fridge, days: { fridge: 7, freezer: 90, cupboard: 1, opened: 3 }, pack: 400 g, carb: 35,
       synonyms: [sopes, gorditas] }
   - { name: injera, contains: [wheat], icon: 🫓, pack: 500 g, carb: 35 }
   - { name: cheese rolls, parent: bread rolls, distinct: true, contains: [milk], synonyms: [cheese topped rolls, cheese buns] }
   - { name: hawaiian rolls, parent: bread rolls, contains: [milk, egg] }
+  - { name: sesame bagels, parent: bagels, contains: [sesame], synonyms: [everything bagels, sesame seed bagels] }

@@ -43,7 +43,8 @@ foods:
   - { name: cinnamon rolls, contains: [wheat, egg, milk], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 85,
       synonyms: [cinnamon buns, cinnamon swirls, belgian buns] }
   - { name: iced buns, parent: cinnamon rolls, synonyms: [iced fingers] }
-  - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones] }
+  - { name: scones, contains: [wheat, egg, milk], pack: 4 pcs, piece: 65, synonyms: [fruit scones, cheese scones],
+      formerSynonyms: [buttermilk biscuits] }
   - { name: hot cross buns, contains: [wheat, egg, milk, soy], days: { cupboard: 5 }, pack: 4 pcs, piece: 70 }
   - { name: teacakes, parent: hot cross buns }
   - { name: pancakes, contains: [wheat, egg, milk], icon: 🥞, pack: 6 pcs, piece: 35, synonyms: [scotch pancakes] }
@@ -60,7 +61,8 @@ foods:
   - { name: pumpkin pie, contains: [wheat, egg, milk], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g, carb: 33 }
   - { name: pecan pie, contains: [wheat, egg, milk, tree_nut], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, pack: 600 g }
   - { name: mince pies, contains: [wheat, egg, milk, sulphites, tree_nut, alcohol], icon: 🥧, days: { fridge: 30, cupboard: 30 }, pack: 6 pcs, piece: 55 }
-  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g, synonyms: [fruit tart, treacle tart, apple tart, tarte tatin] }
+  - { name: tart, contains: [wheat, egg, milk], icon: 🥧, pack: 300 g, synonyms: [fruit tart, treacle tart, apple tart, tarte tatin],
+      formerSynonyms: [egg tarts] }
   - { name: jam tarts, parent: tart }
   - { name: custard tarts, parent: tart, synonyms: [pastel de nata, pasteis de nata, portuguese tarts, egg custards] }
   - { name: lemon tart, parent: tart }
@@ -72,7 +74,7 @@ foods:
   - { name: baklava, contains: [wheat, milk, tree_nut, honey], days: { fridge: 14, cupboard: 14 }, pack: 250 g }
   - { name: sweet pastries, contains: [wheat, egg, milk, tree_nut], icon: 🥐, days: { cupboard: 3 }, pack: 2 pcs, piece: 80,
       synonyms: [bear claws, palmiers, sweet bread, breakfast pastries, viennoiserie, kouign amann, kolache, ensaymada, pastry twists,
-      custard danish] }
+      custard danish], formerSynonyms: [pan dulce, conchas] }
   - { name: churros, contains: [wheat, egg, milk], days: { cupboard: 2 }, pack: 200 g }
   - { name: cannoli, contains: [wheat, egg, milk, tree_nut], location: fridge, days: { fridge: 2, cupboard: 1 }, pack: 200 g }
   - { name: fritters, contains: [wheat, egg, milk], icon: 🍩, days: { cupboard: 2 }, pack: 200 g, synonyms: [apple fritters] }
@@ -80,8 +82,8 @@ foods:
   - { name: traybake, contains: [wheat, egg, milk, soy, tree_nut], days: { fridge: 14, cupboard: 14 }, pack: 200 g,
       synonyms: [millionaire's shortbread, caramel slices] }
   - { name: moon cakes, contains: [wheat, egg, tree_nut, peanut, sesame], icon: 🥮, days: { fridge: 30, cupboard: 30 }, pack: 200 g }
-  - { name: indian sweets, contains: [milk, wheat, tree_nut], icon: 🍬, days: { fridge: 14, cupboard: 7 }, pack: 250 g,
-      synonyms: [ladoo, barfi, jalebi, soan papdi, rasgulla, rasmalai, kaju katli, mithai, peda] }
+  - { name: indian sweets, contains: [milk, wheat, tree_nut], icon: 🍬, days: { fridge: 14, cupboard: 7 }, pack: 250 g, synonyms: [ladoo,
+      barfi, jalebi, soan papdi, rasgulla, rasmalai, kaju katli, mithai, peda], formerSynonyms: [gulab jamun] }
   - { name: pie, contains: [wheat, egg, milk, beef, pork], icon: 🥧, location: fridge, days: { fridge: 4, freezer: 90, cupboard: 1 }, carb: 30 }
   - { name: cream pie, contains: [wheat, egg, milk, soy], icon: 🥧, location: fridge, days: { fridge: 3, freezer: 30, cupboard: 1 }, carb: 35, synonyms: [chocolate pie, custard pie] }
   - { name: key lime pie, parent: cream pie }
@@ -105,10 +107,13 @@ foods:
       pack: 2 pcs, piece: 100, carb: 40, synonyms: [vanilla slices, cream slices] }
   - { name: pecan pastries, parent: danish pastries, synonyms: [maple pecan plaits, pecan plaits, pecan danish] }
   - { name: rugelach, parent: sweet pastries }
-  - { name: kuih, contains: [wheat, egg, peanut], days: { fridge: 3, cupboard: 1 }, pack: 200 g, carb: 40, synonyms: [kueh, bibingka] }
+  - { name: kuih, contains: [wheat, egg, peanut, milk], days: { fridge: 3, cupboard: 1 }, pack: 200 g, carb: 40, synonyms: [kueh,
+      bibingka] }
   - { name: cake pops, parent: cake, distinct: true }
-  - { name: rice crispy cakes, contains: [milk, soy, gluten], days: { cupboard: 30 }, pack: 200 g, carb: 65, synonyms: [cornflake cakes] }
+  - { name: rice crispy cakes, contains: [milk, soy, gluten, gelatin], days: { cupboard: 30 }, pack: 200 g, carb: 65,
+      synonyms: [cornflake cakes] }
   - { name: egg tarts, parent: custard tarts }
   - { name: buttermilk biscuits, parent: scones, distinct: true }
   - { name: conchas, parent: sweet pastries, synonyms: [pan dulce] }
   - { name: gulab jamun, parent: indian sweets, distinct: true }
+  - { name: nanaimo bars, contains: [milk, egg, wheat, soy, tree_nut], carb: 55 }

@@ -41,7 +41,7 @@ foods:
   - { name: processed cheese, parent: cheese, distinct: true, days: { fridge: 21 }, pack: 200 g, carb: 6, synonyms: [cheese singles] }
   - { name: american cheese, parent: processed cheese }
   - { name: mozzarella, parent: cheese, distinct: true, days: { fridge: 21, opened: 4 }, pack: 125 g, piece: 125, carb: 2,
-      synonyms: [mozzarella cheese, buffalo mozzarella, pizza cheese] }
+      synonyms: [mozzarella cheese, buffalo mozzarella, pizza cheese], formerSynonyms: [oaxaca cheese] }
   - { name: burrata, parent: mozzarella, days: { fridge: 7, opened: 1 }, pack: 150 g, piece: 150 }
   - { name: bocconcini, parent: mozzarella, synonyms: [mozzarella pearls, ciliegine] }
   - { name: italian hard cheese, parent: cheese, distinct: true, contains: [rennet, egg], days: { fridge: 180, opened: 42 }, pack: 170 g, piece: 0, carb: 3,

@@ -34,7 +34,8 @@ foods:
   - { name: whipped cream, contains: [milk], days: { fridge: 21, opened: 0 }, pack: 250 g, density: 0.3, carb: 12,
       synonyms: [squirty cream, aerosol cream, whipped dairy topping, dairy whip] }
   - { name: whipped topping, parent: whipped cream }
-  - { name: sour cream, contains: [milk], days: { fridge: 21 }, density: 1, carb: 4, synonyms: [soured cream, smetana] }
+  - { name: sour cream, contains: [milk], days: { fridge: 21 }, density: 1, carb: 4, synonyms: [soured cream, smetana],
+      formerSynonyms: [crema, mexican crema] }
   - { name: creme fraiche, parent: sour cream, carb: 3 }
   - { name: coffee creamer, contains: [milk, soy], days: { fridge: 21, opened: 14 }, pack: 946 ml, carb: 33,
       synonyms: [creamer, coffee whitener] }
@@ -75,7 +76,7 @@ foods:
   - { name: milk powder, contains: [milk], aisle: Baking, location: cupboard, days: { fridge: 365, cupboard: 365, opened: 90 }, pack: 340 g, density: 0.5, carb: 50,
       synonyms: [powdered milk, dried milk, dry milk] }
   - { name: dulce de leche, contains: [milk], aisle: Baking, location: cupboard, days: { fridge: 365, cupboard: 365, opened: 14 },
-      pack: 397 g, density: 1.3, carb: 55, synonyms: [toffee sauce] }
+      pack: 397 g, density: 1.3, carb: 55, synonyms: [toffee sauce], formerSynonyms: [caramel] }
   - { name: caramel sauce, parent: dulce de leche }
   - { name: coffee milk, parent: milkshake, distinct: true }
   - { name: brandy butter, contains: [milk, alcohol], icon: 🧈, days: { fridge: 60, opened: 14 }, pack: 200 g, carb: 45 }

@@ -34,11 +34,11 @@ foods:
   - { name: chorizo, contains: [pork, milk], icon: 🌭, days: { fridge: 30, opened: 7 }, pack: 225 g, piece: 60, carb: 2,
       synonyms: [cooking chorizo, chorizo sausage, chorizo ring] }
   - { name: nduja, contains: [pork], days: { fridge: 60, opened: 14 }, pack: 90 g, density: 1 }
-  - { name: smoked sausage, contains: [pork, mustard], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
-      synonyms: [polish sausage, smoked pork sausage, kolbassa, knockwurst, ring sausage, rookworst] }
-  - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille] }
-  - { name: kielbasa, parent: smoked sausage }
-  - { name: kabanos, parent: smoked sausage, synonyms: [kabana] }
+  - { name: smoked sausage, contains: [pork, mustard, beef], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 300 g, piece: 100, carb: 3,
+      synonyms: [polish sausage, smoked pork sausage, kolbassa, knockwurst, ring sausage, rookworst], formerSynonyms: [summer sausage] }
+  - { name: andouille sausage, parent: smoked sausage, synonyms: [andouille], freeFrom: [beef] }
+  - { name: kielbasa, parent: smoked sausage, freeFrom: [beef] }
+  - { name: kabanos, parent: smoked sausage, synonyms: [kabana], freeFrom: [beef] }
   - { name: chinese sausage, contains: [pork, soy, wheat, alcohol], icon: 🌭, days: { fridge: 90, opened: 21 }, pack: 350 g, piece: 35, carb: 15,
       synonyms: [lap cheong] }
   - { name: hot dogs, contains: [pork, beef, poultry, milk, mustard, celery], icon: 🌭, days: { fridge: 14, opened: 7 }, pack: 350 g,
@@ -69,19 +69,19 @@ foods:
   - { name: parma ham, parent: prosciutto }
   - { name: pepperoni sticks, parent: pepperoni, synonyms: [pepperettes, salami sticks] }
   - { name: capicola, parent: prosciutto, distinct: true, synonyms: [coppa, capocollo] }
-  - { name: haslet, parent: deli meat, distinct: true, contains: [wheat], freeFrom: [beef, poultry, milk] }
+  - { name: haslet, parent: deli meat, distinct: true, contains: [wheat, soy, sulphites], freeFrom: [beef, poultry, milk] }
   - { name: head cheese, parent: deli meat, distinct: true, contains: [gelatin], synonyms: [brawn] }
   - { name: scrapple, contains: [pork, wheat], pack: 450 g, carb: 12 }
   - { name: salt pork, contains: [pork], days: { fridge: 30, opened: 14 }, pack: 340 g, synonyms: [fatback] }
-  - { name: longganisa, contains: [pork, soy], days: { fridge: 3, freezer: 60 }, pack: 340 g, carb: 12, synonyms: [longaniza] }
-  - { name: linguica, parent: smoked sausage, contains: [milk], synonyms: [portuguese sausage] }
-  - { name: char siu, contains: [pork, soy, wheat, honey], days: { fridge: 3 }, pack: 300 g, carb: 12,
+  - { name: longganisa, contains: [pork, soy, wheat], days: { fridge: 3, freezer: 60 }, pack: 340 g, carb: 12, synonyms: [longaniza] }
+  - { name: linguica, parent: smoked sausage, contains: [milk], synonyms: [portuguese sausage], freeFrom: [beef] }
+  - { name: char siu, contains: [pork, soy, wheat, honey, sesame, alcohol], days: { fridge: 3 }, pack: 300 g, carb: 12,
       synonyms: [barbecue pork, bbq pork, char siew] }
-  - { name: roast duck, contains: [poultry, soy, wheat], icon: 🦆, days: { fridge: 3 }, pack: 600 g, carb: 4,
+  - { name: roast duck, contains: [poultry, soy, wheat, sesame], icon: 🦆, days: { fridge: 3 }, pack: 600 g, carb: 4,
       synonyms: [peking duck, crispy duck, aromatic duck, bbq duck] }
   - { name: pork roll, contains: [pork], days: { fridge: 30, opened: 7 }, pack: 340 g, synonyms: [taylor ham] }
   - { name: vietnamese ham, contains: [pork, fish], days: { fridge: 14 }, pack: 400 g, carb: 4, synonyms: [cha lua, gio lua] }
   - { name: tocino, contains: [pork, soy], days: { fridge: 3, freezer: 120 }, pack: 340 g, carb: 20 }
   - { name: sucuk, contains: [beef], days: { fridge: 60, opened: 14 }, pack: 250 g, synonyms: [sujuk, soujouk] }
-  - { name: hot link sausages, parent: smoked sausage, contains: [beef], synonyms: [hot links] }
-  - { name: summer sausage, parent: smoked sausage, contains: [beef], days: { fridge: 90, opened: 21 } }
+  - { name: hot link sausages, parent: smoked sausage, synonyms: [hot links] }
+  - { name: summer sausage, parent: smoked sausage, days: { fridge: 90, opened: 21 } }

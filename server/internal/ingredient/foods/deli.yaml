@@ -14,8 +14,9 @@ foods:
   - { name: raita, parent: tzatziki }
   - { name: baba ganoush, contains: [sesame], icon: 🍆, carb: 5 }
   - { name: taramasalata, contains: [fish, wheat, egg], icon: 🥣, carb: 6 }
-  - { name: dip, contains: [milk, egg, mustard], icon: 🥣, days: { fridge: 14, opened: 7 }, carb: 6,
-      synonyms: [onion dip, ranch dip, french onion dip, dill dip, veggie dip, chive dip, sour cream and chive dip] }
+  - { name: dip, contains: [milk, egg, mustard], icon: 🥣, days: { fridge: 14, opened: 7 }, carb: 6, synonyms: [onion dip, ranch dip,
+      french onion dip, dill dip, veggie dip, chive dip, sour cream and chive dip], formerSynonyms: [cheese dip, queso dip, spinach dip,
+      nacho cheese] }
   - { name: sour cream dip, parent: dip }
   - { name: coleslaw, contains: [egg, mustard, milk], days: { fridge: 4 }, pack: 300 g, carb: 8, synonyms: [slaw, cole slaw] }
   - { name: coleslaw mix, aisle: Fruit & veg, pack: 400 g, density: 0.3, carb: 4, synonyms: [slaw mix] }
@@ -64,16 +65,17 @@ foods:
   - { name: ceviche, contains: [fish, shellfish], icon: 🐟, days: { fridge: 1, opened: 1 }, carb: 5 }
   - { name: sashimi, contains: [fish], icon: 🍣, days: { fridge: 1, opened: 1 }, carb: 0, synonyms: [salmon sashimi, tuna sashimi] }
   - { name: kimbap, parent: sushi, distinct: true, contains: [pork], synonyms: [gimbap] }
-  - { name: seafood salad, contains: [fish, shellfish, egg, mustard, wheat], days: { fridge: 3 }, synonyms: [crab salad] }
+  - { name: seafood salad, contains: [fish, shellfish, egg, mustard, wheat, soy, celery], days: { fridge: 3 }, synonyms: [crab salad] }
   - { name: cobb salad, contains: [egg, milk, poultry, pork, mustard], days: { fridge: 3 }, pack: 300 g, carb: 4, synonyms: [chef salad] }
-  - { name: quinoa salad, contains: [mustard], days: { fridge: 3 }, carb: 20 }
-  - { name: noodle salad, contains: [wheat, soy, sesame, peanut], days: { fridge: 3 }, carb: 22 }
-  - { name: broccoli salad, contains: [egg, mustard, pork, milk], days: { fridge: 3 } }
+  - { name: quinoa salad, contains: [mustard, milk], days: { fridge: 3 }, carb: 20 }
+  - { name: noodle salad, contains: [wheat, soy, sesame, peanut, egg], days: { fridge: 3 }, carb: 22 }
+  - { name: broccoli salad, contains: [egg, mustard, pork, milk, tree_nut], days: { fridge: 3 } }
   - { name: beetroot salad, contains: [mustard], synonyms: [beet salad] }
   - { name: deviled eggs, contains: [egg, mustard], icon: 🥚, days: { fridge: 3 }, carb: 1, synonyms: [devilled eggs] }
   - { name: pickled eggs, contains: [egg, sulphites], icon: 🥚, location: cupboard, days: { fridge: 365, freezer: 30, cupboard: 365,
       opened: 30 }, pack: 465 g, carb: 1 }
-  - { name: summer rolls, contains: [shellfish, fish, peanut, soy], days: { fridge: 1 }, carb: 20, synonyms: [rice paper rolls] }
+  - { name: summer rolls, contains: [shellfish, fish, peanut, soy, wheat, pork], days: { fridge: 1 }, carb: 20,
+      synonyms: [rice paper rolls] }
   - { name: peanut butter sandwich, parent: sandwich, distinct: true, contains: [peanut], freeFrom: [pork, poultry, meat, egg, mustard] }
   - { name: beef sandwich, parent: sandwich, distinct: true, contains: [beef], synonyms: [roast beef sandwich] }
   - { name: falafel wrap, parent: sandwich, distinct: true, contains: [sesame], freeFrom: [pork, poultry, meat] }

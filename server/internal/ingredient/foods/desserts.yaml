@@ -49,7 +49,7 @@ foods:
   - { name: mochi, contains: [milk, soy], aisle: Frozen, icon: 🍡, location: freezer, days: { fridge: 1, freezer: 180, opened: 0 },
       pack: 6 pcs, piece: 32, density: 0.55, carb: 45, synonyms: [daifuku] }
   - { name: tapioca pudding, parent: pudding, distinct: true }
-  - { name: bread pudding, parent: sponge pudding, distinct: true, synonyms: [bread and butter pudding] }
+  - { name: bread pudding, parent: sponge pudding, distinct: true, contains: [soy], synonyms: [bread and butter pudding] }
   - { name: banana pudding, parent: pudding, distinct: true }
   - { name: parfait, contains: [milk, wheat, tree_nut, honey], days: { fridge: 3 }, pack: 200 g, synonyms: [yogurt parfait] }
   - { name: grass jelly, location: cupboard, days: { fridge: 365, freezer: 30, cupboard: 365, opened: 3 }, pack: 540 g, carb: 5,

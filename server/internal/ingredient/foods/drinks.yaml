@@ -45,7 +45,7 @@ foods:
       synonyms: [protein drink, nutrition shake, meal replacement] }
   - { name: juice, aisle: Chilled, icon: 🧃, location: fridge, days: { fridge: 21, cupboard: 1, opened: 7 }, pack: 1 l, density: 1.04,
       carb: 11, synonyms: [fruit juice, tropical juice, juice drink, fruit drink, nectar, juice boxes, juice blend, berry juice,
-      breakfast juice, jugo] }
+      breakfast juice, jugo], formerSynonyms: [ginger shot, juice shot] }
   - { name: orange juice, parent: juice, distinct: true, icon: 🍊, carb: 10, synonyms: [oj] }
   - { name: apple juice, parent: juice, distinct: true, icon: 🍎 }
   - { name: apple cider, parent: apple juice }
@@ -71,14 +71,15 @@ foods:
       pack: 250 ml, density: 1.04, carb: 9, synonyms: [cappuccino, mocha, coffee drink, canned coffee] }
   - { name: latte, parent: iced coffee }
   - { name: cold brew coffee, parent: iced coffee, synonyms: [cold brew] }
-  - { name: horchata, contains: [milk], location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 5 }, pack: 1 l, carb: 12 }
+  - { name: horchata, contains: [milk, tree_nut], location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 5 }, pack: 1 l,
+      carb: 12 }
   - { name: agua fresca, location: fridge, days: { fridge: 5, freezer: 60, cupboard: 1, opened: 3 }, pack: 1 l, carb: 9 }
   - { name: cocktail mixer, pack: 1 l, carb: 25, synonyms: [margarita mix, daiquiri mix, sweet and sour mix] }
   - { name: bloody mary mix, contains: [celery, fish], icon: 🍅, pack: 1 l, carb: 5 }
   - { name: clamato, contains: [shellfish, celery], icon: 🍅, pack: 1 l, carb: 6, synonyms: [clamato juice] }
   - { name: yerba mate, pack: 460 ml, carb: 6 }
-  - { name: sparkling juice, parent: soft drink, distinct: true, pack: 750 ml,
-      synonyms: [sparkling cider, sparkling apple juice, sparkling grape juice] }
+  - { name: sparkling juice, parent: soft drink, distinct: true, contains: [sulphites], pack: 750 ml, synonyms: [sparkling cider,
+      sparkling apple juice, sparkling grape juice] }
   - { name: passion fruit juice, parent: juice, distinct: true, synonyms: [passion fruit drink, passion fruit nectar] }
   - { name: lychee juice, parent: juice, distinct: true, synonyms: [lychee drink] }
   - { name: watermelon juice, parent: juice, distinct: true }
@@ -87,5 +88,5 @@ foods:
   - { name: beetroot juice, parent: juice, distinct: true, synonyms: [beet juice] }
   - { name: sugarcane juice, parent: juice, distinct: true, synonyms: [sugar cane drink] }
   - { name: breakfast drink, contains: [milk, soy, gluten], icon: 🥛, pack: 750 ml, carb: 12, synonyms: [liquid breakfast] }
-  - { name: ginger shots, location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 }, pack: 60 ml, carb: 10,
-      synonyms: [juice shot, wellness shot, turmeric shot] }
+  - { name: ginger shots, parent: juice, distinct: true, location: fridge, days: { fridge: 21, freezer: 90, cupboard: 1, opened: 2 },
+      pack: 60 ml, carb: 10, synonyms: [juice shot, wellness shot, turmeric shot] }

@@ -7,7 +7,8 @@ defaults:
   pack: 6 pcs
   density: 1.03
 foods:
-  - { name: eggs, contains: [egg], piece: 55, carb: 0.7, synonyms: [hen's eggs, egg yolks, free range eggs, hard-boiled eggs, shell eggs] }
+  - { name: eggs, contains: [egg], piece: 55, carb: 0.7, synonyms: [hen's eggs, egg yolks, free range eggs, hard-boiled eggs, shell eggs],
+      formerSynonyms: [salted eggs, century eggs, preserved eggs] }
   - { name: duck eggs, parent: eggs, piece: 70 }
   - { name: quail eggs, parent: eggs, distinct: true, pack: 12 pcs, piece: 10 }
   - { name: egg whites, contains: [egg], days: { fridge: 7, cupboard: 1, opened: 3 }, pack: 500 g, piece: 33, carb: 0.7,

@@ -48,22 +48,22 @@ foods:
   - { name: corn dogs, contains: [wheat, milk, egg, soy, pork, poultry], icon: 🌭, piece: 75, carb: 26 }
   - { name: mozzarella sticks, contains: [milk, wheat, egg], icon: 🧀, pack: 250 g, piece: 22, carb: 26 }
   - { name: jalapeno poppers, parent: mozzarella sticks }
-  - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza bites] }
+  - { name: pizza rolls, contains: [wheat, milk, soy, pork], icon: 🍕, carb: 30, synonyms: [pizza bites], formerSynonyms: [pizza pockets] }
   - { name: acai, icon: 🫐, pack: 400 g, carb: 4, synonyms: [acai puree] }
   - { name: prawn toast, contains: [shellfish, wheat, sesame, egg, soy], icon: 🦐, pack: 200 g }
   - { name: fish and chips, parent: breaded fish, distinct: true }
   - { name: soup dumplings, parent: dumplings, synonyms: [xiao long bao] }
   - { name: vegetable dumplings, parent: dumplings, distinct: true, freeFrom: [pork, meat, shellfish],
       synonyms: [vegetable gyoza, veggie dumplings] }
-  - { name: lumpia, parent: spring rolls, contains: [pork] }
+  - { name: lumpia, parent: spring rolls, contains: [pork, shellfish] }
   - { name: crab rangoon, contains: [shellfish, fish, wheat, milk, egg, soy], pack: 250 g }
   - { name: scallion pancakes, contains: [wheat, soy, sesame], icon: 🫓, carb: 40, synonyms: [green onion pancakes, spring onion pancakes] }
   - { name: glutinous rice balls, contains: [sesame, peanut], icon: 🍡, pack: 400 g, carb: 50, synonyms: [tang yuan, sesame balls] }
   - { name: hush puppies, contains: [wheat, milk, egg], carb: 42 }
-  - { name: arancini, contains: [wheat, milk, egg, celery], pack: 250 g, carb: 28, synonyms: [risotto balls] }
-  - { name: fish burgers, parent: breaded fish, distinct: true }
-  - { name: calamari rings, contains: [shellfish, wheat, egg], pack: 300 g, synonyms: [salt and pepper squid, crumbed calamari] }
-  - { name: vegetable fingers, contains: [wheat], pack: 280 g, synonyms: [veggie fingers, veggie nuggets, veggie bites] }
+  - { name: arancini, contains: [wheat, milk, egg, celery, beef], pack: 250 g, carb: 28, synonyms: [risotto balls] }
+  - { name: fish burgers, parent: breaded fish, distinct: true, contains: [egg] }
+  - { name: calamari rings, contains: [shellfish, wheat, egg, milk], pack: 300 g, synonyms: [salt and pepper squid, crumbed calamari] }
+  - { name: vegetable fingers, contains: [wheat, milk, egg, soy], pack: 280 g, synonyms: [veggie fingers, veggie nuggets, veggie bites] }
   - { name: potato pancakes, contains: [wheat, egg], icon: 🥔, synonyms: [latkes, potato cakes, aloo tikki] }
   - { name: fried plantains, icon: 🍌, carb: 40, synonyms: [tostones, maduros] }
   - { name: smoothie mix, icon: 🍓, carb: 11, synonyms: [smoothie blend] }

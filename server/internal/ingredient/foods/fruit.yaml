@@ -72,7 +72,8 @@ foods:
       synonyms: [galia melon, canary melon, crenshaw melon, santa claus melon, piel de sapo, muskmelon, charentais melon, sugar melon] }
   - { name: cantaloupe, parent: melon, days: { fridge: 7 }, synonyms: [cantaloupe melon, rockmelon] }
   - { name: honeydew melon, parent: melon, days: { fridge: 4 }, synonyms: [honeydew] }
-  - { name: watermelon, icon: 🍉, days: { fridge: 4, cupboard: 2, opened: 3 }, pack: 1 pcs, piece: 3000, carb: 7, synonyms: [water melon] }
+  - { name: watermelon, icon: 🍉, days: { fridge: 4, cupboard: 2, opened: 3 }, pack: 1 pcs, piece: 3000, carb: 7,
+      synonyms: [water melon, seedless melon] }
   - { name: kiwi, icon: 🥝, days: { fridge: 6 }, pack: 6 pcs, piece: 75, carb: 12, synonyms: [kiwi fruit] }
   - { name: avocado, icon: 🥑, days: { fridge: 4, freezer: 120 }, pack: 1 pcs, piece: 170, carb: 2, synonyms: [hass avocado, avo] }
   - { name: pomegranate, days: { fridge: 30, cupboard: 5 }, pack: 1 pcs, piece: 280, carb: 15 }
@@ -101,7 +102,7 @@ foods:
   - { name: loquats, icon: 🍑, days: { fridge: 5 }, piece: 20, carb: 10 }
   - { name: jujubes, days: { fridge: 14 }, piece: 15, carb: 20 }
   - { name: mangosteens, piece: 80, carb: 16 }
-  - { name: sapote, icon: 🥭, days: { fridge: 4 }, pack: 1 pcs, piece: 500, carb: 25, synonyms: [mamey] }
+  - { name: sapote, icon: 🥭, days: { fridge: 4 }, pack: 1 pcs, piece: 500, carb: 25, synonyms: [mamey], formerSynonyms: [sapodilla] }
   - { name: tamarillos, icon: 🍅, days: { fridge: 10 }, piece: 60, carb: 4 }
   - { name: boysenberries, parent: berries, distinct: true }
   - { name: mulberries, parent: berries, distinct: true }
@@ -117,4 +118,4 @@ foods:
   - { name: hami melon, parent: melon }
   - { name: young coconut, parent: coconut, distinct: true, location: fridge, days: { fridge: 10, freezer: 90, cupboard: 2 } }
   - { name: apriums, parent: apricots }
-  - { name: sapodilla, carb: 15, synonyms: [chikoo, ciku] }
+  - { name: sapodilla, parent: sapote, pack: 500 g, piece: 170, carb: 15, synonyms: [chikoo, ciku] }

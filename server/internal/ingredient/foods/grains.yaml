@@ -27,7 +27,7 @@ foods:
   - { name: pilau rice, parent: microwave rice }
   - { name: couscous, contains: [wheat], density: 0.73, carb: 72 }
   - { name: giant couscous, parent: couscous, distinct: true, pack: 300 g, synonyms: [pearl couscous, israeli couscous] }
-  - { name: bulgur wheat, contains: [wheat], carb: 63, synonyms: [bulgur, bulghar wheat, cracked wheat] }
+  - { name: bulgur wheat, contains: [wheat], carb: 63, synonyms: [bulgur, bulghar wheat, cracked wheat, burghul] }
   - { name: freekeh, contains: [wheat], pack: 250 g, carb: 58 }
   - { name: farro, contains: [wheat], carb: 60, synonyms: [wheat berries] }
   - { name: spelt, parent: farro }
@@ -62,7 +62,7 @@ foods:
   - { name: toor dal, parent: lentils, distinct: true, carb: 48, synonyms: [tuvar dal, arhar dal, tur dal] }
   - { name: moong dal, parent: lentils, distinct: true, carb: 47, synonyms: [mung dal] }
   - { name: split peas, icon: 🫘, carb: 40, synonyms: [yellow split peas, green split peas, dried peas] }
-  - { name: chana dal, parent: split peas, carb: 47, synonyms: [bengal gram] }
+  - { name: chana dal, parent: split peas, carb: 47, synonyms: [bengal gram, split chickpeas] }
   - { name: mung beans, icon: 🫘, carb: 46, synonyms: [green gram] }
   - { name: dried chickpeas, icon: 🫘, carb: 50 }
   - { name: dried beans, contains: [gluten], icon: 🫘, carb: 45, synonyms: [dry beans] }

@@ -38,8 +38,8 @@ foods:
   - { name: turnip greens, parent: spring greens }
   - { name: beet greens, parent: turnip greens }
   - { name: mustard greens, contains: [mustard], synonyms: [gai choy] }
-  - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2,
-      synonyms: [bok choy, pak choy, bok choi, baby bok choy, xiao bai cai, shanghai bok choy, buk choy, nai bai, siew pak choy, pechay] }
+  - { name: pak choi, pack: 250 g, piece: 120, carb: 1.2, synonyms: [bok choy, pak choy, bok choi, baby bok choy, xiao bai cai,
+      shanghai bok choy, buk choy, nai bai, siew pak choy, pechay], formerSynonyms: [tatsoi] }
   - { name: choy sum, parent: pak choi, piece: 40, synonyms: [cai xin, chye sim, sawi, choi sum, yu choy, yu choy sum] }
   - { name: water spinach, carb: 1, synonyms: [morning glory, kangkong, ong choy, kang kong, kangkung, rau muong] }
   - { name: callaloo, carb: 2, synonyms: [amaranth leaves] }

@@ -30,8 +30,8 @@ foods:
   - { name: skirt steak, parent: flank steak, synonyms: [arrachera, beef skirt, flap meat] }
   - { name: flat iron steak, parent: flank steak }
   - { name: t-bone steak, parent: beef steak, piece: 400 }
-  - { name: beef joint, parent: beef, distinct: true, pack: 1.2 kg,
-      synonyms: [beef roasting joint, topside, silverside, pot roast, tri tip] }
+  - { name: beef joint, parent: beef, distinct: true, pack: 1.2 kg, synonyms: [beef roasting joint, topside, silverside, pot roast,
+      tri tip], formerSynonyms: [rib of beef, prime rib] }
   - { name: beef roast, parent: beef joint,
       synonyms: [round roast, rump roast, blade roast, sirloin roast, eye of round roast, shoulder roast, rib roast, cross rib roast,
       tri tip roast, outside round roast, inside round roast] }
@@ -50,7 +50,7 @@ foods:
       synonyms: [swedish meatballs, meat balls] }
   - { name: beef meatballs, parent: meatballs }
   - { name: pork meatballs, parent: meatballs }
-  - { name: veal, contains: [beef], piece: 130, synonyms: [veal escalopes, veal cutlets, veal shin] }
+  - { name: veal, contains: [beef], piece: 130, synonyms: [veal escalopes, veal cutlets, veal shin, veal scallopini, veal scaloppine] }
   - { name: pork, contains: [pork], synonyms: [diced pork, pork stew meat, pork strips] }
   - { name: pork shoulder, parent: pork, pack: 1 kg,
       synonyms: [pork butt, boston butt, pork shoulder steaks, pork collar, pork neck, pork picnic, picnic roast, pork shoulder roast,
@@ -102,7 +102,8 @@ foods:
   - { name: tripe, contains: [beef], days: { freezer: 90 } }
   - { name: sausages, contains: [pork, wheat, sulphites], icon: 🌭, days: { freezer: 60 }, pack: 8 pcs, piece: 57, carb: 7,
       synonyms: [pork sausages, bangers, cumberland sausages, lincolnshire sausages, breakfast sausages, sausage links, snags,
-      breakfast links, pork links, pork and apple sausages, sausage pack, salchichas, saucisses, sosej, braai wors] }
+      breakfast links, pork links, pork and apple sausages, sausage pack, salchichas, saucisses, sosej, braai wors],
+      formerSynonyms: [sausage patties] }
   - { name: chipolatas, parent: sausages, pack: 12 pcs, piece: 30 }
   - { name: cocktail sausages, parent: chipolatas }
   - { name: italian sausages, parent: sausages, pack: 5 pcs, piece: 90, carb: 3, synonyms: [toulouse sausages] }
@@ -120,7 +121,7 @@ foods:
       synonyms: [blood sausage, morcilla] }
   - { name: white pudding, parent: black pudding }
   - { name: kebabs, contains: [lamb, beef, poultry, pork, wheat, milk], icon: 🍢, days: { freezer: 90 }, pack: 400 g, piece: 80, carb: 5,
-      synonyms: [kabobs, souvlaki, shawarma, koftas] }
+      synonyms: [kabobs, souvlaki, shawarma, koftas], formerSynonyms: [doner kebab, gyro] }
   - { name: rissoles, contains: [beef, pork, wheat, sulphites], days: { freezer: 90 }, pack: 400 g, piece: 100, carb: 8,
       synonyms: [faggots] }
   - { name: chuck steak, parent: stewing beef }
@@ -130,18 +131,18 @@ foods:
   - { name: beef tendon, parent: beef, distinct: true }
   - { name: beef heart, contains: [beef], synonyms: [ox heart] }
   - { name: shaved beef, parent: beef steak, distinct: true, synonyms: [shaved steak, hot pot beef, shabu beef, beef shabu shabu] }
-  - { name: marinated beef, contains: [beef, soy, wheat, sesame], carb: 8, synonyms: [beef bulgogi, bulgogi] }
+  - { name: marinated beef, contains: [beef, soy, wheat, sesame, alcohol], carb: 8, synonyms: [beef bulgogi, bulgogi] }
   - { name: pork jowl, parent: pork, distinct: true, synonyms: [pork cheeks] }
   - { name: pork skin, contains: [pork], synonyms: [cueritos] }
   - { name: pork intestines, contains: [pork], synonyms: [chitterlings, pork stomach, pork maw] }
   - { name: pork liver, parent: liver, freeFrom: [beef, lamb, poultry] }
   - { name: pork burgers, contains: [pork, wheat, sulphites], icon: 🍔, piece: 113, carb: 4, synonyms: [pork patties] }
-  - { name: pork schnitzel, contains: [pork, wheat, egg], piece: 120, carb: 14, synonyms: [crumbed pork] }
-  - { name: beef schnitzel, contains: [beef, wheat, egg], piece: 120, carb: 14, synonyms: [country fried steak, crumbed beef] }
+  - { name: pork schnitzel, contains: [pork, wheat, egg, milk], piece: 120, carb: 14, synonyms: [crumbed pork] }
+  - { name: beef schnitzel, contains: [beef, wheat, egg, milk, soy], piece: 120, carb: 14, synonyms: [country fried steak, crumbed beef] }
   - { name: lamb ribs, parent: lamb, distinct: true, synonyms: [lamb breast, lamb flaps] }
   - { name: lorne sausage, parent: beef sausages, contains: [pork], synonyms: [square sausage] }
   - { name: frog legs, contains: [meat] }
   - { name: corned silverside, contains: [beef], days: { fridge: 7 }, pack: 1 kg, synonyms: [corned beef brisket] }
   - { name: prime rib roast, parent: beef joint, synonyms: [prime rib, rib of beef, standing rib roast] }
   - { name: sausage patties, parent: sausages, distinct: true }
-  - { name: gyro meat, parent: kebabs, synonyms: [gyro, doner kebab] }
+  - { name: gyro meat, parent: kebabs, contains: [soy], synonyms: [gyro, doner kebab] }

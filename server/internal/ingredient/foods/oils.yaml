@@ -8,7 +8,7 @@ defaults:
   density: 0.92
 foods:
   - { name: oil, pack: 1 l, staple: true, synonyms: [cooking oil] }
-  - { name: vegetable oil, parent: oil, synonyms: [neutral oil, frying oil, salad oil] }
+  - { name: vegetable oil, parent: oil, synonyms: [neutral oil, frying oil, salad oil], formerSynonyms: [safflower oil] }
   - { name: sunflower oil, parent: oil }
   - { name: rapeseed oil, parent: oil, synonyms: [canola oil] }
   - { name: corn oil, parent: oil }

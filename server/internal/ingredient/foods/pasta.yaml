@@ -11,12 +11,12 @@ foods:
   - { name: pasta, contains: [wheat], synonyms: [dried pasta, pasta shapes, short pasta, mostaccioli, rotelle] }
   - { name: spaghetti, parent: pasta, synonyms: [spaghettini, bucatini] }
   - { name: angel hair pasta, parent: pasta, synonyms: [angel hair, capellini] }
-  - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate] }
+  - { name: penne, parent: pasta, synonyms: [penne pasta, penne rigate], formerSynonyms: [ziti] }
   - { name: fusilli, parent: pasta, synonyms: [pasta spirals, pasta twists] }
   - { name: rotini pasta, parent: pasta, synonyms: [rotini] }
   - { name: linguine, parent: pasta, synonyms: [linguini] }
   - { name: rigatoni, parent: pasta }
-  - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows] }
+  - { name: macaroni, parent: pasta, synonyms: [elbow macaroni, elbows], formerSynonyms: [ditalini, cavatappi] }
   - { name: farfalle pasta, parent: pasta, synonyms: [farfalle, bow-tie pasta, pasta bows] }
   - { name: shell pasta, parent: pasta, synonyms: [conchiglie, pasta shells] }
   - { name: orecchiette, parent: pasta }
@@ -43,8 +43,8 @@ foods:
       synonyms: [potato gnocchi] }
   - { name: spaetzle, contains: [wheat, egg], aisle: Chilled, location: fridge, days: { fridge: 10, freezer: 60, cupboard: 1, opened: 2 }, pack: 400 g, carb: 35,
       synonyms: [spatzle] }
-  - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62,
-      synonyms: [wheat noodles, dried noodles, straight to wok noodles, knife cut noodles, misua] }
+  - { name: noodles, contains: [wheat], icon: 🍜, pack: 250 g, piece: 62, synonyms: [wheat noodles, dried noodles, straight to wok noodles,
+      knife cut noodles, misua], formerSynonyms: [somen] }
   - { name: egg noodles, parent: noodles, contains: [egg], synonyms: [chow mein noodles, lo mein noodles] }
   - { name: ramen noodles, parent: noodles, synonyms: [ramen] }
   - { name: udon noodles, parent: noodles, distinct: true, pack: 300 g, piece: 150, carb: 28, synonyms: [udon] }

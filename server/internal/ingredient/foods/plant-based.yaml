@@ -72,4 +72,4 @@ foods:
   - { name: soya chunks, contains: [soy], location: cupboard, days: { fridge: 365, freezer: 365, cupboard: 365, opened: 180 }, pack: 200 g,
       carb: 20, synonyms: [soy curls] }
   - { name: egg tofu, contains: [soy, egg], pack: 150 g, carb: 2 }
-  - { name: nut roast, contains: [tree_nut, peanut, wheat, celery, soy], carb: 20 }
+  - { name: nut roast, contains: [tree_nut, peanut, wheat, celery, soy, milk, egg], carb: 20 }

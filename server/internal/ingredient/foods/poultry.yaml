@@ -51,5 +51,5 @@ foods:
   - { name: chicken bones, contains: [poultry], synonyms: [chicken frames, chicken carcass, chicken backs, chicken necks] }
   - { name: turkey wings, parent: turkey, distinct: true, synonyms: [turkey necks] }
   - { name: duck wings, parent: duck, distinct: true }
-  - { name: turkey meatballs, contains: [poultry, wheat, egg, milk], pack: 400 g, piece: 28, carb: 6 }
-  - { name: chicken meatballs, contains: [poultry, wheat, egg, milk], pack: 400 g, piece: 28, carb: 6 }
+  - { name: turkey meatballs, contains: [poultry, wheat, egg, milk, soy], pack: 400 g, piece: 28, carb: 6 }
+  - { name: chicken meatballs, contains: [poultry, wheat, egg, milk, soy], pack: 400 g, piece: 28, carb: 6 }

@@ -34,9 +34,9 @@ foods:
   - { name: cottage pie, contains: [milk, wheat, celery, beef, lamb], icon: 🥧 }
   - { name: shepherd's pie, parent: cottage pie }
   - { name: fish pie, contains: [fish, shellfish, milk, wheat, mustard], icon: 🥧 }
-  - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛,
-      synonyms: [tikka masala, korma, jalfrezi, rogan josh, thai green curry, katsu curry, tikka masala curry, madras curry, balti,
-      vindaloo, bhuna, dopiaza, massaman curry, saag aloo, tarka dal] }
+  - { name: curry, contains: [milk, tree_nut, mustard, poultry, wheat], icon: 🍛, synonyms: [tikka masala, korma, jalfrezi, rogan josh,
+      thai green curry, katsu curry, tikka masala curry, madras curry, balti, vindaloo, bhuna, dopiaza, massaman curry, saag aloo,
+      tarka dal], formerSynonyms: [saag paneer, palak paneer, chana masala, dal makhani] }
   - { name: chicken curry, parent: curry, synonyms: [chicken balti, chicken jalfrezi, chicken madras, chicken katsu curry] }
   - { name: chicken tikka masala, parent: curry }
   - { name: chicken korma, parent: curry }
@@ -53,7 +53,7 @@ foods:
   - { name: fried rice, contains: [egg, soy, wheat, sesame], icon: 🍚, carb: 28, synonyms: [egg fried rice] }
   - { name: savoury rice, contains: [celery, wheat, soy], aisle: 'Pasta, rice & grains', icon: 🍚, location: cupboard, days: { fridge: 180, cupboard: 180 }, pack: 250 g, carb: 30,
       synonyms: [rice mix, spanish rice, mexican rice, flavoured rice] }
-  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25 }
+  - { name: burritos, contains: [wheat, milk, beef, poultry, pork], icon: 🌯, carb: 25, formerSynonyms: [chimichangas] }
   - { name: enchiladas, parent: burritos }
   - { name: quesadillas, parent: burritos }
   - { name: taquitos, parent: burritos, synonyms: [flautas] }
@@ -79,14 +79,14 @@ foods:
   - { name: pork pie, contains: [wheat, egg, pork], icon: 🥧, days: { fridge: 7 }, pack: 300 g, carb: 24 }
   - { name: sausage rolls, contains: [wheat, milk, egg, pork, mustard, sulphites], icon: 🥐, pack: 4 pcs, piece: 60, carb: 26,
       synonyms: [party sausage rolls, mini sausage rolls] }
-  - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25,
-      synonyms: [cornish pasty, steak bake, cheese and onion pasty, bridie] }
+  - { name: pasty, contains: [wheat, milk, egg, beef], icon: 🥟, pack: 1 pcs, piece: 200, carb: 25, synonyms: [cornish pasty, steak bake,
+      cheese and onion pasty, bridie], formerSynonyms: [jamaican patty, curry puffs] }
   - { name: empanadas, parent: pasty }
   - { name: samosas, contains: [wheat, mustard], icon: 🥟, pack: 4 pcs, piece: 50, carb: 28 }
   - { name: onion bhajis, contains: [wheat], icon: 🧅, pack: 4 pcs, piece: 50, carb: 22, synonyms: [bhajis] }
   - { name: pakoras, parent: onion bhajis }
   - { name: chicken kiev, contains: [poultry, wheat, milk, pork], icon: 🍗, days: { fridge: 2 }, pack: 2 pcs, piece: 130, carb: 12,
-      synonyms: [chicken kyiv] }
+      synonyms: [chicken kyiv], formerSynonyms: [chicken cordon bleu] }
   - { name: breaded chicken, contains: [poultry, wheat, egg, milk, celery], icon: 🍗, days: { fridge: 2 }, pack: 350 g, carb: 15,
       synonyms: [schnitzel, southern fried chicken, crumbed chicken, crispy chicken, chicken katsu, karaage, chicken grills] }
   - { name: chicken schnitzel, parent: breaded chicken }
@@ -99,7 +99,8 @@ foods:
   - { name: fishcakes, contains: [fish, wheat, milk, egg, mustard], icon: 🐟, pack: 2 pcs, piece: 135, carb: 18,
       synonyms: [salmon fishcakes, cod fishcakes, fish cakes] }
   - { name: crab cakes, contains: [shellfish, wheat, egg, mustard], icon: 🦀, pack: 2 pcs, piece: 85, carb: 10 }
-  - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12, synonyms: [bebola ikan, kamaboko] }
+  - { name: fish balls, contains: [fish, wheat, soy, egg], icon: 🍢, pack: 200 g, piece: 15, carb: 12, synonyms: [bebola ikan, kamaboko],
+      formerSynonyms: [korean fish cakes, eomuk] }
   - { name: meatloaf, contains: [beef, pork, wheat, egg, milk], carb: 8, synonyms: [meat loaf] }
   - { name: calzone, contains: [wheat, milk, pork], icon: 🍕, pack: 1 pcs, piece: 250, carb: 28, synonyms: [stromboli] }
   - { name: tacos, contains: [wheat, milk, beef, poultry, pork], icon: 🌮, carb: 20, synonyms: [fajitas] }
@@ -115,8 +116,8 @@ foods:
   - { name: chicken alfredo, parent: pasta bake, contains: [egg], synonyms: [fettuccine alfredo] }
   - { name: cheeseburger, contains: [beef, wheat, milk, egg, sesame, mustard, soy], icon: 🍔, pack: 1 pcs, piece: 170, carb: 25 }
   - { name: salmon en croute, contains: [fish, wheat, milk, egg], icon: 🐟, days: { fridge: 2 }, carb: 18 }
-  - { name: lunch kit, contains: [wheat, milk, soy, pork, poultry], days: { fridge: 30, opened: 1 }, pack: 100 g, carb: 22 }
-  - { name: pasta side, contains: [wheat, milk, soy, celery], aisle: 'Pasta, rice & grains', icon: 🍝, location: cupboard,
+  - { name: lunch kit, contains: [wheat, milk, soy, pork, poultry, beef], days: { fridge: 30, opened: 1 }, pack: 100 g, carb: 22 }
+  - { name: pasta side, contains: [wheat, milk, soy, celery, egg, poultry], aisle: 'Pasta, rice & grains', icon: 🍝, location: cupboard,
       days: { fridge: 365, freezer: 365, cupboard: 365 }, pack: 120 g, carb: 68 }
   - { name: beef curry, parent: curry, distinct: true, contains: [beef], synonyms: [beef rendang] }
   - { name: lamb curry, parent: curry, distinct: true, contains: [lamb], synonyms: [lamb rogan josh] }
@@ -129,35 +130,36 @@ foods:
   - { name: beef wellington, contains: [beef, wheat, milk, egg, mustard, pork] }
   - { name: salisbury steak, contains: [beef, pork, wheat, milk, soy, egg], carb: 7 }
   - { name: carnitas, contains: [pork], days: { fridge: 7 }, carb: 1, synonyms: [pork carnitas] }
-  - { name: barbacoa, contains: [beef], days: { fridge: 7 }, carb: 2, synonyms: [birria] }
+  - { name: barbacoa, contains: [beef, lamb], days: { fridge: 7 }, carb: 2, synonyms: [birria] }
   - { name: stuffed peppers, contains: [beef, milk, wheat], icon: 🫑, carb: 10 }
   - { name: stuffed mushrooms, contains: [milk, wheat], icon: 🍄, pack: 250 g, carb: 7 }
-  - { name: cabbage rolls, contains: [beef, pork, egg, celery], carb: 10 }
-  - { name: baked ziti, parent: pasta bake, contains: [beef, pork] }
+  - { name: cabbage rolls, contains: [beef, pork, egg, celery, wheat], carb: 10 }
+  - { name: baked ziti, parent: pasta bake, contains: [beef, pork, egg] }
   - { name: aubergine parmigiana, contains: [milk, wheat, egg, rennet], icon: 🍆, synonyms: [eggplant parmesan, eggplant parmigiana] }
-  - { name: spanakopita, contains: [wheat, milk, egg], carb: 25, synonyms: [spinach pie, borek, burek] }
-  - { name: vegetable pie, contains: [wheat, milk, egg, celery], icon: 🥧, carb: 25, synonyms: [cheese and onion pie] }
+  - { name: spanakopita, contains: [wheat, milk, egg, sesame], carb: 25, synonyms: [spinach pie] }
+  - { name: vegetable pie, contains: [wheat, milk, egg, celery, mustard], icon: 🥧, carb: 25, synonyms: [cheese and onion pie] }
   - { name: pupusas, contains: [milk, pork], icon: 🫓, carb: 28 }
   - { name: tteokbokki, contains: [wheat, soy, fish], carb: 45, synonyms: [topokki] }
-  - { name: japchae, contains: [soy, wheat, sesame], carb: 28 }
-  - { name: nasi lemak, contains: [fish, shellfish, peanut, egg], days: { fridge: 1 }, carb: 25 }
+  - { name: japchae, contains: [soy, wheat, sesame, egg, beef], carb: 28 }
+  - { name: nasi lemak, contains: [fish, shellfish, peanut, egg, poultry], days: { fridge: 1 }, carb: 25 }
   - { name: jambalaya, contains: [pork, poultry, shellfish, celery], carb: 18 }
   - { name: ratatouille, carb: 6 }
-  - { name: bento, contains: [wheat, soy, egg, sesame, fish, poultry, pork], days: { fridge: 1 }, carb: 22, synonyms: [bento box] }
+  - { name: bento, contains: [wheat, soy, egg, sesame, fish, poultry, pork, shellfish], days: { fridge: 1 }, carb: 22,
+      synonyms: [bento box] }
   - { name: fish tofu, parent: fish balls }
   - { name: prawn balls, parent: fish balls, distinct: true, contains: [shellfish],
       synonyms: [shrimp balls, lobster balls, cuttlefish balls, squid balls] }
   - { name: salmon burgers, contains: [fish, wheat, egg], icon: 🐟, piece: 110, carb: 4, synonyms: [salmon patties] }
-  - { name: breakfast burritos, parent: burritos, distinct: true, contains: [egg] }
+  - { name: breakfast burritos, parent: burritos, distinct: true, contains: [egg, soy] }
   - { name: vegetable mash, contains: [milk], icon: 🥕, carb: 8,
       synonyms: [carrot and parsnip mash, carrot and swede mash, root vegetable mash, sweet potato mash] }
-  - { name: crispy pancakes, contains: [wheat, milk, egg, beef], aisle: Frozen, location: freezer, days: { fridge: 2, freezer: 180,
-      cupboard: 1 }, pack: 230 g, carb: 24 }
+  - { name: crispy pancakes, contains: [wheat, milk, egg, beef, pork, poultry], aisle: Frozen, location: freezer,
+      days: { fridge: 2, freezer: 180, cupboard: 1 }, pack: 230 g, carb: 24 }
   - { name: stuffed chicken, contains: [poultry, milk, wheat, pork], days: { fridge: 2 }, carb: 4,
       synonyms: [stuffed chicken breasts, hunters chicken] }
   - { name: toad in the hole, contains: [pork, wheat, egg, milk, sulphites], carb: 20 }
-  - { name: pizza pockets, contains: [wheat, milk, soy, pork, beef], aisle: Frozen, icon: 🍕, location: freezer, days: { fridge: 2,
-      freezer: 180, cupboard: 1 }, pack: 255 g, piece: 127, carb: 30, synonyms: [hot pockets] }
+  - { name: pizza pockets, contains: [wheat, milk, soy, pork, beef, egg, poultry], aisle: Frozen, icon: 🍕, location: freezer,
+      days: { fridge: 2, freezer: 180, cupboard: 1 }, pack: 255 g, piece: 127, carb: 30, synonyms: [hot pockets] }
   - { name: chicken cordon bleu, parent: chicken kiev, distinct: true, contains: [egg] }
   - { name: jamaican patties, parent: pasty, distinct: true, synonyms: [jamaican beef patties] }
   - { name: curry puffs, parent: pasty, distinct: true, contains: [poultry], synonyms: [karipap] }

@@ -67,7 +67,7 @@ foods:
   - { name: aji amarillo paste, icon: 🌶️, days: { opened: 28 }, pack: 210 g, carb: 7, synonyms: [aji amarillo] }
   - { name: aji panca paste, icon: 🌶️, days: { opened: 28 }, pack: 210 g, carb: 8, synonyms: [aji panca] }
   - { name: achiote paste, pack: 100 g, carb: 30 }
-  - { name: red pepper paste, icon: 🫑, days: { opened: 28 }, carb: 12, synonyms: [biber salcasi] }
+  - { name: red pepper paste, icon: 🫑, days: { opened: 28 }, carb: 12, synonyms: [biber salcasi], formerSynonyms: [ajvar] }
   - { name: jerk paste, contains: [soy], icon: 🌶️, pack: 280 g, carb: 12, synonyms: [jerk marinade, jerk sauce] }
   - { name: ginger garlic paste, icon: 🧄, days: { opened: 42 }, pack: 210 g, carb: 12, synonyms: [garlic and ginger paste] }
   - { name: curry paste, contains: [mustard], icon: 🍛, days: { opened: 28 }, pack: 180 g, carb: 11,
@@ -179,12 +179,12 @@ foods:
   - { name: hot pot base, contains: [soy, wheat, sesame, beef], pack: 200 g, carb: 15, synonyms: [hot pot soup base, soup base] }
   - { name: fermented tofu, contains: [soy, sesame, alcohol], carb: 4, synonyms: [fermented bean curd] }
   - { name: sloppy joe sauce, parent: sauce, distinct: true }
-  - { name: peppercorn sauce, parent: sauce, distinct: true, synonyms: [diane sauce] }
+  - { name: peppercorn sauce, parent: sauce, distinct: true, contains: [alcohol], synonyms: [diane sauce] }
   - { name: parsley sauce, parent: white sauce, distinct: true }
   - { name: bread sauce, contains: [wheat, milk], pack: 40 g, carb: 60 }
   - { name: bulgogi sauce, contains: [soy, wheat, sesame], carb: 35, synonyms: [korean bbq sauce, kalbi marinade, bulgogi marinade] }
-  - { name: tsuyu, contains: [soy, wheat, fish], pack: 500 ml, carb: 18, synonyms: [mentsuyu, noodle soup base] }
-  - { name: eel sauce, parent: teriyaki sauce, synonyms: [unagi sauce] }
+  - { name: tsuyu, contains: [soy, wheat, fish, alcohol], pack: 500 ml, carb: 18, synonyms: [mentsuyu, noodle soup base] }
+  - { name: eel sauce, parent: teriyaki sauce, contains: [fish], synonyms: [unagi sauce] }
   - { name: shacha sauce, contains: [fish, shellfish, soy, sesame, peanut], carb: 8 }
   - { name: liquid seasoning, contains: [soy, wheat], pack: 200 ml, carb: 5, synonyms: [seasoning sauce] }
   - { name: liquid aminos, contains: [soy], pack: 470 ml, carb: 2 }
@@ -196,7 +196,8 @@ foods:
       synonyms: [chipotle mayo, spicy mayo, sriracha mayo, peri peri mayonnaise] }
   - { name: coleslaw dressing, parent: salad dressing, distinct: true }
   - { name: greek dressing, parent: salad dressing }
-  - { name: green goddess dressing, parent: salad dressing, distinct: true, contains: [fish], synonyms: [goddess dressing] }
+  - { name: green goddess dressing, parent: salad dressing, distinct: true, contains: [fish, sesame, soy, wheat],
+      synonyms: [goddess dressing] }
   - { name: poppy seed dressing, parent: salad dressing, distinct: true }
   - { name: tomato relish, parent: relish }
   - { name: sweet relish, parent: relish, synonyms: [dill relish] }
@@ -206,4 +207,4 @@ foods:
   - { name: zhoug, location: fridge, days: { fridge: 14, freezer: 90, cupboard: 1, opened: 7 }, carb: 4 }
   - { name: romesco sauce, contains: [tree_nut, wheat], days: { opened: 7 }, carb: 8 }
   - { name: ajvar, parent: red pepper paste, distinct: true }
-  - { name: pasta bake sauce, parent: pasta sauce, distinct: true, contains: [milk], synonyms: [stir in sauce] }
+  - { name: pasta bake sauce, parent: pasta sauce, distinct: true, contains: [milk, wheat], synonyms: [stir in sauce] }

@@ -29,11 +29,11 @@ foods:
   - { name: flounder, parent: sole }
   - { name: catfish, parent: white fish, days: { freezer: 90 }, synonyms: [catfish nuggets] }
   - { name: monkfish, parent: white fish }
-  - { name: perch, parent: white fish, synonyms: [nile perch] }
+  - { name: perch, parent: white fish, synonyms: [nile perch], formerSynonyms: [walleye, zander] }
   - { name: pike, parent: white fish }
   - { name: croaker, parent: white fish }
   - { name: pomfret, parent: white fish }
-  - { name: gurnard, parent: white fish }
+  - { name: gurnard, parent: white fish, formerSynonyms: [tarakihi, john dory] }
   - { name: whiting, parent: white fish, piece: 100 }
   - { name: flathead, parent: whiting }
   - { name: salmon, parent: fish, distinct: true, days: { freezer: 90 }, pack: 240 g, piece: 120,

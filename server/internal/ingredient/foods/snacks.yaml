@@ -9,7 +9,7 @@ defaults:
 foods:
   - { name: crisps, contains: [milk, wheat], icon: 🥔,
       synonyms: [potato chips, potato crisps, kettle chips, wavy chips, ripple potato chips, crinkle crisps, potato sticks] }
-  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips] }
+  - { name: vegetable crisps, icon: 🥔, synonyms: [veggie chips], formerSynonyms: [veggie straws] }
   - { name: lentil chips, parent: vegetable crisps }
   - { name: kale chips, parent: vegetable crisps }
   - { name: plantain chips, icon: 🍌 }
@@ -63,11 +63,11 @@ foods:
   - { name: pea snacks, pack: 95 g, carb: 50, synonyms: [pea crisps, snap pea crisps] }
   - { name: sweet potato chips, parent: vegetable crisps, synonyms: [sweet potato crisps] }
   - { name: taro chips, parent: vegetable crisps }
-  - { name: cheese crisps, contains: [milk], icon: 🧀, pack: 60 g, carb: 4, synonyms: [parmesan crisps] }
+  - { name: cheese crisps, contains: [milk, rennet], icon: 🧀, pack: 60 g, carb: 4, synonyms: [parmesan crisps] }
   - { name: peanut puffs, contains: [peanut], icon: 🥜, pack: 100 g, carb: 45 }
-  - { name: peanut butter pretzels, parent: pretzels, distinct: true, contains: [peanut], synonyms: [peanut butter filled pretzels] }
+  - { name: peanut butter pretzels, parent: pretzels, distinct: true, contains: [peanut, soy], synonyms: [peanut butter filled pretzels] }
   - { name: chocolate pretzels, parent: pretzels, distinct: true, contains: [milk, soy], synonyms: [yogurt pretzels] }
-  - { name: sesame sticks, contains: [sesame, wheat], carb: 45 }
+  - { name: sesame sticks, contains: [sesame, wheat, soy], carb: 45 }
   - { name: protein balls, parent: protein bars, distinct: true, synonyms: [energy balls, bliss balls] }
   - { name: khakhra, contains: [wheat], pack: 200 g, carb: 60, synonyms: [mathri] }
   - { name: pani puri, contains: [wheat], pack: 200 g, carb: 55, synonyms: [golgappa] }

@@ -48,6 +48,6 @@ foods:
   - { name: pistachio cream, contains: [tree_nut, milk, soy], days: { opened: 30 }, pack: 200 g, carb: 40, synonyms: [pistachio spread] }
   - { name: peanut butter powder, contains: [peanut], icon: 🥜, pack: 180 g, carb: 25, synonyms: [powdered peanut butter] }
   - { name: sandwich spread, contains: [egg, mustard], days: { opened: 30 }, pack: 300 g, carb: 22 }
-  - { name: meat paste, contains: [beef, poultry, pork, soy, wheat], days: { opened: 3 }, pack: 75 g, carb: 3,
+  - { name: meat paste, contains: [beef, poultry, pork, soy, wheat, milk], days: { opened: 3 }, pack: 75 g, carb: 3,
       synonyms: [beef paste, chicken paste, potted meat, potted beef] }
   - { name: ube jam, contains: [milk], days: { opened: 14 }, carb: 50, synonyms: [ube halaya, purple yam jam] }

@@ -31,5 +31,5 @@ foods:
   - { name: stuffing, contains: [wheat, celery], days: { cupboard: 270, opened: 0 }, pack: 170 g, density: 0.4, carb: 68,
       synonyms: [stuffing mix, sage and onion stuffing] }
   - { name: turkey stock, parent: chicken stock, synonyms: [turkey broth] }
-  - { name: mushroom stock, parent: vegetable stock, synonyms: [mushroom broth, mushroom bouillon] }
-  - { name: pho broth, parent: beef stock, distinct: true, contains: [fish, soy], synonyms: [ramen broth] }
+  - { name: mushroom stock, parent: vegetable stock, contains: [soy], synonyms: [mushroom broth, mushroom bouillon] }
+  - { name: pho broth, parent: beef stock, distinct: true, contains: [fish, soy, wheat, sesame, pork, poultry], synonyms: [ramen broth] }

@@ -61,12 +61,13 @@ foods:
   - { name: canned pineapple, icon: 🍍, days: { fridge: 540, cupboard: 540, opened: 5 }, piece: 35, carb: 14,
       synonyms: [pineapple chunks, pineapple rings, pineapple slices, crushed pineapple, pineapple tidbits] }
   - { name: canned pears, icon: 🍐, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 12, synonyms: [pear halves] }
-  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [two fruits] }
+  - { name: fruit cocktail, icon: 🍑, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 13, synonyms: [two fruits],
+      formerSynonyms: [fruit cups] }
   - { name: apple sauce, icon: 🍎, days: { fridge: 360, cupboard: 360, opened: 7 }, pack: 270 g, carb: 18,
       synonyms: [apple puree, applesauce cups, applesauce pouches] }
   - { name: pie filling, icon: 🍒, days: { fridge: 540, cupboard: 540, opened: 5 }, carb: 27,
       synonyms: [cherry pie filling, fruit compote, compote] }
-  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1 }
+  - { name: corned beef, contains: [beef], pack: 340 g, carb: 1, formerSynonyms: [corned silverside] }
   - { name: luncheon meat, contains: [pork], pack: 340 g, carb: 3, synonyms: [spam, canned ham] }
   - { name: canned chicken, contains: [poultry], pack: 350 g }
   - { name: canned spaghetti, contains: [wheat, milk], carb: 11, synonyms: [spaghetti hoops, spaghetti in tomato sauce] }
@@ -135,17 +136,17 @@ foods:
   - { name: canned fruit, parent: fruit cocktail, synonyms: [tinned fruit] }
   - { name: potato soup, parent: soup, distinct: true, contains: [pork] }
   - { name: broccoli soup, parent: soup, distinct: true, synonyms: [broccoli cheddar soup, broccoli and stilton soup] }
-  - { name: celery soup, parent: soup, distinct: true, synonyms: [cream of celery soup] }
+  - { name: celery soup, parent: soup, distinct: true, contains: [soy], synonyms: [cream of celery soup] }
   - { name: tortilla soup, parent: chicken soup, distinct: true }
   - { name: bean soup, parent: soup, distinct: true, contains: [pork] }
   - { name: pea soup, parent: soup, distinct: true, contains: [pork], synonyms: [split pea soup] }
-  - { name: corn soup, parent: soup, distinct: true, synonyms: [corn chowder] }
+  - { name: corn soup, parent: soup, distinct: true, contains: [pork], synonyms: [corn chowder] }
   - { name: wonton soup, parent: soup, distinct: true, contains: [pork, shellfish, egg, soy, sesame] }
   - { name: lobster bisque, parent: soup, distinct: true, contains: [shellfish, fish, alcohol] }
   - { name: gazpacho, contains: [wheat], icon: 🍲, location: fridge, days: { fridge: 14, freezer: 60, cupboard: 1, opened: 3 }, pack: 1 l,
       carb: 4 }
-  - { name: menudo, contains: [beef], icon: 🍲, carb: 6 }
-  - { name: pozole, contains: [pork], icon: 🍲, carb: 8 }
+  - { name: menudo, contains: [beef, pork], icon: 🍲, carb: 6 }
+  - { name: pozole, contains: [pork, poultry], icon: 🍲, carb: 8 }
   - { name: vienna sausages, contains: [pork, poultry, beef, mustard], pack: 130 g, carb: 2 }
   - { name: corned beef hash, contains: [beef], carb: 9 }
   - { name: canned ravioli, parent: canned spaghetti, distinct: true, contains: [beef, egg] }

@@ -74,7 +74,7 @@ foods:
   - { name: tomatillos, icon: 🍅, days: { fridge: 14 }, pack: 450 g, piece: 40, carb: 4 }
   - { name: bell peppers, icon: 🫑, days: { freezer: 180 }, pack: 3 pcs, piece: 160, carb: 4,
       synonyms: [peppers, sweet peppers, capsicums, mixed peppers, romano peppers, pointed peppers, mini peppers, stoplight peppers,
-      ramiro peppers, sweet mini peppers, shimla mirch, rainbow peppers] }
+      ramiro peppers, sweet mini peppers, shimla mirch, rainbow peppers, tri color peppers, traffic light peppers] }
   - { name: red bell pepper, parent: bell peppers, pack: 1 pcs, synonyms: [red pepper, red capsicum] }
   - { name: green bell pepper, parent: bell peppers, pack: 1 pcs, carb: 3, synonyms: [green pepper, green capsicum] }
   - { name: yellow bell pepper, parent: bell peppers, pack: 1 pcs, synonyms: [yellow pepper, yellow capsicum] }
@@ -84,7 +84,8 @@ foods:
       synonyms: [chili, chile, chilli peppers, chili peppers, chile peppers, hot peppers, korean peppers, long hot peppers,
       cayenne chillies] }
   - { name: red chillies, parent: chillies, synonyms: [red chili, red chile, red chili peppers, red chilli peppers, fresno chili] }
-  - { name: green chillies, parent: chillies, synonyms: [green chili, green chile, green chili peppers, finger chillies] }
+  - { name: green chillies, parent: chillies, formerSynonyms: [anaheim peppers],
+      synonyms: [green chili, green chile, green chili peppers, finger chillies, bullet chillies, rocket chillies] }
   - { name: jalapenos, parent: chillies, piece: 20, carb: 4,
       synonyms: [jalapeno peppers, jalapeno chillies, jalapeno chili, jalapeno chile] }
   - { name: serrano chillies, parent: chillies, piece: 8, synonyms: [serrano peppers, serrano chile, serrano chili] }
@@ -99,7 +100,7 @@ foods:
   - { name: baby cucumbers, parent: cucumber, pack: 250 g, piece: 70,
       synonyms: [mini cucumbers, persian cucumbers, lebanese cucumbers, qukes] }
   - { name: courgettes, icon: 🥒, pack: 3 pcs, piece: 200, carb: 2,
-      synonyms: [zucchini, baby marrow, green squash, italian squash, zucchini squash] }
+      synonyms: [zucchini, baby marrow, green squash, italian squash, zucchini squash, kousa] }
   - { name: yellow squash, parent: courgettes, synonyms: [summer squash, yellow courgette] }
   - { name: marrow, icon: 🥒, pack: 1 pcs, piece: 1200, carb: 2 }
   - { name: aubergine, icon: 🍆, days: { fridge: 6, freezer: 180 }, pack: 1 pcs, piece: 300, carb: 3,
@@ -135,7 +136,7 @@ foods:
   - { name: asparagus, icon: 🌱, days: { fridge: 4, freezer: 150 }, piece: 18, carb: 2, synonyms: [asparagus spears, asparagus tips] }
   - { name: artichokes, icon: 🌱, pack: 1 pcs, piece: 300, carb: 5, synonyms: [globe artichokes] }
   - { name: green beans, icon: 🌱, days: { fridge: 5 }, pack: 220 g, piece: 6, carb: 4,
-      synonyms: [french beans, fine beans, string beans, dwarf beans, haricots verts] }
+      synonyms: [french beans, fine beans, string beans, dwarf beans, haricots verts, blue lake beans] }
   - { name: runner beans, parent: green beans, piece: 20, synonyms: [flat beans, stringless beans] }
   - { name: long beans, parent: green beans, piece: 15, synonyms: [yardlong beans, snake beans] }
   - { name: mangetout, icon: 🌱, days: { fridge: 4 }, pack: 200 g, piece: 4, carb: 5, synonyms: [snow peas] }
@@ -156,7 +157,7 @@ foods:
   - { name: shiitake mushrooms, parent: mushrooms, pack: 125 g, carb: 4, synonyms: [shiitake] }
   - { name: oyster mushrooms, parent: mushrooms, pack: 150 g, carb: 4 }
   - { name: king oyster mushrooms, parent: oyster mushrooms, synonyms: [king trumpet mushrooms] }
-  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms] }
+  - { name: wild mushrooms, parent: mushrooms, pack: 150 g, synonyms: [exotic mushrooms], formerSynonyms: [maitake] }
   - { name: chanterelles, parent: wild mushrooms }
   - { name: enoki mushrooms, parent: mushrooms, distinct: true, pack: 100 g, piece: 0, carb: 5, synonyms: [enoki] }
   - { name: shimeji mushrooms, parent: enoki mushrooms, synonyms: [beech mushrooms, seafood mushrooms, bunapi] }
@@ -180,7 +181,7 @@ foods:
   - { name: edamame, contains: [soy], aisle: Frozen, icon: 🌱, location: freezer, days: { fridge: 3, cupboard: 1 }, pack: 500 g, carb: 4,
       synonyms: [edamame beans, soya beans, soybeans] }
   - { name: broad beans, aisle: Frozen, icon: 🌱, location: freezer, days: { fridge: 3, cupboard: 1 }, pack: 500 g, carb: 8,
-      synonyms: [fava beans] }
+      synonyms: [fava beans, foul medames, foul medammas] }
   - { name: winter melon, icon: 🍈, days: { fridge: 14 }, pack: 1 kg, carb: 1, synonyms: [ash gourd] }
   - { name: luffa, icon: 🥒, days: { fridge: 5 }, pack: 1 pcs, piece: 300, carb: 3,
       synonyms: [ridge gourd, sponge gourd, sinqua, turai, petola, chinese okra] }
