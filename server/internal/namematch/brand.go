@@ -39,8 +39,8 @@ func findBrand(path []segment) (segment, bool) {
 }
 
 // applyBrand favours the readings that name a product of brand, and adds those that lack one word of
-// a product's name: "Twinings peppermint" is peppermint tea.
-func (l *lattice) applyBrand(brand segment) {
+// a product's name: "Twinings peppermint" is peppermint tea. isFlavoured is true when brand's main product has flavours.
+func (l *lattice) applyBrand(brand segment, isFlavoured bool) {
 	products := brand.phrase.products
 	overlapsBrand := func(other segment) bool { return other.start < brand.end && other.end > brand.start }
 	for _, candidates := range l.segments {
@@ -51,6 +51,8 @@ func (l *lattice) applyBrand(brand segment) {
 			case products.includesFood(food) && (!candidate.phrase.isAlias || candidate.spellingCost <= maxPlainSpellingCost):
 				candidates[index].cost -= brandProductDiscount
 				candidates[index].isBrandProduct = true
+			case isFlavoured && candidate.phrase.isFlavour && candidate.start >= brand.end:
+				candidates[index].isBrandFlavour = true
 			case candidate.spellingCost > 0:
 				candidates[index].cost += otherProductCost
 			}

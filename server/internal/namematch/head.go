@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"math"
 	"slices"
+
+	"larderly/server/internal/ingredient"
 )
 
 // Scores for choosing the segment that names the product. A food scores its rank, from 1 to 7.
@@ -18,6 +20,10 @@ const (
 	// brandProductScore is added to a food that the line's brand sells.
 	brandProductScore = 3.0
 	inferredPenalty   = 1.0
+	// brandFlavourScore puts a flavour below the main product of its brand.
+	brandFlavourScore = 1.0
+	// inexactBrandPenalty applies to an inexact reading of a rare brand on a line that plainly names a food.
+	inexactBrandPenalty = 2.0
 	// extraWordScore favours a longer name, which is less often a flavour.
 	extraWordScore = 0.2
 	// implausiblePenalty applies to a reading that the rest of the line makes implausible.
@@ -44,6 +50,8 @@ const (
 	maxGuessDoubt     = 3.5
 )
 
+var rawMeatCategories = []string{"Fish and seafood", "Meat", "Poultry"}
+
 // findHead returns the index of the segment that names the product, or -1 when none does.
 func (l *lexicon) findHead(path []segment) int {
 	headIndex, bestScore, isAccompaniment := -1, math.Inf(-1), false
@@ -51,7 +59,7 @@ func (l *lexicon) findHead(path []segment) int {
 		if candidate.hasRole(roleConnector) && headIndex >= 0 {
 			isAccompaniment = true
 		}
-		if !candidate.isProduct() {
+		if !candidate.isProduct() || candidate.isChanceMatch() {
 			continue
 		}
 		score := l.scoreHead(candidate) - surprisalWeight*candidate.surprisal
@@ -67,8 +75,12 @@ func (l *lexicon) findHead(path []segment) int {
 		if candidate.isInferred {
 			score -= inferredPenalty
 		}
-		if headIndex >= 0 && isImplausibleAfter(candidate, bestScore) || l.isContradictedAlias(candidate, path) {
+		contradictsHead := headIndex >= 0 && (isImplausibleAfter(candidate, bestScore) || isBeefCutOfOtherSpecies(candidate, path[headIndex]))
+		if contradictsHead || l.isContradictedAlias(candidate, path) {
 			score -= implausiblePenalty
+		}
+		if isInexactBrandBesideFood(candidate, path) {
+			score -= inexactBrandPenalty
 		}
 		if isAccompaniment {
 			score -= accompanimentPenalty
@@ -87,6 +99,23 @@ func isImplausibleAfter(candidate segment, precedingScore float64) bool {
 		return candidate.phrase.isAlias || precedingScore > maxScentScore && candidate.spellingCost > maxPlainSpellingCost
 	}
 	return candidate.hasRole(roleBrand)
+}
+
+// isInexactBrandBesideFood reports whether candidate only resembles a rare one-word food brand,
+// on a line that plainly names a food: "Arabic bread" is no Arabica coffee.
+func isInexactBrandBesideFood(candidate segment, path []segment) bool {
+	isRareFoodBrand := candidate.getFood() != nil && candidate.phrase.isRareBrand() && len(candidate.phrase.words) == 1
+	return isRareFoodBrand && candidate.spellingCost > 0 && slices.ContainsFunc(path, segment.isPlainFood)
+}
+
+// isBeefCutOfOtherSpecies reports whether cut is beef only by default, and preceding names another meat: "pork sirloin".
+func isBeefCutOfOtherSpecies(cut, preceding segment) bool {
+	if !cut.hasRole(roleFood) || preceding.getFood() == nil || !preceding.isConfident() || slices.Contains(cut.phrase.words, "beef") {
+		return false
+	}
+	isRawMeat := func(food *ingredient.Food) bool { return slices.Contains(rawMeatCategories, food.Category) }
+	isBeef := func(food *ingredient.Food) bool { return slices.Contains(food.Groups, "beef") }
+	return isRawMeat(cut.getFood()) && isBeef(cut.getFood()) && isRawMeat(preceding.getFood()) && !isBeef(preceding.getFood())
 }
 
 // isContradictedAlias reports whether candidate is an alias of a sweet food or a drink on a line that names
@@ -129,6 +158,8 @@ func (l *lexicon) scoreHead(candidate segment) float64 {
 		return nonFoodHintScore - nonFoodDoubtWeight*doubt
 	case candidate.hasRole(roleFoodHint):
 		return foodHintScore - aliasDoubtWeight*doubt
+	case candidate.isBrandFlavour:
+		return brandFlavourScore - foodDoubtWeight*doubt
 	case candidate.hasRole(roleBrand):
 		return brandScore - aliasDoubtWeight*doubt
 	case candidate.phrase.isAlias:
@@ -148,6 +179,13 @@ func (l *lexicon) refineHead(path []segment, headIndex int) *phrase {
 		}
 		if index == headIndex || other.phrase == nil || !other.isConfident() {
 			continue
+		}
+		if isBeefCutOfOtherSpecies(other, path[headIndex]) {
+			// The cut's noun may still apply: "pork lean mince" is pork mince.
+			noun := other.phrase.words[len(other.phrase.words)-1:]
+			if cut := l.findPhrase(slices.Concat(head.words, noun)); cut != nil && cut.role == roleFood {
+				return cut
+			}
 		}
 		if combined := l.combinePhrases(head, other.phrase, index < headIndex); combined != nil {
 			return combined

@@ -10,7 +10,8 @@ import (
 const fruitCategory = "Fruit"
 
 var (
-	fatPercentageMark = regexp.MustCompile(`(?i)(?:^|[^\d.])[0-5O](?:\.\d+)? ?%|\b(?:non ?fat|low ?fat|fat free)\b`)
+	// fatPercentageMark also finds "0%" that OCR read as "OX".
+	fatPercentageMark = regexp.MustCompile(`(?i)(?:^|[^\d.])[0-5O](?:\.\d+)? ?%|\b[0O]X\b|\b(?:non ?fat|low ?fat|fat free)\b`)
 	leanRatioMark     = regexp.MustCompile(`\b(?:7[035]/(?:30|27|25)|80/20|81/19|85/15|88/12|90/10|92/8|93/0?7|96/0?4|97/0?3)\b`)
 	prawnCountMark    = regexp.MustCompile(`\b(?:16[/-]20|21[/-]25|26[/-]30|31[/-]40|41[/-]50|51[/-]60|61[/-]70|71[/-]90)\b`)
 	canSizeMark       = regexp.MustCompile(`(?i)\b(?:(?:398|540|796) ?ml|(?:14\.5|15\.25|28) ?o?z)\b`)
@@ -45,6 +46,8 @@ var impliedProducts = []struct {
 	{leanRatioMark, isUnknown, "beef mince"},
 	{prawnCountMark, isUnknown, "prawns"},
 	{regexp.MustCompile(`(?:^|[^\d.])(?:[12]|3\.25) ?%`), isUnknown, "milk"},
+	{regexp.MustCompile(`(?i)\b[246] ?(?:pts?|pints?)\b|\b(?:1\.13|2\.27|3\.4)\d* ?l`), isUnknown, "milk"},
+	{regexp.MustCompile(`(?i)\b(?:32|35|40) ?pk\b|\b16\.9 ?(?:fl ?)?o?z`), isUnknown, "water"},
 	{regexp.MustCompile(`(?i)\b(?:750 ?ml|75 ?cl)\b`), isUnknown, "wine"},
 }
 

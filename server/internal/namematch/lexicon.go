@@ -32,6 +32,7 @@ const (
 	descriptorCost   = 5.5
 	modifierCost     = 6.3
 	storeCost        = 6.0
+	commonBrandCost  = 7.0
 	brandCost        = 7.5
 	aliasCost        = 7.5
 	hintCost         = 7.5
@@ -56,8 +57,16 @@ type phrase struct {
 	products *productRange
 	// isAlias is true when text is a brand or shop term, not the name of a product.
 	isAlias bool
+	// isCommonBrand is true for a brand that is in many baskets.
+	isCommonBrand bool
+	// isFlavour is true for a food name that products of other kinds often carry as their flavour.
+	isFlavour bool
 	// isInverted is true when words has the last word of text first.
 	isInverted bool
+}
+
+func (p *phrase) isRareBrand() bool {
+	return p.isAlias && !p.isCommonBrand
 }
 
 // phraseNode is a node of a trie whose edges are words.
@@ -79,7 +88,7 @@ type lexicon struct {
 	sweetCategories, savouryCategories []string
 }
 
-// lexiconBuilder records the first unknown food name, so that each step needs no error handling.
+// lexiconBuilder records the first unknown name, so that each step needs no error handling.
 type lexiconBuilder struct {
 	*lexicon
 	catalogue  *ingredient.Catalogue
@@ -113,6 +122,8 @@ func buildLexicon(catalogue *ingredient.Catalogue, source *vocabulary) (*lexicon
 	b.addPhrases(source.Modifiers, roleModifier, modifierCost)
 	b.addPhrases(source.Stores, roleStore, storeCost)
 	b.addPhrases(source.Makers, roleStore, brandCost)
+	b.markCommonBrands()
+	b.markFlavours()
 	b.addReorderedPhrases()
 	b.addCompoundWords()
 	b.addFragments()
@@ -208,6 +219,31 @@ func (b *lexiconBuilder) addNonFoods() {
 			b.addPhrase(phrase{text: brand, role: roleNonFood, cost: nonFoodBrandCost + b.getRarityCost(heading), isAlias: true})
 		}
 	}
+}
+
+func (b *lexiconBuilder) markCommonBrands() {
+	for _, brand := range b.listPhrases(b.vocabulary.CommonBrands) {
+		brand.cost, brand.isCommonBrand = commonBrandCost, true
+	}
+}
+
+func (b *lexiconBuilder) markFlavours() {
+	for _, flavour := range b.listPhrases(b.vocabulary.Flavours) {
+		flavour.isFlavour = true
+	}
+}
+
+// listPhrases returns the phrase of each text, and records an error for a text that has none.
+func (b *lexiconBuilder) listPhrases(texts []string) []*phrase {
+	var phrases []*phrase
+	for _, text := range texts {
+		if listed := b.findPhraseByText(text); listed != nil {
+			phrases = append(phrases, listed)
+		} else if b.err == nil {
+			b.err = fmt.Errorf("phrase %q is not in the vocabulary", text)
+		}
+	}
+	return phrases
 }
 
 func (b *lexiconBuilder) getRarityCost(heading string) float64 {

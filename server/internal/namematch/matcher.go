@@ -88,7 +88,8 @@ func (m *Matcher) matchWords(description string) Match {
 	// Most lines are food, so a weak hint is no evidence of a non-food when it is doubtful or follows a food brand.
 	_, hasFoodBrand := findBrand(path)
 	if headIndex < 0 || (!isConfident || hasFoodBrand) && path[headIndex].hasRole(roleNonFoodHint) {
-		return Match{Name: formatUnknownName(description, text, path), IsFood: true, NeedsReview: true}
+		name := formatUnknownName(description, text, path)
+		return Match{Name: name, IsFood: true, NeedsReview: true, Alternatives: listAlternatives(path, nil)}
 	}
 	if path[headIndex].getFood() == nil {
 		namesFood := slices.ContainsFunc(path, func(s segment) bool { return s.hasRole(roleFood) })

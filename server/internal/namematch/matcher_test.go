@@ -71,6 +71,11 @@ func TestMatchReceiptTextFindsFood(t *testing.T) {
 		"split compound with dropped vowels":     {"CRN FLKS": "cornflake"},
 		"allergen in a modifier":                 {"PNUT BUTTER": "peanut butter", "ALMD MLK": "almond milk"},
 		"non-food word in a food":                {"HOT DOGS": "hot dog", "SALAD BAG": "salad", "SPONGE CAKE": "cake"},
+		"word that resembles a rare brand":       {"ARABIC BREAD": "bread", "BAILEY CHERRIES": "cherry"},
+		"initials joined by and":                 {"D&W SALAMI": "salami"},
+		"food after a brand of meat":             {"HELLERS CHICKEN": "chicken"},
+		"flavour after a brand":                  {"GRAVOX BEEF": "gravy", "KODIAK BUTTERMILK": "pancake mix"},
+		"beef cut of another meat":               {"PORK TOPSIDE": "pork", "LAMB BRISKET": "lamb", "PORK LEAN MINCE": "pork mince"},
 		"word that starts another":               {"LEMONS BAG": "lemon"},
 	} {
 		t.Run(form, func(t *testing.T) {
@@ -99,7 +104,8 @@ func TestPrintedMarkImpliesAProductForReview(t *testing.T) {
 	for description, expected := range map[string]string{
 		"VANILLA 0% 4PK": "vanilla yogurt", "LIME ZERO": "soft drink", "PEARS 398ML": "canned pear", "PINEAPPLE 1.5L": "pineapple juice",
 		"MILK CHOC 2L": "chocolate milk", "CHIPS 1.5KG": "oven chip", "PORK 90/10": "pork mince", "ZQX 85/15": "beef mince",
-		"ZQX RAW 26/30": "prawn", "ZQX 2%": "milk", "ZQX 75CL": "wine",
+		"ZQX RAW 26/30": "prawn", "ZQX 2%": "milk", "ZQX 75CL": "wine", "ZQX 4 PINTS": "milk", "ZQX 40PK": "water",
+		"PEACH OX 6PK": "peach yogurt",
 	} {
 		match := getMatcher().MatchReceiptText(description)
 		if actual := getFoodName(match.Food); actual != expected || !match.NeedsReview {
@@ -177,6 +183,14 @@ func TestUnknownFoodKeepsAReadableName(t *testing.T) {
 
 	if match.Food != nil || !match.IsFood || !match.NeedsReview || match.Name != "Organic quandong" {
 		t.Errorf("match = %+v; expected an unknown food named \"Organic quandong\" that needs review", match)
+	}
+}
+
+func TestChanceResemblanceIsOnlyAnAlternative(t *testing.T) {
+	match := getMatcher().MatchReceiptText("CHOON")
+
+	if match.Food != nil || match.Name != "Choon" || len(match.Alternatives) == 0 {
+		t.Errorf("match = %+v; expected an unknown food named \"Choon\" with alternatives", match)
 	}
 }
 

@@ -17,6 +17,8 @@ const (
 	maxExcessCost     = 4.0
 	exactWordDiscount = 0.8
 	singularBrandCost = 1.5
+	// rareBrandSpellingWeight is the share by which spelling costs more for a rare brand.
+	rareBrandSpellingWeight = 0.2
 	// misplacedStoreCost applies to a store or maker that does not start the line.
 	misplacedStoreCost = 2.0
 	// misplacedBrandCost applies to a brand or an alias that does not start the line.
@@ -27,6 +29,8 @@ const (
 	toleratedCostPerLetter = 0.3
 	maxConfidentDoubt      = 1.4
 	maxConfidentSurprisal  = 0.5
+	// maxWordUncertainty bounds the sum of doubt and surprisal for a product of one word.
+	maxWordUncertainty = 4.0
 )
 
 // segment reads letters[start:end] of a line as one phrase.
@@ -41,6 +45,8 @@ type segment struct {
 	surprisal float64
 	// isBrandProduct is true when the line's brand sells the phrase's food.
 	isBrandProduct bool
+	// isBrandFlavour is true when the phrase is a flavour that the line's brand does not sell as a food.
+	isBrandFlavour bool
 	// isInferred is true when a word of the phrase is not printed, and another word would also fit.
 	isInferred bool
 }
@@ -64,7 +70,9 @@ type lattice struct {
 func (l *lexicon) listSegments(text line) [][]segment {
 	result := l.buildLattice(text)
 	if brand, ok := findBrand(findBestPath(result.segments, 0, len(text.letters))); ok {
-		result.applyBrand(brand)
+		// A brand of meat or cheese that is printed beside another food more often sells that food too.
+		mainProduct := brand.getFood()
+		result.applyBrand(brand, mainProduct != nil && !slices.Contains(l.savouryCategories, mainProduct.Category))
 	}
 	return result.segments
 }
@@ -106,6 +114,9 @@ func newSegment(text line, matched *phrase, start, end int, spellingCost float64
 		spellingCost = singularBrandCost
 	}
 	cost := matched.cost + spellingCost
+	if matched.isRareBrand() {
+		cost += rareBrandSpellingWeight * spellingCost
+	}
 	if spellingCost == 0 && matched.role != roleModifier {
 		// A known word of one or two letters ("w", "HP") would otherwise cost more than an unknown token.
 		cost = min(cost, computeUnknownCost(end-start)-exactWordDiscount)
@@ -206,6 +217,16 @@ func (s segment) computeDoubt() float64 {
 
 func (s segment) isConfident() bool {
 	return s.computeDoubt() <= maxConfidentDoubt && (s.spellingCost == 0 || s.surprisal <= maxConfidentSurprisal)
+}
+
+// isPlainFood reports whether s is a food's own name, printed in full or as a usual abbreviation.
+func (s segment) isPlainFood() bool {
+	return s.hasRole(roleFood) && !s.phrase.isAlias && s.spellingCost <= maxPlainSpellingCost
+}
+
+// isChanceMatch reports whether s is one word that fits no better than it would fit an unknown word by chance.
+func (s segment) isChanceMatch() bool {
+	return len(s.phrase.words) == 1 && s.computeDoubt()+s.surprisal > maxWordUncertainty
 }
 
 func (s segment) hasRole(expected role) bool {

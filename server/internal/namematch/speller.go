@@ -174,6 +174,10 @@ func (s *speller) listContractedWords(text line, initials string, tailStart int)
 	}
 	tailEnd := text.findTokenEnd(tailStart)
 	tail := ingredient.Singularize(text.letters[tailStart:tailEnd])
+	// "D&W" holds two initials, and contracts no word that ends in "and".
+	if tail == "and" {
+		return nil
+	}
 	var readings []wordReading
 	for _, candidate := range s.root.listSpellingsByInitial(initials[0]) {
 		rest, hasInitials := strings.CutPrefix(candidate.letters, initials)

@@ -42,7 +42,9 @@ type vocabulary struct {
 	Ranks             map[int][]string `yaml:"ranks"`
 	SweetCategories   []string         `yaml:"sweetCategories"`
 	SavouryCategories []string         `yaml:"savouryCategories"`
+	Flavours          []string         `yaml:"flavours"`
 	CommonFoods       []string         `yaml:"commonFoods"`
+	CommonBrands      []string         `yaml:"commonBrands"`
 	AmbiguousNames    []string         `yaml:"ambiguousNames"`
 	RareHeadings      []string         `yaml:"rareHeadings"`
 	DistinctPlurals   []string         `yaml:"distinctPlurals"`

@@ -4,27 +4,27 @@ aliases:
     chantilly, cherry madeira, choco pie, chocopie, christmas tree cakes, cloud cakes, colin caterpillar,
     colin the caterpillar, cosmic brownies, country slices, devil dogs, ding dongs, dolly madison, drakes, ernest adams,
     fondant fancies, french fancies, fudge rounds, gansito, golden syrup cake, ho hos, hostess, jam roll,
-    jamaica ginger, jos louis, kek, kek lapis, krimpets, little bites, little debbie, lotte choco pie, madeira loaf,
-    mamon, manor house cake, may west, mcvities ginger, moon pie, mr kipling, oatmeal cream pie, oatmeal creme pies,
-    otis spunkmeyer, oxford lunch, parkin, pastel, pepperidge cake, pinguinos, porter cake, ring dings, rollettes,
-    sara lee pound, sno balls, sponge roll, star crunch, suzy q, suzy qs, swiss cake rolls, tastykake, tuxedo cake,
-    twinkies, unicorn cakes, vachon, viennese whirls, yodels, yule log, zebra cakes, zingers]
+    jamaica ginger, jos louis, kek, kek lapis, krimpets, ld cakes, little bites, little debbie, lotte choco pie,
+    madeira loaf, mamon, manor house cake, may west, mcvities ginger, moon pie, mr kipling, oatmeal cream pie,
+    oatmeal creme pies, otis spunkmeyer, oxford lunch, parkin, pastel, pepperidge cake, pinguinos, porter cake,
+    ring dings, rollettes, sara lee pound, sno balls, sponge roll, star crunch, suzy q, suzy qs, swiss cake rolls,
+    tastykake, tuxedo cake, twinkies, unicorn cakes, vachon, viennese whirls, yodels, yule log, zebra cakes, zingers]
   doughnut: [donettes, krispy kreme, timbits, yum yums]
   chocolate biscuit: [breakaway, cadbury fingers, choco leibniz, penguin, viscount]
-  cracker: [arnotts shapes, back to nature, bath olivers, blue diamond thins, breton, captains wafers, carrs, cheds,
-    cheese nips, chicken in a biskit, club crackers, cornish wafers, crackerbread, crinklys, crispers, crunchmaster,
-    firehook, flip sides, good thins, hovis crackers, huntley and palmers, in a biskit, jatz, keebler club, krackawheat,
-    la panzanella, lesley stowe, marys gone, meal mates, miltons, nut thins, peters yard, ping pong crackers,
-    premium plus, raincoast crisps, ritz, salada, sao, savoy crackers, shapes barbecue, shapes bbq,
-    shapes cheese and bacon, shapes chicken, shapes pizza, shapes savoury, sky flakes, skyflakes, snack crackers, snax,
-    sociables, stoned wheat, toasteds, toppables, town house, triscuit, tuc, twiglets, vegetable thins, vinta,
-    vita weat, vita wheat, wheat thins, wheatables, wheatsworth, woven wheats, zesta]
-  cocktail sausage: [lil smokies, little smokies]
+  cracker: [arnotts shapes, arnotts shapes pizza, back to nature, bath olivers, blue diamond thins, breton,
+    captains wafers, carrs, cheds, cheese nips, chicken in a biskit, club crackers, cornish wafers, crackerbread,
+    crinklys, crispers, crunchmaster, firehook, flip sides, good thins, hovis crackers, huntley and palmers,
+    in a biskit, jatz, keebler club, krackawheat, la panzanella, le snak, lesley stowe, marys gone, meal mates, miltons,
+    nut thins, peters yard, ping pong crackers, premium plus, premium saltines, raincoast crisps, ritz, salada, sao,
+    savoy crackers, shapes barbecue, shapes bbq, shapes cheese and bacon, shapes chicken, shapes chicken crimpy,
+    shapes pizza, shapes savoury, sky flakes, skyflakes, snack crackers, snax, sociables, stoned wheat, toasteds,
+    toppables, town house, triscuit, tuc, twiglets, vegetable thins, vinta, vita weat, vita wheat, wheat thins,
+    wheatables, wheatsworth, woven wheats, zesta]
   sauce: [meal base, recipe base]
   bombay mix: [bhujia, haldirams, murukku, namkeen, sev]
-  soup: [bear creek, bisque, chunky soup, covent garden, cream of potato, cream of tomato, cully and sully, gumbo,
-    habitant, hart and soul, italian wedding, la zuppa, slow kettle, sopa, soup sensations, soupe, well yes,
-    yorkshire provender]
+  soup: [bear creek, bisque, campbells chunky, chunky soup, covent garden, cream of potato, cream of tomato,
+    cully and sully, gumbo, habitant, hart and soul, heinz big soup, italian wedding, la zuppa, slow kettle, sopa,
+    soup sensations, soupe, well yes, yorkshire provender]
   soft drink: [a and w, appletiser, appy fizz, aranciata, baja blast, barqs, barr, ben shaws, big k, big red, blue sky,
     boylan, bundaberg, cactus cooler, calpico, calpis, cawston press, cheerwine, cherryade, chilsung, chinotto, cidona,
     club lemon, club orange, club zero, cock n bull, code red, cola champagne, colombiana, crush grape, crush orange,
@@ -38,38 +38,40 @@ aliases:
     redpop, rio tropical, rock shandy, sanbitter, sangria senorial, sanpellegrino limonata, sarsi, saxbys, seven up,
     seven up free, shasta, shloer, sidral, sierra mist, solo lemon, solo original, sparletta, sprecher, sprite, squirt,
     starry, summit cola, sun drop, sundrop, sunkist grape, sunkist soda, sunkist zero, surge soda, tab soda, tango,
-    thomas kemper, thums up, tizer, twist up, vernors, zevia]
+    thomas kemper, thums up, tizer, twist up, zevia]
   grape tomato: [cherubs]
   mycoprotein: [quorn, quorn chicken, quorn chicken nuggets, quorn chicken pieces, quorn mince, quorn nuggets,
     quorn pieces]
   vegetarian sausage: [linda mccartney sausages, quorn sausages]
-  bread: [alpine bread, artesano, batard, batch loaf, bloomer loaf, burgen, burgen soy, butterbread, chicago italian,
-    chleb, cobs bread, cottage loaf, country french, country loaf, cracked wheat loaf, danish white, deli rye, dkb,
-    enriched bread, ezekiel, filone, grand mange, hi fibre white, high fibre white, home pride bread, honey wheat,
-    hovis granary, irwins, jewish rye, lawsons, levain, marble rye, miche, mighty soft, mrs bairds, multigrain sandwich,
-    multigrain toast, natures fresh, nine grain, pain blanc, pain de ble, pain de campagne, pain de mie, pain rustique,
-    pain tranche, pan blanco, pan de caja, pane di casa, pat the baker, plain loaf, ploughmans bakery, pugliese,
-    pullman, roberts bakery, roti putih, roti tawar, sandwich white, schmidt, silver hills, sliced pan, soft wholemeal,
-    split tin, stroehmann, sunshine bread, super soft, tiger paw, tip top the one, tiptop, toast white, tuscan pane,
-    twelve grain, vienna loaf, warbs, wheat sandwich, white enriched, white sandwich, white toast, wholemeal sandwich,
-    wholemeal toast, wonder bread, wonder white]
+  bread: [alpine bread, artesano, batard, batch loaf, best of both, bloomer loaf, both in one, burgen, burgen soy,
+    butterbread, chicago italian, chleb, cobs bread, cottage loaf, country french, country loaf, cracked wheat loaf,
+    danish white, deli rye, dkb, enriched bread, ezekiel, fifty fifty, filone, grand mange, hi fibre white,
+    high fibre white, home pride bread, honey wheat, hovis granary, irwins, jewish rye, lawsons, levain, marble rye,
+    miche, mighty soft, mrs bairds, multigrain sandwich, multigrain toast, natures fresh, nine grain, pain blanc,
+    pain de ble, pain de campagne, pain de mie, pain rustique, pain tranche, pan blanco, pan de caja, pane di casa,
+    pat the baker, plain loaf, ploughmans bakery, pugliese, pullman, roberts bakery, roti putih, roti tawar,
+    sandwich white, schmidt, silver hills, sliced pan, soft wholemeal, split tin, stroehmann, sunshine bread,
+    super soft, tiger paw, tip top the one, tiptop, toast white, tuscan pane, twelve grain, vienna loaf, warbs,
+    wheat sandwich, white enriched, white sandwich, white toast, wholemeal sandwich, wholemeal toast, wonder bread,
+    wonder white]
   smoked sausage: [cabanossi, kransky, podwawelska, slaska]
   ravioli: [agnolotti, cappelletti, girasoli]
-  cereal: [all bran, apple jacks, bite size wheat, bixies, cap n crunch, capn crunch, cereales, cheerios, chex,
-    choco balls, choco hoops, choco shells, choco snaps, chocos, cinnamon crunch, cinnamon toast, cinnamon toast crunch,
-    cluster crisp, cocoa krispies, cocoa rice, cookie crisp, corn bran, corn chex, corn pops, corn squares,
-    count chocula, crispix, crispy hexagons, crispy oats, crispy rice, crunch squares, ctc, curiously cinnamon,
-    french toast crunch, froot loops, frosted flakes, frosted mini wheats, frosted wheats, fruit and fibre, fruit loops,
-    fruit n fibre, fruit rings, fruit rounds, fruity bites, fruity dyno bites, fruity pebbles, golden crisp,
-    golden grahams, golden puffs, grape nuts, great grains, hbo, heritage flakes, honey bunches, honey bunches of oats,
-    honey comb, honey crunch n oats, honey hoops, honey nut loops, honey ohs, honey puffs, honey smacks, honey stars,
-    honeycomb cereal, just right, kix, koko krunch, krave, life cereal, light n tasty, lucky charms, magic spoon,
-    malt wheats, malted wheaties, malties, marshmallow mateys, marshmallow stars, milo cereal, mini wheats,
-    multigrain hoops, multigrain shapes, nesquik cereal, nutri grain cereal, nutrigrain, oat squares, oatibix,
-    oatmeal crisp, oreo os, puffins, raisin nut bran, rice chex, rice snaps, rice squares, ricicles, shreddies,
-    skippy cornflakes, smart start, special flakes, special k, sugar puffs, sultana bran, sultana buds, sustain,
-    toasted oats, tootie fruities, total cereal, trix, vector, vita brits, weeties, weetos, wheat bisks, wheat pillows,
-    wheat shreds, wheat squares, wheaties]
+  cereal: [all bran, apple jacks, bite size wheat, bixies, cap crunch, cap n crunch, capn crunch, captain crunch,
+    cereales, cheerios, chex, choco balls, choco hoops, choco shells, choco snaps, chocos, cinn toast, cinnamon crunch,
+    cinnamon toast, cinnamon toast crunch, cluster crisp, cocoa krispies, cocoa pebbles, cocoa rice, cookie crisp,
+    corn bran, corn chex, corn pops, corn squares, count chocula, crispix, crispy hexagons, crispy oats, crispy rice,
+    crunch squares, ctc, curiously cinnamon, french toast crunch, froot loops, frosted flakes, frosted mini,
+    frosted mini wheats, frosted wheats, fruit and fibre, fruit loops, fruit n fibre, fruit rings, fruit rounds,
+    fruity bites, fruity dyno bites, fruity pebbles, golden crisp, golden grahams, golden puffs, grape nuts,
+    great grains, hbo, heritage flakes, honey bunch, honey bunches of oats, honey comb, honey crunch n oats,
+    honey hoops, honey nut loops, honey ohs, honey puffs, honey smacks, honey stars, honeycomb cereal, just right, kix,
+    koko krunch, krave, life cereal, light n tasty, lucky charms, magic spoon, malt wheats, malted wheaties, malties,
+    marshmallow mateys, marshmallow stars, milo cereal, mini wheats, multigrain hoops, multigrain shapes,
+    nesquik cereal, nutri grain cereal, nutrigrain, oat squares, oatibix, oatmeal crisp, oreo os, puffins,
+    raisin nut bran, rice chex, rice snaps, rice squares, ricicles, shreddies, skippy cornflakes, smart start, spec k,
+    special flakes, special k, special k red berries, sugar puffs, sultana bran, sultana buds, sustain, toasted oats,
+    tootie fruities, total cereal, trix, vector, vita brits, weeties, weetos, wheat bisks, wheat pillows, wheat shreds,
+    wheat squares, wheaties]
   roast potato: [roasties]
   crisp: [andy capps, bacon fries, banshee bones, better made, big uns, bluebird, boulder canyon, cape cod, cheeselets,
     chickadees, chips, chipster, chipsticks, chipstix, chitato, copper kettle, corkers, covered bridge, croustilles,
@@ -78,15 +80,16 @@ aliases:
     hawaiian kettle, heartland chips, hickory sticks, hickory stix, honey butter chips, hot fries, hula hoops,
     humpty dumpty, hunky dorys, jack n jill, jackson chips, johnnys onion rings, jonnys, jumpys, kent crisps, keoghs,
     kerepek, keripik, kettle brand, kettle chunky, kettle cooked, kettle foods, kettle sea salt, kitchen cooked,
-    kurkure, lays, lorenz, mackies crisps, max strong, mccoys, middleswarth, mighty munch, miss vickies, mister bee,
-    mister potato, monster munch, munchos, natural chip, nik naks, nova chips, odonnells, papitas, piattos, pom bear,
-    popchips, popcorners, poppa jacks, popped chips, popworks, potato heads, pringles, proper chips, proper crisps,
-    quavers, rap snacks, red rock deli, red sky, ridge cut, ringos, ripple chips, ripples, roller coaster, roysters,
-    ruffles, salt n shake, samboy, scampi fries, seabrook, sensations, simba, skips, smiths, snacka changi, snacktastic,
-    solay, space raiders, spicy bikers, squares crisps, stackers, sun chips, sunbites, tangy toms, tayto, terra chips,
-    thins chips, tims cascade, transform a snack, turtle chips, twistos, two farmers, tyrrells, uglies, uncle chipps,
-    v cut, vitners, wachusett, walkers, walkers baked, walkers prawn cocktail, walkers sensations, wheat crunchies,
-    wise chips, wotsits, yorkshire crisps, yum yum chips, zapps, zapps voodoo]
+    kurkure, lays, light and tangy, lorenz, mackies crisps, max strong, mccoys, middleswarth, mighty munch,
+    miss vickies, mister bee, mister potato, monster munch, munchos, natural chip, nik naks, nova chips, odonnells,
+    papitas, piattos, pom bear, popchips, popcorners, poppa jacks, popped chips, popworks, potato heads, pringles,
+    proper chips, proper crisps, quavers, rap snacks, red rock deli, red sky, ridge cut, ringos, ripple chips, ripples,
+    roller coaster, roysters, ruffles, salt n shake, samboy, scampi fries, seabrook, sensations, simba, skips, smiths,
+    snacka changi, snacktastic, solay, space raiders, spicy bikers, squares crisps, stackers, sun chips, sunbites,
+    tangy toms, tayto, terra chips, thins chips, thins light and tangy, tims cascade, transform a snack, turtle chips,
+    twistos, two farmers, tyrrells, uglies, uncle chipps, v cut, vitners, wachusett, walkers, walkers baked,
+    walkers prawn cocktail, walkers sensations, wheat crunchies, wise chips, wotsits, yorkshire crisps, yum yum chips,
+    zapps, zapps voodoo]
   chocolate egg: [kinder joy, kinder surprise]
   cooked chicken: [chicken roll, deli chicken breast, fridge raiders]
   chicken leg: [cuisse de poulet, leg quarters, paha ayam, pierna de pollo, pierna y muslo]
@@ -102,8 +105,9 @@ aliases:
     cheese and tomato sandwich, cheese ploughmans, cheese sub, chicken and bacon, chicken and stuffing,
     chicken and sweetcorn, chicken club, chicken mayo, chicken melts, chicken sub, croissant sandwich, egg and bacon,
     egg and cress, ham and cheese, ham and egg, ham and mustard, ham and swiss, ham salad, ham sub, italian hero,
-    italian sub, jimmy dean biscuit, ploughmans, sausage biscuit, sausage egg and cheese, triple sandwich,
-    turkey and cheddar, turkey and swiss, turkey club, uncrustables, wedge sandwich]
+    italian sub, jd biscuit, jd croissant, jimmy dean biscuit, jimmy dean croissant, ploughmans, sausage biscuit,
+    sausage egg and cheese, triple sandwich, turkey and cheddar, turkey and swiss, turkey club, uncrustables,
+    wedge sandwich]
   pasta: [spirals, vetta]
   orange juice: [jugo de naranja, jus dorange, simply orange]
   chocolate: [aero, aero bubbles, after eight, alter eco, andes, barkthins, bendicks, beryls, big turk, bitsa wispa,
@@ -131,36 +135,37 @@ aliases:
     chit chat, choc ripple, choco rounds, chocolate fingers, chocolate kimberley, chocolate ripple, chocolate rounds,
     chocolate wheaten, circus animal, classic bars, club biscuits, coconut creams, cookie bear, cookie time, crawfords,
     dads cookies, dads oatmeal, dare cookies, dark fantasy, deans shortbread, decadent, delta cream, dunkaroos,
-    el fudge, elite tea cakes, emperador, extremely chocolatey, famous amos, farmbake, fibisco, fruit shortcake,
-    fudge shoppe, fudge sticks, fudge stripes, fudgee o, full o fruit, gaiety, galletas, garibaldi, ginger creams,
-    ginger crinkles, ginger thins, girl scout, gold bars, golden crunch creams, good day, happy faces, hello panda,
-    hide and seek, highkey, highland shorties, hill biscuits, hob nobs, hobnobs, hokey pokey squiggles, honey jumbles,
-    iced animal, iced gems, iced vovo, jam creams, jam mallows, jam rings, jam sandwich creams, jammie, jammie dodgers,
-    jim jam, joe joes, keebler fudge, keebler sandies, khong guan, kimberley, koala march, krackjack, lattice biscuits,
-    leibniz, lemon creams, lemon puffs, lexus, lincoln biscuits, little hearts, loacker, lofthouse, lorna doone,
-    lyons biscuits, macaroon biscuits, mallowpuffs, malted milks, maple creams, marias, marie gold, marietta, maryland,
-    maxines, mikado, milano, milk arrowroot, milk bikis, mini gems, mint slice, monte carlo, morning coffee, munchys,
-    nice biscuits, nice creams, nilla, nutri choice, oaties, oatmeal creme, oatmeal pie, orange creams, parle g,
-    partake, party rings, patersons, peek freans, pepero, petit beurre, pirouettes, pizzelle, pocky, polo biscuits,
-    principe, rebisco, rich shorties, rocky bars, roma kelapa, romany creams, samoas, scotch finger, shorties,
-    shrewsburys, snickerdoodles, social tea, soft batch, spicy fruit roll, sports biscuits, squiggles, stella doro,
-    sultana pasty, super wine, tates, teddy bear biscuits, teddy grahams, tee vee snacks, teevee, tennis biscuits,
-    thin mints, tic toc, tiger biskuat, tim tams, tiny teddy, toffee pops, toffypops, trio bars, unibic, vanilla wafers,
-    vanilla wine, venetians, vienna fingers, viennese, voortman, wagon wheels, walkers shortbread, whippet, yan yan,
-    yoyo biscuits]
+    duplex cremes, el fudge, elite tea cakes, emperador, extremely chocolatey, famous amos, farmbake, fibisco,
+    fruit shortcake, fudge shoppe, fudge sticks, fudge stripes, fudgee o, full o fruit, gaiety, galletas, garibaldi,
+    ginger creams, ginger crinkles, ginger thins, girl scout, gold bars, golden crunch creams, good day, happy faces,
+    hello panda, hide and seek, highkey, highland shorties, hill biscuits, hob nobs, hobnobs, hokey pokey squiggles,
+    honey jumbles, iced animal, iced gems, iced vovo, jam creams, jam mallows, jam rings, jam sandwich creams, jammie,
+    jammie dodgers, jim jam, joe joes, keebler fudge, keebler sandies, khong guan, kimberley, koala march, krackjack,
+    lattice biscuits, leibniz, lemon creams, lemon puffs, lexus, lincoln biscuits, little hearts, loacker, lofthouse,
+    lorna doone, lyons biscuits, macaroon biscuits, mallowpuffs, malted milks, maple creams, marias, marie gold,
+    marietta, maryland, maxines, mikado, milano, milk arrowroot, milk bikis, mini gems, mint slice, monte carlo,
+    morning coffee, munchys, nice biscuits, nice creams, nilla, nutri choice, oaties, oatmeal creme, oatmeal pie,
+    orange creams, parle g, partake, party rings, patersons, peek freans, pepero, petit beurre, pirouettes, pizzelle,
+    pocky, polo biscuits, principe, rebisco, rich shorties, rocky bars, roma kelapa, romany creams, samoas,
+    sandwich cremes, scotch finger, shorties, shrewsburys, snickerdoodles, social tea, soft batch, spicy fruit roll,
+    sports biscuits, squiggles, stella doro, sultana pasty, super wine, tates, teddy bear biscuits, teddy grahams,
+    tee vee snacks, teevee, tennis biscuits, thin mints, tic toc, tiger biskuat, tim tams, tiny teddy, toffee pops,
+    toffypops, trio bars, unibic, vanilla wafers, vanilla wine, venetians, vienna fingers, viennese, voortman,
+    wagon wheels, walkers shortbread, whippet, yan yan, yoyo biscuits]
   graham cracker: [grahams, honey maid]
   iced coffee: [barista bros, boss coffee, caffe latte, dare iced, doubleshot, frappuccino, ice break, mr brown,
     tripleshot]
-  margarine: [becel, benecol, bertolli spread, blue bonnet, brummel and brown, clover spread, country crock, dairygold,
-    earth balance, flora, golden cow, i cant believe its not butter, icbinb, imperial spread, logicol, low low spread,
-    marg, margarina, marjerin, meadow lea, nuttelex, olivani, olive grove, olivio, parkay, planta, proactiv,
-    smart balance, stork, utterly butterly, vitalite]
+  margarine: [becel, benecol, bertolli spread, blue bonnet, brummel and brown, c crock, clover spread, country crock,
+    crock spread, dairygold, earth balance, flora, golden cow, i cant believe its not butter, icbinb, imperial quarters,
+    imperial spread, imperial sticks, logicol, low low spread, marg, margarina, marjerin, meadow lea, nuttelex, olivani,
+    olive grove, olivio, parkay, planta, proactiv, smart balance, stork, utterly butterly, vitalite]
   chilli con carne: [chili no beans, dennisons, hormel chili, nalley, stagg, wolf brand, wolf chili]
   coffee creamer: [coffee mate, coffee rich, coffeemate, cremora, id creamer, int delight, international delight,
     intl del, intl delight, natural bliss, nutpods]
-  milk: [a milk, anchor blue, blue milk, blue top, calci trim, calci yum, cravendale, dairy pure, dutch lady,
-    farmhouse milk, full cream, green top, half gallon milk, lait, leche, magnolia milk, milk pints, mleko, natrel fine,
-    purfiltre, red top, skimmed pints, smarter white, susu, whole pints, zymil]
+  milk: [a milk, anchor blue, blue milk, blue top, bob skimmed, calci trim, calci yum, cravendale, dairy pure,
+    dutch lady, farmhouse milk, full cream, green top, half gallon milk, hi lo, hilo milk, lait, leche, magnolia milk,
+    milk pints, mleko, mootopia, natrel fine, physical low fat, purfiltre, red top, skimmed pints, smarter white, susu,
+    whole pints, zymil]
   cheese: [alpine lace, appenzeller, babybel light, beechers, bellavitano, boursault, butterkase, cambozola, chaumes,
     chavrie, cheer tasty, cheestix, chesdale, cornish cruncher, cornish yarg, cotswold, cracker barrel, drunken goat,
     dunkers, easi singles, epoisses, frigo, fromage, humboldt fog, jarlsberg slices, kashkaval, kasseri, keju,
@@ -224,12 +229,12 @@ aliases:
   swiss cheese: [baby swiss, sliced swiss, swiss sliced]
   cola: [cherry coke, coca, coca cola, coke, coke classic, coke zero, diet coke, diet pepsi, pepsi, pepsi cola,
     pepsi max, pepsi zero, rc cola]
-  ginger ale: [can dry, canada dry]
-  energy drink: [alani, alani nu, bang energy, c four, celsius, full throttle, ghost energy, java monster, kickstart,
-    live plus, lucozade, mango loco, monster assault, monster energy, monster juice, monster mango, monster original,
-    monster rehab, monster ultra, monster zero, mother energy, nos energy, pacific punch, pipeline punch, prime energy,
-    red bull, red thunder, reign, relentless, rip it, rockstar, ultra paradise, ultra sunrise, v blue, v energy,
-    v green, zoa]
+  ginger ale: [can dry, canada dry, vernors]
+  energy drink: [alani, alani nu, bang energy, bloom energy, c four, celsius, full throttle, ghost energy, gorilla mind,
+    java monster, kickstart, live plus, lucozade, mango loco, monster assault, monster energy, monster juice,
+    monster mango, monster original, monster rehab, monster ultra, monster zero, mother energy, nos energy,
+    pacific punch, pipeline punch, prime energy, red bull, red thunder, reign, reign storm, relentless, rip it,
+    rockstar, ultra paradise, ultra sunrise, v blue, v energy, v green, zoa]
   sports drink: [arctic blitz, biosteel, body armor, bodyarmor, cool blue, electrolit, energade, fierce grape, gatorade,
     gatorlyte, glacier cherry, glacier freeze, hundred plus, iso sport, isotonic, lucozade sport, mizone,
     mountain berry blast, pedialyte, pocari sweat, powerade, prime hydration, propel, riptide rush]
@@ -238,45 +243,46 @@ aliases:
     pellegrino, perrier, perrier water, polar, polar seltzer, ramlosa, san pellegrino, sanpellegrino, saratoga,
     schweppes seltzer, soda stream, sparkling frost, sparkling ice, sparkling spring, spindrift, topo chico,
     vintage seltzer, waterloo]
-  water: [absopure, acqua panna, air minuman, aqua gallon, aquafina, aquarel, arrowhead, ashbeck, ballygowan, bisleri,
-    boxed water, brecon carreg, buxton, carrick glen, chase spring, comeragh, contrex, cool ridge, core hydration,
-    crystal geyser, crystal springs, dasani, deep riverrock, deer park, eau de source, eska, essentia, evamor, evian,
-    fiji, fiji water, flow water, frantelle, glaceau, harrogate, highland spring, hinckley, ice mountain,
+  water: [absopure, acqua panna, air minuman, al ain water, aqua gallon, aquafina, aquarel, arrowhead, ashbeck,
+    ballygowan, bisleri, boxed water, brecon carreg, buxton, carrick glen, chase spring, comeragh, contrex, cool ridge,
+    core hydration, crystal geyser, crystal springs, dasani, deep riverrock, deer park, eau de source, eska, essentia,
+    evamor, evian, fiji, fiji water, flow water, frantelle, glaceau, harrogate, highland spring, hinckley, ice mountain,
     ice mountain spring, ice river, icelandic glacial, ishka, just water, kentwood, kinley, kiwi blue, le minerale,
-    life wtr, lifewtr, mount franklin, mt franklin, natures spring, naya, nestle pure, nestle pure life, niagara,
-    nu pure, nursery water, ozarka, path water, poland spring, pump water, puraqua, pure life, pureau, purifd,
-    riverrock, samdasoo, saskia, smart water, smartwater, sparkletts, spritzer, strathmore, vittel, volvic, voss,
-    waiakea, wilkins, zephyrhills]
+    life wtr, lifewtr, mai dubai, masafi, mount franklin, mt franklin, natures spring, naya, nestle pure,
+    nestle pure life, niagara, nu pure, nursery water, ozarka, path water, poland spring, primo water, pump water,
+    puraqua, pure life, pureau, purifd, real canadian water, riverrock, samdasoo, saskia, smart water, smartwater,
+    sparkletts, splash refresher, spritzer, strathmore, vittel, volvic, voss, waiakea, wilkins, zephyrhills]
   tonic water: [fever tree]
   coconut water: [harmless harvest, vita coco, zico]
   fruit squash: [double strength, fruit and barley, lemon barley, miwadi, nas squash, orange barley, orange nas,
     quadruple strength, robinsons, squash nas]
   drink mix: [country time, crystal light, kool aid, liquid iv, tang powder]
-  iced tea: [arizona, arnold palmer, brisk, fuze, gold peak, heaven and earth, ito en, lipton ice, nestea, oi ocha,
-    peace tea, pure leaf, red diamond, snapple, teh botol, tejava, vita lemon tea]
-  juice: [allens juice, apple and eve, apple and mango, apple and raspberry, blue machine, capri sun, cawston, ceres,
-    copella, cran apple, cran cherry, cran grape, cran mango, cran pomegranate, cran raspberry, cranberry cocktail,
-    daily juice, del monte juice, five alive, floridas natural, fresh up, fruit shoot, fruitopia, green devotion,
-    green machine, hawaiian punch, hi c, hi c orange, high pulp, honest kids, j two o, juicy bits, juicy juice, jumex,
-    just juice, keri, kerns, kool aid jammers, lots of pulp, mighty mango, minute maid, mogu mogu, mucho mango, nudie,
-    ocean spray cocktail, old orchard, orange and mango, peel fresh, pulp free, roarin waters, rubicon, some pulp, suja,
-    sunny d, sunny delight, sunnyd, sunrype, super green, tampico, tree top, tropical burst, tropicana, white cran]
-  smoothie: [bolthouse, innocent, naked juice]
+  iced tea: [arizona, arizona green tea, arnold palmer, fuze, gold peak, heaven and earth, ito en, lipton ice,
+    milos sweet, milos sweet tea, milos tea, nestea, oi ocha, peace tea, pure leaf, red diamond, snapple, teh botol,
+    tejava, vita lemon tea]
+  juice: [allens juice, apple and eve, apple and mango, apple and raspberry, capri sun, cawston, ceres, copella,
+    cran apple, cran cherry, cran grape, cran mango, cran pomegranate, cran raspberry, cranberry cocktail, daily juice,
+    del monte juice, five alive, floridas natural, fresh up, fruit shoot, fruitopia, green devotion, hawaiian punch,
+    hi c, hi c orange, high pulp, honest kids, j two o, juicy bits, juicy juice, jumex, just juice, keri, kerns,
+    kool aid jammers, lots of pulp, minute maid, mogu mogu, mucho mango, nudie, ocean spray cocktail, old orchard,
+    orange and mango, peel fresh, pulp free, roarin waters, rubicon, some pulp, suja, sunny d, sunny delight, sunnyd,
+    sunrype, super green, tampico, tree top, tropical burst, tropicana, white cran]
+  smoothie: [blue machine, bolthouse, green machine, innocent, mighty mango, naked juice]
   coffee: [aik cheong, allpress, arabica, balzacs, black silk, blue bottle, breakfast blend, cafe bustelo, cafe caribe,
     cafe direct, cafe du monde, cafe la llave, cafe molido, cafe moulu, cafedirect, caffe aurora, caffe verona, caribou,
-    carte noire, chek hup, chock full, classic roast, colombian, community coffee, counter culture, crema e gusto,
-    dark roast, di bella, eight oclock, equal exchange, ethical bean, flat white, french roast, gevalia,
-    gourmet supreme, harris coffee, havana coffee, hot lava java, house blend, illy, kapal api, kicking horse,
-    kimbo coffee, krispy kreme coffee, laffare, lazy sunday, major dickason, master blend, mayorga, medaglia,
-    medium roast, melitta, merlo, morning blend, muskoka roastery, nabob, original roast, percol, philz, pike place,
-    qualita oro, qualita rossa, red ribbon roast, rich italian, robert harris, robert timms, salt spring,
-    san francisco bay, seattles best, second cup, segafredo, sumatra dark, tasters choice, taylors, torabika,
-    union coffee, van houtte, veranda, verona blend, vittoria, wakey wakey, yuban]
+    carte noire, cfon, chek hup, chock full, classic roast, colombian, community coffee, counter culture, crema e gusto,
+    dark roast, di bella, eight o clock, eight oclock, equal exchange, ethical bean, flat white, french roast, gevalia,
+    gourmet supreme, harris coffee, havana coffee, hills bros, hot lava java, house blend, illy, kapal api,
+    kicking horse, kimbo coffee, krispy kreme coffee, laffare, lazy sunday, major dickason, master blend, max house,
+    maxwell, mayorga, medaglia, medium roast, melitta, merlo, mjb, morning blend, muskoka roastery, nabob,
+    original roast, percol, philz, pike place, qualita oro, qualita rossa, red ribbon roast, rich italian,
+    robert harris, robert timms, salt spring, san francisco bay, seattles best, second cup, segafredo, sumatra dark,
+    tasters choice, taylors, torabika, union coffee, van houtte, veranda, verona blend, vittoria, wakey wakey, yuban]
   instant coffee: [azera, gold blend]
   coffee pod: [coffee singles, dolce gusto, donut shop cups, keurig, nespresso, single cups, single serve cups, tassimo]
-  tea: [assam, bell tea, boh, bushells, chanui, darjeeling, madura, nerada, pg, pg pyramid, pg tips, pukka tea,
-    red label, tbags, tea bag, teh, traditional medicinals, typhoo, yogi tea, yorkshire decaf, yorkshire gold,
-    yorkshire tea]
+  tea: [assam, barrys gold, barrys gold blend, bell tea, boh, bushells, chanui, darjeeling, madura, nerada, pg,
+    pg pyramid, pg tips, pukka tea, red label, tbags, tea bag, teh, traditional medicinals, typhoo, yogi tea,
+    yorkshire decaf, yorkshire gold, yorkshire tea]
   hot chocolate: [abuelita, cadbury highlights, ibarra, swiss miss]
   malted milk drink: [akta vite, bournvita, complan, horlicks, milo, nestomalt, ovaltine, vico]
   protein shake: [core power, ensure, fairlife nutrition, huel, muscle milk, premier caramel, premier chocolate,
@@ -352,11 +358,11 @@ aliases:
   oat milk: [alpro oat, minor figures, oat barista, oatly, planet oat, silk oat]
   half and half: [h and h, half half, hlf hlf, hnh]
   cream: [creme a cuisson, creme a fouetter, elmlea]
-  whipped cream: [reddi wip]
+  whipped cream: [reddi wip, whipped cream aerosol, whipping cream aerosol]
   greek yogurt: [fage]
   yogurt drink: [actimel, benecol drink, betagen, bio k, danactive, danimals, vitagen, yakult]
   fromage frais: [munch bunch, petits filous]
-  rice pudding: [muller rice]
+  rice pudding: [ambrosia rice, muller rice]
   cheddar: [applewood cheese, balderson, cathedral city, charleville, davidstow, dubliner, kilmeaden, old cheddar,
     pilgrims choice, seriously strong, wyke farms]
   processed cheese: [kraft singles]
@@ -370,7 +376,7 @@ aliases:
   wheat biscuit: [weet bix, weetabix]
   cornflake: [frosties]
   puffed rice: [rice bubbles, rice krispies]
-  chocolate cereal: [coco pops, cocoa pebbles, cocoa puffs]
+  chocolate cereal: [coco pops, cocoa puffs]
   honey nut cereal: [crunchy nut, honey nut cheerios]
   muesli: [dorset cereals]
   oat: [avena, avoine, gruau, oat so simple, oats so simple, overnight oats, ready brek, scotts porage]
@@ -378,10 +384,10 @@ aliases:
   cereal bar: [alpen light, bear bites, bear paws, belvita bars, bobos, brunch bar, carmans bar, cheerios bars,
     chewy bars, chewy dipps, chewy granola, choc chip bar, cookie time bumper, crispy treats, deliciously ella, dipps,
     elevenses, fiber bar, fiber one, fibre bar, fibre one, flemings, frusli, go ahead, honey bar, junkless, k time,
-    kashi bar, lcms, made good, madegood, marshmallow squares, marshmallow treats, nature valley, nature valley sweet,
-    natures bakery, nutri grain, nutrigrain bars, oats n honey, oaty slices, one square meal, quaker chewy,
-    rice krispie treats, rice krispies squares, rice krispies treats, skinny crunch, skinny whip, special k bar, stoats,
-    sunbelt, tasti bars, tracker, yogurt bar, zbar]
+    kashi bar, krispie squares, lcms, made good, madegood, marshmallow squares, marshmallow treats, nature valley,
+    nature valley sweet, natures bakery, nutri grain, nutrigrain bars, oats n honey, oaty slices, one square meal,
+    quaker chewy, rice krispie treats, rice krispies squares, rice krispies treats, skinny crunch, skinny whip,
+    special k bar, stoats, sunbelt, tasti bars, tracker, yogurt bar, zbar]
   protein bar: [aloha bar, atkins bar, barebells, builders bar, built bar, carb killa, clif, clif bar, clif builders,
     fitcrunch, fulfil, gomacro, grenade, iq bar, luna bar, met rx, musashi, one bar, perfect bar, power bar,
     power crunch, pure protein, quest bar, rxbar, simply protein, think bar, trek bar, zone perfect]
@@ -397,16 +403,16 @@ aliases:
   cheese puff: [burger rings, cheese balls, cheetos, cheez balls, cheez doodles, cheezels, cheezies, funyuns,
     pirates booty, rashuns, super ring, twisties]
   popcorn: [act ii, angies, boom chicka pop, butterkist, cobs, cobs popcorn, cracker jack, crunch n munch, jiffy pop,
-    jolly time, lesser evil, metcalfes, orville, orville redenbacher, pipcorn, pop secret, propercorn, skinny pop,
-    smartfood]
+    jolly time, lesser evil, metcalfes, orville, orville red, orville redenbacher, pipcorn, pop secret, propercorn,
+    skinny pop, smartfood]
   beef jerky: [country archer, jack links, oberto, old trapper]
   milk chocolate: [dairy milk]
   peanut chocolate: [butterfinger, peanut m and ms, reeses cups, snickers]
   nut chocolate: [almond joy, almond roca, baci, demets turtles, ferrero, ferrero rocher, fruit and nut bar,
-    happy hippo, heath bar, kinder bueno, raffaello, toblerone, toffifee, topic bar, turtles original, walnut whip,
-    whole nut chocolate, wholenut]
+    happy hippo, heath bar, kinder bueno, racer bars, raffaello, toblerone, toffifee, topic bar, turtles original,
+    walnut whip, whole nut chocolate, wholenut]
   wafer chocolate: [kit kat, tunnocks, twix]
-  caramel chocolate: [double decker, mars bar, milky way]
+  caramel chocolate: [double decker, mars bar, milky way, titan bars]
   assorted chocolate: [black magic, celebrations, fannie may, ferrero collection, heroes, laura secord, milk tray,
     pot of gold, purdys, quality street, thorntons, whitmans]
   sweet: [airheads, black jacks, blow pops, bon bons, bonbons, brachs, candy canes, candy corn, candy kittens,
@@ -414,12 +420,12 @@ aliases:
     dum dums, eclairs sweets, fantales, fizzy cola, flumps, fruit chews, fruit gums, fruit tella, fruitella, fun dip,
     fuzzy peach, gobstopper, good and plenty, gula gula, hi chew, hot tamales, humbugs, jawbreakers, jelly belly,
     jelly snakes, jelly tots, jet planes, jolly rancher, juicy drop, killer python, kopiko, laffy taffy, lemonheads,
-    life savers, love hearts, mamba, maoam, midget gems, mike and ike, minties, nerds, nerds clusters, now and later,
-    parma violets, party mix lollies, pear drops, peeps, pelon, permen, pez, pineapple lumps, pixy stix, pulparindo,
-    push pop, randoms, refreshers, rhubarb and custard, ring pop, rjs, runts, sherbet lemons, sherbies, skittles,
-    smart sweets, snakes alive, sour belts, sour keys, sour punch, sour straws, sour worms, squashies, starburst,
-    strawberry laces, sugar babies, swedish berries, sweetarts, swizzels, tangy worms, tootsie, toxic waste, warheads,
-    werthers, white rabbit, wizz fizz, york fruits, yumearth, zappos]
+    life savers, love hearts, mamba, maoam, midget gems, mike and ike, minties, natural conf, natural confectionery,
+    nerds, nerds clusters, now and later, parma violets, party mix lollies, pear drops, peeps, pelon, permen, pez,
+    pineapple lumps, pixy stix, pulparindo, push pop, randoms, refreshers, rhubarb and custard, ring pop, rjs, runts,
+    sherbet lemons, sherbies, skittles, smart sweets, snakes alive, sour belts, sour keys, sour punch, sour straws,
+    sour worms, squashies, starburst, strawberry laces, sugar babies, swedish berries, sweetarts, swizzels, tangy worms,
+    tootsie, toxic waste, warheads, werthers, white rabbit, wizz fizz, york fruits, yumearth, zappos]
   gummy sweet: [albanese, black forest gummy, goldbears, gummy worms, haribo, percy pig, rowntrees, sour patch, starmix,
     supermix, swedish fish, tangfastics, trolli]
   liquorice: [red vines, twizzlers]
@@ -431,10 +437,10 @@ aliases:
     blue ribbon, boysenberry ripple, breyers, bulla creamy, caramel swirl, carte dor, chapmans, cherry garcia,
     coaticook, connoisseur, cookies and cream, cornish dairy, creamy creations, crunch cone, double churned, dreyers,
     edys, fudge ripple, fudge swirl, goody gumdrops, haagen, haagen dazs, half baked, halo top, hb hazelbrook,
-    hokey pokey, homemade vanilla, hudsonville, jenis, judes, kapiti, kawartha, kellys cornish, mackies, mint chip,
-    mint choc chip, much moore, neapolitan, phish food, purple cow, raspberry ripple, rocky road, rum and raisin,
-    slow churned, soft scoop, strawberry swirl, talenti, three twins, tiger tail, tillamook ic, turkey hill,
-    van leeuwen, vanilla bean ice cream, viennetta, walls soft scoop]
+    homemade vanilla, hudsonville, jenis, judes, kapiti, kawartha, kellys cornish, mackies, mint chip, much moore,
+    phish food, purple cow, raspberry ripple, rocky road, rum and raisin, slow churned, soft scoop, strawberry swirl,
+    talenti, three twins, tiger tail, tillamook ic, turkey hill, van leeuwen, vanilla bean ice cream, viennetta,
+    walls soft scoop]
   ice cream bar: [cornetto, cornettos, creamsicle, dove bars, drumstick cones, drumstick vanilla, feast bars,
     fudge bars, fudgsicle, golden gaytime, good humor, hold the cone, iceberger, klondike, magnum, maxibon, melona,
     memphis meltdown, mini milk, nestle drumstick, nobbly bobbly, paddle pop, peters drumstick, samanco, splice,
@@ -454,16 +460,18 @@ aliases:
     totinos, trattoria alfredo, wild mikes, zizzi]
   pizza roll: [bagel bites, pizza snacks, totinos rolls]
   ready meal: [bangers and mash, bistro meal, blue menu meal, burrito bowl, chicken and rice, chicken helper, compleats,
-    count on us, dinty moore, hamburger helper, hot bar, hot deli, hot food, hot pot meal, kershaws, kirstys,
-    mac and beef, mug shot, prepared food, prepared meal, rendang, rice bowl, roast dinner, sausage and mash,
-    skillet meal, slimming world, stroganoff, super rice, teriyaki bowl, velveeta skillet, youfoodz]
+    count on us, devour, dinty moore, hamburger helper, hot bar, hot deli, hot food, hot pot meal, hungry man, kershaws,
+    kirstys, mac and beef, michelinas, mug shot, on the menu, prepared food, prepared meal, rendang, rice bowl,
+    roast dinner, sausage and mash, skillet meal, slimming world, smart ones, stroganoff, super rice, teriyaki bowl,
+    velveeta skillet, youfoodz]
   macaroni cheese: [easy mac, kd original, kraft dinner, mac cheese, shells and cheese, velveeta shells]
   canned spaghetti: [chef boyardee, spaghettios]
   instant noodle: [acecook, bowl noodles, buldak, chapagetti, cintan, demae, fantastic noodles, hao hao, indomie,
-    instant lunch, jin ramen, kabuto, koka, lucky me, maggi mee, maggi noodles, mama noodles, maruchan, master kong,
-    mi goreng, mi instan, mi sedaap, mi segera, mie instan, migoreng, min noodles, mr noodles, myojo, neoguri, nissin,
-    nongshim, noodle bowl, paldo, pot noodle, ramyun, samyang, sapporo ichiban, shin black, shin ramen, shin ramyun,
-    soba cup, suimin, super noodles, top ramen, vifon, wai wai, yippee, yum yum noodles]
+    instant lunch, jin ramen, kabuto, koka, lucky me, maggi mee, maggi noodles, maggi two minute, mama noodles,
+    maruchan, master kong, mi goreng, mi instan, mi sedaap, mi segera, mie instan, migoreng, min noodles, mr noodles,
+    myojo, neoguri, nissin, nongshim, noodle bowl, paldo, pot noodle, ramyun, samyang, sapporo ichiban, shin black,
+    shin ramen, shin ramyun, soba cup, suimin, super noodles, top ramen, two minute noodles, vifon, wai wai, yippee,
+    yum yum noodles]
   savoury rice: [knorr sides, near east pilaf, rice a roni, rice sides]
   stock: [better than bouillon, dashida, kallo, knorr cubes, marigold bouillon, oxo, telma, vegeta]
   stuffing: [paxo, stove top]
@@ -489,21 +497,22 @@ aliases:
   puff pastry: [jus rol, pampas, tenderflake, wewalka]
   canned tomato: [rotel]
   hot dog: [ball park, bar s franks, bryan, cheerios sausages, cheese dogs, chili dogs, gwaltney, hebrew national,
-    koegel, nathans, parowki, sabrett, top dogs, turkey dogs, vienna beef, zweigles]
+    koegel, nathans, parowki, red hots wieners, sabrett, top dogs, turkey dogs, vienna beef, zweigles]
   seafood stick: [krab]
-  chicken breast: [bs breast, bsb, chicken supreme, dada ayam, isi ayam, pechuga, pechuga de pollo, poitrine de poulet]
+  chicken breast: [bs breast, bsb, bscb, chicken supreme, dada ayam, isi ayam, pechuga, pechuga de pollo,
+    poitrine de poulet]
   banana: [banane, berangan, chiquita, guineo, kela, lakatan, pisang, saging]
   mango: [alphonso, ataulfo, harumanis, keitt, kensington pride, mangga, mangue, tommy atkins]
   pumpkin: [citrouille, jap pumpkin, kaddu, kalabasa, kent pumpkin, labu]
   english muffin: [thomas muffins]
-  fruit snack: [bear yoyo, fruit by the foot, fruit roll ups, fruit strings, fruit strips, fruit to go, fruit winders,
-    gushers, roll ups, scooby snacks, sunrype fruit, welchs fruit snacks, yoyos]
+  fruit snack: [bear yoyo, fruit by foot, fruit by the foot, fruit roll ups, fruit strings, fruit strips, fruit to go,
+    fruit winders, gushers, roll ups, scooby snacks, sunrype fruit, welchs fruit snacks, yoyos]
   cherry tomato: [angel sweet, flavor bombs, perino, sugardrop, sweet pops, sweet solanato, vittoria tomatoes]
   grape: [anggur, angoor, autumn crisp, autumn royal, champagne grapes, cotton candy grapes, crimson seedless,
     flame seedless, gum drop grapes, kyoho, menindee, moon drops, muscadine, raisin rouge, raisin vert, red flame,
     sable grapes, scarlet royal, scuppernong, shine muscat, sugraone, sweet globe, sweet sapphire, thompson seedless,
     uva]
-  deli meat: [buddig, land o frost]
+  deli meat: [land o frost]
   tofu: [doufu, tau kwa, tauhu, tofoo]
   salsa: [pace]
   baby food: [baby gourmet, beech nut, cerebelly, cerelac, earths best, ellas kitchen, farex, farleys, gerber,
@@ -522,7 +531,7 @@ aliases:
   fig roll: [fig newtons, newtons]
   rice cracker: [fantastic crackers, peckish, sakata, senbei, want want]
   snack mix: [bugles, chex mix, gardettos, munchies mix]
-  snack: [le snak, mamee]
+  snack: [mamee]
   pretzel: [combos, dots pretzels, flipz, penn state, rold gold, snack factory, snyders]
   granola: [bear naked, crunchola, harvest crunch, purely elizabeth]
   fruit bar: [thats it]
@@ -533,9 +542,10 @@ aliases:
   crescent roll: [crescents]
   naan: [stonefire]
   tortilla: [carb balance, casa mendosa, don pancho, el comal, la banderita, la favorita, mi rancho, xtreme wellness]
-  bacon: [back rashers, middle rashers, peameal, smoked back, unsmoked back, wright brand]
-  sausage: [banquet brown, beef snags, brown n serve, butchers choice, links, precooked sausages, sizzlers,
-    superquinn sausages]
+  bacon: [back rashers, middle rashers, peameal, short cut rindless, shortcut rindless, smoked back, unsmoked back,
+    wright brand]
+  sausage: [banquet brown, beef snags, brown n serve, butchers choice, hot roll sausage, lil smokies, links,
+    little smokies, precooked sausages, sizzlers, superquinn sausages]
   cooked turkey: [oven gold, ovengold]
   salami: [calabrese salami, columbus, hungarian salami, volpi]
   dumpling: [bibigo mandu, hakao, har gow, ling ling, shumai, siu mai]
@@ -559,7 +569,7 @@ aliases:
   blueberry: [arandano, bleuet]
   raspberry: [framboise]
   fish: [ikan, pescado, poisson]
-  mackerel: [kembung, saba, tenggiri]
+  mackerel: [batang, kembung, saba, tenggiri]
   dried anchovy: [ikan bilis]
   prawn: [camaron, crevette, udang, vannamei]
   squid: [sotong]
@@ -603,12 +613,11 @@ aliases:
   tuna: [skipjack, thon]
   sea bream: [gilthead]
   frozen ready meal: [amys bowl, atkins meal, banquet, banquet mega, bertolli skillet, birds eye voila, boston market,
-    breakfast bowl, cafe steamers, crazy cuizine, daily harvest, devour, evol, healthy choice, hungry man,
-    hungry man dinner, hungryman, innovasian, just crack an egg, kid cuisine, lean cuis, lean cuisine, lite n easy,
-    lncs, marie callenders, mccain healthy, mccain meal, mega bowls, michael angelos, michelinas, night hawk, oakhouse,
-    on the menu, pf changs, power bowl, realgood, saffron road, schwans, scott and jons, simply steamers, smart ones,
-    smartones, stouffers, super nature, sweet earth, tai pei, tattooed chef, trader mings, voila, wiltshire farm,
-    yelloh]
+    breakfast bowl, cafe steamers, crazy cuizine, daily harvest, evol, healthy choice, hungry man dinner, hungryman,
+    innovasian, just crack an egg, kid cuisine, lean cuis, lean cuisine, lite n easy, lncs, marie callenders,
+    mccain healthy, mccain meal, mega bowls, michael angelos, night hawk, oakhouse, pf changs, power bowl, realgood,
+    saffron road, schwans, scott and jons, simply steamers, smartones, stouffers, super nature, sweet earth, tai pei,
+    tattooed chef, trader mings, voila, wiltshire farm, yelloh]
   cold brew coffee: [chameleon, high brew, la colombe, stok, wandering bear]
   olive oil: [ev olive, evo, evoo, xv olive]
   rotisserie chicken: [chook, hot chicken, hot roast chicken, roti chicken, rotisserie]
@@ -621,7 +630,7 @@ aliases:
   fruit salad: [apple and grape, fruit medley, melon and grape, melon medley, pineapple and melon, rainbow fruit]
   beef mince: [extra lean ground beef, keema, lean ground beef]
   instant mashed potato: [deb instant, idahoan, smash]
-  chicken soup: [campbells chicken, campbells chicken noodle, progresso chicken]
+  chicken soup: [campbells chicken, campbells chicken noodle]
   flour tortilla: [guerrero flour, mission flour]
   tortellini: [spinach and ricotta tortelloni]
   margherita pizza: [stonebaked margherita, thin margherita]
@@ -647,12 +656,12 @@ aliases:
   pitta chip: [stacys]
   cheese crisp: [moon cheese, parm crisps, whisps]
   mochi: [little moons]
-  nut ice cream: [butter brickle, butter pecan, chunky monkey, coffee toffee, moose tracks, netflix and chilld, spumoni,
-    tin roof, tonight dough]
+  nut ice cream: [butter brickle, chunky monkey, coffee toffee, moose tracks, netflix and chilld, spumoni, tin roof,
+    tonight dough]
   sriracha: [flying goose, huy fong]
   chipotle mayonnaise: [perinaise]
   relish: [ballymaloe]
-  dip: [heluva good]
+  dip: [helluva good, heluva good]
   golden syrup: [lyles]
   pancake syrup: [buttery syrup, log cabin, mrs butterworths, original syrup, table syrup, waffle syrup]
   corn syrup: [karo]
@@ -732,7 +741,7 @@ aliases:
   cumin: [comino, jintan]
   sauerkraut: [kraut]
   japanese curry roux: [golden curry, java curry, kokumaro, vermont curry]
-  chutney: [mrs balls chutney]
+  chutney: [mrs balls, mrs balls chutney]
   rusk: [ouma]
   cornmeal: [ace maize, iwisa, white star]
   pilchard: [glenryck, lucky star]
@@ -793,3 +802,12 @@ aliases:
   walnut: [nuez]
   sardine: [sardin, sardina]
   evaporated milk: [leche evaporada, susu cair, susu sejat]
+  pecorino: [locatelli]
+  date: [ajwa, khalas, mabroom, sukkari]
+  fish ball: [f ball]
+  burrito: [bean and cheese burrito, beef and bean burrito, tinas]
+  canned ravioli: [beefaroni, chef boy]
+  ice cream sandwich: [ic sandwich]
+  great northern bean: [great northern]
+  brownie mix: [fudge brownie mix]
+  gravy: [bisto best, bisto granules, gravox traditional]

@@ -33,11 +33,12 @@ stores: [aeon, albertsons, aldi, appleton farms, aqua, archer farms, asda, ashfi
   simply nature, simply value, sm bonus, smart and final, smart price, smart way, so organic, sobeys, soleil,
   southern grove, spar, specially selected, springfield, sprouts farmers, sprouts market, sr, sso, sstc, st,
   stamford st, stamford street, stater bros, sto, stockwell, stonemill essentials, stop and shop, summit, sunny select,
-  suntrail, superstore, supervalu, suraj, sv, sweet harvest, t, t and t, target, taste the difference, tesco,
-  thats smart, the best, the deli, the fishmonger, thrive market, tj, tjs, tom thumb, topvalu, trader joes, ttd,
-  tuscan garden, vallarta, valu time, value corner, vemondo, village bakery, village grocer, vons, waitrose, walmart,
-  waterfront bistro, wb, weg, wegmans, weis, wellsley farms, western family, wf, wfm, whole foods, wild harvest,
-  willow farm, winco, winn dixie, wm, woodside, woolies, woolworths, wr, wtr ess, wtrs, ww, your fresh market, zehrs]
+  suntrail, superstore, supervalu, suraj, sv, sweet harvest, t, t and t, t finest, target, taste the difference, tesco,
+  tesco finest, thats smart, the best, the deli, the fishmonger, thrive market, tj, tjs, tom thumb, topvalu,
+  trader joes, ttd, tuscan garden, vallarta, valu time, value corner, vemondo, village bakery, village grocer, vons,
+  waitrose, walmart, waterfront bistro, wb, weg, wegmans, weis, wellsley farms, western family, wf, wfm, whole foods,
+  wild harvest, willow farm, winco, winn dixie, wm, woodside, woolies, woolworths, wr, wtr ess, wtrs, ww,
+  your fresh market, zehrs]
 
 # Brands that sell many kinds of food, and so name none.
 makers: [abc, alagappas, aleias, alessi, alpura, angel bay, aqua star, asian best, asian taste, assi, ayam brand,

@@ -8,19 +8,19 @@ hints:
   chicken tender: [tenders]
   rapeseed oil: [canola]
   seasoning: [adobo, masala, rub]
-  ice cream: [cones, ripple]
+  ice cream: [cones, hokey pokey, mint choc chip, mint chocolate chip, neapolitan, ripple]
   semi-skimmed milk: [semi]
   milk: [fat free gallon, gal, gallon, half gal, homo, homogenised, lite white, meiji, pasteurized, pint, pints, toned,
     trim, two percent]
-  american cheese: [american]
+  american cheese: [american, single slices]
   sparkling water: [sparkling]
   egg: [barn laid, cage free, dozen large, free range, grade a, large brown, large dozen, large white, pasture raised]
   salad: [baby leaf, caesar, leaf mix, leaves]
   greek yogurt: [greek, greek style]
-  bread: [batch, best of both, cob, daves, farmhouse, french loaf, grain, half and half loaf, honey oat, italian loaf,
-    medium sliced, medium white, multigrain, pan loaf, sandwich slice, seeded, sliced white, soft white, split top,
-    sprouted, thick sliced, thick white, thin sliced white, toast slice, wheat loaf, white medium, white sliced,
-    white thick, whole wheat, wholemeal, wholemeal medium]
+  bread: [batch, cob, daves, farmhouse, french loaf, grain, half and half loaf, honey oat, italian loaf, medium sliced,
+    medium white, multigrain, pan loaf, sandwich slice, seeded, sliced white, soft white, split top, sprouted,
+    thick sliced, thick white, thin sliced white, toast slice, wheat loaf, white medium, white sliced, white thick,
+    whole wheat, wholemeal, wholemeal medium]
   bell pepper: [bell]
   kidney bean: [dark red kidney, kidney, light red kidney, red kidney]
   pinto bean: [pinto]
@@ -116,7 +116,7 @@ hints:
   coffee creamer: [caramel macchiato, french vanilla, italian sweet creme, sweet italian cream]
   smoothie: [strawberry banana]
   cauliflower: [gobi]
-  bread roll: [pav]
+  bread roll: [kaisers, pav]
   honey: [madu, miel]
   pico de gallo: [pico]
   protein powder: [whey]
@@ -130,6 +130,10 @@ hints:
   tortilla chip: [cool ranch]
   salad kit: [sunflower crunch]
   mashed potato: [mashed]
+  cottage cheese: [cottage, large curd, small curd]
+  nut ice cream: [butter pecan]
+  toaster pastry: [frosted blueberry, frosted brown sugar, frosted strawberry]
+  apple juice: [cloudy apple]
 
 # Words that make a line non-food only when it names no food: "bag", but not "salad bag".
 nonFoodHints: [aa, aaa, abound, absorbency, adult, aerosol, air fryer, aloe, always, amazon, annual, aroma, arrangement,
@@ -139,22 +143,22 @@ nonFoodHints: [aa, aaa, abound, absorbency, adult, aerosol, air fryer, aloe, alw
   cap, capsules, card, care, cargo, cart, cartoon, case, chain, charcoal, charge, charm, chewable, chrome, chum, clean,
   cleanse, cling, clinical, clip, clr, coal, coat, cocomelon, coleman, collagen, collar, color, coloring, colour,
   colouring, comb, comet, comfort, contact, container, cooler, cooling, copenhagen, cord, cotton, cover, craft, crafts,
-  crate, crew, cuff, cups, cutter, cycle, daytime, deck, decoration, delivery, dep, derma, digital, dinosaur, discount,
-  dish, dishes, disney, dispenser, door, double roll, drain, dress, drs, drying, durable, dust, dye, ear, electric,
-  enamel, eos, eucalyptus, expo, eye, face, fan, fashion, felt, figure, file, film, filter, fishing, fitted, floor,
-  floral, flowers, flu, fluffy, foam, fold, foot, football, forks, foundation, frame, free and clear, fresheners, fuel,
-  fur, game, garage, garland, gel, gelcaps, george, gift, girls, glass, glitter, gm, grip, grizzly, guard, gun, gym,
-  hammer, hamper, hand, handle, handling, hardwood, hat, health, heavy duty, herald, holder, hook, hydration, hygienic,
-  ibu, igloo, immunity, inch, indoor, infant, ink, iu, jacket, jkt, jug, jumper, key, khaki, kid, killer, kite, knife,
-  knit, kong, labels, lace, ladies, lantern, lash, lavender, lawn, leather, leave in, led, lens, lid, lids, lighter,
-  lip, liquid, load, loads, lock, logs, lunch box, lux, machine, mag, magic tape, magnesium, marvel, mask, mat, mayfair,
-  mcg, mega roll, men, merchandise, mesh, metal, mirror, mist, moist, moisture, monthly, moth, motor, mouse, mouth,
-  movie, mug, mums, munchkin, music, nail, navy, newborn, newport, news, nighttime, ninja, no show, nourishing, novelty,
-  nursery, ocean breeze, odorless, office, olly, onn, optimum, orchid, otc, outdoor, outlet, pail, pain, pan, pant,
-  paper, paper roll, papers, party cups, patch, patio, pattern, paw patrol, peg, pen, pens, peppa pig, pest, pet, phone,
-  photo, picture, pin, pins, pitcher, plaid, plant, planter, plastic, plated, plates, player, plenty, plug, pocket,
-  points, polish, pool, pore, portable, posy, potassium, potted, print, printed, protect, protection, protector, pump,
-  pup, purse, rack, rain, rash, rattan, reader, refill, refills, relief, remote, renew, rental, repair, restore,
+  crate, crew, crf, cuff, cups, cutter, cycle, daytime, deck, decoration, delivery, dep, derma, digital, dinosaur,
+  discount, dish, dishes, disney, dispenser, door, double roll, drain, dress, drs, drying, durable, dust, dye, ear,
+  electric, enamel, eos, eucalyptus, expo, eye, face, fan, fashion, felt, figure, file, film, filter, fishing, fitted,
+  floor, floral, flowers, flu, fluffy, foam, fold, foot, football, forks, foundation, frame, free and clear, fresheners,
+  fuel, fur, game, garage, garland, gel, gelcaps, george, gift, girls, glass, glitter, gm, grip, grizzly, guard, gun,
+  gym, hammer, hamper, hand, handle, handling, hardwood, hat, health, heavy duty, herald, holder, hook, hydration,
+  hygienic, ibu, igloo, immunity, inch, indoor, infant, ink, iu, jacket, jkt, jug, jumper, key, khaki, kid, killer,
+  kite, knife, knit, kong, labels, lace, ladies, lantern, lash, lavender, lawn, leather, leave in, led, lens, lid, lids,
+  lighter, lip, liquid, load, loads, lock, logs, lunch box, lux, machine, mag, magic tape, magnesium, marvel, mask, mat,
+  mayfair, mcg, mega roll, men, merchandise, mesh, metal, mirror, mist, moist, moisture, monthly, moth, motor, mouse,
+  mouth, movie, mug, mums, munchkin, music, nail, navy, newborn, newport, news, nighttime, ninja, no show, nourishing,
+  novelty, nursery, ocean breeze, odorless, office, olly, onn, optimum, orchid, otc, outdoor, outlet, pail, pain, pan,
+  pant, paper, paper roll, papers, party cups, patch, patio, pattern, paw patrol, peg, pen, pens, peppa pig, pest, pet,
+  phone, photo, picture, pin, pins, pitcher, plaid, plant, planter, plastic, plated, plates, player, plenty, plug,
+  pocket, points, polish, pool, pore, portable, posy, potassium, potted, print, printed, protect, protection, protector,
+  pump, pup, purse, rack, rain, rash, rattan, reader, refill, refills, relief, remote, renew, rental, repair, restore,
   revitalizing, ribbon, rinse, rod, roll on, roller, rope, roses, royale, rubber, sandal, satin, saucer, savings, saxon,
   scale, scent, scented, school, scope, scott, screen, scrubbing, scrunch, seasonal, seat, secret, sensitive, set,
   sheets, shelf, shield, shine, shoe, shorts, sign, sink, skillet, skirt, sleep, slider, slime, slipper, slow cooker,

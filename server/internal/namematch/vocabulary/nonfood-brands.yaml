@@ -73,11 +73,12 @@ nonFoodBrands:
     smarty pants, solgar, solpadeine, soothers, spring valley, systane, telfast, thermacare, tiger balm, tinactin,
     topcare, unisom, visine, vitabiotics, vitafusion, volini, voltarol, webber naturals, wellman, wellwoman, xyzal,
     zantac, zarbees, zicam, zovirax, zzzquil]
-  petBrands: [acana, applaws, bakers dog, barking heads, blue wilderness, bonio, boots and barkley, breeders choice,
-    busy bone, canidae, canine carry, cat chow, catmate, cesar, chappie, chef cat, churu, coshida, delectables, dine,
-    dog chow, dreambone, drools, fancy feast gravy, forthglade, freshpet, good boy, gravy train, heart to tail,
-    heritage ranch, hills science, james wellbeloved, kaytee, kindfull, kit and kaboodle, langhams, lilys kitchen,
-    merrick, milos kitchen, moist and meaty, natural balance, natures domain, natures gift, natures recipe, nulo, nutro,
+  petBrands: [acana, applaws, bakers adult, bakers beef, bakers chicken, bakers dog, barking heads, blue wilderness,
+    bonio, boots and barkley, breeders choice, busy bone, canidae, canine carry, cat chow, catmate, cesar, chappie,
+    chef cat, churu, coshida, delectables, dine, dog chow, dreambone, drools, fancy feast gravy, ff classic,
+    ff gravy lovers, ff grilled, forthglade, freshpet, good boy, gravy train, heart to tail, heritage ranch,
+    hills science, james wellbeloved, kaytee, kindfull, kit and kaboodle, langhams, lilys kitchen, merrick,
+    milos kitchen, moist and meaty, natural balance, natures domain, natures gift, natures recipe, nulo, nutro,
     nylabone, orijen, party mix cat, pennington, possyum, pro plan, pupperoni, pure balance, purina one, rachael ray,
     scoop away, smartbones, smartheart, snappy tom, snausages, stella and chewy, t bonz, taste of the wild, tastefuls,
     temptations, vibrant life, vip chunkers, vitacat, webbox cat, webbox dog, wellness core, weruva, whimzees]

@@ -215,7 +215,7 @@ ranges:
   - brands: [annalisa, ardmona, aylmer, bianco dinapoli, cento, cirio, contadina, dei fratelli, furmanos, hunts,
       muir glen, mutti, napolina, pastene, pomi, red gold, redpack, ro tel, sclafani, tuttorosso, unico, val verde]
     main: canned tomatoes
-    sells: [Tins and jars, Sauces and condiments, Pasta and noodles, oil]
+    sells: [Tins and jars, anchovies, tuna, Sauces and condiments, Pasta and noodles, oil]
   - brands: [del monte, golden circle, goulburn valley, libbys, spc, sweet harvest]
     main: canned fruit
     sells: [Tins and jars, Fruit, juice, green beans, peas, carrots, spinach, ketchup, pasta sauce]
@@ -409,7 +409,7 @@ ranges:
     main: tea
     sells: [Tea and coffee, iced tea]
   - brands: [ah huat, alcafe, barissimo, bellarom, bewleys, black rifle, cafe ole, campos, costa, death wish,
-      don francisco, donut shop, dunkin, folgers, green mountain, hills bros, indocafe, intelligentsia, lavazza, lazzio,
+      don francisco, donut shop, dunkin, folgers, green mountain, indocafe, intelligentsia, lavazza, lazzio,
       maxwell house, mccafe, old town, peets, sbux, starbucks, stumptown, tim hortons, trung nguyen]
     main: coffee
     sells: [Tea and coffee, iced coffee, coffee creamer]
@@ -531,7 +531,7 @@ ranges:
     sells: [Sauces and condiments, Tins and jars]
   - brands: [cinderella, lucky, shamrock, sun valley, tasti]
     sells: [Nuts and dried fruit, Baking]
-  - brands: [bassetts, maynards, natural confectionery, pascall]
+  - brands: [bassetts, maynards, pascall]
     main: sweets
     sells: [Chocolate and sweets]
   - brands: [crisco]
@@ -582,3 +582,6 @@ ranges:
   - brands: [cottees]
     main: fruit squash
     sells: [jam, chocolate sauce, strawberry syrup, pudding, jelly]
+  - brands: [buddig, carl buddig]
+    main: deli meat
+    sells: [Cooked and cured meat, sausages]

@@ -21,6 +21,10 @@ sweetCategories: [Alcohol, Breakfast cereal, Cakes and pastries, Chocolate and s
   Tea and coffee]
 savouryCategories: [Cheese, Cooked and cured meat, Fish and seafood, Meat, Pasta and noodles, Poultry]
 
+# Beside a brand that does not sell them, these foods are the flavour of its main product: "Bisto beef" is gravy.
+flavours: [barbecue sauce, beef, buttermilk, caramel, cheddar, chicken, chocolate, chocolate chip, dark chocolate, fudge,
+  ketchup, milk chocolate, olive oil, peanut butter, roast chicken, sour cream, toffee, vinegar]
+
 # Foods in most baskets. They win when an abbreviation fits several foods. A listed synonym is as common as the name.
 commonFoods: [almond, almond milk, apple, apple juice, arugula, asparagus, avocado, bacon, bagel, baguette, baked bean,
   banana, basil, bean, beef, beef mince, beef steak, beer, bell pepper, biscuit, black bean, blackberry, blueberry,
@@ -40,6 +44,36 @@ commonFoods: [almond, almond milk, apple, apple juice, arugula, asparagus, avoca
   spring onion, strawberry, sugar, sweet, sweet potato, sweetcorn, tea, tofu, tomato, tomato sauce, tortilla,
   tortilla chip, tuna, turkey, vinegar, waffle, walnut, water, watermelon, whole milk, wine, yoghurt, yogurt, zucchini]
 
+# Best-selling brands, of food or not. They win when an abbreviation fits several brands.
+commonBrands: [activia, advil, aero, alpen, alpro, ambrosia, amys, anchor, andrex, annies, aquafina, aquafresh, ariel,
+  arizona, arnotts, aunt bessies, aveeno, babybel, ball park, banquet, barilla, batchelors, becel, bega, belvita,
+  ben and jerrys, bens original, bertolli, best foods, betty crocker, birds eye, bisto, black diamond, blue bell,
+  blue diamond, bluebird, boars head, bobs red mill, bounty, branston, breyers, bud light, budweiser, bushs, butterball,
+  cabot, cadbury, califia, campbells, capri sun, cascade, cathedral city, charmin, cheerios, cheetos, cheez it,
+  chef boyardee, chex, chips ahoy, chobani, christie, classico, clif, clorox, coca cola, coffee mate, coke, colgate,
+  colmans, coors, cottonelle, cravendale, crest, dairyland, dairylea, daisy, dannon, danone, dasani, dawn, del monte,
+  dempsters, dettol, devondale, digiorno, dole, dolmio, domestos, doritos, dove, downy, dr pepper, duncan hines, dunkin,
+  duracell, edgell, egglands best, eggo, energizer, fabuloso, fage, fairlife, fairy, fancy feast, fanta, febreze, felix,
+  flora, folgers, foster farms, fresh express, friskies, frito lay, fritos, gain, garnier, gatorade, gerber,
+  ghirardelli, gillette, glad, glade, goldfish, goya, green giant, griffins, haagen dazs, haribo, head and shoulders,
+  healthy choice, hefty, heinz, helgas, hellers, hellmanns, hersheys, hidden valley, hillshire farm, hormel, hostess,
+  hovis, huggies, hunts, innocent, international delight, jacobs, jell o, jennie o, jif, jimmy dean, john west,
+  johnsonville, keebler, kelloggs, kenco, kerrygold, kettle, kikkoman, kingsmill, kit kat, kleenex, knorr, kodiak,
+  kotex, kraft, la croix, lactaid, land o lakes, lays, lean cuisine, leggos, lenor, lindt, lipton, listerine,
+  little debbie, loyd grossman, lucozade, lunchables, lurpak, lynx, lysol, maggi, mainland, maple leaf,
+  marie callenders, maruchan, masterfoods, maxwell house, mccain, mccormick, mcvities, meadow fresh, minute maid,
+  mission, motts, mountain dew, mr kipling, muller, nabisco, natrel, nature valley, natures own, neilson, nescafe,
+  nesquik, nestle, neutrogena, newmans own, nivea, nutella, ocean spray, oikos, old el paso, old spice, oral b, ore ida,
+  oreo, organic valley, oroweat, orville redenbacher, oscar mayer, oxo, palmolive, pampers, pantene, pedigree,
+  pepperidge farm, pepsi, perdue, persil, pg tips, philadelphia, pillsbury, planters, pop tarts, powerade, prego,
+  pringles, progresso, purina, quaker, quorn, radox, ragu, raos, red baron, red bull, reynolds, ribena, richmond, ritz,
+  robinsons, ruffles, sabra, san remo, sanitarium, sara lee, sargento, schneiders, schwartz, sensodyne, silk, skippy,
+  skittles, smithfield, smiths, smuckers, snapple, snickers, snyders, sprite, starbucks, starkist, stonyfield,
+  stouffers, stove top, suave, swanson, swiffer, tampax, tegel, tetley, thomas, tide, tillamook, tim tam, tostitos,
+  totinos, tresemme, triscuit, tropicana, twinings, twix, tylenol, tyson, uncle tobys, velveeta, vlasic, vogels,
+  walkers, warburtons, watties, weet bix, weetabix, welchs, wheat thins, whiskas, whittakers, windex, yeo valley,
+  yoplait, youngs, ziploc]
+
 # Non-food headings whose entries are each rare in a grocery basket. They lose when an abbreviation also fits a food.
 rareHeadings: [clothing, healthBrands, home, homeBrands, tobacco]
 
@@ -52,6 +86,6 @@ ambiguousNames: [baton, bay, bento, berries, bitter, bourbon, bran, bruschetta, 
   sub, syrup, tacos, tamarind, toast, toastie, vanilla, veg, vegetables, veggies, wedges, whey]
 
 # Plurals that mean something other than their singular: "sweets" is a food and "sweet" is not.
-distinctPlurals: [bakers, birds, blues, braces, chomps, cobs, combos, cones, creams, crisps, daves, drs, frenchs,
-  frosties, grands, greens, hoops, mccoys, mints, options, pics, planters, polos, sensations, shreds, singles, smiles,
-  spirals, stackers, streets, sweets, thins, toasteds, tones, viennas, walls, whites, yorkshires, youngs]
+distinctPlurals: [bakers, birds, blues, braces, carnations, chomps, cobs, combos, cones, creams, crisps, daves, drs,
+  frenchs, frosties, grands, greens, hoops, mccoys, mints, options, pics, planters, polos, sensations, shreds, singles,
+  smiles, spirals, stackers, streets, sweets, thins, toasteds, tones, viennas, walls, whites, yorkshires, youngs]
