@@ -1,7 +1,5 @@
 package ocr
 
-import "image"
-
 const (
 	// recognizerStride is the number of input columns for each step of the recogniser's output.
 	recognizerStride = 8
@@ -19,35 +17,31 @@ const (
 type cropFormat struct {
 	// height is the number of rows. The model's last pooling layer accepts 33 to 48.
 	height int
-	// heightShare is the middle part of the region's height that the rows cover.
-	heightShare float64
 	// widthScale is the natural width of the crop, relative to the one that keeps the aspect ratio.
 	widthScale float64
 }
 
 var (
-	// textFormat leaves out most of a region's margin, so that 40 rows resolve the letters as well as 48.
-	textFormat = cropFormat{height: 40, heightShare: 0.76, widthScale: 1}
-	// probeFormat suits the regions of a survey, whose low resolution makes them too tall.
-	probeFormat = cropFormat{height: 40, heightShare: 0.62, widthScale: 0.8}
+	// Without the excess height of a region, 40 rows resolve its letters as well as 48 do with it.
+	textFormat  = cropFormat{height: 40, widthScale: 1}
+	probeFormat = cropFormat{height: 40, widthScale: 0.8}
 	// numberFormat has the model's published height, and gives a doubtful number a different second view.
-	numberFormat = cropFormat{height: 48, heightShare: 1, widthScale: 1}
+	numberFormat = cropFormat{height: 48, widthScale: 1}
 )
 
-// cropRegion returns area at full contrast. characterPitch is the distance between characters in source,
-// or 0 when it is not known.
-func (f cropFormat) cropRegion(source *image.Gray, area region, characterPitch float64) bitmap {
-	width := f.chooseWidth(area, characterPitch)
-	area.height *= f.heightShare
-	crop := sampleRegion(source, area, width, f.height)
+// cropRegion returns one region of source at full contrast.
+func (f cropFormat) cropRegion(source page, area region) bitmap {
+	width := f.chooseWidth(source, area)
+	area.height = source.trimHeight(area)
+	crop := sampleRegion(source.pixels, area, width, f.height)
 	stretchContrast(crop.values)
 	return crop
 }
 
-func (f cropFormat) chooseWidth(area region, characterPitch float64) int {
-	width := f.widthScale * float64(f.height) * area.width / (f.heightShare * area.height)
-	if characterPitch > 0 {
-		width = min(width, max(cropPitch*area.width/characterPitch, minWidthScale*width))
+func (f cropFormat) chooseWidth(source page, area region) int {
+	width := f.widthScale * float64(f.height) * area.width / source.trimHeight(area)
+	if source.characterPitch > 0 {
+		width = min(width, max(cropPitch*area.width/source.characterPitch, minWidthScale*width))
 	}
 	return min(max(roundToMultiple(width, recognizerStride), minCropWidth), maxCropWidth)
 }

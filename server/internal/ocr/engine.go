@@ -16,7 +16,7 @@ import (
 // maxWorkerCount bounds the concurrent model runs, because each one adds to the peak memory.
 const maxWorkerCount = 4
 
-// TextBox is one run of text. Coordinates are pixels of the image after it has been turned upright.
+// TextBox is one run of text. Coordinates are in pixels, with x along the reading direction.
 type TextBox struct {
 	Text             string
 	CenterX, CenterY float64

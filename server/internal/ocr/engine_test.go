@@ -118,6 +118,15 @@ func TestRecognizeReadsPrintThatIsTooSmallForTheCoarseSurvey(t *testing.T) {
 	assertRecognized(t, openEngine(t), encodeImage(t, photo, imaging.JPEG), words)
 }
 
+func TestRecognizeReadsALineOfSmallerPrint(t *testing.T) {
+	receipt, words := drawReceipt(t, 30, 50, color.White)
+	line, lineWords := drawReceipt(t, 1, 50, color.White)
+	photo := imaging.Paste(imaging.New(800, 1560, color.White), receipt, image.Point{})
+	photo = imaging.Paste(photo, imaging.Resize(line, 400, 0, imaging.Lanczos), image.Pt(30, 1510))
+
+	assertRecognized(t, openEngine(t), encodeImage(t, photo, imaging.JPEG), slices.Concat(words, lineWords))
+}
+
 func TestRecognizeReturnsNoBoxesWithoutText(t *testing.T) {
 	engine := openEngine(t)
 	for _, size := range []image.Point{{1, 1}, {600, 800}, {1, 60_000}} {
@@ -151,7 +160,7 @@ func TestFuseBlocksKeepsTheModelsOutput(t *testing.T) {
 		input    planarImage
 	}{
 		detectorOutputName:   {files.detector, detectorNormalization.apply(sampleRegion(pixels, area, 384, 64))},
-		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(numberFormat.cropRegion(pixels, area, 0))},
+		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(numberFormat.cropRegion(page{pixels: pixels}, area))},
 	} {
 		fused, err := rewriteGraph(testCase.original, outputName, fuseBlocks)
 		if err != nil {
@@ -161,6 +170,36 @@ func TestFuseBlocksKeepsTheModelsOutput(t *testing.T) {
 		if !slices.EqualFunc(expected, actual, func(a, b float32) bool { return math.Abs(float64(a-b)) < 0.001 }) {
 			t.Errorf("output %s of the fused model differs from the original by 0.001 or more", outputName)
 		}
+	}
+}
+
+func TestRestrictClassesKeepsTheMostProbableClass(t *testing.T) {
+	latin := openEngine(t).recognizer.alphabet
+	files, err := readModelFiles(os.Getenv("OCR_MODEL_DIRECTORY"))
+	if err != nil {
+		t.Fatal(err)
+	}
+	restricted, err := rewriteGraph(files.recognizer, recognizerOutputName, func(nodes []node) []node {
+		return restrictClasses(nodes, latin.modelClasses)
+	})
+	if err != nil {
+		t.Fatal(err)
+	}
+	drawn, _ := drawReceipt(t, 1, 60, color.White)
+	crop := numberFormat.cropRegion(page{pixels: convertToGray(drawn)}, region{center: point{200, 30}, width: 400, height: 60})
+	input, stepCount := recognizerNormalization.apply(crop), crop.width/recognizerStride
+
+	published, reduced := runModel(t, files.recognizer, recognizerOutputName, input), runModel(t, restricted, recognizerOutputName, input)
+
+	var expected, actual []int
+	for classes := range slices.Chunk(published, len(published)/stepCount) {
+		expected = append(expected, slices.Index(classes, slices.Max(classes)))
+	}
+	for classes := range slices.Chunk(reduced, len(latin.modelClasses)) {
+		actual = append(actual, latin.modelClasses[slices.Index(classes, slices.Max(classes))])
+	}
+	if diff := cmp.Diff(expected, actual); diff != "" {
+		t.Errorf("classes mismatch (-expected +actual):\n%s", diff)
 	}
 }
 

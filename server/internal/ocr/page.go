@@ -15,7 +15,12 @@ const (
 	detailWidthScale    = 0.75
 	maxDetailPixelCount = 2_000_000
 	// usualPitchShare is the usual character pitch relative to the height of a survey's regions.
-	usualPitchShare  = 0.375
+	usualPitchShare = 0.375
+	// A detected region is about excessDetectorRows too tall at any scale, but keeps minHeightShare of its height.
+	excessDetectorRows = 6
+	minHeightShare     = 0.6
+	// The excess is less than minExcessShare of a heading, whose region fits its capitals closely already.
+	minExcessShare   = 0.14
 	minBoxConfidence = 0.5
 )
 
@@ -23,6 +28,8 @@ const (
 type page struct {
 	pixels  *image.Gray
 	regions []region
+	// excessHeight is how much the limited resolution of the detection has added to each region, in pixels.
+	excessHeight float64
 	// quarterTurnCount is the number of clockwise quarter turns of the text within pixels.
 	quarterTurnCount int
 	// characterPitch is the usual distance between characters in pixels, or 0 when it is not known.
@@ -31,7 +38,7 @@ type page struct {
 
 // turnClockwise returns the page with its reading direction turned by 90°.
 func (p page) turnClockwise() page {
-	turned := page{pixels: p.pixels, quarterTurnCount: p.quarterTurnCount + 1}
+	turned := page{pixels: p.pixels, excessHeight: p.excessHeight, quarterTurnCount: p.quarterTurnCount + 1}
 	for _, r := range p.regions {
 		turned.regions = append(turned.regions, r.turnClockwise())
 	}
@@ -48,11 +55,26 @@ func (p page) getExtent() region {
 	return extent
 }
 
+// trimHeight returns the height of area without the page's excess.
+func (p page) trimHeight(area region) float64 {
+	if area.height*minExcessShare > p.excessHeight {
+		return area.height
+	}
+	return max(area.height-p.excessHeight, minHeightShare*area.height)
+}
+
+// detectArea returns source with the regions that a detection of area at the given scale finds.
+func (e *Engine) detectArea(source page, area region, scale point) (_ page, err error) {
+	source.excessHeight = excessDetectorRows / scale.y
+	source.regions, err = e.detector.detectRegions(source.pixels, area, scale)
+	return source, err
+}
+
 // detectDetail repeats the detection on the deskewed extent of the text, at the scale that suits the model.
-func (e *Engine) detectDetail(upright page) ([]region, error) {
+func (e *Engine) detectDetail(upright page) (page, error) {
 	textHeight, textAngle := measureText(upright.regions)
 	if textHeight == 0 {
-		return upright.regions, nil
+		return upright, nil
 	}
 	var corners []point
 	for _, r := range upright.regions {
@@ -61,11 +83,12 @@ func (e *Engine) detectDetail(upright page) ([]region, error) {
 	area := enclosePoints(corners, textAngle).addMargin(2 * textHeight)
 	pitch := cmp.Or(upright.characterPitch, usualPitchShare*textHeight)
 	scale := min(detailPitch/pitch, math.Sqrt(maxDetailPixelCount/(area.width*area.height*detailWidthScale)))
-	return e.detector.detectRegions(upright.pixels, area, point{scale * detailWidthScale, scale})
+	return e.detectArea(upright, area, point{scale * detailWidthScale, scale})
 }
 
-func (e *Engine) readPage(ctx context.Context, upright page) (_ []TextBox, err error) {
-	if upright.regions, err = e.detectDetail(upright); err != nil {
+func (e *Engine) readPage(ctx context.Context, surveyed page) ([]TextBox, error) {
+	upright, err := e.detectDetail(surveyed)
+	if err != nil {
 		return nil, err
 	}
 	// With the widest regions first, the recogniser's workers finish together.

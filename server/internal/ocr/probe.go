@@ -27,32 +27,37 @@ func (p probe) isDecisive() bool {
 	return p.confidentCount >= decisiveConfidentCount && float64(p.confidentCount) >= decisiveConfidentShare*float64(p.characterCount)
 }
 
-// chooseDirection probes candidate or its 180° turn, whichever reads with more confident characters.
+// chooseBetterProbe returns the probe with more confident characters, or first when they are equal.
+func chooseBetterProbe(first, second probe) probe {
+	if second.confidentCount > first.confidentCount {
+		return second
+	}
+	return first
+}
+
+// chooseDirection returns the probe of candidate, or of its 180° turn when that reads better.
 func (e *Engine) chooseDirection(ctx context.Context, candidate page) (probe, error) {
 	forward, err := e.probeText(ctx, candidate)
 	if err != nil || forward.isDecisive() {
 		return forward, err
 	}
 	inverted, err := e.probeText(ctx, candidate.turnClockwise().turnClockwise())
-	if inverted.confidentCount > forward.confidentCount {
-		return inverted, err
-	}
-	return forward, err
+	return chooseBetterProbe(forward, inverted), err
 }
 
 // probeText reads the middle of some of the wide regions.
 func (e *Engine) probeText(ctx context.Context, candidate page) (probe, error) {
 	wideRegions := slices.DeleteFunc(slices.Clone(candidate.regions), func(r region) bool { return !r.isWide() })
 	step := (len(wideRegions) + probeRegionCount - 1) / probeRegionCount
-	var samples []region
+	sample := page{pixels: candidate.pixels, excessHeight: candidate.excessHeight}
 	for index := step / 2; index < len(wideRegions); index += step {
 		r := wideRegions[index]
-		samples = append(samples, region{
+		sample.regions = append(sample.regions, region{
 			center: r.locatePoint(point{0, r.interpolateBend(0.5)}), angle: r.angle,
 			width: min(r.width, probeAspectRatio*r.height), height: r.height,
 		})
 	}
-	transcripts, err := e.recognizer.readRegions(ctx, page{pixels: candidate.pixels, regions: samples}, probeFormat)
+	transcripts, err := e.recognizer.readRegions(ctx, sample, probeFormat)
 	if err != nil {
 		return probe{}, err
 	}
@@ -62,10 +67,22 @@ func (e *Engine) probeText(ctx context.Context, candidate page) (probe, error) {
 		result.characterCount += len(t)
 		result.confidentCount += t.countConfidentCharacters()
 		if t.computeConfidence() > minPitchConfidence {
-			stepWidth := recognizerStride * samples[index].width / float64(probeFormat.chooseWidth(samples[index], 0))
+			area := sample.regions[index]
+			stepWidth := recognizerStride * area.width / float64(probeFormat.chooseWidth(sample, area))
 			pitches = append(pitches, t.measurePitch()*stepWidth)
 		}
 	}
-	result.page.characterPitch = computeMedian(pitches)
+	result.page.characterPitch = computeBodyPitch(pitches)
 	return result, nil
+}
+
+// computeBodyPitch returns the median of pitches, leaving out those of headings.
+func computeBodyPitch(pitches []float64) float64 {
+	const minHeadingRatio = 1.5
+	pitches = slices.DeleteFunc(pitches, func(pitch float64) bool { return pitch == 0 })
+	if len(pitches) == 0 {
+		return 0
+	}
+	headingPitch := minHeadingRatio * slices.Min(pitches)
+	return computeMedian(slices.DeleteFunc(pitches, func(pitch float64) bool { return pitch >= headingPitch }))
 }

@@ -42,7 +42,7 @@ func (r *recognizer) readRegions(ctx context.Context, source page, format cropFo
 			if err := ctx.Err(); err != nil {
 				return err
 			}
-			crop := format.cropRegion(source.pixels, area, source.characterPitch)
+			crop := format.cropRegion(source, area)
 			return r.model.run(recognizerNormalization.apply(crop), func(probabilities []float32) {
 				transcripts[index] = r.alphabet.decodeSteps(probabilities)
 			})

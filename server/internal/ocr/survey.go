@@ -10,6 +10,8 @@ import (
 const (
 	coarseSurveyPixelCount = 250_000
 	fineSurveyPixelCount   = 800_000
+	// A coarse survey with fewer than minCoarseRegionCount regions may have found only the headings.
+	minCoarseRegionCount = 25
 	// maxPageAspectRatio bounds the detector's input, whose short side cannot be less than its stride.
 	maxPageAspectRatio = 100
 	// minConfidentCount is the number of confident characters below which the other axis is tried.
@@ -24,26 +26,23 @@ func (e *Engine) findUprightPage(ctx context.Context, source *image.Gray) (page,
 		return page{pixels: source}, nil
 	}
 	coarse, err := e.surveyPage(ctx, page{pixels: source}, coarseSurveyPixelCount)
-	if err != nil || coarse.isDecisive() {
+	if err != nil || (coarse.isDecisive() && len(coarse.page.regions) >= minCoarseRegionCount) {
 		return coarse.page, err
 	}
 	fine, err := e.surveyPage(ctx, page{pixels: source}, fineSurveyPixelCount)
 	if err != nil || len(fine.page.regions) == 0 || fine.confidentCount >= minConfidentCount {
 		return fine.page, err
 	}
-	crosswise := fine.page.turnClockwise()
-	if crosswise.regions, err = e.detectWholePage(crosswise, fineSurveyPixelCount); err != nil {
+	crosswise, err := e.detectWholePage(fine.page.turnClockwise(), fineSurveyPixelCount)
+	if err != nil {
 		return page{}, err
 	}
 	alternative, err := e.chooseDirection(ctx, crosswise)
-	if alternative.confidentCount > fine.confidentCount {
-		return alternative.page, err
-	}
-	return fine.page, err
+	return chooseBetterProbe(fine, alternative).page, err
 }
 
 func (e *Engine) surveyPage(ctx context.Context, source page, pixelCount float64) (_ probe, err error) {
-	if source.regions, err = e.detectWholePage(source, pixelCount); err != nil {
+	if source, err = e.detectWholePage(source, pixelCount); err != nil {
 		return probe{}, err
 	}
 	if isMostlyVertical(source.regions) {
@@ -52,10 +51,10 @@ func (e *Engine) surveyPage(ctx context.Context, source page, pixelCount float64
 	return e.chooseDirection(ctx, source)
 }
 
-func (e *Engine) detectWholePage(source page, pixelCount float64) ([]region, error) {
+func (e *Engine) detectWholePage(source page, pixelCount float64) (page, error) {
 	extent := source.getExtent()
 	scale := math.Sqrt(pixelCount / (extent.width * extent.height))
-	return e.detector.detectRegions(source.pixels, extent, point{scale, scale})
+	return e.detectArea(source, extent, point{scale, scale})
 }
 
 // isMostlyVertical reports whether tall regions outweigh wide ones by summed length.
