@@ -4,7 +4,7 @@ import "slices"
 
 // restrictClasses returns the recogniser's nodes with an output of only the given classes, in that order.
 // The last three nodes are MatMul and Add, whose second inputs have a column for each class, and Softmax.
-func restrictClasses(nodes []node, classes []int) []node {
+func restrictClasses(nodes []node, classes []uint64) []node {
 	const classesName, weightsName, biasesName = "classes", "classes.weights", "classes.biases"
 	start := len(nodes) - 3
 	multiply, add, softmax := nodes[start], nodes[start+1], nodes[start+2]

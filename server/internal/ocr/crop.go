@@ -25,8 +25,8 @@ var (
 	// Without the excess height of a region, 40 rows resolve its letters as well as 48 do with it.
 	textFormat  = cropFormat{height: 40, widthScale: 1}
 	probeFormat = cropFormat{height: 40, widthScale: 0.8}
-	// numberFormat has the model's published height, and gives a doubtful number a different second view.
-	numberFormat = cropFormat{height: 48, widthScale: 1}
+	// rereadFormat has the model's published height, and gives doubtful text a different second view.
+	rereadFormat = cropFormat{height: 48, widthScale: 1}
 )
 
 // cropRegion returns one region of source at full contrast.

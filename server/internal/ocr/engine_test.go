@@ -160,7 +160,7 @@ func TestFuseBlocksKeepsTheModelsOutput(t *testing.T) {
 		input    planarImage
 	}{
 		detectorOutputName:   {files.detector, detectorNormalization.apply(sampleRegion(pixels, area, 384, 64))},
-		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(numberFormat.cropRegion(page{pixels: pixels}, area))},
+		recognizerOutputName: {files.recognizer, recognizerNormalization.apply(rereadFormat.cropRegion(page{pixels: pixels}, area))},
 	} {
 		fused, err := rewriteGraph(testCase.original, outputName, fuseBlocks)
 		if err != nil {
@@ -186,7 +186,7 @@ func TestRestrictClassesKeepsTheMostProbableClass(t *testing.T) {
 		t.Fatal(err)
 	}
 	drawn, _ := drawReceipt(t, 1, 60, color.White)
-	crop := numberFormat.cropRegion(page{pixels: convertToGray(drawn)}, region{center: point{200, 30}, width: 400, height: 60})
+	crop := rereadFormat.cropRegion(page{pixels: convertToGray(drawn)}, region{center: point{160, 30}, width: 230, height: 44})
 	input, stepCount := recognizerNormalization.apply(crop), crop.width/recognizerStride
 
 	published, reduced := runModel(t, files.recognizer, recognizerOutputName, input), runModel(t, restricted, recognizerOutputName, input)
@@ -196,7 +196,7 @@ func TestRestrictClassesKeepsTheMostProbableClass(t *testing.T) {
 		expected = append(expected, slices.Index(classes, slices.Max(classes)))
 	}
 	for classes := range slices.Chunk(reduced, len(latin.modelClasses)) {
-		actual = append(actual, latin.modelClasses[slices.Index(classes, slices.Max(classes))])
+		actual = append(actual, int(latin.modelClasses[slices.Index(classes, slices.Max(classes))]))
 	}
 	if diff := cmp.Diff(expected, actual); diff != "" {
 		t.Errorf("classes mismatch (-expected +actual):\n%s", diff)

@@ -112,7 +112,7 @@ func (n node) encode() []byte {
 }
 
 // encodeAttribute returns a node field that sets the attribute name to the encoded value.
-func encodeAttribute(name string, attributeType int, value []byte) []byte {
+func encodeAttribute(name string, attributeType uint64, value []byte) []byte {
 	attribute := appendIntegers(appendField(value, attributeNameField, name), attributeTypeField, attributeType)
 	return appendField(nil, nodeAttributeField, string(attribute))
 }
@@ -122,16 +122,16 @@ func encodeFloatAttribute(name string, value float32) []byte {
 	return encodeAttribute(name, floatAttributeType, protowire.AppendFixed32(tag, math.Float32bits(value)))
 }
 
-func encodeIntegerAttribute(name string, value int) []byte {
+func encodeIntegerAttribute(name string, value uint64) []byte {
 	return encodeAttribute(name, integerAttributeType, appendIntegers(nil, attributeIntegerField, value))
 }
 
-func encodeIntegerListAttribute(name string, values ...int) []byte {
+func encodeIntegerListAttribute(name string, values ...uint64) []byte {
 	return encodeAttribute(name, integerListAttributeType, appendIntegers(nil, attributeListField, values...))
 }
 
-func encodeTensorAttribute(name string, values []int) []byte {
-	tensor := appendIntegers(nil, tensorDimensionField, len(values))
+func encodeTensorAttribute(name string, values []uint64) []byte {
+	tensor := appendIntegers(nil, tensorDimensionField, uint64(len(values)))
 	tensor = appendIntegers(tensor, tensorElementField, int64ElementType)
 	tensor = appendIntegers(tensor, tensorInt64Field, values...)
 	return encodeAttribute(name, tensorAttributeType, appendField(nil, attributeTensorField, string(tensor)))
@@ -162,9 +162,9 @@ func appendField(message []byte, number protowire.Number, values ...string) []by
 	return message
 }
 
-func appendIntegers(message []byte, number protowire.Number, values ...int) []byte {
+func appendIntegers(message []byte, number protowire.Number, values ...uint64) []byte {
 	for _, value := range values {
-		message = protowire.AppendVarint(protowire.AppendTag(message, number, protowire.VarintType), uint64(value))
+		message = protowire.AppendVarint(protowire.AppendTag(message, number, protowire.VarintType), value)
 	}
 	return message
 }

@@ -55,8 +55,8 @@ func convertToGray(source image.Image) *image.Gray {
 	translucent := imaging.Grayscale(source)
 	gray := image.NewGray(translucent.Rect)
 	for index := range gray.Pix {
-		darkness, alpha := 255-int(translucent.Pix[4*index]), int(translucent.Pix[4*index+3])
-		gray.Pix[index] = uint8(255 - darkness*alpha/255)
+		darkness, opacity := float32(255-translucent.Pix[4*index]), float32(translucent.Pix[4*index+3])/255
+		gray.Pix[index] = 255 - uint8(darkness*opacity)
 	}
 	return gray
 }

@@ -19,9 +19,7 @@ const (
 	// A detected region is about excessDetectorRows too tall at any scale, but keeps minHeightShare of its height.
 	excessDetectorRows = 6
 	minHeightShare     = 0.6
-	// The excess is less than minExcessShare of a heading, whose region fits its capitals closely already.
-	minExcessShare   = 0.14
-	minBoxConfidence = 0.5
+	minBoxConfidence   = 0.5
 )
 
 // page is an image with its text regions, in the image's coordinates.
@@ -57,9 +55,6 @@ func (p page) getExtent() region {
 
 // trimHeight returns the height of area without the page's excess.
 func (p page) trimHeight(area region) float64 {
-	if area.height*minExcessShare > p.excessHeight {
-		return area.height
-	}
 	return max(area.height-p.excessHeight, minHeightShare*area.height)
 }
 
@@ -95,6 +90,9 @@ func (e *Engine) readPage(ctx context.Context, surveyed page) ([]TextBox, error)
 	slices.SortStableFunc(upright.regions, func(a, b region) int { return cmp.Compare(b.width, a.width) })
 	transcripts, err := e.recognizer.readRegions(ctx, upright, textFormat)
 	if err != nil {
+		return nil, err
+	}
+	if err := e.rereadSmallPrint(ctx, upright, transcripts); err != nil {
 		return nil, err
 	}
 	if err := e.rereadNumbers(ctx, upright, transcripts); err != nil {

@@ -35,7 +35,7 @@ type alphabet struct {
 	// characters starts with the CTC blank and ends with the space.
 	characters []string
 	// modelClasses holds the index of each character among the classes of the published model.
-	modelClasses []int
+	modelClasses []uint64
 }
 
 // widePunctuation maps the Chinese characters that the model returns for a minus sign or a separator.
@@ -46,7 +46,7 @@ func newAlphabet(dictionary string) alphabet {
 	for class, text := range slices.Concat([]string{""}, strings.Split(dictionary, "\n"), []string{" "}) {
 		text = widePunctuation.Replace(text)
 		if !strings.ContainsFunc(text, func(r rune) bool { return r > unicode.MaxLatin1 && r != '￥' }) {
-			latin.characters, latin.modelClasses = append(latin.characters, text), append(latin.modelClasses, class)
+			latin.characters, latin.modelClasses = append(latin.characters, text), append(latin.modelClasses, uint64(class))
 		}
 	}
 	return latin
@@ -74,7 +74,10 @@ func (a alphabet) decodeSteps(probabilities []float32) transcript {
 		}
 		previousClass = bestClass
 	}
-	return decoded
+	// The model, trained on Chinese prices, also sees a yen sign in the blank margin before a number.
+	return slices.DeleteFunc(decoded, func(c character) bool {
+		return strings.ContainsAny(c.text, "¥￥") && c.probability < confidentProbability
+	})
 }
 
 func (t transcript) formatText() string {

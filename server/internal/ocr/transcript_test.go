@@ -13,8 +13,16 @@ func TestAlphabetReadsAWideDashAsAMinusSign(t *testing.T) {
 
 func TestAlphabetOmitsOtherScripts(t *testing.T) {
 	// The model's classes are the blank, the dictionary's three lines and the space.
-	if actual := newAlphabet("a\n米\nb").modelClasses; !slices.Equal(actual, []int{0, 1, 3, 4}) {
+	if actual := newAlphabet("a\n米\nb").modelClasses; !slices.Equal(actual, []uint64{0, 1, 3, 4}) {
 		t.Errorf("modelClasses = %v, expected [0 1 3 4]", actual)
+	}
+}
+
+func TestDecodeStepsKeepsOnlyAConfidentYenSign(t *testing.T) {
+	for probability, expected := range map[float32]string{0.6: "", 0.95: "¥"} {
+		if actual := newAlphabet("¥").decodeSteps([]float32{1 - probability, probability, 0}).formatText(); actual != expected {
+			t.Errorf("text at probability %v = %q, expected %q", probability, actual, expected)
+		}
 	}
 }
 

@@ -6,6 +6,10 @@ import (
 )
 
 const (
+	// With fewer than minStepPitch steps a character, the recogniser drops letters and spaces. The pitch of
+	// fewer than minPitchCharacterCount characters is unreliable.
+	minStepPitch           = 1.55
+	minPitchCharacterCount = 6
 	// minDigitProbability is the probability below which a digit is read again.
 	minDigitProbability = 0.8
 	// minRereadGain is the least gain in score for which the second reading replaces the first.
@@ -19,6 +23,25 @@ var (
 	numberFragment = regexp.MustCompile(`^\D{0,2}\d{0,3}\D{0,2}\d{2,3}\D{0,3}$`)
 	wholeAmount    = regexp.MustCompile(`\d ?[.,] ?\d\d`)
 )
+
+// rereadSmallPrint reads again, at full width, each region that the page's pitch has narrowed too much.
+func (e *Engine) rereadSmallPrint(ctx context.Context, upright page, transcripts []transcript) error {
+	var indexes []int
+	smallPrint := page{pixels: upright.pixels, excessHeight: upright.excessHeight}
+	for index, t := range transcripts {
+		if len(t) >= minPitchCharacterCount && t.measurePitch() < minStepPitch {
+			indexes, smallPrint.regions = append(indexes, index), append(smallPrint.regions, upright.regions[index])
+		}
+	}
+	alternatives, err := e.recognizer.readRegions(ctx, smallPrint, rereadFormat)
+	if err != nil {
+		return err
+	}
+	for position, index := range indexes {
+		transcripts[index] = alternatives[position]
+	}
+	return nil
+}
 
 // rereadNumbers reads each incomplete or doubtful number a second time, and keeps the better transcript.
 // The detector fits a short region less well than a row of words, so the second crop has the usual text
@@ -38,7 +61,7 @@ func (e *Engine) rereadNumbers(ctx context.Context, upright page, transcripts []
 			width: r.width + textHeight, height: rereadHeightScale * textHeight,
 		})
 	}
-	alternatives, err := e.recognizer.readRegions(ctx, page{pixels: upright.pixels, regions: crops}, numberFormat)
+	alternatives, err := e.recognizer.readRegions(ctx, page{pixels: upright.pixels, regions: crops}, rereadFormat)
 	if err != nil {
 		return err
 	}
