@@ -76,6 +76,8 @@ func (e *Engine) detectDetail(upright page) (page, error) {
 		corners = append(corners, r.listCorners()...)
 	}
 	area := enclosePoints(corners, textAngle).addMargin(2 * textHeight)
+	// The survey can miss a logo above the text or a faint row below it.
+	area.height += 4 * textHeight
 	pitch := cmp.Or(upright.characterPitch, usualPitchShare*textHeight)
 	scale := min(detailPitch/pitch, math.Sqrt(maxDetailPixelCount/(area.width*area.height*detailWidthScale)))
 	return e.detectArea(upright, area, point{scale * detailWidthScale, scale})

@@ -6,10 +6,6 @@ import (
 )
 
 const (
-	// With fewer than minStepPitch steps a character, the recogniser drops letters and spaces. The pitch of
-	// fewer than minPitchCharacterCount characters is unreliable.
-	minStepPitch           = 1.55
-	minPitchCharacterCount = 6
 	// minDigitProbability is the probability below which a digit is read again.
 	minDigitProbability = 0.8
 	// minRereadGain is the least gain in score for which the second reading replaces the first.
@@ -29,7 +25,7 @@ func (e *Engine) rereadSmallPrint(ctx context.Context, upright page, transcripts
 	var indexes []int
 	smallPrint := page{pixels: upright.pixels, excessHeight: upright.excessHeight}
 	for index, t := range transcripts {
-		if len(t) >= minPitchCharacterCount && t.measurePitch() < minStepPitch {
+		if isUndersampled(t) {
 			indexes, smallPrint.regions = append(indexes, index), append(smallPrint.regions, upright.regions[index])
 		}
 	}
@@ -41,6 +37,19 @@ func (e *Engine) rereadSmallPrint(ctx context.Context, upright page, transcripts
 		transcripts[index] = alternatives[position]
 	}
 	return nil
+}
+
+// isUndersampled reports whether so many characters of t start on consecutive steps that the recogniser
+// has had no step left for a repeated letter or a space.
+func isUndersampled(t transcript) bool {
+	const minConsecutiveCount, minConsecutiveShare = 3, 0.3
+	consecutiveCount := 0
+	for index := 1; index < len(t); index++ {
+		if t[index].step == t[index-1].step+1 {
+			consecutiveCount++
+		}
+	}
+	return consecutiveCount >= minConsecutiveCount && float64(consecutiveCount) >= minConsecutiveShare*float64(len(t))
 }
 
 // rereadNumbers reads each incomplete or doubtful number a second time, and keeps the better transcript.
