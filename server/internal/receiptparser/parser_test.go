@@ -106,6 +106,24 @@ func TestParseFindsTheStoreName(t *testing.T) {
 	}
 }
 
+func TestParseSpellsTheNameOfAKnownChain(t *testing.T) {
+	for name, testCase := range map[string]struct{ header, footer, expected string }{
+		"in capitals":              {"SAINSBURYS", "Thank you", "Sainsbury's"},
+		"with a letter lost":       {"ORRISONS", "Thank you", "Morrisons"},
+		"only in a web address":    {"Vclth", "Tell us at www.waitrose.com", "Waitrose"},
+		"within another shop's":    {"Giant Panda Foods", "Thank you", "Giant Panda Foods"},
+		"as a competitor in prose": {"Fernwick's", "Aldi price match", "Fernwick's"},
+	} {
+		t.Run(name, func(t *testing.T) {
+			receipt := parsePages(t, createOptions("GBP"), layOutPage(testCase.header, "MILK|1.20", "TOTAL|1.20", testCase.footer))
+
+			if receipt.StoreName != testCase.expected {
+				t.Errorf("StoreName = %q, expected %q", receipt.StoreName, testCase.expected)
+			}
+		})
+	}
+}
+
 func TestParseDoesNotTakeAnAddressForTheStoreName(t *testing.T) {
 	receipt := parsePages(t, createOptions("GBP"), layOutPage("14 Orchard Row", "Fernwick's", "MILK|1.20", "TOTAL|1.20"))
 

@@ -61,7 +61,7 @@ func (r receiptReader) readRows(rows []row, entries []entry) Receipt {
 	markChanceFoods(lines, parts.header)
 	markLikelyNonFood(lines, purchases.items, parts.purchases)
 	return Receipt{
-		StoreName:      storeName,
+		StoreName:      spellStoreName(storeName, parts),
 		Total:          r.format.convertToDecimal(total),
 		Subtotal:       r.format.convertToDecimal(printed.subtotal),
 		Tax:            r.format.convertToDecimal(printed.tax),
