@@ -59,6 +59,9 @@ func NewEngine(config Config) (*Engine, error) {
 	if err := ort.InitializeEnvironment(ort.WithLogLevelError()); err != nil {
 		return nil, fmt.Errorf("ocr: load runtime library %s: %w", config.RuntimeLibraryPath, err)
 	}
+	if err := registerSharedArena(); err != nil {
+		return nil, errors.Join(fmt.Errorf("ocr: register memory arena: %w", err), ort.DestroyEnvironment())
+	}
 	workerCount := min(runtime.GOMAXPROCS(0), maxWorkerCount)
 	detector, err := newDetector(files.detector, workerCount)
 	if err != nil {

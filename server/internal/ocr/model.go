@@ -42,6 +42,22 @@ func readVerifiedFile(directory, name, expectedHash string) ([]byte, error) {
 	return data, nil
 }
 
+// registerSharedArena makes both models allocate from one block, of which only the used pages take memory.
+// By default each model adds blocks as its inputs grow, and keeps the smaller ones too.
+func registerSharedArena() error {
+	const arenaBytes, noLimit, defaultValue = 512 << 20, 0, -1
+	memoryInfo, err := ort.GetMemoryInfo()
+	if err != nil {
+		return err
+	}
+	config, err := ort.NewArenaCfg(noLimit, defaultValue, arenaBytes, defaultValue)
+	if err != nil {
+		return err
+	}
+	defer config.Destroy()
+	return ort.CreateAndRegisterAllocator(memoryInfo, config)
+}
+
 // model is an ONNX session with one image input and one float32 output. It is safe for concurrent use.
 type model struct {
 	session *ort.DynamicAdvancedSession
@@ -66,6 +82,7 @@ func newModel(onnxData []byte, outputName string, threadCount int) (_ *model, er
 		options.SetInterOpNumThreads(1),
 		// Input shapes differ on every run, so a cached allocation plan is never reused.
 		options.SetMemPattern(false),
+		options.AddSessionConfigEntry("session.use_env_allocators", "1"),
 		// Threads spin between the operations of a run, and stop with it so that they leave the cores free.
 		options.AddSessionConfigEntry("session.force_spinning_stop", "1"),
 	)
