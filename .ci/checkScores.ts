@@ -7,11 +7,11 @@ import { runWithServer } from '../bench/server';
 
 const MINIMUM_SCORES: Record<string, Record<string, number>> = {
   'score-receipts.mjs': {
-    lineF1: 0.95,
-    food: 0.88,
-    nonFood: 0.92,
-    weight: 0.92,
-    discount: 0.85,
+    lineF1: 0.975,
+    food: 0.92,
+    nonFood: 0.94,
+    weight: 0.95,
+    discount: 0.9,
     total: 0.95,
     date: 0.95,
     duplicateFlagged: 1,
